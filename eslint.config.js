@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/test/**', '**/*.test.{ts,tsx}', 'vitest.config.ts'];
+const colour = String.raw`/#[0-9a-f]{3,8}\b|\b(rgb|hsl)a?\(|^(white|black|gr[ae]y|red|green|blue|orange|yellow)$/i`;
+
+export default defineConfig(
+  globalIgnores(['**/{dist,.data,.expo,.output,.wxt,test-results}/', 'apps/mobile/{android,ios}/']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    files: ['apps/**/*.{ts,tsx}', 'packages/**/*.ts'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '(^|/)(dev|test)(/|$)', message: 'Shipped source never imports dev/ or test/.' }] },
+      ],
+    },
+  },
+  { files: ['apps/mobile/**/*.{ts,tsx}', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/{App.tsx,src/**/*.{ts,tsx}}', 'dev/app/**'],
+    ignores: ['apps/mobile/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${colour}], TemplateElement[value.raw=${colour}]`,
+          message: 'Take colours from the theme.',
+        },
+      ],
+    },
+  },
+  // Metro, Babel and Jest load these as CommonJS.
+  { files: ['apps/mobile/**/*.js', 'apps/mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+);

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { audioSchema } from './audio';
+import { errorCodeSchema } from './errors';
+
+export const articleStateSchema = z.enum(['queued', 'extracting', 'synthesizing', 'ready', 'failed']);
+export type ArticleState = z.infer<typeof articleStateSchema>;
+
+export const saveSourceSchema = z.enum(['share', 'manual', 'extension']);
+export type SaveSource = z.infer<typeof saveSourceSchema>;
+
+export const articleSchema = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  url: z.string(),
+  canonicalUrl: z.string(),
+  title: z.string().describe('The address, until the page has been read'),
+  siteName: z.string().nullable(),
+  language: z.string().describe('BCP-47; "und" until the page has been read'),
+  wordCount: z.int(),
+  estMinutes: z.int(),
+  state: articleStateSchema,
+  error: z.string().nullable(),
+  // A code from a newer server must not stop an older app from listing the playlist.
+  errorCode: errorCodeSchema.nullable().catch('SERVER_ERROR'),
+  favourite: z.boolean(),
+  source: saveSourceSchema,
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  savedAt: z.iso.datetime().describe("The playlist's order, newest first"),
+  deletedAt: z.iso.datetime().nullable(),
+  mergedInto: z.uuid().nullable().describe('On a deleted item that proved to be a duplicate: the item that stays'),
+  audio: audioSchema.nullable(),
+});
+export type Article = z.infer<typeof articleSchema>;
+
+export const textBlockSchema = z.object({
+  kind: z.enum(['heading', 'paragraph', 'quote', 'item']),
+  text: z.string(),
+  bold: z.array(z.object({ from: z.int(), to: z.int() })).describe('Ordered UTF-16 ranges of the text'),
+});
+export type TextBlock = z.infer<typeof textBlockSchema>;
+
+export const articleWithTextSchema = articleSchema.extend({ text: z.string(), blocks: z.array(textBlockSchema) });
+export type ArticleWithText = z.infer<typeof articleWithTextSchema>;
+
+export const articleChangesSchema = z.object({
+  articles: z.array(articleSchema),
+  cursor: z.string().describe('Pass it as `since` in the next call'),
+  more: z.boolean().describe('True when the next call should follow at once'),
+});
+export type ArticleChanges = z.infer<typeof articleChangesSchema>;
+
+/** The most HTML, fetched or posted, that is read from one page. */
+export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
+
+export const saveRequestSchema = z.object({
+  url: z.string().describe('A web address, or text that holds one'),
+  source: saveSourceSchema.default('manual'),
+  html: z.string().optional().describe('The open page, read in place of fetching the address'),
+});
+export type SaveRequest = z.infer<typeof saveRequestSchema>;
+
+export const articlePatchSchema = z.object({ favourite: z.boolean() });

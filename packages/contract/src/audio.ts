@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+export const audioSchema = z.object({
+  id: z.uuid(),
+  articleId: z.uuid(),
+  voiceId: z.string(),
+  complete: z.boolean(),
+  durationSec: z.int().describe('Seconds prepared so far; the whole length once complete'),
+  bytes: z.int(),
+  streamUrl: z.string().nullable().describe('A signed HLS address; null until playback can start'),
+  fileUrl: z.string().nullable().describe('A signed MP3 address; null until complete'),
+  expectedSec: z.int().describe('The likely whole length; equal to durationSec once complete'),
+  pace: z.number().nullable().describe('Seconds of audio made per second; null until measured and once complete'),
+  take: z.int().describe('Goes up when speaking starts again after a crash, which changes the timings'),
+});
+export type Audio = z.infer<typeof audioSchema>;
+
+/** The `block` of the sentences that speak the title. */
+export const TITLE_BLOCK = -1;
+
+/** A sentence's place: UTF-16 offsets into the text of one block. */
+export const textPlaceSchema = z.object({ block: z.int(), from: z.int(), to: z.int() });
+export type TextPlace = z.infer<typeof textPlaceSchema>;
+
+export const timedSentenceSchema = textPlaceSchema.extend({ startSec: z.number(), endSec: z.number() });
+export type TimedSentence = z.infer<typeof timedSentenceSchema>;
+
+/** Every voice speaks an article as the same sentences, so an index carries over between voices. */
+export const timedAudioSchema = audioSchema.extend({ sentences: z.array(timedSentenceSchema) });
+export type TimedAudio = z.infer<typeof timedAudioSchema>;
+
+export const MAX_WAIT_SEC = 5;
+
+export const audioQuerySchema = z.object({
+  sentencesFrom: z.coerce.number().int().min(0).max(1e6).default(0).describe('Leaves out this many leading sentences'),
+  beyondSec: z.coerce
+    .number()
+    .optional()
+    .describe(`Holds the answer up to ${MAX_WAIT_SEC} s, until the audio is complete or playable beyond this second`),
+});

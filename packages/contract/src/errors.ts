@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+/** Every refusal and failure, with the sentence a listener sees for it. */
+export const errorMessages = {
+  INVALID_URL: 'Enter a web address, such as example.com/story',
+  PLAYLIST_FULL: 'Playlist full',
+  QUOTA_EXCEEDED: 'Not enough listening minutes left this month',
+
+  UNREADABLE_PAGE: "Couldn't read this page",
+  UNSUPPORTED_LANGUAGE: 'Language not supported yet',
+  PAGE_UNREACHABLE: "Couldn't reach this site",
+  PAGE_NOT_FOUND: 'This page no longer exists',
+  PAGE_NOT_PUBLIC: "This address isn't on the public web",
+  PAGE_TOO_SLOW: 'This page took too long to load',
+  PAGE_TOO_LARGE: 'This page is too large',
+  PAGE_TOO_COMPLEX: 'This page is too complex to read',
+  TOO_MANY_REDIRECTS: 'This address redirects too many times',
+  ARTICLE_TOO_LONG: 'This article is too long',
+
+  VOICE_LOCKED: 'This voice needs a subscription',
+  VOICE_UNAVAILABLE: "This voice isn't available right now",
+  VOICE_LANGUAGE_MISMATCH: "This voice doesn't speak the article's language",
+  SPEECH_FAILED: "Couldn't prepare the audio",
+  STORAGE_FAILED: "Couldn't store the audio",
+  INTERRUPTED: 'Preparing this article was interrupted',
+  AUDIO_NOT_READY: 'The audio is still being prepared',
+
+  SIGN_IN_FAILED: "Couldn't sign you in. Please try again",
+  WRONG_CODE: 'That code is wrong or has expired',
+  UNAUTHORIZED: 'Please sign in again',
+
+  BILLING_UNAVAILABLE: "Subscriptions aren't available right now",
+  ALREADY_SUBSCRIBED: 'You already have a subscription',
+  NOT_SUBSCRIBED: "You don't have a subscription",
+  INVALID_SIGNATURE: 'This link or signature is invalid or has expired',
+
+  INVALID_REQUEST: "That request couldn't be understood",
+  NOT_FOUND: 'This item no longer exists',
+  RATE_LIMITED: 'Too many requests. Please wait a moment',
+  SERVER_ERROR: 'Something went wrong. Please try again',
+} as const;
+
+export type ErrorCode = keyof typeof errorMessages;
+
+export const errorCodeSchema = z.enum(Object.keys(errorMessages) as ErrorCode[]);
+
+export const refusalSchema = z.object({ code: errorCodeSchema, message: z.string() });
+
+/** An expected failure whose cause the listener is told. */
+export class Refusal extends Error {
+  override readonly name = 'Refusal';
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, options: { message?: string; cause?: unknown } = {}) {
+    super(options.message ?? errorMessages[code], { cause: options.cause });
+    this.code = code;
+  }
+}

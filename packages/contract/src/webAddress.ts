@@ -1,0 +1,62 @@
+export const MAX_ADDRESS_LENGTH = 4096;
+const MAX_SEARCHED_CHARACTERS = 100_000;
+
+// Spaces, quotes and the punctuation of Chinese and Japanese prose end an address.
+const addressRun = /[^\s<>"“”«»「」『』【】（）。，、！？：；]+/g;
+const invisibleMarks = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const bareHost =
+  /^(?:(?:[\p{L}\p{M}\p{N}-]{1,63}\.){1,10}\p{L}[\p{L}\p{M}\p{N}-]{1,62}|(?<local>localhost|(?:\d{1,3}\.){3}\d{1,3}))(?::\d+)?(?<rest>[/?#]|$)/iu;
+const openers: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
+
+/** Cuts at the first bracket that the address did not open, and drops the punctuation of the sentence around it. */
+function trimProse(run: string): string {
+  const open: string[] = [];
+  let end = 0;
+  for (; end < run.length; end += 1) {
+    const character = run.charAt(end);
+    if ('([{'.includes(character)) open.push(character);
+    else if (character in openers && open.pop() !== openers[character]) break;
+  }
+  while (end > 0 && ".,;:!?'’…*".includes(run.charAt(end - 1))) end -= 1;
+  return run.slice(0, end);
+}
+
+interface Candidate {
+  address: string;
+  /** 0 has a scheme, 1 a path or "www", 2 could also be a word such as "Node.js". */
+  doubt: number;
+}
+
+function toCandidate(run: string): Candidate | undefined {
+  const schemeAt = run.search(/https?:\/\//i);
+  if (schemeAt >= 0) return { address: trimProse(run.slice(schemeAt)), doubt: 0 };
+  const bare = trimProse(run.replace(/^[([{'‘]+/, ''));
+  const host = bareHost.exec(bare)?.groups;
+  if (!host) return undefined;
+  return { address: `${host.local ? 'http' : 'https'}://${bare}`, doubt: host.rest || /^www\./i.test(bare) ? 1 : 2 };
+}
+
+function toHref(address: string): string | undefined {
+  try {
+    const { href } = new URL(address);
+    return href.length <= MAX_ADDRESS_LENGTH ? href : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The first web address in typed or shared text, with its scheme. */
+export function findWebAddress(text: string): string | undefined {
+  const runs = text.slice(0, MAX_SEARCHED_CHARACTERS).replace(invisibleMarks, '').match(addressRun) ?? [];
+  return runs
+    .flatMap((run) => toCandidate(run) ?? [])
+    .filter(({ doubt }) => doubt < 2 || runs.length === 1)
+    .sort((first, second) => first.doubt - second.doubt)
+    .map(({ address }) => toHref(address))
+    .find((href) => href !== undefined);
+}
+
+/** The host as people say it, for items whose page names no site. */
+export function siteOf(address: string): string {
+  return new URL(address).hostname.replace(/^www\./, '');
+}
