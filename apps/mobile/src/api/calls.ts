@@ -1,0 +1,78 @@
+import {
+  accountSchema,
+  articleChangesSchema,
+  articleSchema,
+  articleWithTextSchema,
+  audioSchema,
+  entitlementSchema,
+  MAX_WAIT_SEC,
+  providerPageSchema,
+  sessionSchema,
+  timedAudioSchema,
+  usageSchema,
+  voiceListSchema,
+  type Account,
+  type Article,
+  type ArticleChanges,
+  type ArticleWithText,
+  type Audio,
+  type Entitlement,
+  type PaidTier,
+  type Preferences,
+  type SaveSource,
+  type Session,
+  type TimedAudio,
+  type Usage,
+  type Voice,
+} from '@earmark/contract';
+import { ANSWER_WITHIN_MS, request, send } from './request';
+
+interface AudioOptions {
+  sentencesFrom?: number;
+  beyondSec?: number;
+  signal?: AbortSignal;
+}
+
+export const api = {
+  signInWithGoogle: (idToken: string): Promise<Session> =>
+    request('POST', '/auth/google', sessionSchema, { body: { idToken } }),
+  endSession: (): Promise<unknown> => send('DELETE', '/auth/session'),
+
+  getAccount: (): Promise<Account> => request('GET', '/account', accountSchema),
+  savePreferences: (body: Partial<Preferences>): Promise<Account> =>
+    request('PATCH', '/account', accountSchema, { body }),
+  chooseVoice: (voiceId: string): Promise<Account> =>
+    request('PUT', '/account/voice', accountSchema, { body: { voiceId } }),
+  deleteAccount: (): Promise<unknown> => send('DELETE', '/account'),
+
+  async saveArticle(url: string, source: SaveSource): Promise<{ article: Article; duplicate: boolean }> {
+    const { status, content } = await send('POST', '/articles', { body: { url, source } });
+    return { article: articleSchema.parse(content), duplicate: status !== 201 };
+  },
+  listArticles: (since?: string): Promise<ArticleChanges> =>
+    request('GET', '/articles', articleChangesSchema, { query: { since } }),
+  getArticle: (id: string): Promise<ArticleWithText> =>
+    request('GET', `/articles/${encodeURIComponent(id)}`, articleWithTextSchema),
+  setFavourite: (id: string, favourite: boolean): Promise<Article> =>
+    request('PATCH', `/articles/${id}`, articleSchema, { body: { favourite } }),
+  retryArticle: (id: string): Promise<Article> => request('POST', `/articles/${id}/retry`, articleSchema),
+  deleteArticle: (id: string): Promise<unknown> => send('DELETE', `/articles/${id}`),
+
+  listVoices: async (language?: string): Promise<Voice[]> =>
+    (await request('GET', '/voices', voiceListSchema, { query: { language } })).voices,
+  requestAudio: (articleId: string, voiceId: string): Promise<Audio> =>
+    request('POST', `/articles/${articleId}/audio`, audioSchema, { body: { voiceId } }),
+  getAudio: (id: string, { signal, ...query }: AudioOptions = {}): Promise<TimedAudio> =>
+    request('GET', `/audio/${id}`, timedAudioSchema, {
+      query,
+      signal,
+      timeoutMs: ANSWER_WITHIN_MS + (query.beyondSec === undefined ? 0 : MAX_WAIT_SEC * 1000),
+    }),
+
+  getUsage: (): Promise<Usage> => request('GET', '/usage', usageSchema),
+  getEntitlement: (): Promise<Entitlement> => request('GET', '/entitlement', entitlementSchema),
+  getCheckoutUrl: async (tier: PaidTier, returnUrl: string): Promise<string> =>
+    (await request('POST', '/billing/checkout', providerPageSchema, { body: { tier, returnUrl } })).url,
+  getManageUrl: async (returnUrl: string): Promise<string> =>
+    (await request('POST', '/billing/manage', providerPageSchema, { body: { returnUrl } })).url,
+};

@@ -1,0 +1,80 @@
+import { errorCodeSchema, Refusal, refusalSchema } from '@earmark/contract';
+import type { z } from 'zod';
+import { setOffline } from '../stores/connectionStore';
+import { dropToken, useSessionStore } from '../stores/sessionStore';
+import { apiAddress } from './address';
+import { Unreachable } from './failures';
+
+export const ANSWER_WITHIN_MS = 8000;
+
+// A code from a newer server still comes with a sentence to show.
+const anyRefusalSchema = refusalSchema.extend({ code: errorCodeSchema.catch('SERVER_ERROR') });
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface RequestOptions {
+  body?: object;
+  query?: Record<string, string | number | undefined>;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+interface Answer {
+  status: number;
+  ok: boolean;
+  content: unknown;
+}
+
+function withQuery(path: string, query: RequestOptions['query'] = {}): string {
+  const given = Object.entries(query).flatMap(([name, value]) => (value === undefined ? [] : [[name, `${value}`]]));
+  return given.length > 0 ? `${path}?${new URLSearchParams(given).toString()}` : path;
+}
+
+async function exchange(method: Method, path: string, token: string | null, options: RequestOptions): Promise<Answer> {
+  const { body, query, signal, timeoutMs = ANSWER_WITHIN_MS } = options;
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), timeoutMs);
+  try {
+    const response = await fetch(apiAddress(withQuery(path, query)), {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal: signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal,
+    });
+    const text = await response.text();
+    return { status: response.status, ok: response.ok, content: text ? JSON.parse(text) : undefined };
+  } catch (error) {
+    if (signal?.aborted) throw error;
+    setOffline(true);
+    throw new Unreachable(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Rejects with a Refusal when the server says no, and with Unreachable when it says nothing. */
+export async function send(method: Method, path: string, options: RequestOptions = {}): Promise<Answer> {
+  const { token } = useSessionStore.getState();
+  const answer = await exchange(method, path, token, options);
+  const refusal = answer.ok ? undefined : anyRefusalSchema.safeParse(answer.content).data;
+  const fromServer = answer.ok || refusal !== undefined;
+  setOffline(!fromServer);
+  if (!fromServer) throw new Unreachable();
+  // An answer meant for an earlier session must not reach whoever is signed in now.
+  if (token !== useSessionStore.getState().token) throw new Refusal('UNAUTHORIZED');
+  if (answer.status === 401 && token) dropToken();
+  if (refusal) throw new Refusal(refusal.code, { message: refusal.message });
+  return answer;
+}
+
+export async function request<Result>(
+  method: Method,
+  path: string,
+  schema: z.ZodType<Result>,
+  options?: RequestOptions,
+): Promise<Result> {
+  return schema.parse((await send(method, path, options)).content);
+}

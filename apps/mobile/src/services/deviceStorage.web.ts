@@ -1,0 +1,3 @@
+import type { StateStorage } from 'zustand/middleware';
+
+export const deviceStorage: StateStorage = localStorage;

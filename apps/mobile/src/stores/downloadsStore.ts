@@ -1,0 +1,41 @@
+import type { Article } from '@earmark/contract';
+import { create } from 'zustand';
+import { createDeviceStore } from './createDeviceStore';
+
+/** Recorded only once the audio and the text are both whole on the device. */
+export interface LocalDownload {
+  audioId: string;
+  /** Relative to the downloads folder, because iOS moves that folder with every update. */
+  filePath: string;
+  textCached: boolean;
+  downloadedAt: string;
+  bytes: number;
+  /** What the playlist shows when the app starts without a connection. */
+  article: Article;
+}
+
+/** By article id. */
+export const useDownloadsStore = createDeviceStore<Record<string, LocalDownload>>('downloads', {});
+
+/** The finished share, from 0 to 1, of each download under way, by article id. */
+export const useDownloadProgressStore = create<Record<string, number>>(() => ({}));
+
+export function findDownload(articleId: string): LocalDownload | undefined {
+  return useDownloadsStore.getState()[articleId];
+}
+
+export function useDownload(articleId: string): LocalDownload | undefined {
+  return useDownloadsStore((downloads) => downloads[articleId]);
+}
+
+export function useDownloadProgress(articleId: string): number | undefined {
+  return useDownloadProgressStore((progress) => progress[articleId]);
+}
+
+export function useDownloadCount(): number {
+  return useDownloadsStore((downloads) => Object.keys(downloads).length);
+}
+
+export function useDownloadedBytes(): number {
+  return useDownloadsStore((downloads) => Object.values(downloads).reduce((sum, { bytes }) => sum + bytes, 0));
+}
