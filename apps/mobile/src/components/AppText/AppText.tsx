@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Platform, Text, type TextProps } from 'react-native';
+import { type ColorName, textStyle, type TextVariant, useTheme } from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** The BCP-47 tag of text from an article. It chooses the font, the direction and the screen reader's voice. */
+  language?: string;
+  centred?: boolean;
+}
+
+const languageProp = Platform.OS === 'web' ? 'lang' : 'accessibilityLanguage';
+
+export function AppText({
+  variant = 'body',
+  color = 'ink',
+  language,
+  centred,
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...(language && language !== 'und' && { [languageProp]: language })}
+      {...rest}
+      style={[textStyle(variant, language), { color: colors[color] }, centred && { textAlign: 'center' }, style]}
+    />
+  );
+}

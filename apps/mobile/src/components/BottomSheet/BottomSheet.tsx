@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Overlay, usePresence } from '../Overlay';
+import { useStyles } from './BottomSheet.styles';
+import { useDragToClose } from './useDragToClose';
+
+interface BottomSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Takes most of the screen, and leaves padding and scrolling to the list inside. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+export function BottomSheet({ visible, onClose, title, subtitle, tall, children }: BottomSheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const screen = useWindowDimensions();
+  const [height, setHeight] = useState(screen.height);
+  const presence = usePresence(visible);
+  const { progress } = presence;
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * height }] }));
+  const drag = useDragToClose(progress, height, onClose);
+  const tallStyle = screen.height / screen.fontScale < SHORT_SCREEN_HEIGHT ? styles.tallOnShortScreen : styles.tall;
+
+  return (
+    <Overlay presence={presence} label={title} onClose={onClose}>
+      <Animated.View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.sheet, tall && tallStyle, { paddingBottom: insets.bottom }, slide]}
+      >
+        <View {...drag}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="supporting" color="inkSoft">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton icon="close" label="Close" color="inkSoft" onPress={onClose} />
+          </View>
+        </View>
+        {tall ? (
+          children
+        ) : (
+          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        )}
+      </Animated.View>
+    </Overlay>
+  );
+}

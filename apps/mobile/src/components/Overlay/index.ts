@@ -1,0 +1,2 @@
+export * from './Overlay';
+export { usePresence } from './usePresence';

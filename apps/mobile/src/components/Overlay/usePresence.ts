@@ -1,0 +1,36 @@
+import { useEffect, useId, useState } from 'react';
+import { Easing, type SharedValue, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { joinOverlayLine, useOverlays } from '../../stores/overlays';
+
+export interface Presence {
+  /** True from an overlay's turn until it has finished leaving. */
+  shown: boolean;
+  leaving: boolean;
+  /** Runs from 0, away, to 1, in place. */
+  progress: SharedValue<number>;
+}
+
+const TRANSITION_MS = 280;
+
+export function usePresence(visible: boolean): Presence {
+  const id = useId();
+  const duration = useReducedMotion() ? 0 : TRANSITION_MS;
+  const progress = useSharedValue(0);
+  const shown = useOverlays(({ line }) => line[0] === id);
+  const [inLine, setInLine] = useState(visible);
+  if (visible && !inLine) setInLine(true);
+
+  useEffect(() => (inLine ? joinOverlayLine(id) : undefined), [id, inLine]);
+
+  useEffect(() => {
+    if (shown) progress.set(withTiming(visible ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
+  }, [shown, visible, duration, progress]);
+
+  useEffect(() => {
+    if (visible || !inLine) return undefined;
+    const timer = setTimeout(() => setInLine(false), duration);
+    return () => clearTimeout(timer);
+  }, [visible, inLine, duration]);
+
+  return { shown, leaving: !visible, progress };
+}

@@ -1,0 +1,9 @@
+import { spacing, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  large: { paddingTop: spacing.md },
+  titles: { flex: 1, padding: spacing.xs },
+  atGutter: { paddingLeft: spacing.md },
+}));

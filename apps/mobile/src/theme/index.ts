@@ -1,0 +1,8 @@
+export { type ColorName, type Tone, tones } from './colors';
+export { fontFiles } from './fontFiles';
+export { COLUMN_WIDTH, radii, spacing, TOUCH_SIZE } from './sizes';
+export { isRightToLeft, textStyle, type TextVariant } from './textStyles';
+export { themedStyles } from './themedStyles';
+export { ThemeRoot } from './ThemeRoot';
+export { useTheme } from './themes';
+export { useNavigationTheme } from './useNavigationTheme';

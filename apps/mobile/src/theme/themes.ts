@@ -1,0 +1,28 @@
+import { createContext, use } from 'react';
+import { type Colors, darkColors, lightColors } from './colors';
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Colors;
+  /** Values for `boxShadow`. */
+  shadows: Record<'button' | 'panel' | 'floating', string>;
+}
+
+export const themes: Record<Theme['scheme'], Theme> = {
+  light: {
+    scheme: 'light',
+    colors: lightColors,
+    shadows: { button: '0 1px 2px #3A28100F', panel: '0 2px 6px #3A28101A', floating: '0 8px 24px #3A281024' },
+  },
+  dark: {
+    scheme: 'dark',
+    colors: darkColors,
+    shadows: { button: '0 1px 2px #00000033', panel: '0 2px 6px #0000004D', floating: '0 8px 24px #00000080' },
+  },
+};
+
+export const ActiveTheme = createContext(themes.light);
+
+export function useTheme(): Theme {
+  return use(ActiveTheme);
+}
