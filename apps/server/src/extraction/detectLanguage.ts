@@ -1,0 +1,47 @@
+import { toLanguage, type Language } from '@earmark/contract';
+import { getLIDModel } from 'fasttext.wasm.js';
+
+const SAMPLES = 6;
+const SAMPLE_LENGTH = 400;
+// Below this the model is naming the nearest relative of a language it does not know.
+const MIN_CONFIDENCE = 0.4;
+
+const model = await (await getLIDModel()).load();
+
+/** The model takes Faroese for Icelandic or Norwegian, and Malay for Indonesian. Their spelling tells them apart. */
+const lookalikes: Partial<Record<Language, { own: RegExp; other: RegExp }>> = {
+  is: { own: /þ/g, other: /ø/g },
+  no: { own: /å/g, other: /ð/g },
+  id: {
+    own: /\b(karena|bahwa|saja|bisa|yaitu|uang|mau|berbeda|setelah|pemerintah|kantor|harus|berbagai|maupun|[a-z]+itas)\b/g,
+    other:
+      /\b(kerana|bahawa|sahaja|iaitu|wang|mahu|berbeza|selepas|hendaklah|pelbagai|mahupun|sebarang|tiada|daripada|[a-z]{3,}iti)\b/g,
+  },
+};
+
+/** Stretches from all over the text, so that a long quotation or abstract in another language does not decide. */
+function sampleOf(text: string): string {
+  if (text.length <= SAMPLES * SAMPLE_LENGTH) return text;
+  const stride = Math.floor(text.length / SAMPLES);
+  return Array.from({ length: SAMPLES }, (_, nth) => text.slice(nth * stride, nth * stride + SAMPLE_LENGTH)).join(' ');
+}
+
+/** The language of a text, or undefined when Earmark has no voice for it. */
+export function detectLanguage(text: string): Language | undefined {
+  const sample = sampleOf(text).toLowerCase().replace(/\s+/g, ' ');
+  const predictions = model.predict(sample, 3);
+  const guesses = Array.from({ length: predictions.size() }, (_, rank) => {
+    const [probability, label] = predictions.get(rank);
+    return { probability, language: toLanguage(label.replace('__label__', '')) };
+  });
+  predictions.delete();
+
+  const language = guesses[0]?.language;
+  // Bokmål and Nynorsk split the vote for Norwegian.
+  const confidence = guesses.reduce((sum, guess) => sum + (guess.language === language ? guess.probability : 0), 0);
+  if (!language || confidence < MIN_CONFIDENCE) return undefined;
+
+  const spelling = lookalikes[language];
+  const count = (pattern: RegExp): number => sample.match(pattern)?.length ?? 0;
+  return spelling && count(spelling.other) > count(spelling.own) ? undefined : language;
+}

@@ -1,0 +1,11 @@
+export const MAX_REDIRECTS = 10;
+/** For the whole fetch, redirects and body included. */
+export const FETCH_DEADLINE_MS = 20_000;
+/** Counted from when a thread takes the page up, so waiting in line costs nothing. */
+export const READING_DEADLINE_MS = 10_000;
+export const READING_HEAP_MB = 256;
+/** Browsers stop nesting elements at the same depth. */
+export const MAX_NESTING = 512;
+export const MAX_ELEMENTS = 150_000;
+export const MIN_WORDS = 50;
+export const MAX_WORDS = 100_000;

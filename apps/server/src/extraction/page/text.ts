@@ -1,0 +1,25 @@
+// Joiners stay, since they shape Arabic and Indic words.
+const invisible =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc\ufffd\p{Co}]|[^\P{Cc}\s]|(?<=[A-zÀ-ӿ])[\u200c\u200d]/gu;
+const printableAscii = /^[ -~\s]*$/;
+
+/** Text as it looks on screen: nothing invisible, accents composed, and single spaces. */
+export function tidy(text: string): string {
+  const visible =
+    printableAscii.test(text) && !text.includes('\ufeff') ? text : text.replace(invisible, '').normalize();
+  return visible.replace(/\s{2,}|[^\S ]/g, ' ');
+}
+
+/** Only the letters and digits, for comparing texts that are typeset differently. */
+export function essence(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '');
+}
+
+/** Length in Latin letters: a Chinese, Japanese or Korean character says about as much as three. */
+export function sizeOf(text: string): number {
+  return text.length + 2 * (text.match(/[\u3040-\u9fff\uac00-\ud7af]/g)?.length ?? 0);
+}
+
+export function endsSentence(text: string): boolean {
+  return /[.!?…。！？؟।]["'“”‘’«»」』)\]\s]*$/.test(text.slice(-6));
+}

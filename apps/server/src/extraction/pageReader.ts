@@ -1,0 +1,55 @@
+import { Refusal } from '@earmark/contract';
+import { Piscina } from 'piscina';
+import { siblingProgram } from '../platform/siblingProgram';
+import { fetchPage } from './fetching/fetchPage';
+import { createGuardedAgent } from './fetching/guardedAgent';
+import { READING_DEADLINE_MS, READING_HEAP_MB } from './limits';
+import type { PageReader } from './pageReading';
+import type { ReadingOutcome, ReadingTask } from './readingThread';
+
+interface PageReaderOptions {
+  /** Non-public IP ranges and ip:port pairs that may be fetched. */
+  allowedAddresses: readonly string[];
+  readingDeadlineMs?: number;
+}
+
+function explainExhaustion(error: NodeJS.ErrnoException): never {
+  throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('PAGE_TOO_COMPLEX', { cause: error }) : error;
+}
+
+/** On Node 20, importing tsx registers it on the main thread only. */
+function typeScriptLoader(): string[] {
+  const source = `import { register } from ${JSON.stringify(import.meta.resolve('tsx/esm/api'))}; register();`;
+  return ['--import', `data:text/javascript,${encodeURIComponent(source)}`];
+}
+
+export function createPageReader({
+  allowedAddresses,
+  readingDeadlineMs = READING_DEADLINE_MS,
+}: PageReaderOptions): PageReader {
+  const dispatcher = createGuardedAgent(allowedAddresses);
+  const { path, execArgv } = siblingProgram(import.meta.url, 'readingThread');
+  // One thread stays warm. Others start only while it is busy, and soon give their memory back.
+  const threads = new Piscina<ReadingTask, ReadingOutcome>({
+    filename: path,
+    execArgv: execArgv.length > 0 ? typeScriptLoader() : [],
+    minThreads: 1,
+    maxThreads: 3,
+    idleTimeout: 5000,
+    resourceLimits: { maxOldGenerationSizeMb: READING_HEAP_MB, maxYoungGenerationSizeMb: 24 },
+  });
+
+  return {
+    async read({ url, html, signal }) {
+      const page = html === undefined ? await fetchPage(url, { dispatcher, signal }) : { url, html };
+      const outcome = await threads.run({ page, deadlineMs: readingDeadlineMs }).catch(explainExhaustion);
+      // Aborting the task itself would cost the warm thread.
+      signal?.throwIfAborted();
+      if ('refused' in outcome) throw new Refusal(outcome.refused);
+      return outcome;
+    },
+    async close() {
+      await Promise.all([dispatcher.destroy(), threads.destroy()]);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { MAX_PAGE_BYTES, Refusal } from '@earmark/contract';
+import { decodeBuffer } from 'encoding-sniffer';
+import { writeSsml } from '../narration/writeSsml';
+import { extractArticle } from './article/extractArticle';
+import { countWords } from './countWords';
+import { detectLanguage } from './detectLanguage';
+import type { FetchedPage } from './fetching/fetchPage';
+import { MAX_WORDS, MIN_WORDS } from './limits';
+import type { ReadPage } from './pageReading';
+
+export type RawPage = FetchedPage | { url: string; html: string };
+
+export function decodePage({ bytes, charset }: Omit<FetchedPage, 'url'>): string {
+  return decodeBuffer(Buffer.from(bytes), {
+    transportLayerEncodingLabel: charset,
+    maxBytes: 65536,
+    defaultEncoding: 'utf-8',
+  });
+}
+
+/** Turns a page into an article that is ready to be spoken, or throws the Refusal that says why not. */
+export function readPage(page: RawPage): ReadPage {
+  if ('html' in page && Buffer.byteLength(page.html) > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
+  const article = extractArticle('html' in page ? page.html : decodePage(page), page.url);
+  const { title, blocks } = article;
+  const text = blocks.map((block) => block.text).join(' ');
+
+  const wordCount = countWords(text, MAX_WORDS);
+  if (wordCount < MIN_WORDS) throw new Refusal('UNREADABLE_PAGE');
+  if (wordCount > MAX_WORDS) throw new Refusal('ARTICLE_TOO_LONG');
+
+  const language = detectLanguage(text);
+  if (!language) throw new Refusal('UNSUPPORTED_LANGUAGE');
+
+  return { ...article, finalUrl: page.url, language, wordCount, ssml: writeSsml({ title, blocks, language }) };
+}
