@@ -1,0 +1,33 @@
+import type { Language } from '@earmark/contract';
+
+/** What a voice says when a listener tries it. No sentence depends on the speaker's gender. */
+export const previewTexts: Record<Language, string> = {
+  ar: 'مَرْحَبًا، هَذَا صَوْتِي. يُمْكِنُنِي قِرَاءَةُ الْمَقَالَاتِ فِي أَيِّ وَقْتٍ وَفِي أَيِّ مَكَانٍ.',
+  zh: '你好，这是我的声音。保存一篇文章，无论你走到哪里，我都可以读给你听。',
+  cs: 'Dobrý den, takto zní můj hlas. Uložte si článek a já vám ho přečtu, ať jste kdekoli.',
+  da: 'Hej, sådan lyder min stemme. Gem en artikel, så læser jeg den højt for dig, uanset hvor du er.',
+  nl: 'Hallo, zo klinkt mijn stem. Bewaar een artikel en ik lees het je voor, waar je ook bent.',
+  en: 'Hello, this is how I sound. Save an article, and I will read it to you wherever you go.',
+  fi: 'Hei, tältä ääneni kuulostaa. Tallenna artikkeli, niin luen sen sinulle, missä ikinä oletkin.',
+  fr: 'Bonjour, voici ma voix. Enregistrez un article et je vous le lirai, où que vous soyez.',
+  de: 'Hallo, so klingt meine Stimme. Speichere einen Artikel, und ich lese ihn dir vor, wo immer du bist.',
+  el: 'Γεια σας, αυτή είναι η φωνή μου. Αποθηκεύστε ένα άρθρο και θα σας το διαβάσω, όπου κι αν βρίσκεστε.',
+  hi: 'नमस्ते, यह मेरी आवाज़ है। कोई भी लेख सहेजिए और जहाँ चाहें, उसे मेरी आवाज़ में सुनिए।',
+  hu: 'Üdvözlöm, ez az én hangom. Mentsen el egy cikket, és felolvasom Önnek, bárhol is jár.',
+  is: 'Halló, svona hljómar röddin mín. Vistaðu grein og ég les hana fyrir þig, hvar sem þú ert.',
+  id: 'Halo, seperti inilah suara saya. Simpan sebuah artikel, dan saya akan membacakannya untuk Anda.',
+  it: 'Ciao, questa è la mia voce. Salva un articolo e te lo leggerò, ovunque tu sia.',
+  ja: 'こんにちは、これが私の声です。記事を保存すれば、いつでもどこでも読み上げます。',
+  ko: '안녕하세요, 제 목소리입니다. 기사를 저장하시면 언제 어디서나 읽어 드릴게요.',
+  no: 'Hei, slik høres stemmen min ut. Lagre en artikkel, så leser jeg den for deg, uansett hvor du er.',
+  pl: 'Dzień dobry, tak brzmi mój głos. Zapisz artykuł, a przeczytam ci go, gdziekolwiek jesteś.',
+  pt: 'Olá, esta é a minha voz. Salve um artigo e eu o leio para você, onde quer que esteja.',
+  ro: 'Bună ziua, aceasta este vocea mea. Salvează un articol și ți-l voi citi, oriunde te-ai afla.',
+  ru: 'Здравствуйте, так звучит мой голос. Сохраните статью, и я прочитаю её вам, где бы вы ни были.',
+  sk: 'Dobrý deň, takto znie môj hlas. Uložte si článok a ja vám ho prečítam, nech ste kdekoľvek.',
+  es: 'Hola, así suena mi voz. Guarda un artículo y te lo leeré, estés donde estés.',
+  sv: 'Hej, så här låter min röst. Spara en artikel, så läser jag upp den för dig, var du än är.',
+  tr: 'Merhaba, bu benim sesim. Bir makale kaydedin, nerede olursanız olun size okuyayım.',
+  uk: 'Вітаю, так звучить мій голос. Збережіть статтю, і я прочитаю її вам, де б ви не були.',
+  vi: 'Xin chào, đây là giọng nói của tôi. Hãy lưu một bài viết, tôi sẽ đọc cho bạn nghe ở bất cứ đâu.',
+};

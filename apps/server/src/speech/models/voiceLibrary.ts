@@ -1,0 +1,146 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { Refusal, type VoiceDetails } from '@earmark/contract';
+import type { SpeechSettings } from '../../platform/settings';
+import { catalogue } from '../catalogue/catalogue';
+import type { CatalogueVoice, ModelSource, Repository } from '../catalogue/catalogueVoice';
+import { offerVoices } from '../catalogue/offer';
+import type { VoiceRecipe } from '../engines/engine';
+import { RepositoryCopy, type ProgressListener } from './repositoryCopy';
+
+type ModelSettings = Pick<SpeechSettings, 'MODEL_HUB_URL' | 'MODELS_DIR'>;
+
+interface Log {
+  warn(details: { err?: unknown; repository?: string; voiceId?: string }, message: string): void;
+}
+
+const LONGEST_WAIT_FOR_HUB_MS = 3000;
+const voicesById = new Map(catalogue.map((voice) => [voice.details.id, voice]));
+const sources = catalogue.flatMap((voice) => voice.source ?? []);
+
+/** The voices that this machine has or can get, and their files. */
+export class VoiceLibrary {
+  private readonly copies = new Map<Repository, RepositoryCopy>();
+  private readonly withdrawn = new Set<CatalogueVoice>();
+  private readonly repairs = new Map<string, Promise<boolean>>();
+  private readonly listeners: (() => void)[] = [];
+  private offered: VoiceDetails[] = [];
+
+  constructor(
+    private readonly settings: ModelSettings,
+    private readonly log: Log,
+  ) {
+    this.review();
+  }
+
+  async consultHub(): Promise<void> {
+    await Promise.all(Array.from(this.copies.values(), (copy) => copy.consultHub()));
+  }
+
+  /** Standard voices first. */
+  list(): VoiceDetails[] {
+    return this.offered;
+  }
+
+  onChange(listener: () => void): void {
+    this.listeners.push(listener);
+  }
+
+  isInstalled(voiceId: string): boolean {
+    const { source } = this.find(voiceId);
+    return !source || this.copyOf(source).holds(source);
+  }
+
+  /** Downloads the voice on first need. Refuses with VOICE_UNAVAILABLE if that fails, and stops offering it. */
+  async recipe(voiceId: string, onProgress?: ProgressListener): Promise<VoiceRecipe> {
+    const voice = this.find(voiceId);
+    const { source, details, speaker, dialect, rate } = voice;
+    if (source && this.isObtainable(voice)) await this.copyOf(source).fetch(source, onProgress);
+    if (!this.isObtainable(voice)) {
+      this.review();
+      throw new Refusal('VOICE_UNAVAILABLE');
+    }
+    const model = source ? this.copyOf(source).locate(source.model) : details.engine;
+    const { engine, quality } = this.offered.find(({ id }) => id === voiceId) ?? details;
+    return { engine, quality, model, speaker, dialect, rate };
+  }
+
+  /**
+   * For a voice that failed. True means that a damaged file was fetched again, so it deserves another try.
+   * Otherwise the voice is withdrawn, with every voice of its model when the model is at fault.
+   */
+  async repair(voiceId: string, fault: 'model' | 'speaker' = 'model'): Promise<boolean> {
+    const voice = this.find(voiceId);
+    const { source } = voice;
+    if (!source) return false;
+    if (await this.fetchAgain(voiceId, source)) return true;
+    const failed = fault === 'model' ? catalogue.filter((other) => sharesModel(other.source, source)) : [voice];
+    for (const other of failed) this.withdrawn.add(other);
+    this.log.warn({ voiceId }, 'A voice does not speak and is withdrawn');
+    this.review();
+    return false;
+  }
+
+  close(): void {
+    for (const copy of this.copies.values()) copy.close();
+  }
+
+  private fetchAgain(voiceId: string, source: ModelSource): Promise<boolean> {
+    const running = this.repairs.get(voiceId);
+    if (running) return running;
+    const copy = this.copyOf(source);
+    copy.distrust(source);
+    const repair = copy.fetch(source).finally(() => this.repairs.delete(voiceId));
+    this.repairs.set(voiceId, repair);
+    return repair;
+  }
+
+  private find(voiceId: string): CatalogueVoice {
+    const voice = voicesById.get(voiceId);
+    if (!voice) throw new Refusal('VOICE_UNAVAILABLE');
+    return voice;
+  }
+
+  private isObtainable(voice: CatalogueVoice): boolean {
+    return !voice.source || (!this.withdrawn.has(voice) && this.copyOf(voice.source).canSupply(voice.source));
+  }
+
+  private review(): void {
+    const offered = offerVoices(catalogue.filter((voice) => this.isObtainable(voice)));
+    if (isDeepStrictEqual(offered, this.offered)) return;
+    this.offered = offered;
+    for (const listener of this.listeners) listener();
+  }
+
+  private copyOf({ repository }: ModelSource): RepositoryCopy {
+    const copy =
+      this.copies.get(repository) ??
+      new RepositoryCopy({
+        repository,
+        cards: sources.flatMap((source) => source.retrained?.card ?? []),
+        settings: this.settings,
+        onHubFound: () => {
+          // What was withdrawn while the hub was away can now be fetched again.
+          for (const voice of this.withdrawn) if (voice.source?.repository === repository) this.withdrawn.delete(voice);
+          this.review();
+        },
+        onHubLost: (err) => {
+          this.log.warn({ err, repository: repository.name }, 'Voices cannot be downloaded for now');
+          this.review();
+        },
+      });
+    this.copies.set(repository, copy);
+    return copy;
+  }
+}
+
+function sharesModel(one: ModelSource | undefined, other: ModelSource): boolean {
+  return one?.repository === other.repository && one.model === other.model;
+}
+
+/** A slow hub holds up the start only briefly: its voices are announced as a change when it answers. */
+export async function openVoiceLibrary(settings: ModelSettings, log: Log): Promise<VoiceLibrary> {
+  const library = new VoiceLibrary(settings, log);
+  await Promise.race([library.consultHub(), pause(LONGEST_WAIT_FOR_HUB_MS, undefined, { ref: false })]);
+  return library;
+}
