@@ -1,0 +1,32 @@
+import type { SpokenRun } from '../../narration/utterance';
+import type { VoiceRecipe } from '../engines/engine';
+import type { Sound } from '../sound/frames';
+
+/** A process that is asked for one more model drops the one it used least recently. */
+export const MODELS_PER_PROCESS = 3;
+
+export interface SpeechRequest {
+  recipe: VoiceRecipe;
+  runs: SpokenRun[];
+  /** Someone is waiting in silence, so the process sets its other request aside for this one. */
+  urgent: boolean;
+}
+
+export interface Spoken extends Sound {
+  /** The time it took on one core, without loading the model. */
+  busySec: number;
+}
+
+export type Command =
+  | { type: 'speak'; id: number; request: SpeechRequest }
+  | { type: 'cancel'; id: number }
+  | { type: 'unload'; model: string };
+
+export type Outcome = { spoken: Spoken } | { failure: string };
+
+export interface Reply {
+  id: number;
+  outcome: Outcome;
+  loadedModels: string[];
+  memoryBytes: number;
+}

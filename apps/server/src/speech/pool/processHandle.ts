@@ -1,0 +1,105 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { siblingProgram } from '../../platform/siblingProgram';
+import { MODELS_PER_PROCESS, type Command, type Reply, type SpeechRequest, type Spoken } from './messages';
+
+export interface ProcessLimits {
+  /** A process that has work and says nothing for this long is taken to hang. */
+  silenceMs: number;
+  memoryBytes: number;
+}
+
+/** The process ended before it answered, so another one can be asked. */
+export class ProcessLost extends Error {}
+
+interface Pending {
+  urgent: boolean;
+  resolve: (spoken: Spoken) => void;
+  reject: (error: Error) => void;
+}
+
+/** The server's side of one speech process. */
+export class ProcessHandle {
+  /** Resolves with the cause once the process is gone. */
+  readonly ended: Promise<string>;
+  private readonly child: ChildProcess;
+  private readonly pending = new Map<number, Pending>();
+  private loadedModels: string[] = [];
+  private requests = 0;
+  private endCause: string | undefined;
+  private watchdog: NodeJS.Timeout | undefined;
+
+  constructor(private readonly limits: ProcessLimits) {
+    const { path, execArgv } = siblingProgram(import.meta.url, 'speechProcess');
+    this.child = fork(path, { execArgv, serialization: 'advanced', stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    this.child.on('message', (reply: Reply) => this.receive(reply));
+    this.ended = new Promise<string>((resolve) => {
+      this.child.on('error', (error) => resolve(error.message));
+      this.child.on('exit', (code, signal) => resolve(signal ?? `exit code ${code}`));
+    }).then((cause) => this.abandonPending(cause));
+  }
+
+  get idle(): boolean {
+    return !this.endCause && this.pending.size === 0;
+  }
+
+  get interruptible(): boolean {
+    return !this.endCause && ![...this.pending.values()].some(({ urgent }) => urgent);
+  }
+
+  holds(model: string): boolean {
+    return this.loadedModels.includes(model);
+  }
+
+  hasRoomFor(model: string): boolean {
+    return this.holds(model) || this.loadedModels.length < MODELS_PER_PROCESS;
+  }
+
+  speak(request: SpeechRequest, signal?: AbortSignal): Promise<Spoken> {
+    if (this.endCause) return Promise.reject(new ProcessLost(this.endCause));
+    const id = this.requests++;
+    const cancel = (): void => this.send({ type: 'cancel', id });
+    signal?.addEventListener('abort', cancel);
+    return new Promise<Spoken>((resolve, reject) => {
+      this.pending.set(id, { urgent: request.urgent, resolve, reject });
+      this.send({ type: 'speak', id, request });
+      this.watch();
+    }).finally(() => signal?.removeEventListener('abort', cancel));
+  }
+
+  unload(model: string): void {
+    this.send({ type: 'unload', model });
+  }
+
+  kill(cause: string): void {
+    this.endCause ??= cause;
+    this.child.kill('SIGKILL');
+  }
+
+  private send(command: Command): void {
+    this.child.send(command, (error) => error && this.kill(error.message));
+  }
+
+  private receive({ id, outcome, loadedModels, memoryBytes }: Reply): void {
+    const pending = this.pending.get(id);
+    this.pending.delete(id);
+    this.loadedModels = loadedModels;
+    this.watch();
+    if (memoryBytes > this.limits.memoryBytes) this.endCause ??= 'past its memory ceiling';
+    if (this.endCause && this.pending.size === 0) this.kill(this.endCause);
+    if ('spoken' in outcome) pending?.resolve(outcome.spoken);
+    else pending?.reject(new Error(outcome.failure));
+  }
+
+  private watch(): void {
+    clearTimeout(this.watchdog);
+    if (this.pending.size > 0) this.watchdog = setTimeout(() => this.kill('not answering'), this.limits.silenceMs);
+  }
+
+  private abandonPending(cause: string): string {
+    this.endCause ??= cause;
+    clearTimeout(this.watchdog);
+    for (const { reject } of this.pending.values()) reject(new ProcessLost(this.endCause));
+    this.pending.clear();
+    return this.endCause;
+  }
+}

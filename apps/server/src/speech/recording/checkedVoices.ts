@@ -1,0 +1,90 @@
+import { Refusal, type Language } from '@earmark/contract';
+import type { Logger } from 'pino';
+import { previewTexts } from '../catalogue/previews';
+import type { VoiceRecipe } from '../engines/engine';
+import type { VoiceLibrary } from '../models/voiceLibrary';
+import type { SpeechRequest, Spoken } from '../pool/messages';
+import type { SpeechPool, Ticket } from '../pool/speechPool';
+import { shortestSpokenSec } from '../pool/spokenLength';
+
+/** How far the length of a sound voice's speech can be from our guess at it. */
+const PLAUSIBLE_LENGTH = { least: 0.3, most: 5 };
+
+export interface CheckedVoice {
+  id: string;
+  recipe: VoiceRecipe;
+  language: Language;
+}
+
+/** One short sentence in the voice's language. */
+export function trialRequest({ recipe, language }: CheckedVoice): SpeechRequest {
+  const [first] = new Intl.Segmenter(language, { granularity: 'sentence' }).segment(previewTexts[language]);
+  return { recipe, runs: [{ text: first?.segment ?? '', emphasised: false }], urgent: true };
+}
+
+/** Hears each model speak before its first use and after any failure, and has a faulty one repaired or withdrawn. */
+export class CheckedVoices {
+  private readonly checks = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly library: Pick<VoiceLibrary, 'list' | 'recipe' | 'repair'>,
+    private readonly pool: Pick<SpeechPool, 'speak' | 'unload' | 'closed'>,
+    private readonly log: Pick<Logger, 'warn'>,
+  ) {}
+
+  async open(voiceId: string): Promise<CheckedVoice> {
+    const language = this.library.list().find(({ id }) => id === voiceId)?.language;
+    if (!language) throw new Refusal('VOICE_UNAVAILABLE');
+    const voice = { id: voiceId, language, recipe: await this.library.recipe(voiceId) };
+    await this.checked(voice);
+    return voice;
+  }
+
+  async speak(voice: CheckedVoice, speech: Omit<SpeechRequest, 'recipe'>, ticket: Ticket): Promise<Spoken> {
+    const { recipe } = voice;
+    const trusted = this.checks.get(recipe.model);
+    try {
+      return await this.pool.speak({ ...speech, recipe }, ticket);
+    } catch (error) {
+      if (ticket.signal?.aborted) throw error;
+      if (this.checks.get(recipe.model) === trusted) this.checks.delete(recipe.model);
+      await this.checked(voice);
+      return this.pool.speak({ ...speech, recipe }, ticket);
+    }
+  }
+
+  private checked(voice: CheckedVoice): Promise<void> {
+    const { model } = voice.recipe;
+    const check =
+      this.checks.get(model) ??
+      this.checkOrRepair(voice).catch((error: unknown) => {
+        this.checks.delete(model);
+        throw error;
+      });
+    this.checks.set(model, check);
+    return check;
+  }
+
+  private async checkOrRepair(voice: CheckedVoice): Promise<void> {
+    try {
+      await this.hear(trialRequest(voice));
+    } catch (error) {
+      if (this.pool.closed) throw error;
+      this.log.warn({ voiceId: voice.id, err: error }, 'A voice failed its spoken check');
+      const repaired = await this.library.repair(voice.id);
+      this.pool.unload(voice.recipe.model);
+      if (!repaired) throw new Refusal('VOICE_UNAVAILABLE', { cause: error });
+      // A second failure finds the files sound, and so withdraws the voice.
+      await this.checkOrRepair(voice);
+    }
+  }
+
+  private async hear(request: SpeechRequest): Promise<void> {
+    const { samples, sampleRate } = await this.pool.speak(request, { accountId: 'checks', dueSec: 0 });
+    const seconds = samples.length / sampleRate;
+    const ratio = seconds / shortestSpokenSec(request.runs);
+    if (ratio < PLAUSIBLE_LENGTH.least || ratio > PLAUSIBLE_LENGTH.most) {
+      throw new Error(`A short sentence gave ${seconds.toFixed(1)} s of sound`);
+    }
+  }
+}

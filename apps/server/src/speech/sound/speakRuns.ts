@@ -1,0 +1,35 @@
+import type { SpokenRun } from '../../narration/utterance';
+import type { Engine, VoiceRecipe } from '../engines/engine';
+import type { PacedEngine, PacedRun, PacedSpeech } from '../engines/pacedEngine';
+import { cutIntoFrames, type Sound } from './frames';
+import { levelFrames } from './loudness';
+import { trimSilence } from './silence';
+
+const EMPHASIS_STRETCH = 1.14;
+
+/** For engines with one rate per call: the whole takes as long as its runs should, and they are placed by length. */
+async function speakEvenly(engine: Engine, runs: PacedRun[], recipe: VoiceRecipe): Promise<PacedSpeech> {
+  const text = runs.map((run) => run.text).join('');
+  const stretch = runs.reduce((sum, run) => sum + run.text.length * run.stretch, 0) / text.length;
+  const samples = await engine.speak(text, { ...recipe, rate: recipe.rate / stretch });
+  let characters = 0;
+  return { samples, runEnds: runs.map((run) => ((characters += run.text.length) / text.length) * samples.length) };
+}
+
+/** Speaks an utterance in one breath, which keeps its melody whole, with emphasised runs slower and louder. */
+export async function speakRuns(
+  engine: Engine & Partial<PacedEngine>,
+  runs: SpokenRun[],
+  recipe: VoiceRecipe,
+): Promise<Sound> {
+  const paced = runs.map(({ text, emphasised }) => ({ text, stretch: emphasised ? EMPHASIS_STRETCH : 1 }));
+  const { samples, runEnds } = await (engine.speakPaced?.(paced, recipe) ?? speakEvenly(engine, paced, recipe));
+  const { sampleRate } = engine;
+  const frames = cutIntoFrames(
+    { samples, sampleRate },
+    (sample) => runs[runEnds.findIndex((end) => sample < end)]?.emphasised ?? false,
+  );
+  if (frames.some((frame) => !Number.isFinite(frame.power)))
+    throw new Error('The model gave samples that are not numbers');
+  return { samples: levelFrames(trimSilence(frames)), sampleRate };
+}
