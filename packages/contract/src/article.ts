@@ -40,7 +40,11 @@ export const textBlockSchema = z.object({
 });
 export type TextBlock = z.infer<typeof textBlockSchema>;
 
-export const articleWithTextSchema = articleSchema.extend({ text: z.string(), blocks: z.array(textBlockSchema) });
+export const articleWithTextSchema = articleSchema.extend({
+  text: z.string(),
+  blocks: z.array(textBlockSchema),
+  spokenVoiceIds: z.array(z.string()).describe('Voices whose audio exists, so choosing them costs nothing'),
+});
 export type ArticleWithText = z.infer<typeof articleWithTextSchema>;
 
 export const articleChangesSchema = z.object({

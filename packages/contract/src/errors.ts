@@ -27,6 +27,7 @@ export const errorMessages = {
 
   SIGN_IN_FAILED: "Couldn't sign you in. Please try again",
   WRONG_CODE: 'That code is wrong or has expired',
+  MAIL_UNAVAILABLE: "This server can't send sign-in codes",
   UNAUTHORIZED: 'Please sign in again',
 
   BILLING_UNAVAILABLE: "Subscriptions aren't available right now",

@@ -1,0 +1,30 @@
+import { Refusal } from '@earmark/contract';
+import { createRemoteJWKSet, jwtVerify } from 'jose';
+import { z } from 'zod';
+import type { Settings } from '../platform/settings';
+
+export interface GoogleIdentity {
+  googleSub: string;
+  email: string;
+  emailVerified: boolean;
+}
+
+const claimsSchema = z.object({ sub: z.string().min(1), email: z.string(), email_verified: z.boolean().catch(false) });
+
+export function createGoogleVerifier(settings: Settings): (idToken: string) => Promise<GoogleIdentity> {
+  const keys = createRemoteJWKSet(new URL(settings.GOOGLE_KEYS_URL));
+  return async (idToken) => {
+    try {
+      const { payload } = await jwtVerify(idToken, keys, {
+        algorithms: ['RS256'],
+        issuer: settings.GOOGLE_ISSUERS,
+        audience: settings.GOOGLE_CLIENT_IDS,
+        requiredClaims: ['exp'],
+      });
+      const claims = claimsSchema.parse(payload);
+      return { googleSub: claims.sub, email: claims.email, emailVerified: claims.email_verified };
+    } catch (cause) {
+      throw new Refusal('SIGN_IN_FAILED', { cause });
+    }
+  };
+}

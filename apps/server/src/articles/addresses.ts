@@ -1,0 +1,35 @@
+import { unescape } from 'node:querystring';
+import { domainToUnicode } from 'node:url';
+import normalizeUrl from 'normalize-url';
+import { digest } from '../platform/digests';
+
+const trackingParameters = [
+  /^(utm|mtm|pk|mc|hsa|oly|vero|itm|at|wt|ns)[_.]/i,
+  /^(fb|g|d|ms|tw|tt|y|ys|ir)clk?id$/i,
+  /^(gbraid|wbraid|gclsrc|gad_source|gad_campaignid|srsltid|_ga|_gl|_hsenc|_hsmi|mkt_tok|li_fat_id|igshid|igsh|mibextid)$/i,
+  /^(ref_src|ref_url|cmpid|cmp|intcmp|icid|ncid|ocid|smid|smtyp|xtor|s_cid|sr_share|ck_subscriber_id|guccounter|guce_referrer\w*)$/i,
+];
+
+/** An address without tracking parameters, fragment, credentials or upper case in the host. */
+export function plainAddress(address: string): string {
+  return normalizeUrl(address, {
+    removeQueryParameters: trackingParameters,
+    // A fragment that is a path, as in example.com/#/story, picks the page.
+    stripHash: !/#!?\//.test(address),
+    stripWWW: false,
+    removeTrailingSlash: false,
+    removeSingleSlash: false,
+  });
+}
+
+/** Equal for addresses that are certainly the same page, and short enough to index. */
+export function addressKey(address: string): string {
+  return digest(plainAddress(address));
+}
+
+/** Stands in for the title until the page has been read. */
+export function readableAddress(address: string): string {
+  const { hostname, pathname } = new URL(address);
+  const path = unescape(pathname).replace(/\p{C}|\/$/gu, '');
+  return domainToUnicode(hostname).replace(/^www\./, '') + path;
+}

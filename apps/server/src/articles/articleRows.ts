@@ -1,0 +1,41 @@
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { AccountChange } from '../platform/accountChange';
+import { firstOrNotFound } from '../platform/database/database';
+import { articles, users, type ArticleRow } from '../platform/schema';
+
+export function inPlaylistOf(userId: string): SQL | undefined {
+  return and(eq(articles.userId, userId), isNull(articles.deletedAt));
+}
+
+export async function ownArticle({ tx, user }: AccountChange, articleId: string): Promise<ArticleRow> {
+  return firstOrNotFound(
+    await tx
+      .select()
+      .from(articles)
+      .where(and(inPlaylistOf(user.id), eq(articles.id, articleId))),
+  );
+}
+
+export async function nextRevision({ tx, user }: AccountChange): Promise<number> {
+  const rows = await tx
+    .update(users)
+    .set({ revision: sql`${users.revision} + 1` })
+    .where(eq(users.id, user.id))
+    .returning({ revision: users.revision });
+  return firstOrNotFound(rows).revision;
+}
+
+/** The one way to change an article, so that sync sees every change. Setting `savedAt` moves it to the top. */
+export async function updateArticle(
+  change: AccountChange,
+  articleId: string,
+  fields: Partial<ArticleRow>,
+): Promise<ArticleRow> {
+  const revision = await nextRevision(change);
+  const rows = await change.tx
+    .update(articles)
+    .set({ ...fields, revision, savedRevision: fields.savedAt && revision, updatedAt: change.now })
+    .where(and(inPlaylistOf(change.user.id), eq(articles.id, articleId)))
+    .returning();
+  return firstOrNotFound(rows);
+}

@@ -1,0 +1,41 @@
+import type { Audio } from '@earmark/contract';
+import { signedAddress, signPath } from '../http/signedAddresses';
+import type { AudioRow } from '../platform/schema';
+import type { Services } from '../platform/services';
+
+export const fileRoute = (audioId: string): string => `/audio/${audioId}/file`;
+export const streamRoute = (audioId: string, take: number | string): string => `/audio/${audioId}/stream/${take}`;
+
+export function isComplete(audio: Pick<AudioRow, 'storagePath'>): boolean {
+  return audio.storagePath !== null;
+}
+
+/** Never promises a second that a growing audio does not have yet. */
+export function wholeSeconds(audio: Pick<AudioRow, 'storagePath' | 'durationSec'>): number {
+  return isComplete(audio) ? Math.round(audio.durationSec) : Math.floor(audio.durationSec);
+}
+
+// The signature is a folder, so that the playlist's relative segment names inherit it.
+function streamAddress(services: Services, { id, take }: AudioRow): string {
+  const route = streamRoute(id, take);
+  return `${services.settings.PUBLIC_URL}${route}/${signPath(services, route)}/index.m3u8`;
+}
+
+export function toAudio(services: Services, row: AudioRow): Audio {
+  const { id, articleId, voiceId, bytes, take } = row;
+  const complete = isComplete(row);
+  return {
+    id,
+    articleId,
+    voiceId,
+    complete,
+    durationSec: wholeSeconds(row),
+    bytes,
+    streamUrl: row.playable ? streamAddress(services, row) : null,
+    fileUrl: complete ? signedAddress(services, fileRoute(id)) : null,
+    expectedSec: complete ? wholeSeconds(row) : Math.ceil(row.expectedSec),
+    pace: complete ? null : row.pace,
+    // The first take is not a fresh start, so it looks the same before and after a worker begins it.
+    take: Math.max(1, take),
+  };
+}

@@ -1,0 +1,50 @@
+import { minimumLeadSec, Refusal, SEGMENT_SEC } from '@earmark/contract';
+import { readSsml } from '../../narration/readSsml';
+import { isGone } from '../../platform/accountChange';
+import type { AudioJob } from '../../platform/jobs/jobKinds';
+import type { Services } from '../../platform/services';
+import type { SpeechService } from '../../speech/speechService';
+import { audioFolder, takeFolder } from '../audioPaths';
+import { failAudio } from '../discardAudio';
+import { GrowingAudio } from './growingAudio';
+import { LengthForecast } from './lengthForecast';
+import { beginTake, type Take } from './takes';
+
+/** Segments run a little over their length, and the encoder holds back a few frames. */
+const OPENING_MARGIN_SEC = 0.3;
+
+async function record(services: Services, speech: SpeechService, take: Take, signal: AbortSignal): Promise<void> {
+  const { voiceId, userId: accountId, expectedSec } = take.audio;
+  const utterances = readSsml(take.ssml);
+  const openingSegments = Math.ceil(minimumLeadSec(SEGMENT_SEC, take.listenerSpeed) / SEGMENT_SEC);
+  const openingSec = openingSegments * SEGMENT_SEC + OPENING_MARGIN_SEC;
+  const places = utterances.map(({ place }) => place);
+
+  const growing = new GrowingAudio(services, take, new LengthForecast(places, expectedSec));
+  for await (const stretch of speech.record({ voiceId, utterances, accountId, openingSec, signal })) {
+    await growing.add(stretch);
+  }
+  await growing.finish();
+}
+
+export async function speakAudio(
+  services: Services,
+  speech: SpeechService,
+  job: AudioJob,
+  signal: AbortSignal,
+): Promise<void> {
+  let take: Take | undefined;
+  try {
+    take = await beginTake(services, job);
+    if (take) await record(services, speech, take, signal);
+  } catch (error) {
+    if (isGone(error)) {
+      // A part may have been written after the deletion's own clean-up.
+      await services.files.removeFolder(take ? takeFolder(take.audio) : audioFolder({ ...job, id: job.audioId }));
+      return;
+    }
+    if (signal.aborted || !(error instanceof Refusal)) throw error;
+    services.log.error({ ...job, code: error.code, err: error }, 'audio failed');
+    await failAudio(services, job, error.code);
+  }
+}

@@ -1,0 +1,62 @@
+import { eq } from 'drizzle-orm';
+import { ownArticle } from '../../articles/articleRows';
+import { settleQuota } from '../../billing/quota';
+import { changeAccount } from '../../platform/accountChange';
+import { firstOrNotFound } from '../../platform/database/database';
+import type { AudioJob } from '../../platform/jobs/jobKinds';
+import { articleTexts, audioParts, audios, type AudioPartRow, type AudioRow } from '../../platform/schema';
+import type { Services } from '../../platform/services';
+import { partsFolder, takeFolder } from '../audioPaths';
+import { findAudio } from '../audioRows';
+import { isComplete, wholeSeconds } from '../audioView';
+import { makeCurrent } from '../orderAudio';
+
+/** Lets requests that have just looked up a part finish reading it. */
+const PARTS_LINGER_SEC = 3;
+
+export interface Take {
+  audio: AudioRow;
+  ssml: string;
+  listenerSpeed: number;
+}
+
+/** Starts speaking from the top, disowning whatever an interrupted take left. Gives nothing for finished audio. */
+export function beginTake(services: Services, { userId, audioId }: AudioJob): Promise<Take | undefined> {
+  return changeAccount(services, userId, async ({ tx, jobs, user }) => {
+    const earlier = await findAudio(tx, { id: audioId });
+    if (isComplete(earlier)) return undefined;
+    if (earlier.take > 0) {
+      await tx.delete(audioParts).where(eq(audioParts.audioId, audioId));
+      await jobs.send(tx, 'remove-files', { folder: takeFolder(earlier) });
+    }
+    const fresh = { take: earlier.take + 1, playable: false, durationSec: 0, bytes: 0, segmentCount: 0 };
+    await tx.update(audios).set(fresh).where(eq(audios.id, audioId));
+    const { ssml } = firstOrNotFound(
+      await tx
+        .select({ ssml: articleTexts.ssml })
+        .from(articleTexts)
+        .where(eq(articleTexts.articleId, earlier.articleId)),
+    );
+    return { audio: { ...earlier, ...fresh }, ssml, listenerSpeed: user.defaultSpeed };
+  });
+}
+
+/** Records a stored part and the audio's state after it. Refused as not found once the take is deleted or replaced. */
+export async function commitPart(services: Services, audio: AudioRow, part: AudioPartRow): Promise<void> {
+  await changeAccount(services, audio.userId, async (change) => {
+    const { tx, jobs } = change;
+    const before = await findAudio(tx, audio);
+    const { id, userId, articleId, ...progress } = audio;
+    await tx.insert(audioParts).values(part);
+
+    if (isComplete(audio)) {
+      progress.chargedSec = wholeSeconds(audio);
+      await settleQuota(change, before, progress.chargedSec);
+      await jobs.send(tx, 'remove-files', { folder: partsFolder(audio) }, { startAfter: PARTS_LINGER_SEC });
+    }
+    await tx.update(audios).set(progress).where(eq(audios.id, id));
+
+    const isNewsForPlaylist = isComplete(audio) || audio.playable !== before.playable;
+    if (isNewsForPlaylist && (await ownArticle(change, articleId)).audioId === id) await makeCurrent(change, audio);
+  });
+}

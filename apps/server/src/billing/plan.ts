@@ -1,0 +1,46 @@
+import { tierLimits, type EntitlementStatus, type Tier, type TierLimits } from '@earmark/contract';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../platform/database/database';
+import { subscriptions, type SubscriptionRow } from '../platform/schema';
+import { DAY_MS, shifted } from '../platform/time';
+
+const GRACE_MS = 3 * DAY_MS;
+
+/** What an account may do at one moment, and the period that its minutes count in. */
+export interface Plan {
+  tier: Tier;
+  status: EntitlementStatus;
+  limits: TierLimits;
+  periodStart: Date;
+  periodEnd: Date;
+  trialAvailable: boolean;
+}
+
+/** Time alone can end a tier; only the provider can extend one. */
+function statusAt({ status, periodEnd, trialEndsAt }: SubscriptionRow, now: Date): EntitlementStatus {
+  if (status === 'trialing') return now < (trialEndsAt ?? periodEnd) ? status : 'none';
+  if (now < periodEnd) return status;
+  const neverPaid = trialEndsAt !== null && periodEnd <= trialEndsAt;
+  if (status === 'cancelled' || neverPaid) return 'none';
+  return now < shifted(periodEnd, GRACE_MS) ? 'past_due' : 'none';
+}
+
+export async function loadPlan(db: Database, userId: string, now: Date): Promise<Plan> {
+  const [subscription] = await db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
+  const status = subscription ? statusAt(subscription, now) : 'none';
+  const trialAvailable = !subscription?.trialEndsAt;
+
+  if (subscription && status !== 'none') {
+    const { tier, periodStart, periodEnd } = subscription;
+    return { tier, status, limits: tierLimits[tier], periodStart, periodEnd, trialAvailable };
+  }
+  const monthStart = (ahead: number): Date => new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + ahead));
+  return {
+    tier: 'free',
+    status,
+    limits: tierLimits.free,
+    periodStart: monthStart(0),
+    periodEnd: monthStart(1),
+    trialAvailable,
+  };
+}

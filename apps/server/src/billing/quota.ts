@@ -1,0 +1,40 @@
+import { Refusal } from '@earmark/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import type { AccountChange } from '../platform/accountChange';
+import type { Database } from '../platform/database/database';
+import { usage, type AudioRow } from '../platform/schema';
+import { loadPlan } from './plan';
+
+type Charge = Pick<AudioRow, 'chargedSec' | 'chargedPeriod'>;
+
+export async function secondsUsed(db: Database, userId: string, periodStart: Date): Promise<number> {
+  const [row] = await db
+    .select()
+    .from(usage)
+    .where(and(eq(usage.userId, userId), eq(usage.periodStart, periodStart)));
+  return row?.secondsSynthesized ?? 0;
+}
+
+async function addUsage({ tx, user }: AccountChange, periodStart: Date, seconds: number): Promise<void> {
+  await tx
+    .insert(usage)
+    .values({ userId: user.id, periodStart, secondsSynthesized: seconds })
+    .onConflictDoUpdate({
+      target: [usage.userId, usage.periodStart],
+      set: { secondsSynthesized: sql`${usage.secondsSynthesized} + ${seconds}` },
+    });
+}
+
+export async function reserveQuota(change: AccountChange, estimateSec: number): Promise<Charge> {
+  const { tx, user, now } = change;
+  const { limits, periodStart } = await loadPlan(tx, user.id, now);
+  const capSec = (limits.monthlyMinutes ?? Infinity) * 60;
+  if ((await secondsUsed(tx, user.id, periodStart)) + estimateSec > capSec) throw new Refusal('QUOTA_EXCEEDED');
+  await addUsage(change, periodStart, estimateSec);
+  return { chargedSec: estimateSec, chargedPeriod: periodStart };
+}
+
+/** Replaces a reservation with what is really owed, in the period in which it was made. */
+export function settleQuota(change: AccountChange, reserved: Charge, owedSec: number): Promise<void> {
+  return addUsage(change, reserved.chargedPeriod, owedSec - reserved.chargedSec);
+}

@@ -1,0 +1,18 @@
+#!/usr/bin/env node
+import { parseSettings, SetupError } from './platform/settings';
+import { startServer } from './server';
+
+try {
+  const server = await startServer(parseSettings(process.env));
+  const { log, settings } = server.services;
+  const stopRequest = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  log.info({ role: settings.ROLE }, 'started');
+
+  await stopRequest;
+  await server.close();
+  log.info('stopped');
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,21 @@
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { Refusal } from '@earmark/contract';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { ConstructorOptions } from 'pg-boss';
+
+/** The database, or a transaction on it. */
+export type Database = PgDatabase<PgQueryResultHKT>;
+
+export interface OpenDatabase {
+  db: Database;
+  queueConnection: ConstructorOptions;
+  close(): Promise<void>;
+}
+
+export const migrationsFolder = join(createRequire(import.meta.url).resolve('#migrations/meta/_journal.json'), '../..');
+
+export function firstOrNotFound<Row>([row]: Row[]): Row {
+  if (!row) throw new Refusal('NOT_FOUND');
+  return row;
+}

@@ -1,0 +1,17 @@
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { FileStore } from './fileStore';
+
+export function createDiskStore(root: string): FileStore {
+  return {
+    async write(path, content) {
+      await mkdir(dirname(join(root, path)), { recursive: true });
+      await writeFile(join(root, path), content, { flush: true });
+    },
+    async read(path, range) {
+      const file = await open(join(root, path));
+      return file.createReadStream(range);
+    },
+    removeFolder: (path) => rm(join(root, path), { recursive: true, force: true }),
+  };
+}

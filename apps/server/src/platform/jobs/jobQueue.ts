@@ -1,0 +1,82 @@
+import { sql } from 'drizzle-orm';
+import { fromDrizzle, PgBoss, type ConstructorOptions, type Job, type SendOptions } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Database } from '../database/database';
+import { startElasticWorkers } from './elasticWorkers';
+import { jobKinds, type JobName, type Jobs } from './jobKinds';
+
+/** Jobs still running this long after a stop go back to the queue. */
+const DRAIN_MS = 5000;
+
+/** A job can run more than once, so handlers must be safe to repeat. */
+type JobHandler<Name extends JobName> = (data: Jobs[Name], signal: AbortSignal) => Promise<void>;
+
+export interface JobQueue {
+  /** Given a transaction, the job exists only if it commits. */
+  send<Name extends JobName>(
+    db: Database,
+    name: Name,
+    data: Jobs[Name],
+    options?: Pick<SendOptions, 'startAfter' | 'singletonKey'>,
+  ): Promise<void>;
+  work<Name extends JobName>(name: Name, handler: JobHandler<Name>): Promise<void>;
+  schedule(name: JobName, cron: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openJobQueue(connection: ConstructorOptions, log: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({
+    ...connection,
+    useListenNotify: true,
+    superviseIntervalSeconds: 4,
+    monitorIntervalSeconds: 4,
+  });
+  boss.on('error', (err) => log.error({ err }, 'job queue error'));
+  await boss.start();
+  for (const [name, { queue }] of Object.entries(jobKinds)) {
+    await boss.createQueue(name, { notify: true, heartbeatSeconds: 10, deleteAfterSeconds: 3600, ...queue });
+  }
+
+  const running = new Set<Promise<void>>();
+  let stopping = false;
+
+  async function run<Name extends JobName>(handler: JobHandler<Name>, job: Job<Jobs[Name]>): Promise<void> {
+    const work = handler(job.data, job.signal);
+    running.add(work);
+    const failed = await work.then(
+      () => false,
+      (err: unknown) => {
+        if (!job.signal.aborted) log.error({ err, job: job.name, ...job.data }, 'job failed');
+        return true;
+      },
+    );
+    running.delete(work);
+    // pg-boss stores what is thrown, and the real error may quote a listener's text.
+    if (failed) throw new Error('See the log for the cause');
+  }
+
+  return {
+    async send(db, name, data, options) {
+      const group = 'userId' in data ? { group: { id: String(data.userId) } } : {};
+      await boss.send(name, data, { ...options, ...group, db: fromDrizzle(db, sql) });
+    },
+    work: (name, handler) =>
+      startElasticWorkers<Jobs[typeof name]>(boss, {
+        name,
+        limit: jobKinds[name].atOnce,
+        options: {
+          pollingIntervalSeconds: 1,
+          notifyPollingIntervalSeconds: 2,
+          groupConcurrency: jobKinds[name].perAccount,
+        },
+        handle: (job) => run(handler, job),
+        isStopping: () => stopping,
+      }),
+    schedule: (name, cron) => boss.schedule(name, cron),
+    async close() {
+      stopping = true;
+      await boss.stop({ timeout: DRAIN_MS });
+      await Promise.allSettled(running);
+    },
+  };
+}

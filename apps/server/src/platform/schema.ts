@@ -1,0 +1,219 @@
+import {
+  NORMAL_SPEED,
+  type ArticleState,
+  type ErrorCode,
+  type Gender,
+  type Language,
+  type PaidTier,
+  type SaveSource,
+  type SubscriptionEvent,
+  type TextBlock,
+  type ThemeChoice,
+  type TimedSentence,
+  type VoiceDetails,
+} from '@earmark/contract';
+import {
+  boolean,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+const zoned = { withTimezone: true } as const;
+const cascade = { onDelete: 'cascade' } as const;
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    /** Cleared when deletion starts, so that signing in again makes a new account. */
+    googleSub: text('google_sub').unique(),
+    email: text('email').notNull(),
+    emailVerified: boolean('email_verified').notNull(),
+    theme: text('theme').$type<ThemeChoice>().notNull().default('system'),
+    defaultSpeed: numeric('default_speed', { precision: 3, scale: 2, mode: 'number' }).notNull().default(NORMAL_SPEED),
+    autoDownloadWifi: boolean('auto_download_wifi').notNull().default(false),
+    voiceGender: text('voice_gender').$type<Gender>().notNull().default('female'),
+    voiceChoices: jsonb('voice_choices')
+      .$type<Record<string, Pick<VoiceDetails, 'id' | 'gender'>>>()
+      .notNull()
+      .default({}),
+    /** Counts the changes to this account's articles. */
+    revision: integer('revision').notNull().default(0),
+    createdAt: timestamp('created_at', zoned).notNull().defaultNow(),
+    deletedAt: timestamp('deleted_at', zoned),
+  },
+  (table) => [index().on(table.email)],
+);
+
+const owner = {
+  userId: uuid('user_id')
+    .notNull()
+    .references(() => users.id, cascade),
+};
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text('token_hash').primaryKey(), ...owner, expiresAt: timestamp('expires_at', zoned).notNull() },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    ...owner,
+    codeHash: text('code_hash').notNull(),
+    triesLeft: integer('tries_left').notNull(),
+    createdAt: timestamp('created_at', zoned).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The checkout provider's latest word. The entitlement follows from it and the clock. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    ...owner,
+    tier: text('tier').$type<PaidTier>().notNull(),
+    status: text('status').$type<SubscriptionEvent['status']>().notNull(),
+    periodStart: timestamp('period_start', zoned).notNull(),
+    periodEnd: timestamp('period_end', zoned).notNull(),
+    /** The end of the account's one trial, kept for good. */
+    trialEndsAt: timestamp('trial_ends_at', zoned),
+    eventId: text('event_id').notNull(),
+    occurredAt: timestamp('occurred_at', zoned).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId] })],
+);
+
+export const usage = pgTable(
+  'usage',
+  {
+    ...owner,
+    periodStart: timestamp('period_start', zoned).notNull(),
+    secondsSynthesized: integer('seconds_synthesized').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.periodStart] })],
+);
+
+export const articles = pgTable(
+  'articles',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    ...owner,
+    url: text('url').notNull(),
+    canonicalUrl: text('canonical_url').notNull(),
+    title: text('title').notNull(),
+    siteName: text('site_name'),
+    language: text('language').$type<Language | 'und'>().notNull().default('und'),
+    wordCount: integer('word_count').notNull().default(0),
+    state: text('state').$type<ArticleState>().notNull().default('queued'),
+    errorCode: text('error_code').$type<ErrorCode>(),
+    favourite: boolean('favourite').notNull().default(false),
+    source: text('source').$type<SaveSource>().notNull(),
+    audioId: uuid('audio_id'),
+    mergedInto: uuid('merged_into'),
+    /** The account's revision at this row's last change, and at its last save. */
+    revision: integer('revision').notNull(),
+    savedRevision: integer('saved_revision').notNull(),
+    createdAt: timestamp('created_at', zoned).notNull(),
+    updatedAt: timestamp('updated_at', zoned).notNull(),
+    savedAt: timestamp('saved_at', zoned).notNull(),
+    deletedAt: timestamp('deleted_at', zoned),
+  },
+  (table) => [index().on(table.userId, table.revision), index().on(table.userId, table.savedRevision)],
+);
+
+const ofArticle = {
+  articleId: uuid('article_id')
+    .notNull()
+    .references(() => articles.id, cascade),
+};
+
+/** The large parts of an article, which listing the playlist never reads. */
+export const articleTexts = pgTable(
+  'article_texts',
+  {
+    ...ofArticle,
+    postedHtml: text('posted_html'),
+    blocks: jsonb('blocks').$type<TextBlock[]>().notNull().default([]),
+    ssml: text('ssml').notNull().default(''),
+  },
+  (table) => [primaryKey({ columns: [table.articleId] })],
+);
+
+/** Every address known to lead to an article. */
+export const articleAddresses = pgTable(
+  'article_addresses',
+  { ...owner, addressKey: text('address_key').notNull(), ...ofArticle },
+  (table) => [primaryKey({ columns: [table.userId, table.addressKey] }), index().on(table.articleId)],
+);
+
+/** What the workers can speak, published for API processes, which hold no models. */
+export const voices = pgTable('voices', {
+  id: text('id').primaryKey(),
+  language: text('language').notNull(),
+  rank: integer('rank').notNull(),
+  details: jsonb('details').$type<VoiceDetails>().notNull(),
+  preview: bytes('preview'),
+});
+
+export const audios = pgTable(
+  'audios',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    ...owner,
+    ...ofArticle,
+    voiceId: text('voice_id').notNull(),
+    /** Counts the attempts at speaking; only the latest may write. */
+    take: integer('take').notNull().default(0),
+    playable: boolean('playable').notNull().default(false),
+    /** The finished file; null while it is being spoken. */
+    storagePath: text('storage_path'),
+    durationSec: doublePrecision('duration_sec').notNull().default(0),
+    expectedSec: doublePrecision('expected_sec').notNull(),
+    bytes: integer('bytes').notNull().default(0),
+    segmentCount: integer('segment_count').notNull().default(0),
+    segmentSec: doublePrecision('segment_sec').notNull().default(0),
+    reloadSec: integer('reload_sec').notNull().default(0),
+    pace: doublePrecision('pace'),
+    chargedSec: integer('charged_sec').notNull(),
+    chargedPeriod: timestamp('charged_period', zoned).notNull(),
+    createdAt: timestamp('created_at', zoned).notNull(),
+  },
+  (table) => [unique().on(table.articleId, table.voiceId), index().on(table.userId)],
+);
+
+/** A run of stream segments that was stored as one file, with the sentences spoken in it. */
+export const audioParts = pgTable(
+  'audio_parts',
+  {
+    audioId: uuid('audio_id')
+      .notNull()
+      .references(() => audios.id, cascade),
+    take: integer('take').notNull(),
+    firstSegment: integer('first_segment').notNull(),
+    firstByte: integer('first_byte').notNull(),
+    segmentBytes: integer('segment_bytes').array().notNull(),
+    firstSentence: integer('first_sentence').notNull(),
+    sentences: jsonb('sentences').$type<TimedSentence[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.audioId, table.take, table.firstSegment] })],
+);
+
+export type UserRow = typeof users.$inferSelect;
+export type SubscriptionRow = typeof subscriptions.$inferSelect;
+export type ArticleRow = typeof articles.$inferSelect;
+export type AudioRow = typeof audios.$inferSelect;
+export type AudioPartRow = typeof audioParts.$inferSelect;

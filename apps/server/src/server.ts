@@ -1,0 +1,77 @@
+import type { Logger } from 'pino';
+import { createPageReader } from './extraction/pageReader';
+import type { Api } from './http/api';
+import { buildApi } from './http/buildApi';
+import { openEmbedded } from './platform/database/embedded';
+import { openPostgres } from './platform/database/postgres';
+import { createDiskStore } from './platform/files/diskStore';
+import { createS3Store } from './platform/files/s3Store';
+import { openJobQueue } from './platform/jobs/jobQueue';
+import { createLog } from './platform/log';
+import { createSmtpMailer } from './platform/mail';
+import type { Services } from './platform/services';
+import type { Settings } from './platform/settings';
+import { startSpeech } from './speech/startSpeech';
+import { startWorker } from './worker';
+
+/** Players keep connections open for as long as they like, so a stop cuts them after this. */
+const REQUEST_DRAIN_MS = 2000;
+
+export interface ServerOptions {
+  /** Adds routes before the server listens. */
+  extend?: (api: Api, services: Services) => Promise<void> | void;
+  clock?: () => Date;
+  log?: Logger;
+}
+
+export interface RunningServer {
+  services: Services;
+  close(): Promise<void>;
+}
+
+async function drain(api: Api): Promise<void> {
+  const cutOff = setTimeout(() => api.server.closeAllConnections(), REQUEST_DRAIN_MS);
+  await api.close();
+  clearTimeout(cutOff);
+}
+
+/** Starts the API, the worker or both, as `ROLE` says. */
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const { extend, clock = () => new Date(), log = createLog(settings.LOG_LEVEL) } = options;
+
+  // Parts close in the reverse of the order in which they opened.
+  const opened: { close(): Promise<void> }[] = [];
+  function keep<Part extends (typeof opened)[number]>(part: Part): Part {
+    opened.unshift(part);
+    return part;
+  }
+  async function close(): Promise<void> {
+    for (const part of opened.splice(0)) await part.close();
+  }
+
+  try {
+    const { DATABASE_URL, DATA_DIR, ROLE } = settings;
+    const { db, queueConnection } = keep(
+      await (DATABASE_URL ? openPostgres(DATABASE_URL, log) : openEmbedded(DATA_DIR, log)),
+    );
+    const workerParts = ROLE !== 'api' && {
+      reader: keep(createPageReader({ allowedAddresses: settings.FETCH_ALLOW })),
+      speech: keep(await startSpeech({ settings, log })),
+    };
+    const jobs = keep(await openJobQueue(queueConnection, log));
+    const files = settings.S3_ENDPOINT ? createS3Store(settings) : createDiskStore(DATA_DIR);
+    const services = { settings, db, jobs, files, mailer: createSmtpMailer(settings), log, clock };
+
+    if (workerParts) await startWorker(services, workerParts.reader, workerParts.speech);
+    if (ROLE !== 'worker') {
+      const api = await buildApi(services);
+      keep({ close: () => drain(api) });
+      await extend?.(api, services);
+      await api.listen({ host: settings.HOST, port: settings.PORT });
+    }
+    return { services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,28 @@
+import { Refusal } from '@earmark/contract';
+import { eq } from 'drizzle-orm';
+import { firstOrNotFound } from '../platform/database/database';
+import { pollUntil } from '../platform/pollUntil';
+import { voices } from '../platform/schema';
+import type { Services } from '../platform/services';
+import type { SpeechService } from '../speech/speechService';
+
+/** A first preview may have to wait for its model to download. */
+const PREVIEW_WAIT_SEC = 55;
+
+/** A voice's sample. A worker speaks it when it is first asked for, and it is kept for everyone. */
+export async function loadPreview({ db, jobs }: Services, voiceId: string): Promise<Uint8Array> {
+  const read = async (): Promise<Uint8Array | null> =>
+    firstOrNotFound(await db.select({ preview: voices.preview }).from(voices).where(eq(voices.id, voiceId))).preview;
+
+  const kept = await read();
+  if (kept) return kept;
+  await jobs.send(db, 'speak-preview', { voiceId }, { singletonKey: voiceId });
+  const spoken = await pollUntil(read, Boolean, PREVIEW_WAIT_SEC);
+  if (!spoken) throw new Refusal('VOICE_UNAVAILABLE');
+  return spoken;
+}
+
+export async function speakPreview({ db }: Services, speech: SpeechService, voiceId: string): Promise<void> {
+  const preview = await speech.preview(voiceId);
+  await db.update(voices).set({ preview }).where(eq(voices.id, voiceId));
+}
