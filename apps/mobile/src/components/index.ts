@@ -1,3 +1,4 @@
+export * from './AdSlot';
 export * from './AppText';
 export * from './Badge';
 export * from './BottomSheet';

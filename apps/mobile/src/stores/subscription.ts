@@ -1,0 +1,39 @@
+import type { Entitlement, PaidTier, Usage } from '@earmark/contract';
+import { api, reportUnexpected } from '../api';
+import { billing } from '../billing/billing';
+import { createDeviceStore } from './createDeviceStore';
+import { accountCleared } from './events';
+import { useAccountStore } from './sessionStore';
+
+interface Subscription {
+  entitlement: Entitlement | null;
+  usage: Usage | null;
+}
+
+const unknown: Subscription = { entitlement: null, usage: null };
+
+/** The last known plan, kept so that a start shows it at once. The server enforces every limit. */
+export const useSubscription = createDeviceStore('subscription', unknown);
+
+accountCleared.listen(() => useSubscription.setState(unknown));
+
+async function adopt(entitlement: Entitlement): Promise<void> {
+  const usage = await api.getUsage();
+  // An answer can outlive the session that asked for it.
+  if (usage.userId === useAccountStore.getState().account?.id) useSubscription.setState({ entitlement, usage });
+}
+
+export async function loadSubscription(): Promise<void> {
+  await adopt(await billing.getEntitlement());
+}
+
+/** Loads in the background: a failure leaves the last known plan in place. */
+export function refreshSubscription(): Promise<void> {
+  return loadSubscription().catch(reportUnexpected);
+}
+
+/** Opens checkout for a tier, or the manage page, and follows what changes once the listener is back. */
+export async function changePlan(errand: PaidTier | 'manage'): Promise<void> {
+  await (errand === 'manage' ? billing.manage() : billing.startTrial(errand));
+  billing.refresh().then(adopt).catch(reportUnexpected);
+}
