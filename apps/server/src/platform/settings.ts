@@ -1,6 +1,7 @@
 import { availableParallelism, homedir } from 'node:os';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { allowedAddressSchema } from '../extraction/fetching/addressRules';
 
 const webUrl = z.url({ protocol: /^https?$/ });
 const baseUrl = webUrl.transform((url) => url.replace(/\/+$/, ''));
@@ -24,7 +25,7 @@ const fieldsSchema = speechSettingsSchema.extend({
   TRUSTED_PROXIES: list.default([]),
   REQUESTS_PER_MINUTE: count.default(1200),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  FETCH_ALLOW: list.default([]),
+  FETCH_ALLOW: list.pipe(z.array(allowedAddressSchema)).default([]),
 
   GOOGLE_CLIENT_IDS: list.pipe(z.array(z.string()).min(1)),
   GOOGLE_ISSUERS: list.default(['https://accounts.google.com', 'accounts.google.com']),

@@ -46,7 +46,7 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
     const failed = await work.then(
       () => false,
       (err: unknown) => {
-        if (!job.signal.aborted) log.error({ err, job: job.name, ...job.data }, 'job failed');
+        if (!job.signal.aborted) log.error({ err, job: job.name, data: job.data }, 'job failed');
         return true;
       },
     );
