@@ -17,6 +17,9 @@ export interface LocalDownload {
 /** By article id. */
 export const useDownloadsStore = createDeviceStore<Record<string, LocalDownload>>('downloads', {});
 
+/** The ids of articles whose download the listener removed. */
+export const useDeclinedDownloadsStore = createDeviceStore<Record<string, boolean>>('declinedDownloads', {});
+
 /** The finished share, from 0 to 1, of each download under way, by article id. */
 export const useDownloadProgressStore = create<Record<string, number>>(() => ({}));
 

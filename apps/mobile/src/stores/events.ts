@@ -15,6 +15,9 @@ function createEvent<Details = void>(): AppEvent<Details> {
   };
 }
 
+/** The listener saved an address on this device, and it is now at the top of the playlist. */
+export const addressSaved = createEvent();
+
 /** The listener deleted an article, and can still undo that. */
 export const articleHidden = createEvent<{ articleId: string }>();
 

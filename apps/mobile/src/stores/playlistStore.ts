@@ -22,6 +22,8 @@ type Lists = Record<ListName, Article[]>;
 interface Playlist extends Sources, Lists {
   /** Where the next sync continues; undefined until the first page has arrived. */
   cursor: string | undefined;
+  /** Why the server turned down the last sync, if it did. */
+  failure: string | undefined;
 }
 
 function newestFirst(first: Article, second: Article): number {
@@ -41,7 +43,7 @@ function arrange({ received, edits }: Sources): Sources & Lists {
 
 function startWith(articles: Article[]): Playlist {
   const received = new Map(articles.map((article) => [article.id, article]));
-  return { ...arrange({ received, edits: new Map() }), cursor: undefined };
+  return { ...arrange({ received, edits: new Map() }), cursor: undefined, failure: undefined };
 }
 
 /** Held in memory only. Until the server answers, it lists the downloads. */

@@ -1,0 +1,3 @@
+import { themedStyles } from '../../theme';
+
+export const useStyles = themedStyles(({ colors }) => ({ pressed: { backgroundColor: colors.paperInset } }));

@@ -1,0 +1,98 @@
+import { errorMessages, siteOf, type Article } from '@earmark/contract';
+import { memo, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { retryArticle, toggleFavourite } from '../../services/articleActions';
+import { deleteWithUndo } from '../../services/deleting';
+import { useOffline } from '../../stores/connectionStore';
+import { useDownload, useDownloadProgress } from '../../stores/downloadsStore';
+import { useHeardPercent } from '../../stores/positionsStore';
+import { Badge } from '../Badge';
+import { IconButton } from '../IconButton';
+import { RowFailure } from '../RowFailure';
+import { RowFrame } from '../RowFrame';
+import { RowSummary } from '../RowSummary';
+import { SwipeRow } from '../SwipeRow';
+import { useStyles } from './ArticleRow.styles';
+import { badgesOf } from './badgesOf';
+
+interface ArticleRowProps {
+  article: Article;
+  onPress: (article: Article) => void;
+  onLongPress: (article: Article) => void;
+}
+
+export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPress }: ArticleRowProps): ReactNode {
+  const styles = useStyles();
+  const { id, title, language, favourite, estMinutes, state } = article;
+  const downloaded = useDownload(id) !== undefined;
+  const outOfReach = useOffline() && !downloaded;
+  const heardPercent = useHeardPercent(id);
+  const badges = badgesOf(article, { downloaded, outOfReach, heardPercent, downloadProgress: useDownloadProgress(id) });
+
+  const site = article.siteName ?? siteOf(article.url);
+  const details = estMinutes > 0 ? [site, `${estMinutes} min`] : [site];
+  const favouriteLabel = favourite ? 'Remove from favourites' : 'Add to favourites';
+  const onFavourite = (): void => void toggleFavourite(id);
+  const onDelete = (): void => deleteWithUndo(article);
+
+  return (
+    <SwipeRow
+      left={{ label: 'Delete', icon: 'trash', tone: 'critical', onSwipe: onDelete }}
+      right={{
+        label: favourite ? 'Unfavourite' : 'Favourite',
+        icon: favourite ? 'star' : 'starFilled',
+        tone: 'accent',
+        onSwipe: onFavourite,
+      }}
+    >
+      <RowFrame
+        corner={
+          <IconButton
+            icon={favourite ? 'starFilled' : 'star'}
+            iconSize={22}
+            color={favourite ? 'accent' : 'inkFaint'}
+            label={favouriteLabel}
+            onPress={onFavourite}
+          />
+        }
+      >
+        <Pressable
+          role="button"
+          aria-label={[title, ...details, ...badges.map(({ label }) => label)].join(', ')}
+          accessibilityActions={[
+            { name: 'favourite', label: favouriteLabel },
+            { name: 'delete', label: 'Delete' },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' ? onDelete() : onFavourite()
+          }
+          onKeyDown={({ nativeEvent }) => nativeEvent.key === 'Delete' && !nativeEvent.repeat && onDelete()}
+          onPress={() => onPress(article)}
+          onLongPress={() => onLongPress(article)}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <RowSummary
+            site={site}
+            title={title}
+            language={language}
+            // The mark keeps the minutes from being drawn into a right-to-left site name.
+            details={details.join('\u200e · ')}
+            muted={outOfReach || state === 'failed' || heardPercent === 100}
+          >
+            {badges.map((badge, place) => (
+              <Badge key={place} {...badge} />
+            ))}
+          </RowSummary>
+        </Pressable>
+        {state === 'failed' && (
+          <RowFailure
+            code={article.errorCode ?? 'SERVER_ERROR'}
+            message={article.error ?? errorMessages.SERVER_ERROR}
+            onRetry={() => retryArticle(id)}
+            onDelete={onDelete}
+          />
+        )}
+      </RowFrame>
+    </SwipeRow>
+  );
+});

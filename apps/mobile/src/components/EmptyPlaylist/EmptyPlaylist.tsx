@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { syncPlaylist } from '../../services/playlistSync';
+import { useOffline } from '../../stores/connectionStore';
+import { usePlaylistStore, type ListName } from '../../stores/playlistStore';
+import { GenderChoice } from '../GenderChoice';
+import { Notice } from '../Notice';
+import { Spinner } from '../Spinner';
+import { styles } from './EmptyPlaylist.styles';
+
+const tryAgain = { label: 'Try again', onPress: () => void syncPlaylist() };
+
+/** What a list without rows shows: that it is loading, could not load, or is empty. */
+export function EmptyPlaylist({ list }: { list: ListName }): ReactNode {
+  const loaded = usePlaylistStore(({ cursor }) => cursor !== undefined);
+  const failure = usePlaylistStore((playlist) => playlist.failure);
+  const offline = useOffline();
+
+  if (!loaded && offline) {
+    const message = 'Your playlist will be back with the connection. Download articles to hear them anywhere.';
+    return <Notice icon="offline" title="No downloads here" message={message} />;
+  }
+  if (!loaded && failure) {
+    return <Notice icon="alert" title="Couldn't load your playlist" message={failure} action={tryAgain} />;
+  }
+  if (!loaded) {
+    return (
+      <View style={styles.loading}>
+        <Spinner size={28} label="Loading your playlist" />
+      </View>
+    );
+  }
+  if (list === 'favourites') {
+    return <Notice icon="star" title="No favourites yet" message="Tap an article's star, or swipe it to the right." />;
+  }
+  return (
+    <View>
+      <Notice title="Nothing to hear yet" message="Share an article from any app or tap + to add one." />
+      <GenderChoice />
+    </View>
+  );
+}

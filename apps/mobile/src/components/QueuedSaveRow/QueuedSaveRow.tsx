@@ -1,0 +1,32 @@
+import { siteOf } from '@earmark/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { retryQueuedSave } from '../../services/saving';
+import { useOffline } from '../../stores/connectionStore';
+import { unqueueSave, type QueuedSave } from '../../stores/queuedSavesStore';
+import { Badge } from '../Badge';
+import { IconButton } from '../IconButton';
+import { RowFailure } from '../RowFailure';
+import { RowFrame } from '../RowFrame';
+import { RowSummary } from '../RowSummary';
+
+export function QueuedSaveRow({ save: { url, refusal } }: { save: QueuedSave }): ReactNode {
+  const offline = useOffline();
+  const site = siteOf(url);
+  const discard = (): void => unqueueSave(url);
+
+  return (
+    <RowFrame corner={<IconButton icon="close" iconSize={22} color="inkFaint" label="Don't save" onPress={discard} />}>
+      <View accessible>
+        <RowSummary site={site} title={url} details={site} muted>
+          {refusal ? (
+            <Badge label="Not saved" tone="critical" />
+          ) : (
+            <Badge label={offline ? 'Saves when online' : 'Saving'} tone="caution" icon="timer" busy={!offline} />
+          )}
+        </RowSummary>
+      </View>
+      {refusal && <RowFailure {...refusal} onRetry={() => retryQueuedSave(url)} onDelete={discard} />}
+    </RowFrame>
+  );
+}

@@ -1,0 +1,19 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from './routes';
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Playlist',
+    screens: {
+      SignIn: 'sign-in',
+      Playlist: '',
+      Player: { path: 'player/:articleId', parse: { list: (list: string) => (list === 'favourites' ? list : 'all') } },
+      Settings: 'settings',
+      DefaultVoices: 'settings/voices',
+      Privacy: 'settings/privacy',
+      Licences: 'settings/licences',
+      Paywall: 'subscription',
+    },
+  },
+};

@@ -1,0 +1,52 @@
+import { errorMessages } from '@earmark/contract';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { reportUnexpected, Unreachable } from '../../api';
+import { AppText, Button, Illustration, Screen, Wordmark } from '../../components';
+import { useToastClearance } from '../../hooks/useToastClearance';
+import { discoverGoogle, signInWithGoogle } from '../../services/googleSignIn';
+import { showToast } from '../../stores/toasts';
+import { styles } from './SignInScreen.styles';
+
+export function SignInScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [signingIn, setSigningIn] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footerHeight);
+
+  useEffect(() => {
+    discoverGoogle().catch(reportUnexpected);
+  }, []);
+
+  async function signIn(): Promise<void> {
+    setSigningIn(true);
+    try {
+      await signInWithGoogle();
+    } catch (error) {
+      reportUnexpected(error);
+      showToast(error instanceof Unreachable ? 'Signing in needs a connection' : errorMessages.SIGN_IN_FAILED);
+      setSigningIn(false);
+    }
+  }
+
+  return (
+    <Screen>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.welcome}>
+        <Illustration />
+        <View style={styles.words}>
+          <Wordmark />
+          <AppText variant="article" color="inkSoft" centred>
+            Save any web article and hear it read aloud, in the voice you like, at exactly your speed.
+          </AppText>
+        </View>
+      </ScrollView>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { marginBottom: insets.bottom }]}
+      >
+        <Button size="large" label="Continue with Google" busy={signingIn} onPress={() => void signIn()} />
+      </View>
+    </Screen>
+  );
+}

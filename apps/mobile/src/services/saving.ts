@@ -1,0 +1,72 @@
+import { findWebAddress, Refusal, type SaveSource } from '@earmark/contract';
+import { api, explainFailure, isRefusal, Unreachable } from '../api';
+import { isOffline } from '../stores/connectionStore';
+import { addressSaved } from '../stores/events';
+import { receiveArticles } from '../stores/playlistStore';
+import { holdSave, queueSave, unqueueSave, useQueuedSavesStore, type QueuedSave } from '../stores/queuedSavesStore';
+import { isSignedIn } from '../stores/sessionStore';
+import { showShare, type SaveOutcome } from '../stores/shareStore';
+import { oneAtATime } from '../utils/oneAtATime';
+import { finishDeletions } from './deleting';
+
+async function deliver({ url, source }: QueuedSave): Promise<SaveOutcome> {
+  try {
+    // A deletion that can still be undone may be the room this save needs, or the very same article.
+    await finishDeletions();
+    const { article, duplicate } = await api.saveArticle(url, source);
+    receiveArticles([article]);
+    unqueueSave(url);
+    return { kind: duplicate ? 'duplicate' : 'saved', articleId: article.id };
+  } catch (error) {
+    if (isRefusal(error, 'UNAUTHORIZED')) return { kind: 'signedOut' };
+    if (error instanceof Unreachable) return { kind: 'queued' };
+    const code = error instanceof Refusal ? error.code : 'SERVER_ERROR';
+    return { kind: 'refused', refusal: { code, message: explainFailure(error) } };
+  }
+}
+
+/** The address is on the device before any call is made, so closing the app cannot lose it. */
+export async function saveAddress(url: string, source: SaveSource): Promise<SaveOutcome> {
+  const save: QueuedSave = { url, source, standing: isSignedIn() ? 'new' : 'unclaimed' };
+  queueSave(save);
+  if (!isSignedIn()) return { kind: 'signedOut' };
+  const outcome: SaveOutcome = isOffline() ? { kind: 'queued' } : await deliver(save);
+  if (outcome.kind === 'refused') unqueueSave(url);
+  else {
+    holdSave(url);
+    addressSaved.emit();
+  }
+  return outcome;
+}
+
+export async function saveSharedText(text: string): Promise<void> {
+  const url = findWebAddress(text);
+  showShare({ url, outcome: { kind: url ? 'saving' : 'noLink' } });
+  if (url) showShare({ url, outcome: await saveAddress(url, 'share') });
+}
+
+function nextToSend(): QueuedSave | undefined {
+  return useQueuedSavesStore.getState().saves.find(({ standing, refusal }) => standing !== 'new' && !refusal);
+}
+
+/** Sends the queue in order. A refused save stays, with its reason. Never rejects. */
+export const sendQueuedSaves = oneAtATime(async () => {
+  for (let save = nextToSend(); save && isSignedIn(); save = nextToSend()) {
+    const outcome = await deliver(save);
+    holdSave(save.url, outcome.kind === 'refused' ? outcome.refusal : undefined);
+    if (save.standing === 'unclaimed') showShare({ url: save.url, outcome });
+    if (outcome.kind === 'queued') return;
+  }
+});
+
+export function retryQueuedSave(url: string): Promise<void> {
+  holdSave(url);
+  return sendQueuedSaves();
+}
+
+/** For the app's start: a first attempt that is still open was cut short. */
+export function resumeInterruptedSaves(): void {
+  for (const { url, standing } of useQueuedSavesStore.getState().saves) {
+    if (standing === 'new') holdSave(url);
+  }
+}

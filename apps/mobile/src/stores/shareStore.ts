@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import type { SaveRefusal } from './queuedSavesStore';
+
+export type SaveOutcome =
+  | { kind: 'saved' | 'duplicate'; articleId: string }
+  | { kind: 'queued' | 'signedOut' }
+  | { kind: 'refused'; refusal: SaveRefusal };
+
+export interface Share {
+  url?: string;
+  outcome: SaveOutcome | { kind: 'saving' | 'noLink' };
+}
+
+/** The share whose confirmation is on screen. It stays while the card fades out. */
+export const useShareStore = create<{ share?: Share; visible: boolean }>(() => ({ visible: false }));
+
+export function showShare(share: Share): void {
+  useShareStore.setState({ share, visible: true });
+}
+
+export function dismissShare(): void {
+  useShareStore.setState({ visible: false });
+}
