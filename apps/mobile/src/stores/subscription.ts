@@ -32,8 +32,11 @@ export function refreshSubscription(): Promise<void> {
   return loadSubscription().catch(reportUnexpected);
 }
 
-/** Opens checkout for a tier, or the manage page, and follows what changes once the listener is back. */
-export async function changePlan(errand: PaidTier | 'manage'): Promise<void> {
+/** Checkout for a tier, or the manage page. */
+export type PlanErrand = PaidTier | 'manage';
+
+/** Opens the provider's page, and follows what changes once the listener is back. */
+export async function changePlan(errand: PlanErrand): Promise<void> {
   await (errand === 'manage' ? billing.manage() : billing.startTrial(errand));
   billing.refresh().then(adopt).catch(reportUnexpected);
 }

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, ScrollingScreen } from '../../components';
+import { spacing } from '../../theme';
+
+const passages = {
+  'What your account holds':
+    'Your e-mail address and Google account identifier, your settings, your plan and the minutes you have used. For each article you save, it holds the address, the text and the audio made from it. No other listener can see them.',
+  'Where speech is made':
+    "On Earmark's own server. It fetches the page and reads it aloud itself, so the text goes to no speech company, and the site sees the server in place of you.",
+  'What stays on this device':
+    'Your settings and plan, your downloads, your place in each article, and links waiting for a connection. Signing out removes all but the theme.',
+  Payments:
+    'You pay on the pages of a checkout provider, which tells Earmark the state of your subscription. Earmark never sees your card.',
+  'Crash reports':
+    'When the app fails, it may send Firebase Crashlytics a technical report with your device model and system version. Reports leave out your e-mail address, the addresses you save and the text of articles.',
+  'Deleting your data':
+    'Deleting an article removes its text and audio. Deleting your account, in Settings, signs you out everywhere at once and erases all its records within 30 days.',
+};
+
+export function PrivacyNoticeScreen(): ReactNode {
+  return (
+    <ScrollingScreen title="Privacy">
+      {Object.entries(passages).map(([heading, text]) => (
+        <View key={heading} style={{ gap: spacing.xs, paddingHorizontal: spacing.xs }}>
+          <AppText variant="headline" role="heading" aria-level={2}>
+            {heading}
+          </AppText>
+          <AppText color="inkSoft">{text}</AppText>
+        </View>
+      ))}
+    </ScrollingScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { OptionRow, RowGroup } from '../../components';
+import { deleteAccount, signOut } from '../../services/account';
+import { useAccount } from '../../stores/sessionStore';
+import { useSubscription } from '../../stores/subscription';
+import { AskFirstRow } from './AskFirstRow';
+
+const DELETION = "Your playlist, audio and settings will be erased from every device. This can't be undone.";
+
+export function AccountRows(): ReactNode {
+  const account = useAccount();
+  const status = useSubscription(({ entitlement }) => entitlement?.status ?? 'none');
+  const renews = status !== 'none' && status !== 'cancelled';
+  return (
+    <RowGroup title="Account">
+      <OptionRow icon="person" title="Signed in with Google" detail={account?.email} />
+      <AskFirstRow
+        icon="leave"
+        title="Sign out"
+        consequence="Downloads and links waiting to be saved will be removed from this device. Your playlist stays in your account."
+        action={signOut}
+      />
+      <AskFirstRow
+        destructive
+        icon="alert"
+        title="Delete account"
+        consequence={renews ? `${DELETION} Cancel your subscription first, so that it doesn't renew.` : DELETION}
+        action={deleteAccount}
+      />
+    </RowGroup>
+  );
+}
