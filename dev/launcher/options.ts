@@ -1,0 +1,47 @@
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import ipaddr from 'ipaddr.js';
+import { SetupError } from '../../apps/server/src/platform/settings';
+
+export const usage = `Usage: npm start -- [options]
+
+  --api-only        Serve the API without building the web app
+  --phone           Serve a phone on the local network too
+  --memory-billing  Build the web app with subscriptions kept in memory
+  --help            Show this text
+
+PORT (4700) and DATA_DIR (.data) are read from the environment.`;
+
+export interface LaunchOptions {
+  apiOnly: boolean;
+  phone: boolean;
+  memoryBilling: boolean;
+  help: boolean;
+}
+
+export function parseOptions(args: string[]): LaunchOptions {
+  const flag = { type: 'boolean', default: false } as const;
+  try {
+    const { values } = parseArgs({
+      args,
+      options: { 'api-only': flag, phone: flag, 'memory-billing': flag, help: flag },
+    });
+    return {
+      apiOnly: values['api-only'],
+      phone: values.phone,
+      memoryBilling: values['memory-billing'],
+      help: values.help,
+    };
+  } catch (error) {
+    throw new SetupError(`${(error as Error).message}\n\n${usage}`);
+  }
+}
+
+/** This computer's address on the local network. */
+export function localNetworkAddress(interfaces = networkInterfaces()): string {
+  const found = Object.entries(interfaces)
+    .flatMap(([name, addresses = []]) => (/^(docker|br-|bridge|veth|virbr|vmnet|u?tun)/i.test(name) ? [] : addresses))
+    .find(({ address }) => ipaddr.parse(address).range() === 'private');
+  if (!found) throw new SetupError('This computer is on no local network. Join one, or set PUBLIC_URL.');
+  return found.address;
+}
