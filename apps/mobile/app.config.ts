@@ -1,14 +1,95 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { darkColors, lightColors } from './src/theme/colors';
+
+const settings: Record<string, string | undefined> = process.env;
+const applicationId = settings.APPLICATION_ID || 'app.earmark.listen';
+
+const ifPresent = (file: string): string | undefined => (existsSync(resolve(__dirname, file)) ? file : undefined);
+const firebaseFiles = {
+  ios: settings.GOOGLE_SERVICES_PLIST || ifPresent('./GoogleService-Info.plist'),
+  android: settings.GOOGLE_SERVICES_JSON || ifPresent('./google-services.json'),
+};
+const crashReports = Boolean(firebaseFiles.ios ?? firebaseFiles.android);
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  // Firebase needs static frameworks, which its Swift packages do not support.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+  '@react-native-firebase/crashlytics',
+  './plugins/withFirebaseStart.ts',
+];
 
 const config: ExpoConfig = {
   name: 'Earmark',
   slug: 'earmark',
-  version: '1.0.0',
-  scheme: ['earmark', 'app.earmark.listen'],
+  description: 'Share a web article and hear it a second later, at exactly your speed.',
+  version,
+  // Sharing and checkout return through the first scheme, and Google's sign-in through the second.
+  scheme: ['earmark', applicationId],
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.earmark.listen' },
-  android: { package: 'app.earmark.listen' },
-  web: { output: 'single' },
+  primaryColor: lightColors.accent,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png', tinted: './assets/icon-tinted.png' },
+    config: { usesNonExemptEncryption: false },
+    googleServicesFile: firebaseFiles.ios,
+  },
+  android: {
+    package: applicationId,
+    backgroundColor: lightColors.paper,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+      backgroundColor: lightColors.accent,
+    },
+    // A restored backup would list downloads whose files and session did not come along.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+    googleServicesFile: firebaseFiles.android,
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-share-intent',
+      {
+        iosShareExtensionName: 'Save to Earmark',
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+        },
+        androidIntentFilters: ['text/*'],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: lightColors.paper,
+        dark: { image: './assets/splash-dark.png', backgroundColor: darkColors.paper },
+      },
+    ],
+    ['./plugins/withDarkRootView.ts', { color: darkColors.paper }],
+    ...(crashReports ? firebasePlugins : []),
+  ],
+  extra: { crashReports },
 };
 
 export default config;
