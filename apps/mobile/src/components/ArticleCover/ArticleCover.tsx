@@ -1,0 +1,27 @@
+import type { Article } from '@earmark/contract';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { siteNameOf } from '../../utils/siteName';
+import { AppText } from '../AppText';
+import { SiteTile } from '../SiteTile';
+import { styles } from './ArticleCover.styles';
+
+const SHORTEST_WITH_LARGE_TILE = 660;
+
+export function ArticleCover({ article }: { article: Article }): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const site = siteNameOf(article);
+  return (
+    <ScrollView contentContainerStyle={styles.cover}>
+      <SiteTile site={site} size={height / fontScale < SHORTEST_WITH_LARGE_TILE ? 'regular' : 'large'} />
+      <View style={styles.words}>
+        <AppText variant="headline" role="heading" language={article.language} numberOfLines={5} centred>
+          {article.title}
+        </AppText>
+        <AppText variant="supporting" color="inkSoft" centred>
+          {article.estMinutes > 0 ? `${article.estMinutes} min · ${site}` : site}
+        </AppText>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,1 @@
+export { ArticleCover } from './ArticleCover';

@@ -1,0 +1,1 @@
+export { ArticleVoiceSheet } from './ArticleVoiceSheet';

@@ -1,0 +1,19 @@
+import { spacing, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles(({ colors, shadows }) => ({
+  panel: {
+    paddingHorizontal: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.paperRaised,
+    boxShadow: shadows.panel,
+  },
+  transport: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingVertical: spacing.sm,
+  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: spacing.xs },
+}));

@@ -1,0 +1,71 @@
+import { formatSpeed, type Article } from '@earmark/contract';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastClearance } from '../../hooks/useToastClearance';
+import { skipBy } from '../../playback/listening';
+import { SKIP_SEC } from '../../playback/soundPlayer';
+import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { spacing } from '../../theme';
+import { Chip } from '../Chip';
+import { IconButton } from '../IconButton';
+import { PlayButton } from '../PlayButton';
+import { Scrubber } from '../Scrubber';
+import { SpeedSheet } from '../SpeedSheet';
+import { useStyles } from './ControlPanel.styles';
+import { SleepChip } from './SleepChip';
+import { VoiceChip } from './VoiceChip';
+
+interface ControlPanelProps {
+  article: Article;
+  textShown: boolean;
+  onToggleText: () => void;
+}
+
+const NARROWEST_WITH_ICONS = 380;
+
+export function ControlPanel({ article, textShown, onToggleText }: ControlPanelProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const speed = usePreferencesStore(({ defaultSpeed }) => defaultSpeed);
+  const silent = usePlaybackStore(({ audio }) => audio === null);
+  const [choosingSpeed, setChoosingSpeed] = useState(false);
+  const [height, setHeight] = useState(0);
+  useToastClearance(height - insets.bottom);
+  const roomy = width / fontScale >= NARROWEST_WITH_ICONS;
+  const skip = { size: 56, iconSize: 32, disabled: silent };
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      <Scrubber />
+      <View style={styles.transport}>
+        <IconButton {...skip} icon="back15" label={`Back ${SKIP_SEC} seconds`} onPress={() => skipBy(-SKIP_SEC)} />
+        <PlayButton size={56} />
+        <IconButton {...skip} icon="forward15" label={`Forward ${SKIP_SEC} seconds`} onPress={() => skipBy(SKIP_SEC)} />
+      </View>
+      <View style={styles.chips}>
+        <VoiceChip article={article} withIcon={roomy} />
+        <Chip
+          icon={roomy ? 'speed' : undefined}
+          label={formatSpeed(speed)}
+          accessibilityLabel={`Speed, ${formatSpeed(speed)}`}
+          onPress={() => setChoosingSpeed(true)}
+        />
+        <Chip
+          role="switch"
+          icon={roomy ? 'text' : undefined}
+          label="Read text"
+          selected={textShown}
+          onPress={onToggleText}
+        />
+        <SleepChip withIcon={roomy} />
+      </View>
+      <SpeedSheet visible={choosingSpeed} onClose={() => setChoosingSpeed(false)} />
+    </View>
+  );
+}

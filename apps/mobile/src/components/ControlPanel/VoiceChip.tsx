@@ -1,0 +1,40 @@
+import { toLanguage, type Article } from '@earmark/contract';
+import { useEffect, useState, type ReactNode } from 'react';
+import { reportUnexpected } from '../../api';
+import { useOffline } from '../../stores/connectionStore';
+import { usePlaybackStore } from '../../stores/playbackStore';
+import { loadVoices, useVoicesStore } from '../../stores/voicesStore';
+import { ArticleVoiceSheet } from '../ArticleVoiceSheet';
+import { Chip } from '../Chip';
+
+export function VoiceChip({ article, withIcon }: { article: Article; withIcon: boolean }): ReactNode {
+  const language = toLanguage(article.language);
+  const offline = useOffline();
+  const voiceId = usePlaybackStore(({ audio }) => audio?.voiceId ?? article.audio?.voiceId);
+  const name = useVoicesStore(({ voices }) => voices.find(({ id }) => id === voiceId)?.name);
+  const [choosing, setChoosing] = useState(false);
+
+  useEffect(() => {
+    if (voiceId && !name && !offline) loadVoices().catch(reportUnexpected);
+  }, [voiceId, name, offline]);
+
+  return (
+    <>
+      <Chip
+        icon={withIcon ? 'waveform' : undefined}
+        label={name ?? 'Voice'}
+        accessibilityLabel={name ? `Voice, ${name}` : 'Voice'}
+        disabled={!language}
+        onPress={() => setChoosing(true)}
+      />
+      {language && (
+        <ArticleVoiceSheet
+          visible={choosing}
+          article={article}
+          language={language}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { DefaultVoiceSheet } from './DefaultVoiceSheet';

@@ -1,0 +1,70 @@
+import type { Article } from '@earmark/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useHoldUp } from '../../hooks/useHoldUp';
+import type { Navigation } from '../../navigation/routes';
+import { closeArticle } from '../../playback/listening';
+import { usePlaybackStore } from '../../stores/playbackStore';
+import { useArticle } from '../../stores/playlistStore';
+import { useHeardPercent } from '../../stores/positionsStore';
+import { spacing, TOUCH_SIZE } from '../../theme';
+import { siteNameOf } from '../../utils/siteName';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { PlayButton } from '../PlayButton';
+import { SiteTile } from '../SiteTile';
+import { CARD_HEIGHT, useStyles } from './FloatingPlayer.styles';
+
+// Two lines of text must fit the card, whose height the screens rely on.
+const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
+function useOpenArticle(): Article | undefined {
+  const article = useArticle(usePlaybackStore(({ articleId }) => articleId ?? ''));
+  return article?.state === 'failed' ? undefined : article;
+}
+
+/** The height that content beneath the floating player must leave free. */
+export function useFloatingPlayerRoom(): number {
+  return useOpenArticle() ? CARD_HEIGHT + spacing.md : 0;
+}
+
+/** `bottom` is its distance from the bottom edge of its parent. */
+export function FloatingPlayer({ bottom }: { bottom: number }): ReactNode {
+  const article = useOpenArticle();
+  return article ? <Card article={article} bottom={bottom} /> : null;
+}
+
+function Card({ article, bottom }: { article: Article; bottom: number }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation<Navigation>();
+  const list = usePlaybackStore((playback) => playback.list);
+  const heardPercent = useHeardPercent(article.id);
+  const holdUp = useHoldUp(article);
+  const site = siteNameOf(article);
+  return (
+    <View style={[styles.card, { bottom }]}>
+      <Pressable
+        role="button"
+        aria-label={`Open player, ${article.title}`}
+        onPress={() => navigation.navigate('Player', { articleId: article.id, list }, { pop: true })}
+        style={({ pressed }) => [styles.opener, pressed && styles.pressed]}
+      >
+        <SiteTile site={site} size="small" />
+        <View style={styles.words}>
+          <AppText variant="rowTitle" language={article.language} {...oneLine}>
+            {article.title}
+          </AppText>
+          <AppText variant="supporting" color={holdUp ? 'caution' : 'inkSoft'} {...oneLine}>
+            {holdUp?.message ?? site}
+          </AppText>
+        </View>
+      </Pressable>
+      <PlayButton size={TOUCH_SIZE} />
+      <IconButton icon="close" label="Stop and close" color="inkSoft" iconSize={20} onPress={closeArticle} />
+      <View style={styles.track}>
+        <View style={[styles.heard, { width: `${heardPercent}%` }]} />
+      </View>
+    </View>
+  );
+}

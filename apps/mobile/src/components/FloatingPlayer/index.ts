@@ -1,0 +1,1 @@
+export { FloatingPlayer, useFloatingPlayerRoom } from './FloatingPlayer';

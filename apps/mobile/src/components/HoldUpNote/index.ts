@@ -1,0 +1,1 @@
+export { HoldUpNote } from './HoldUpNote';

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { seekTo } from '../../playback/listening';
+import { SKIP_SEC } from '../../playback/soundPlayer';
+import { lengthSec, preparedSec } from '../../playback/timeline';
+import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { formatClock, speakClock } from '../../utils/clock';
+import { AppText } from '../AppText';
+import { Slider } from '../Slider';
+import { styles } from './Scrubber.styles';
+
+/** Elapsed time is audio time, and time left is real time at the chosen speed. */
+export function Scrubber(): ReactNode {
+  const speed = usePreferencesStore(({ defaultSpeed }) => defaultSpeed);
+  const { position, length, prepared } = usePlaybackStore(
+    useShallow(({ audio, positionSec }) => ({
+      position: Math.floor(positionSec),
+      length: audio ? lengthSec(audio) : 0,
+      prepared: audio && !audio.complete ? preparedSec(audio) : undefined,
+    })),
+  );
+  const [dragged, setDragged] = useState<number>();
+  const elapsed = dragged ?? position;
+  const left = Math.round((length - elapsed) / speed);
+
+  return (
+    <View>
+      <Slider
+        label="Position"
+        value={Math.min(position, length)}
+        valueText={`${speakClock(elapsed)}, ${speakClock(left)} left`}
+        min={0}
+        max={Math.max(1, length)}
+        step={1}
+        keyStep={SKIP_SEC}
+        buffered={prepared}
+        disabled={length === 0}
+        onChange={setDragged}
+        onCommit={(second) => {
+          seekTo(second);
+          setDragged(undefined);
+        }}
+      />
+      <View style={styles.times}>
+        <AppText variant="time" color="inkSoft" aria-hidden>
+          {formatClock(elapsed)}
+        </AppText>
+        {prepared ? (
+          <AppText variant="time" color="inkFaint">
+            {formatClock(prepared)} prepared
+          </AppText>
+        ) : null}
+        <AppText variant="time" color="inkSoft" aria-hidden>
+          {length > 0 && `${formatClock(left)} left`}
+        </AppText>
+      </View>
+    </View>
+  );
+}

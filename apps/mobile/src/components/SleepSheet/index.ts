@@ -1,0 +1,1 @@
+export { SleepSheet } from './SleepSheet';

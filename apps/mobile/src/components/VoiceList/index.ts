@@ -1,0 +1,1 @@
+export { VoiceList } from './VoiceList';

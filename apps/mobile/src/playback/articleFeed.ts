@@ -1,0 +1,122 @@
+import { articleSchema, errorMessages, type ArticleWithText, type TimedAudio } from '@earmark/contract';
+import { api, explainFailure, isRefusal } from '../api';
+import { openDownload } from '../services/downloads';
+import { isOffline } from '../stores/connectionStore';
+import { findDownload } from '../stores/downloadsStore';
+import { articleRemoved } from '../stores/events';
+import { usePlaybackStore } from '../stores/playbackStore';
+import { findArticle, receiveArticles } from '../stores/playlistStore';
+import { showToast } from '../stores/toasts';
+import type { Deck } from './deck';
+import { followAudio } from './followAudio';
+import { keepTrying } from './keepTrying';
+
+const { getState, setState } = usePlaybackStore;
+
+const TEXT = 'text';
+
+function showText({ blocks, spokenVoiceIds }: ArticleWithText): void {
+  setState({ blocks: getState().blocks ?? (blocks.length > 0 ? blocks : null), spokenVoiceIds });
+}
+
+/** Supplies one article's text to the store and its audio to the deck, from a download or from the server. */
+export class ArticleFeed {
+  private readonly articleId: string;
+  private readonly deck: Deck;
+  /** Work under way: the text, and each audio by its id. */
+  private readonly tasks = new Map<string, AbortController>();
+  private wantedAudioId?: string;
+
+  constructor(articleId: string, deck: Deck) {
+    this.articleId = articleId;
+    this.deck = deck;
+  }
+
+  open(): void {
+    const audio = findArticle(this.articleId)?.audio;
+    // Starting on the playlist's address leaves no silence in which a locked phone could suspend the app.
+    if (audio?.complete && !findDownload(this.articleId) && !isOffline()) this.deck.offer({ ...audio, sentences: [] });
+    this.refresh();
+  }
+
+  /** Fetches the audio again, with fresh addresses, and the text if it is missing. */
+  refresh(): void {
+    this.wantedAudioId = this.chooseAudioId();
+    for (const audioId of new Set([getState().audio?.id, this.wantedAudioId])) if (audioId) this.fetchAudio(audioId);
+    if (!getState().blocks && !this.isDownloaded(this.wantedAudioId)) this.fetchText();
+  }
+
+  /** Catches up with the playlist, where the article may have got its first audio or another voice. */
+  update(): void {
+    const previous = this.wantedAudioId;
+    const wanted = (this.wantedAudioId = this.chooseAudioId());
+    if (wanted === previous) return;
+    if (previous && previous !== getState().audio?.id) this.drop(previous);
+    if (!wanted) return;
+    this.fetchAudio(wanted);
+    // The text comes with the list of voices that cost nothing, which a change of voice alters.
+    if ((previous || !getState().blocks) && !this.isDownloaded(wanted)) this.fetchText();
+  }
+
+  close(): void {
+    this.tasks.forEach((task) => task.abort());
+  }
+
+  private chooseAudioId(): string | undefined {
+    const current = findArticle(this.articleId)?.audio?.id;
+    return isOffline() ? (findDownload(this.articleId)?.audioId ?? current) : current;
+  }
+
+  private isDownloaded(audioId: string | undefined): boolean {
+    return audioId !== undefined && findDownload(this.articleId)?.audioId === audioId;
+  }
+
+  private fetchText(): void {
+    this.begin(TEXT, async (signal) => {
+      const article = await keepTrying(() => api.getArticle(this.articleId), signal);
+      showText(article);
+      receiveArticles([articleSchema.parse(article)]);
+      if (article.id !== this.articleId) articleRemoved.emit({ articleId: this.articleId, mergedInto: article.id });
+    });
+  }
+
+  private fetchAudio(audioId: string): void {
+    this.begin(audioId, async (signal) => {
+      if (this.isDownloaded(audioId)) {
+        const download = await openDownload(this.articleId);
+        if (signal.aborted) return;
+        if (download) {
+          if (!getState().blocks) showText(download.article);
+          return this.pass({ ...download.audio, fileUrl: download.uri });
+        }
+        this.fetchText();
+      }
+      try {
+        await followAudio(audioId, signal, (audio) => this.pass(audio));
+      } catch (error) {
+        if (signal.aborted || !isRefusal(error, 'NOT_FOUND')) throw error;
+        // Its voice failed. The article says whether an earlier audio stands in.
+        this.drop(audioId);
+        if (getState().audio) showToast(errorMessages.VOICE_UNAVAILABLE);
+        this.fetchText();
+      }
+    });
+  }
+
+  private pass(audio: TimedAudio): void {
+    if (audio.id === this.wantedAudioId || audio.id === getState().audio?.id) this.deck.offer(audio);
+    else this.drop(audio.id);
+  }
+
+  private drop(audioId: string): void {
+    this.tasks.get(audioId)?.abort();
+    this.deck.withdraw(audioId);
+  }
+
+  private begin(name: string, work: (signal: AbortSignal) => Promise<void>): void {
+    const task = new AbortController();
+    this.tasks.get(name)?.abort();
+    this.tasks.set(name, task);
+    work(task.signal).catch((error: unknown) => task.signal.aborted || setState({ problem: explainFailure(error) }));
+  }
+}

@@ -1,0 +1,165 @@
+import { SEGMENT_SEC, type TimedAudio } from '@earmark/contract';
+import { reportError } from '../services/crashReports';
+import { usePlaybackStore } from '../stores/playbackStore';
+import type { Place } from '../stores/positionsStore';
+import type { SoundStatus, TrackLabel } from './soundPlayer';
+import { missingLeadSec, placeIn, preparedSec, secondOf } from './timeline';
+import { Transport } from './transport';
+
+const { getState, setState } = usePlaybackStore;
+
+const MOST_FAILURES_IN_A_ROW = 3;
+// Lengths are whole seconds, and landing on the very end would finish the article.
+const END_MARGIN_SEC = 1;
+
+interface DeckOwner {
+  label(): TrackLabel | undefined;
+  onEnded(): void;
+  /** The audio's addresses may have expired, so it should be offered again. */
+  onBroken(): void;
+}
+
+/** Decides which audio of the open article is heard, from where, and when it may start. */
+export class Deck {
+  private readonly owner: DeckOwner;
+  private readonly transport: Transport;
+  /** Takes over as soon as it has reached the listener's place. */
+  private incoming?: TimedAudio;
+  /** The listener's place while there is no audio to hold it. */
+  private bookmark?: Place;
+  private broken = false;
+  private failures = { count: 0, atSec: 0 };
+
+  constructor(owner: DeckOwner) {
+    this.owner = owner;
+    this.transport = new Transport({
+      label: () => owner.label(),
+      onStatus: (status) => this.advance(status),
+      onToggledOutside: (wantsSound) => setState({ wantsSound, gathering: false }),
+      onRanDry: () => this.gatherIfCaughtUp(),
+      onEnded: () => owner.onEnded(),
+      onFailed: (cause) => this.recover(cause),
+    });
+  }
+
+  /** Forgets the previous article. */
+  startAt(bookmark: Place | undefined): void {
+    this.transport.eject();
+    this.incoming = undefined;
+    this.bookmark = bookmark;
+    this.failures.count = 0;
+  }
+
+  close(): void {
+    this.startAt(undefined);
+    this.transport.close();
+  }
+
+  /** Takes news of the audio being heard, or another audio that is to replace it. */
+  offer(audio: TimedAudio): void {
+    const heard = getState().audio;
+    if (heard?.id === audio.id && heard.take === audio.take) {
+      this.broken = false;
+      setState({ audio });
+    } else {
+      this.withdraw(audio.id);
+      this.incoming = audio;
+    }
+    this.settle();
+  }
+
+  /** For an audio that is gone or no longer wanted. The listener's place is kept. */
+  withdraw(audioId: string): void {
+    const { audio, positionSec } = getState();
+    if (this.incoming?.id === audioId) this.incoming = undefined;
+    if (audio?.id !== audioId) return;
+    this.bookmark = placeIn(audio, positionSec);
+    this.eject();
+    setState({ audio: null, gathering: false });
+  }
+
+  want(wantsSound: boolean): void {
+    this.failures.count = 0;
+    setState({ wantsSound });
+    this.settle();
+  }
+
+  skipWait(): void {
+    setState({ gathering: false });
+    this.want(true);
+  }
+
+  seek(targetSec: number): void {
+    const { audio } = getState();
+    if (!audio) return;
+    const positionSec = Math.max(0, Math.min(targetSec, preparedSec(audio) - END_MARGIN_SEC));
+    if (!this.transport.seek(positionSec)) this.eject();
+    setState({ positionSec });
+    this.settle();
+  }
+
+  setSpeed(speed: number): void {
+    this.transport.setSpeed(speed);
+    this.settle();
+  }
+
+  /** Brings the sound in line with the state. Safe to call at any time. */
+  settle(): void {
+    this.handOver();
+    const { audio, positionSec, wantsSound, gathering: wasGathering, speedLimit } = getState();
+    if (!audio || this.broken) return;
+    const gathering = wasGathering && this.mustWait(audio, positionSec);
+    if (!gathering) this.transport.hold(audio, positionSec);
+    this.transport.run(wantsSound && !gathering);
+    if (gathering !== wasGathering || speedLimit !== this.transport.speedLimit) {
+      setState({ gathering, speedLimit: this.transport.speedLimit });
+    }
+  }
+
+  private lacksLead(audio: TimedAudio, positionSec: number): boolean {
+    return missingLeadSec(audio, positionSec, this.transport.growingSpeed) > 0;
+  }
+
+  private mustWait(audio: TimedAudio, positionSec: number): boolean {
+    return this.lacksLead(audio, positionSec) && (this.transport.canIdle() || preparedSec(audio) <= positionSec);
+  }
+
+  private handOver(): void {
+    const { incoming } = this;
+    if (!incoming) return;
+    const { audio, positionSec } = getState();
+    const startSec = secondOf(audio ? placeIn(audio, positionSec) : this.bookmark, incoming);
+    if (startSec === undefined || (audio && this.lacksLead(incoming, startSec))) return;
+    this.incoming = undefined;
+    this.broken = false;
+    this.eject();
+    setState({ audio: incoming, positionSec: startSec, gathering: !incoming.complete });
+  }
+
+  private advance({ state, positionSec }: SoundStatus): void {
+    setState({ positionSec, sounding: state === 'playing' });
+    this.settle();
+  }
+
+  private gatherIfCaughtUp(): void {
+    const { audio, positionSec } = getState();
+    const caughtUp = audio && !audio.complete && preparedSec(audio) - positionSec <= SEGMENT_SEC * 2;
+    if (caughtUp && this.transport.canIdle()) setState({ gathering: true });
+  }
+
+  private recover(cause: Error): void {
+    const atSec = getState().positionSec;
+    const again = Math.abs(atSec - this.failures.atSec) < SEGMENT_SEC;
+    this.failures = { count: again ? this.failures.count + 1 : 1, atSec };
+    this.broken = true;
+    this.eject();
+    if (this.failures.count < MOST_FAILURES_IN_A_ROW) return this.owner.onBroken();
+    reportError(cause);
+    setState({ wantsSound: false, problem: "Couldn't play this audio" });
+  }
+
+  private eject(): void {
+    this.transport.eject();
+    setState({ sounding: false });
+  }
+}

@@ -1,0 +1,48 @@
+import { errorMessages, type Voice } from '@earmark/contract';
+import { create } from 'zustand';
+import { NEEDS_CONNECTION } from '../api';
+import { isOffline } from '../stores/connectionStore';
+import { usePlaybackStore } from '../stores/playbackStore';
+import { showToast } from '../stores/toasts';
+import { createSoundPlayer } from './createSoundPlayer';
+import { pause, play } from './listening';
+
+interface Preview {
+  voiceId: string | null;
+  started: boolean;
+}
+
+export const usePreviewStore = create<Preview>(() => ({ voiceId: null, started: false }));
+
+let interruptedArticleId: string | null = null;
+
+const player = createSoundPlayer({
+  onStatus: ({ state }) => state === 'playing' && usePreviewStore.setState({ started: true }),
+  onEnded: stopPreview,
+  onFailed() {
+    stopPreview();
+    showToast(isOffline() ? NEEDS_CONNECTION : errorMessages.VOICE_UNAVAILABLE);
+  },
+});
+
+/** Plays a voice's sample. An article that is playing pauses for it. */
+export function startPreview({ id, previewUrl }: Voice): void {
+  const { articleId, wantsSound } = usePlaybackStore.getState();
+  if (wantsSound) {
+    interruptedArticleId = articleId;
+    pause();
+  }
+  usePreviewStore.setState({ voiceId: id, started: false });
+  player.load({ uri: previewUrl, growing: false, startSec: 0 });
+  player.play();
+}
+
+export function stopPreview(): void {
+  if (!usePreviewStore.getState().voiceId) return;
+  player.unload();
+  usePreviewStore.setState({ voiceId: null, started: false });
+  if (interruptedArticleId && interruptedArticleId === usePlaybackStore.getState().articleId) play();
+  interruptedArticleId = null;
+}
+
+usePlaybackStore.subscribe((now, before) => now.wantsSound && !before.wantsSound && stopPreview());
