@@ -1,42 +1,60 @@
 import { type Language, type TextBlock, TITLE_BLOCK } from '@earmark/contract';
+import { narrateBlock } from './narrateBlock';
 import { markOfPlace } from './placeMark';
-import { hasWords, trimSpan } from './span';
+import type { SpokenRun, Utterance } from './utterance';
 
-function escapeXml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
-}
+const MAX_CHUNK_LENGTH = 4500;
+const CHUNK_ROOM = MAX_CHUNK_LENGTH - '<p></p>'.length;
 
-function writeBlock({ kind, text }: TextBlock, block: number, language: Language): string {
-  const breath = ['zh', 'ja', 'ko'].includes(language) ? /.{1,120}/gu : /\S.{0,299}(?= |$)|\S{300}/gu;
-  const sentences = [...new Intl.Segmenter(language, { granularity: 'sentence' }).segment(text)].flatMap(
-    ({ segment, index }) => {
-      const mark = markOfPlace({ block, ...trimSpan(text, { from: index, to: index + segment.length }) });
-      return (
-        segment
-          .replace(/[\s\p{Cc}\p{Cs}\p{Cn}]+/gu, ' ')
-          .trim()
-          .match(breath) ?? []
-      )
-        .filter(hasWords)
-        .map(escapeXml)
-        .map((words) => `<s><mark name="${mark}"/>${kind === 'heading' ? `<emphasis>${words}</emphasis>` : words}</s>`);
-    },
-  );
-  return `<p>${sentences.join('')}<break time="${kind === 'heading' ? 600 : 400}ms"/></p>`;
-}
-
-export function writeSsml({
-  title,
-  blocks,
-  language,
-}: {
+interface ArticleText {
   title: string;
+  /** The body without the title. */
   blocks: TextBlock[];
   language: Language;
-}): string {
-  const chunks = [
-    writeBlock({ kind: 'heading', text: title, bold: [] }, TITLE_BLOCK, language),
-    ...blocks.map((block, index) => writeBlock(block, index, language)),
+}
+
+function writeRun({ text, emphasised }: SpokenRun): string {
+  const escaped = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+  return emphasised ? `<emphasis>${escaped}</emphasis>` : escaped;
+}
+
+function writeUtterance({ place, runs, breakMs }: Utterance): string {
+  const pause = breakMs > 0 ? `<break time="${breakMs}ms"/>` : '';
+  return `<s><mark name="${markOfPlace(place)}"/>${runs.map(writeRun).join('')}</s>${pause}`;
+}
+
+/** A sentence stays in one piece unless it would overfill a chunk by itself. */
+function writeSentence(utterances: Utterance[]): string[] {
+  const parts = utterances.map(writeUtterance);
+  const whole = parts.join('');
+  return whole.length <= CHUNK_ROOM ? [whole] : parts;
+}
+
+function packChunks(pieces: string[]): string[] {
+  const chunks: string[] = [];
+  let open = '';
+  for (const piece of pieces) {
+    if (open.length + piece.length > CHUNK_ROOM) {
+      chunks.push(open);
+      open = '';
+    }
+    open += piece;
+  }
+  return open ? [...chunks, open] : chunks;
+}
+
+/**
+ * The article as one SSML document. Each `<p>` is a chunk of at most 4,500 characters, markup included, and each
+ * `<s>` an utterance, whose `<mark>` gives its sentence's place in the text.
+ */
+export function writeSsml({ title, blocks, language }: ArticleText): string {
+  const sentences = [
+    ...narrateBlock({ kind: 'heading', text: title, bold: [] }, TITLE_BLOCK, language),
+    ...blocks.flatMap((block, index) => narrateBlock(block, index, language)),
   ];
-  return `<speak version="1.1" xmlns="http://www.w3.org/2001/10/synthesis" xml:lang="${language}">${chunks.join('\n')}</speak>`;
+  return [
+    `<speak version="1.1" xmlns="http://www.w3.org/2001/10/synthesis" xml:lang="${language}">`,
+    ...packChunks(sentences.flatMap(writeSentence)).map((chunk) => `<p>${chunk}</p>`),
+    '</speak>',
+  ].join('\n');
 }
