@@ -4,7 +4,15 @@ import { getLIDModel } from 'fasttext.wasm.js';
 const SAMPLES = 6;
 const SAMPLE_LENGTH = 400;
 // Below this the model is naming the nearest relative of a language it does not know.
-const MIN_CONFIDENCE = 0.4;
+const MIN_CONFIDENCE = 0.5;
+// Close kin split the model's vote, which is no sign of an unknown language.
+const families = [
+  ['no', 'nn', 'da', 'sv'],
+  ['id', 'ms'],
+  ['cs', 'sk'],
+  ['zh', 'wuu', 'yue', 'ja'],
+  ['ar', 'arz'],
+];
 
 const model = await (await getLIDModel()).load();
 
@@ -32,13 +40,14 @@ export function detectLanguage(text: string): Language | undefined {
   const predictions = model.predict(sample, 3);
   const guesses = Array.from({ length: predictions.size() }, (_, rank) => {
     const [probability, label] = predictions.get(rank);
-    return { probability, language: toLanguage(label.replace('__label__', '')) };
+    return { probability, code: label.replace('__label__', '') };
   });
   predictions.delete();
 
-  const language = guesses[0]?.language;
-  // Bokmål and Nynorsk split the vote for Norwegian.
-  const confidence = guesses.reduce((sum, guess) => sum + (guess.language === language ? guess.probability : 0), 0);
+  const best = guesses[0]?.code ?? '';
+  const family = families.find((codes) => codes.includes(best)) ?? [best];
+  const confidence = guesses.reduce((sum, { code, probability }) => sum + (family.includes(code) ? probability : 0), 0);
+  const language = toLanguage(best);
   if (!language || confidence < MIN_CONFIDENCE) return undefined;
 
   const spelling = lookalikes[language];

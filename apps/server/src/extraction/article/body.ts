@@ -1,112 +1,106 @@
-import { namedAny, tags } from '../page/dom';
 import type { Outline } from '../page/outline';
-import type { Passage, Region } from '../page/passage';
+import { ancestry, holds, type Passage, type Region } from '../page/passage';
 import { endsSentence } from '../page/text';
 import { findFurniture } from './furniture';
-import { isClosingHeading, isStray } from './strays';
+import { proseIn, totalSize } from './prose';
+import { findSpine, textTags } from './spine';
+import { isLink, isSignOff, isStray, opensAppendix } from './strays';
 
-const textTags = tags('p li ul ol dl dd dt blockquote pre h1 h2 h3 h4 h5 h6 tr tbody');
-const bodyNames = namedAny('(?:article|entry|post|story)-(?:body|content|text)');
-
-function proseIn({ size, linked, text, kind }: Passage): number {
-  if (linked > 0.7 || kind === 'heading') return 0;
-  const unlinked = size * (1 - linked);
-  return endsSentence(text) ? unlinked : Math.max(0, unlinked - 30) * 0.6;
+/** In characters of prose: what it takes to outweigh leaving the spine's container, and each line of clutter. */
+interface Costs {
+  leaving: number;
+  clutter: number;
 }
 
-const holds = (region: Region, { index }: Passage): boolean => region.from <= index && index < region.to;
+const BELOW_HEADLINE: Costs = { leaving: 50, clutter: 2 };
+const WITHIN_ARTICLE: Costs = { leaving: 100, clutter: 40 };
+const OPEN_PAGE: Costs = { leaving: 400, clutter: 80 };
+const MIN_INTRODUCTION_SIZE = 100;
 
-function* ancestry(start: Region | undefined): Generator<Region> {
-  for (let region = start; region; region = region.parent) yield region;
+/** The standfirst between headline and body, which many sites mark up as a heading. */
+function isIntroduction({ size, text, linked }: Passage): boolean {
+  return size >= MIN_INTRODUCTION_SIZE && linked < 0.5 && endsSentence(text);
 }
 
-function findCore({ regions, passages }: Outline, furniture: Set<Region>, headline: Passage | undefined): Passage[] {
-  interface Strand {
-    trust: number;
-    weight: number;
-    passages: Passage[];
-    branches: Map<unknown, Strand>;
+/** The furthest of the passages, walking away from the spine, up to which prose outweighs clutter. */
+function reach(
+  walk: Passage[],
+  container: Region,
+  costs: Costs,
+  isClutter: (passage: Passage) => boolean,
+): Passage | undefined {
+  let furthest: Passage | undefined;
+  let gain = 0;
+  let isOutside = false;
+  for (const passage of walk) {
+    if (!isOutside && !holds(container, passage)) {
+      isOutside = true;
+      gain -= costs.leaving;
+    }
+    if (isClutter(passage)) gain -= isOutside ? costs.clutter : 2;
+    else gain += isIntroduction(passage) ? passage.size : proseIn(passage) || (isOutside ? -costs.clutter : 3);
+    if (gain > 0) [furthest, gain] = [passage, 0];
   }
-  const all: Strand[] = [];
-  const strands = new Map<Region | undefined, Strand>();
-  const top: Strand = { trust: 1, weight: 0, passages: [], branches: new Map() };
+  return furthest;
+}
+
+function clutterTest({ regions }: Outline, furniture: Set<Region>, spine: Passage[]): (passage: Passage) => boolean {
+  const bearing = new Set<Region | undefined>(spine.map(({ region }) => region));
+  for (const region of regions.toReversed()) if (bearing.has(region)) bearing.add(region.parent);
+  const dropped = new Set<Region | undefined>();
   for (const region of regions) {
-    const outer = strands.get(region.parent) ?? top;
-    const suspect = furniture.has(region) && !(headline && holds(region, headline));
-    if (textTags.has(region.tag) && !suspect) {
-      strands.set(region, outer);
-      continue;
-    }
-    const key = region.tag === 'article' ? region : `${region.tag} ${suspect} ${region.names.split(' ', 3).join()}`;
-    let strand = outer.branches.get(key);
-    if (!strand) {
-      const doubt = !suspect ? 1 : region.hidden || / [ck]omment/.test(region.names) ? 0.05 : 0.25;
-      strand = {
-        trust: outer.trust * doubt * (bodyNames.test(region.names) ? 1.5 : 1),
-        weight: 0,
-        passages: [],
-        branches: new Map(),
-      };
-      outer.branches.set(key, strand);
-      all.push(strand);
-    }
-    strands.set(region, strand);
+    if (dropped.has(region.parent) || (furniture.has(region) && !bearing.has(region))) dropped.add(region);
   }
-  let passed = 0;
-  for (const passage of passages) {
-    const strand = strands.get(passage.region);
-    const prose = proseIn(passage);
-    if (!strand || prose === 0 || passage === headline) continue;
-    const before = headline && passage.index < headline.index;
-    strand.weight +=
-      (prose * strand.trust * (before ? 0.4 : 1)) /
-      (1 + (passed - strand.weight > 0 ? (passed - strand.weight) / 2000 : 0));
-    if (!before) passed = Math.max(passed, strand.weight);
-    strand.passages.push(passage);
-  }
-  return all.reduce((best, strand) => (strand.weight > best.weight ? strand : best), top).passages;
+  return (passage) => dropped.has(passage.region) || isStray(passage);
 }
 
-export function findBody(outline: Outline, headline: Passage | undefined): Passage[] {
-  const { passages, regions } = outline;
+/** Cuts off comments, sources and sign-offs, but never at a heading that much of the spine follows. */
+function withoutEnding(body: Passage[], spine: Passage[]): Passage[] {
+  let allowance = totalSize(spine) * 0.15;
+  const earliest =
+    spine.findLast(({ size, kind, linked }) => (allowance -= kind === 'item' || linked > 0.2 ? 0 : size) < 0) ??
+    spine.at(-1);
+  const lastParagraph = spine.findLast(({ kind, linked }) => kind === 'paragraph' && linked < 0.2);
+  const cut = body.findIndex(
+    (passage) =>
+      passage.index > ((isStray(passage) ? lastParagraph : earliest)?.index ?? Infinity) && opensAppendix(passage),
+  );
+  return cut < 0 ? body : body.slice(0, cut);
+}
+
+/** The passages of a page that make up its article. `headlines` are the lines that show its title, likeliest first. */
+export function findBody(outline: Outline, headlines: Passage[]): Passage[] {
+  const { passages } = outline;
   const furniture = findFurniture(outline);
-  const core = findCore(outline, furniture, headline).filter((passage) => !isStray(passage));
-  const [first, last] = [core[0], core.at(-1)];
+  const strand = findSpine(outline, furniture, headlines[0]).filter((passage) => !isStray(passage));
+  let lead = totalSize(strand) * 0.2;
+  const underWay = strand.find(({ size }) => (lead -= size) < 0)?.index ?? 0;
+  const headline = headlines.find(({ index }) => index < underWay);
+  const spine = strand.filter(({ index }) => index > (headline?.index ?? -1));
+  const [first, last] = [spine[0], spine.at(-1)];
   if (!first || !last) return [];
 
-  for (const passage of core) for (const region of ancestry(passage.region)) furniture.delete(region);
-  for (const region of regions) if (region.parent && furniture.has(region.parent)) furniture.add(region);
-  const isClutter = (passage: Passage): boolean => furniture.has(passage.region) || isStray(passage);
-
-  const around = [...ancestry(first.region)].filter((region) => holds(region, last) && !textTags.has(region.tag));
+  const isClutter = clutterTest(outline, furniture, spine);
+  const around = ancestry(first.region).filter((region) => holds(region, last) && !textTags.has(region.tag));
   const container = around[0] as Region;
-  const fence = around.find(({ tag }) => tag === 'main' || tag === 'article') ?? (around.at(-1) as Region);
+  const fence = around.find(({ tag, parent }) => tag === 'main' || tag === 'article' || !parent) as Region;
+  const costs = fence.tag === 'article' ? WITHIN_ARTICLE : OPEN_PAGE;
 
-  function reach(edge: Passage, beyond: Passage[], toll: number, clutterCost: number): Passage {
-    let [best, gain, outside] = [edge, 0, false];
-    for (const passage of beyond) {
-      if (!outside && !holds(container, passage)) [outside, gain] = [true, gain - toll];
-      if (isClutter(passage)) gain -= outside ? clutterCost : 5;
-      else gain += proseIn(passage) || (outside ? -clutterCost : 1);
-      if (gain > 0) [best, gain] = [passage, 0];
-    }
-    return best;
-  }
-
-  const titled = headline && headline.index < first.index;
-  const start = reach(
-    first,
-    passages.slice(titled ? headline.index + 1 : fence.from, first.index).reverse(),
-    titled ? 60 : 200,
-    titled ? 3 : 30,
-  );
+  const before = passages.slice(headline ? headline.index + 1 : fence.from, first.index).reverse();
+  const start = reach(before, container, headline ? BELOW_HEADLINE : costs, isClutter) ?? first;
   const after = passages.slice(last.index + 1, fence.to);
-  const closing = after.findIndex((passage) => !furniture.has(passage.region) && isClosingHeading(passage));
-  const end = reach(last, closing < 0 ? after : after.slice(0, closing), 300, 50);
-  return passages
-    .slice(start.index, end.index + 1)
-    .filter(
-      (passage) =>
-        !isClutter(passage) && passage !== headline && (passage.index >= container.from || proseIn(passage) > 40),
-    );
+  const end = reach(after, container, costs, isClutter) ?? last;
+
+  const introducesLinks = ({ index, text, size }: Passage): boolean => {
+    const next = passages[index + 1];
+    return size < 50 && /[:：]$/.test(text) && next !== undefined && isLink(next);
+  };
+  const isHeader = (passage: Passage): boolean =>
+    passage.index < container.from && proseIn(passage) < 40 && !isIntroduction(passage);
+  const body = withoutEnding(passages.slice(start.index, end.index + 1), spine).filter(
+    (passage) => !isClutter(passage) && !introducesLinks(passage) && !isHeader(passage),
+  );
+  const opening = body.findIndex((passage) => !isSignOff(passage));
+  const closing = body.findLastIndex((passage) => passage.kind !== 'heading' && !isSignOff(passage));
+  return body.slice(opening, closing + 1);
 }

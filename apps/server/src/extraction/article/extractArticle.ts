@@ -1,17 +1,40 @@
+import { Refusal, type TextBlock } from '@earmark/contract';
 import { parsePage } from '../page/dom';
 import { readMetadata } from '../page/metadata';
 import { outlinePage } from '../page/outline';
+import type { Passage } from '../page/passage';
+import { sizeOf } from '../page/text';
 import type { ReadPage } from '../pageReading';
 import { findBody } from './body';
+import { isBotCheck } from './botCheck';
+import { readEmbeddedBody } from './embeddedBody';
+import { endsAtGate, isCutShort } from './paywall';
+import { totalSize } from './prose';
+import { withoutPullQuotes, withoutTitle } from './repeats';
 import { findTitle } from './title';
 
 type Article = Pick<ReadPage, 'title' | 'siteName' | 'canonicalLink' | 'blocks'>;
 
+// Anything longer is an introduction in a heading's type, and would be tiring to hear with emphasis.
+const MAX_HEADING_SIZE = 160;
+
+function toBlock({ kind, text, bold, size }: Passage): TextBlock {
+  return { kind: kind === 'heading' && size > MAX_HEADING_SIZE ? 'paragraph' : kind, text, bold };
+}
+
+/** Finds the article in a page. Throws a Refusal for a paywall, a bot check or a page past the limits. */
 export function extractArticle(html: string, url: string): Article {
   const page = parsePage(html);
   const metadata = readMetadata(page, url);
-  const outline = outlinePage(page, metadata.canonicalLink ?? url);
-  const { title, headline } = findTitle(outline.passages, metadata, url);
-  const blocks = findBody(outline, headline).map(({ kind, text, bold }) => ({ kind, text, bold }));
-  return { title, siteName: metadata.siteName, canonicalLink: metadata.canonicalLink, blocks };
+  const { siteName, canonicalLink, articleBody } = metadata;
+  const outline = outlinePage(page, canonicalLink ?? url);
+  const { title, headlines } = findTitle(outline.passages, metadata, url);
+  const shown = findBody(outline, headlines);
+  // The embedded copy has lost its structure, so it serves only where scripts were to draw the article.
+  const body = sizeOf(articleBody) > totalSize(shown) * 2.5 ? readEmbeddedBody(articleBody, url) : shown;
+
+  if (isBotCheck(page, outline, metadata) || endsAtGate(shown, outline, metadata) || isCutShort(body, metadata)) {
+    throw new Refusal('UNREADABLE_PAGE');
+  }
+  return { title, siteName, canonicalLink, blocks: withoutPullQuotes(withoutTitle(body, title)).map(toBlock) };
 }

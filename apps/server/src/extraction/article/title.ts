@@ -8,17 +8,21 @@ const separator = /(\s+(?:[-–—·•»«›/~]|::|--)\s+|\s*[|｜]\s*|:\s+|(?
 
 interface Titling {
   title: string;
-  /** Where the page shows the title. */
-  headline: Passage | undefined;
+  /** The lines that may show the title, likeliest first. */
+  headlines: Passage[];
 }
 
 /** Makes the test for text that is just the site's name, such as "The Harbour Ledger" on harbourledger.com. */
-function siteNameTest({ siteName, canonicalLink }: Metadata, url: string): (text: string) => boolean {
+function siteNameTest({ siteName, canonicalLink, homeLinks }: Metadata, url: string): (text: string) => boolean {
   const host = siteOf(canonicalLink ?? url);
   const bare = (name: string): string => essence(name).replace(/^the/, '');
-  const names = [siteName ?? '', ...(siteName?.split(separator) ?? []), host, ...host.split('.').slice(0, -1)].map(
-    bare,
-  );
+  const names = [
+    siteName ?? '',
+    ...(siteName?.split(separator) ?? []),
+    ...homeLinks,
+    host,
+    ...host.split('.').slice(0, -1),
+  ].map(bare);
   return (text) => bare(text) !== '' && names.includes(bare(text));
 }
 
@@ -44,26 +48,31 @@ function waysToShow(title: string): string[] {
   return parts.flatMap((_, from) => parts.slice(from).map((_, more) => parts.slice(from, from + more + 1).join('')));
 }
 
+function prominence({ region, kind, linked, text }: Passage, titleOpening: string): number {
+  const rank = region.tag === 'h1' ? 3 : kind === 'heading' ? 2 : 1;
+  const opensTitle = titleOpening.startsWith(essence(text));
+  return text.length * rank * (opensTitle ? 2 : 1) * (linked > 0.5 ? 0.8 : 1) * (region.hidden ? 0.5 : 1);
+}
+
+/** The title as the page shows it where that agrees with what it declares, else as declared, without the site's name. */
 export function findTitle(passages: Passage[], metadata: Metadata, url: string): Titling {
   const isSiteName = siteNameTest(metadata, url);
-  const titles = metadata.titles.map((title) => title.slice(0, MAX_TITLE_LENGTH)).filter((title) => !isSiteName(title));
-  const declared = titles.map((title) => withoutSiteName(title, isSiteName));
+  const titles = metadata.titles.map((title) => title.slice(0, MAX_TITLE_LENGTH));
+  const declared = titles.filter((title) => !isSiteName(title)).map((title) => withoutSiteName(title, isSiteName));
   const shortest = Math.min(...declared.map(({ length }) => length));
   const forms = new Set(titles.flatMap(waysToShow));
+  const opening = essence(declared[0] ?? '');
 
   const lines = passages.filter(({ text }) => text.length <= MAX_TITLE_LENGTH);
-  const mainHeadings = lines.filter(({ region, text }) => region.tag === 'h1' && !isSiteName(text));
-  const shown = lines.filter(
-    ({ text, region }) =>
-      text.length >= shortest * (region.tag === 'h1' ? 0.2 : 0.5) && forms.has(essence(text)) && !isSiteName(text),
+  const matches = lines
+    .filter(({ text, region }) => text.length >= shortest * (region.tag === 'h1' ? 0.25 : 0.4))
+    .filter(({ text }) => forms.has(essence(text)) && !isSiteName(text))
+    .sort((first, second) => prominence(second, opening) - prominence(first, opening));
+  const mainHeadings = lines.filter(
+    ({ region, linked, text }) => region.tag === 'h1' && linked < 0.5 && !isSiteName(text),
   );
-  const prominence = ({ region, kind, linked, text }: Passage): number =>
-    text.length * (region.tag === 'h1' ? 3 : kind === 'heading' ? 2 : 1) * (linked > 0.5 ? 0.8 : 1);
-  const [match] = shown.sort((first, second) => prominence(second) - prominence(first));
 
-  const headline = match ?? mainHeadings.find(({ linked }) => linked < 0.5);
-  const title = match
-    ? withoutSiteName(match.text, isSiteName)
-    : (declared[0] ?? headline?.text ?? metadata.titles[0] ?? siteOf(url));
-  return { title, headline };
+  const shown = matches[0] && withoutSiteName(matches[0].text, isSiteName);
+  const title = shown ?? declared[0] ?? mainHeadings[0]?.text ?? titles[0];
+  return { title: title || siteOf(url), headlines: [...matches, ...mainHeadings] };
 }

@@ -7,10 +7,13 @@ export interface Metadata {
   titles: string[];
   siteName: string | null;
   canonicalLink: string | null;
-  description: string | undefined;
+  /** The texts of links to the home page, one of which is usually the site's name. */
+  homeLinks: string[];
+  markedAsArticle: boolean;
+  markedNoIndex: boolean;
   markedNotFree: boolean;
   declaredWords: number | undefined;
-  articleBody: string | undefined;
+  articleBody: string;
 }
 
 type Thing = Record<string, unknown>;
@@ -73,10 +76,14 @@ export function readMetadata({ elements }: Page, url: string): Metadata {
     ].filter((title) => title !== undefined),
     siteName: meta('og:site_name') ?? plain(thingsIn(article.publisher)[0]?.name) ?? meta('application-name') ?? null,
     canonicalLink: webAddress(canonical && attribute(canonical, 'href'), url) ?? webAddress(meta('og:url'), url),
-    description: meta('og:description') ?? meta('description'),
+    homeLinks: all('a')
+      .filter((link) => /^(?:\/|https?:\/\/[^/]+\/?)$/.test(attribute(link, 'href') ?? ''))
+      .slice(0, 3)
+      .map(textOf),
+    markedAsArticle: articles.length > 0 || meta('og:type') === 'article',
+    markedNoIndex: /noindex/i.test(meta('robots') ?? ''),
     markedNotFree: /false/i.test(JSON.stringify(freeMarks)) || meta('article:content_tier') === 'locked',
-    declaredWords:
-      Number(plain(article.wordCount) ?? (typeof article.wordCount === 'number' && article.wordCount)) || undefined,
-    articleBody: body.join('\n') || undefined,
+    declaredWords: Number(JSON.stringify(article.wordCount ?? 0).replace(/[",]/g, '')) || undefined,
+    articleBody: body.join('\n'),
   };
 }

@@ -35,10 +35,12 @@ function kindOf(tag: string, outer: Setting['kind']): Setting['kind'] {
   return tag === 'li' ? 'item' : outer === 'heading' && tag === 'p' ? 'paragraph' : outer;
 }
 
-function linkOf(element: Element, site: string): Setting['link'] {
-  if (element.tagName === 'button' || element.tagName === 'label') return 'inward';
+function linkOf(element: Element, site: string, kind: Setting['kind']): Setting['link'] {
+  if (element.tagName === 'button' && kind !== 'heading') return 'inward';
   const href = element.tagName === 'a' ? attribute(element, 'href') : undefined;
-  if (href === undefined) return undefined;
+  // A heading links to itself so that it can be cited, and a mail address is part of what is said.
+  if (href === undefined || /^(mailto|tel):/.test(href) || (kind === 'heading' && href.startsWith('#')))
+    return undefined;
   const host = /^(?:https?:)?\/\/([^/:?#]+)/i.exec(href)?.[1];
   return host && !host.endsWith(site) ? 'outward' : 'inward';
 }
@@ -120,7 +122,7 @@ export function outlinePage(page: Page, url: string): Outline {
       bold: isBold(element, outer),
       muted: outer.muted || /^(em|i|small|cite)$/.test(tag),
       preformatted: outer.preformatted || tag === 'pre',
-      link: linkOf(element, site) ?? outer.link,
+      link: linkOf(element, site, outer.kind) ?? outer.link,
       inlineNames: breaksLine ? '' : outer.inlineNames + names,
     };
     const [mediaBefore, inputsBefore] = [mediaSeen, inputsSeen];

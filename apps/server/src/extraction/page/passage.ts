@@ -46,6 +46,17 @@ export interface Run {
   setting: Setting;
 }
 
+export function holds({ from, to }: Region, { index }: Passage): boolean {
+  return from <= index && index < to;
+}
+
+/** A region and those around it, innermost first. */
+export function ancestry(innermost: Region): Region[] {
+  const regions: Region[] = [];
+  for (let region: Region | undefined = innermost; region; region = region.parent) regions.push(region);
+  return regions;
+}
+
 function boldRanges(runs: Run[]): TextBlock['bold'] {
   const ranges: TextBlock['bold'] = [];
   let offset = 0;
@@ -83,8 +94,9 @@ export function toPassage(raw: Run[], place: Pick<Passage, 'index' | 'followsMed
     .trimEnd();
   if (!/[\p{L}\p{N}]/u.test(text)) return undefined;
 
-  const share = (applies: (setting: Setting) => unknown): number =>
-    runs.reduce((sum, run) => sum + (applies(run.setting) ? run.text.length : 0), 0) / text.length;
+  const ink = (applies: (setting: Setting) => unknown): number =>
+    runs.reduce((sum, run) => sum + (applies(run.setting) ? run.text.trim().length : 0), 0);
+  const share = (applies: (setting: Setting) => unknown): number => ink(applies) / ink(() => true);
   const main = runs.reduce((longest, run) => (run.text.length > longest.text.length ? run : longest));
   return {
     index: place.index,
@@ -97,6 +109,6 @@ export function toPassage(raw: Run[], place: Pick<Passage, 'index' | 'followsMed
     linked: share(({ link }) => link),
     linkedInward: share(({ link }) => link === 'inward'),
     muted: share(({ muted }) => muted),
-    inlineNames: main.text.length > text.length / 2 ? main.setting.inlineNames : '',
+    inlineNames: main.text.length > text.length * 0.7 ? main.setting.inlineNames : '',
   };
 }

@@ -1,0 +1,80 @@
+import { anyOf } from './anyOf';
+
+// The stock wording that sites put around articles. Every pattern here is matched against lower-case text.
+
+const advert = anyOf`
+  ads?, advert(?:ise(?:ment)?|ising)?s?, sponsored(?: content| links?)?, paid content, promoted,
+  (?:story|article|content) continues (?:below|after).{0,25}, (?:scroll to )?continue reading.{0,20}, scroll to continue.{0,20},
+  anzeigen?, werbung, publicité, publicidade?, anuncios?, pubblicità, advertentie, annon[cs]e?, reklam[ae]?, mainos,
+  hirdetés, auglýsing, publicitate, iklan, quảng cáo, реклама, διαφήμιση, إعلان, विज्ञापन, 广告, 廣告, 広告,
+  スポンサーリンク, 광고, continua (?:após|depois) d?a publicidade
+`;
+
+const control = anyOf`
+  share(?: (?:this|on|it|via)(?: \w+)?)?, tweet, print, pin it, like this, loading, \d+ min(?:ute)?s? read, \d+ (?:shares?|views),
+  (?:click|tap) to (?:enlarge|expand), back to top, (?:artikel )?teilen(?: mit)?, drucken, gefällt mir, partager, compartir,
+  compartilh[ae]r?, condividi, delen, udostępnij, поделиться, 分享到?, シェア, 공유하기
+`;
+
+const pointer = anyOf`
+  (?:read|see|watch) (?:more|also|next), (?:also|must|now)[ -](?:read|see|watch), don['’]t miss, up next,
+  (?:related|recommended|trending|popular|more|similar)(?: (?:stor(?:y|ies)|articles?|posts?|news|links?|content|coverage|reading|videos?|for you))?,
+  you (?:may|might) (?:also )?(?:like|enjoy|be interested in), most (?:read|popular), further reading, more (?:from|on) [^.:]{1,30},
+  (?:lesen sie|lies|siehe) auch, auch (?:lesen|interessant), mehr (?:zum thema|dazu), weiterlesen, lesetipp,
+  (?:ähnliche|weitere|verwandte) (?:artikel|beiträge|themen), das könnte (?:sie|dich) auch interessieren,
+  (?:[àa] )?(?:lire|voir) (?:aussi|également), sur le même (?:sujet|thème), articles? (?:similaires|liés),
+  (?:le[ae]r?|ver) (?:también|más), (?:también )?[tl]e (?:puede|podría) interesar, (?:noticias|artículos|notícias) relacionad[ao]s,
+  (?:leia|veja|saiba) (?:também|mais), leggi anche, articoli correlati, lees (?:ook|meer), l[äæe]s (?:också|også|mere?|även),
+  lue (?:myös|lisää), (?:prze)?(?:czytaj|zobacz) (?:także|też|również|więcej), čtěte také, čítajte (?:tiež|viac), související,
+  kapcsolódó(?: cikkek)?, cite[șş]te [șş]i, sjá einnig, baca juga, xem thêm, i̇?lgili haberler, читайте (?:также|також),
+  по теме, διαβάστε επίσης, [اإ]قرأ أيض\S*, (?:यह|ये) भी पढ़ें, 相关(?:阅读|文章|新闻), 延伸[阅閱][读讀], 関連記事, あわせて読みたい, 관련 ?기사
+`;
+
+const appendix = anyOf`
+  (?:\d+ |no |reader )?comments?, \d+ (?:responses?|replies|thoughts)(?: (?:to|on) .*)?, leave an? (?:comment|reply), about the authors?,
+  references, footnotes, sources, external links, (?:\d+ |keine )?kommentare?, schreibe einen kommentar, quellen(?:angaben)?,
+  einzelnachweise, weblinks, über (?:den|die) autor(?:in)?, (?:\d+ )?(?:commentaires?|coment[aá]rios?|commenti|reacties|kommentarer|komentarze|комментарии),
+  (?:notes et )?références, refer[eê]ncias, przypisy, примечания, 评论, コメント, 参考(?:文献|资料), 參考資料, 脚注, 댓글
+`;
+
+const creditRole = anyOf`
+  (?:(?:featured?|cover|header|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: (?:credit|source))?, cr[ée]dits?(?: photos?)?,
+  (?:titel|symbol|beitrags)?(?:fotos?|bild(?:er|quelle|nachweis)?), imagen, imagem, zdjęcie, kuva, фото, 写真, 摄影, 图片来源, 사진,
+  source, quelle, fuente, fonte, źródło, источник, 来源, (?:责任)?编辑, 责编,
+  tags?, tagged, topics, categor(?:y|ies), filed under, posted in, schlagw[oö]rter?, kategorien?, mots-clés, etiquetas
+`;
+
+const appeal = anyOf`
+  (?:sign up|subscribe|join|get|receive) [^.]{0,70}(?:newsletter|inbox|mailing list|our channel|podcast),
+  follow (?:us|me|him|her|them|@?\S+(?: \S+){0,2}) (?:on (?:twitter|facebook|instagram|x\b|social|telegram|linkedin)|(?:at )?@), (?:click|tap) here,
+  (?:download|get) (?:our|the) [^.]{0,25}app\b, share (?:it|this)\b[^.]{0,30}(?:friend|facebook|twitter|below), support (?:our|independent) journalism,
+  (?:let us know|tell us) [^.]{0,50}comments, (?:we|this (?:web)?site) uses? cookies,
+  (?:jetzt |hier )?(?:abonnieren?|melden? (?:sie sich|dich)) [^.]{0,60}newsletter, folge?[nt]? (?:sie )?uns, wir (?:verwenden|nutzen) cookies,
+  (?:abonnez|inscrivez)-vous, suivez-nous, nous utilisons des cookies, suscríb[ae][ts]e, síguenos, siga-nos, (?:utiliz|us)amos cookies,
+  iscriviti, seguici, подписывайтесь
+`;
+
+const signOff = anyOf`
+  ^\(?(?:additional )?(?:reporting|writing|editing|written|edited|posted|published|(?:last )?updated)(?::| by | on | at | in ),
+  contributed (?:reporting|to this (?:report|story|article)), (?:can|may) be (?:reached|contacted) (?:at|by|on),
+  (?:contact|e-?mail|reach|write to) [^.]{0,40}\S@\w, (?:originally|first) (?:appeared|published) (?:on|in|at|by),
+  all rights reserved, alle rechte vorbehalten, tous droits réservés, derechos reservados, affiliate[ -]links?, earn (?:a |an affiliate |a small )?commission,
+  ^copyright\b, ©, 무단 ?전재
+`;
+
+const wholeLine = (phrase: string): RegExp =>
+  new RegExp(String.raw`^[^\p{L}\p{N}]*${phrase}[^\p{L}\p{N}.。]*(?:\.{3})?$`, 'u');
+
+export const siteLabel = wholeLine(`(?:${advert}(?: [-–—|:] ${advert})?|${control})`);
+export const pointerHeading = wholeLine(pointer);
+export const appendixHeading = wholeLine(appendix);
+export const pointerOpening = new RegExp(
+  String.raw`^[^\p{L}"“]{0,5}(?:${pointer}|read|watch|listen|video) ?[:：|>»→】–—]`,
+  'u',
+);
+export const creditLine = new RegExp(
+  String.raw`^[(（[]?${creditRole}(?: ?[:：©/=]| by | courtesy | via )|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
+  'u',
+);
+export const appealToReader = new RegExp(String.raw`(?:^[^\p{L}"“‘«„]{0,3}|[.!?] )(?:please |you can )?${appeal}`, 'u');
+export const signOffLine = new RegExp(signOff, 'u');
