@@ -2,12 +2,13 @@ import { readChinese } from '../phonemes/chinese';
 import { loadEspeak } from '../phonemes/espeak';
 import { readJapanese } from '../phonemes/japanese';
 import type { Engine } from './engine';
+import { joinSamples } from './joinSamples';
 
 const OWN_WORDS_PER_MINUTE = 175;
 
 /** eSpeak cannot read kanji, and gives a Chinese character one reading whatever the word. */
 async function readable(text: string, dialect: string): Promise<string> {
-  if (dialect === 'ja') return readJapanese(text);
+  if (dialect === 'ja') return (await readJapanese(text)).join(' ');
   if (dialect !== 'cmn-latn-pinyin') return text;
   const words = await readChinese(text);
   return words
@@ -27,9 +28,7 @@ export async function loadEspeakEngine(): Promise<Engine> {
         `${dialect}+${speaker}`,
         OWN_WORDS_PER_MINUTE * rate,
       );
-      const samples = new Float32Array(pieces.reduce((length, piece) => length + piece.length, 0));
-      let offset = 0;
-      for (const piece of pieces) for (const sample of piece) samples[offset++] = sample / 0x8000;
+      const samples = joinSamples(pieces).map((sample) => sample / 0x8000);
       return samples.some(Boolean) ? samples : new Float32Array();
     },
     release: () => Promise.resolve(),

@@ -5,7 +5,11 @@ export async function loadEngine({ engine, model }: VoiceRecipe): Promise<Engine
   switch (engine) {
     case 'piper':
       return (await import('./piper/piperEngine')).loadPiper(model);
-    default:
+    case 'kokoro':
+      return (await import('./kokoroEngine')).loadKokoro(model);
+    case 'supertonic':
+      return (await import('./supertonicEngine')).loadSupertonic(model);
+    case 'espeak':
       return (await import('./espeakEngine')).loadEspeakEngine();
   }
 }

@@ -1,6 +1,6 @@
 /** eSpeak NG, which both transcribes text for the neural voices and speaks as the basic ones. */
 export interface Espeak {
-  /** IPA with spaces between words and no punctuation. */
+  /** IPA with "_" between phonemes, a space between words and no punctuation. */
   transcribe(text: string, voice: string): string;
   synthesize(text: string, voice: string, wordsPerMinute: number): Int16Array[];
 }
@@ -34,10 +34,10 @@ async function startEspeak(): Promise<Espeak> {
       const { ptr } = worker.convert_to_phonemes(withoutCommands(text), true);
       const transcript = new TextDecoder().decode(module.HEAPU8.subarray(ptr, module.HEAPU8.indexOf(0, ptr)));
       module._free(ptr);
-      // "(en)" marks a change of language, "_" the end of a phoneme and "|" the end of a clause.
+      // "(en)" marks a change of language and "|" the end of a clause.
       return transcript
-        .replace(/\([^)]*\)|_/g, '')
-        .replace(/[\s|]+/g, ' ')
+        .replace(/\([^)]*\)/g, '')
+        .replace(/(?:^|_*[\s|])[\s|_]*/g, ' ')
         .trim();
     },
 
