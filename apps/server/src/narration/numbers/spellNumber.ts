@@ -6,8 +6,17 @@ const MAX_SPELLED_DIGITS = 15;
 /** Where CLDR's wording is not what people say. */
 const corrections: Partial<Record<Language, [RegExp, string][]>> = {
   ar: [[/^إثنان (مليون|مليار)/, '$1ان']],
-  cs: [[/^jedna tisíc/, 'tisíc']],
+  cs: [
+    [/^jedna tisíc/, 'tisíc'],
+    [/dvě (?=tisíc)/g, 'dva '],
+  ],
+  el: [
+    [/χίλιάδες/g, 'χιλιάδες'],
+    [/εννενήντα/g, 'ενενήντα'],
+  ],
+  hu: [[/kettő(?=ezer|milli)/g, 'két']],
   is: [
+    [/sjó/g, 'sjö'],
     [/milliónur/g, 'milljónir'],
     [/millión/g, 'milljón'],
     [/milliarður/g, 'milljarðar'],
@@ -17,7 +26,6 @@ const corrections: Partial<Record<Language, [RegExp, string][]>> = {
   ja: [[/〇/g, 'ゼロ']],
   ko: [[/^공$/, '영']],
   ro: [
-    [/ş/g, 'ș'],
     [/(?<!și )una (?=sută|mie)/g, 'o '],
     [/(zeci(?: și \S+)?|sut[ăe]) (?=mii|milioane|miliarde)/g, '$1 de '],
   ],

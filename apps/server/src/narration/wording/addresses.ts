@@ -4,14 +4,14 @@ import { rule, type Rule } from './rewrite';
 
 const HOST = String.raw`(?:[A-Za-z\d][A-Za-z\d-]{0,62}\.){1,6}`;
 const PATH = String.raw`(?::\d{2,5})?((?:[/?#][!#-;=?-~\p{Lu}\p{Ll}]*[\w/=\p{Lu}\p{Ll}]|/)?)`;
-// Without a scheme or "www", only these endings tell an address from "Node.js" or a missing space.
-const COMMON_ENDING =
-  'com|org|net|edu|gov|info|io|ai|app|dev|co|tv|fm|ly|uk|au|nz|ca|eu|br|ch|cn|cz|de|dk|es|fi|fr|gr|hu|id|it|jp|kr|nl|no|pl|pt|ro|ru|se|sk|tr|ua|vn';
+// Without a scheme or "www", only these endings and the language's own tell an address from "Node.js" or a missing space.
+const COMMON_ENDING = 'com|org|net|edu|gov|info|io|ai|app|dev|co|tv|fm|ly|uk|au|nz|eu|pt|ch';
 const SPEAKABLE_PATH = /^(?:\/[A-Za-z][a-z]{0,19}(?:-[a-z]{1,12}){0,2}){1,2}\/?$/;
 
 /** Web and e-mail addresses, said as on the radio: no scheme, no "www", and a path only if it is a word or two. */
 export function addressRules(language: Language): Rule[] {
   const { dot, at } = signWords(language);
+  const ownEnding = new Intl.Locale(language).maximize().region?.toLowerCase() ?? language;
 
   function sayHost(host: string): string {
     return host
@@ -31,6 +31,9 @@ export function addressRules(language: Language): Rule[] {
       ([, name = '', host = '']) => `${name.replaceAll('.', ` ${dot} `)} ${at} ${sayHost(host)}`,
     ),
     rule(String.raw`\b(?:https?://|(?=www\.))(${HOST}[A-Za-z\d]{1,24})${PATH}`, sayAddress),
-    rule(String.raw`(?<![\p{Lu}\p{Ll}\w.-])(${HOST}(?:${COMMON_ENDING}))(?![\p{Ll}\w])${PATH}`, sayAddress),
+    rule(
+      String.raw`(?<![\p{Lu}\p{Ll}\w.-])(${HOST}(?:${COMMON_ENDING}|${ownEnding}))(?![\p{Ll}\w])${PATH}`,
+      sayAddress,
+    ),
   ];
 }

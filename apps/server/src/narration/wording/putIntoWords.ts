@@ -17,6 +17,7 @@ import { calendarRules } from './otherLanguages/calendar';
 import { inflectionRules } from './otherLanguages/inflections';
 import { plainNumberRules, rangeRule } from './otherLanguages/plainNumbers';
 import { quantityRules } from './otherLanguages/quantities';
+import { shortFormRules } from './otherLanguages/shortForms';
 import { rewrite, type Rule, type Script } from './rewrite';
 import { ornamentRules, typographyRules } from './typography';
 
@@ -38,7 +39,9 @@ const digitRulesOf = remember((language: Language): Rule[] => [
 const wordRulesOf = remember((language: Language): Rule[] => [
   ...typographyRules,
   ...addressRules(language),
-  ...(language === 'en' ? [...romanNumeralRules, ...stateRules, ...abbreviationRules, ...symbolRules] : []),
+  ...(language === 'en'
+    ? [...romanNumeralRules, ...stateRules, ...abbreviationRules, ...symbolRules]
+    : shortFormRules(language)),
 ]);
 
 /** Rewrites one sentence as a newsreader would say it. What is ambiguous stays as written. */

@@ -16,6 +16,7 @@ export interface Context {
 }
 
 export interface Rule {
+  /** Never matches an empty stretch. */
   pattern: RegExp;
   /** Returns undefined to leave the match as written. */
   say(match: RegExpExecArray, context: Context): string | undefined;
@@ -26,9 +27,8 @@ export function rule(pattern: RegExp | string, say: string | Rule['say']): Rule 
 }
 
 export function toScript(text: string, bold: Span[]): Script {
-  const weights = Array<string>(text.length).fill(PLAIN);
-  for (const { from, to } of bold) weights.fill(BOLD, from, to);
-  return { text, weights: weights.join('') };
+  const weights = bold.reduce((marked, { from, to }) => marked.padEnd(from, PLAIN).padEnd(to, BOLD), '');
+  return { text, weights: weights.padEnd(text.length, PLAIN) };
 }
 
 export function sliceScript({ text, weights }: Script, { from, to }: Span): Script {
@@ -38,11 +38,11 @@ export function sliceScript({ text, weights }: Script, { from, to }: Span): Scri
 /** Replaces what the rule matches. New words are emphasised if any of what they replace was. */
 export function rewrite(script: Script, rule: Rule): Script {
   const { text, weights } = script;
-  if (text.search(rule.pattern) < 0) return script;
-
   const result = { text: '', weights: '' };
   let copied = 0;
-  for (const match of text.matchAll(rule.pattern)) {
+  // Unlike matchAll, exec does not copy the pattern for every sentence.
+  rule.pattern.lastIndex = 0;
+  for (let match = rule.pattern.exec(text); match; match = rule.pattern.exec(text)) {
     const from = match.index;
     const to = from + match[0].length;
     const before = text.slice(Math.max(0, from - CONTEXT_LENGTH), from);
@@ -53,5 +53,6 @@ export function rewrite(script: Script, rule: Rule): Script {
     result.weights += weights.slice(copied, from) + weight.repeat(words.length);
     copied = to;
   }
+  if (copied === 0) return script;
   return { text: result.text + text.slice(copied), weights: result.weights + weights.slice(copied) };
 }

@@ -9,7 +9,7 @@ export const typographyRules: Rule[] = [
     /[ﬀ-ﬆ₀-₉㎎-㎦＄％＆＋／０-９＠-Ｚａ-ｚ￡￥￦\u{1d400}-\u{1d7ff}]|(?<=[０-９])[．，](?=[０-９])/u,
     ([character]) => character.normalize('NFKC'),
   ),
-  rule(/\p{L}[\u0300-\u036f]{1,3}/u, ([letter]) => letter.normalize('NFC')),
+  rule(/.[\u0300-\u036f]{1,3}/u, ([letter]) => letter.normalize('NFC')),
   rule(/[٠-٩۰-۹]/u, ([digit]) => String(digit.charCodeAt(0) % 16)),
   rule(/[०-९]/u, ([digit]) => String(digit.charCodeAt(0) - '०'.charCodeAt(0))),
   rule(/[٫٬]/u, ([mark]) => (mark === '٫' ? '.' : ',')),
@@ -19,9 +19,11 @@ export const typographyRules: Rule[] = [
 
 /** Run last: ornaments are not spoken, and those that divide the text become a pause. */
 export const ornamentRules: Rule[] = [
-  rule(/(?<=[\p{L}\p{M})]) ?[|•→] ?(?=\p{L})|(?<=\p{L}) · /u, ', '),
+  rule(/ ?[|•→] ?| · /u, (_, { before, after }) =>
+    /[\p{L}\p{M})]$/u.test(before) && /^\p{L}/u.test(after) ? ', ' : ' ',
+  ),
   rule(/[*_|•†‡¶^`\\←-⇿─-➿⬀-⯿]/u, ' '),
   rule(/([^\p{L}\p{M}\p{N} ])\1{3,}/u, ([, mark = '']) => mark.repeat(3)),
   rule(/ {2,}/u, ' '),
-  rule(/^ | $|(?<=\p{L}) (?=[.,](?: \p{L}|$))/u, ''),
+  rule(/^ | $|\.(?=[,;:])(?<!\.\.)| (?=[.,!?](?: \p{L}|$))(?<!\. )/u, ''),
 ];

@@ -74,7 +74,10 @@ export const endings = bySpelling({
 
 /** "St." and "Dr." after a name, and not before one, are a street and a drive. */
 function namesStreet({ before, after }: Context): boolean {
-  return /(?: [A-Z][a-z]+|\d(?:st|nd|rd|th)) $/.test(before) && !/^\.? (?![NSEW]{1,2}\b)[A-Z]/.test(after);
+  return (
+    /(?:\b(?!The|My|Our|His|Her)[A-Z][a-z]+|\d(?:st|nd|rd|th)) $/.test(before) &&
+    !/^\.? (?![NSEW]{1,2}\b)[A-Z]/.test(after)
+  );
 }
 
 export const abbreviationRules: Rule[] = [

@@ -50,7 +50,7 @@ export const dateRules: Rule[] = [
   ),
   rule(String.raw`${NUMBER_START}(\d\d?)([-/.])(\d\d?)\2(${YEAR}|(?<=/)\d\d)${NUMBER_END}`, sayNumericDate),
   rule(
-    String.raw`${NUMBER_START}${DAYS} (?:of )?(${MONTH})\b(?! \d\d?\b)`,
+    String.raw`${NUMBER_START}(?<![A-Z]-)${DAYS} (?:of )?(${MONTH})\b(?! \d\d?\b)`,
     ([, first = '', last, month = ''], { before }) => {
       const article = /\bthe $/i.test(before) ? '' : 'the ';
       return `${article}${ordinal(first)}${last ? ` to the ${ordinal(last)}` : ''} of ${month}`;

@@ -28,6 +28,7 @@ export const numberRules: Rule[] = [
   rule(/(?<![\w.,])(\d{1,3}(?:,\d{3}){1,3}|\d{1,9})(?:st|nd|rd|th|ST|ND|RD|TH)\b/u, ([, digits = '']) =>
     ordinal(digits.replaceAll(',', '')),
   ),
+  rule(/\b(100|1,?000)['’]?s\b/u, ([, numeral = '']) => pluralOf(cardinal(numeral).replace('one ', ''))),
   rule(/(?<=^|[ (])\.(\d+)/u, ([, digits = ''], context) => setApart(`point ${spellDigits(digits, 'en')}`, context)),
   rule(/(?<=[A-Z]-?|\b(?=7\d7))(\d{1,3})s\b/u, ([, digits = ''], context) =>
     setApart(pluralOf(inPairs(digits)), context),

@@ -39,6 +39,7 @@ const notANoun =
 /** Whether an amount describes the noun after it, which keeps its unit singular: "a five million dollar deal". */
 export function describesNoun({ before, after }: Context): boolean {
   return (
-    /^-(?!an?-|per-)[a-z]/.test(after) || (determiner.test(before) && /^ [A-Za-z]/.test(after) && !notANoun.test(after))
+    /^-(?!an?-|per-|plus)[a-z]/.test(after) ||
+    (determiner.test(before) && /^ [A-Za-z]/.test(after) && !notANoun.test(after))
   );
 }

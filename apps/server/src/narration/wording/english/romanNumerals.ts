@@ -32,7 +32,7 @@ export const romanNumeralRules: Rule[] = [
     const isNumeral =
       roman.length > 1 ||
       reigning.test(before) ||
-      (roman === 'I' ? /^(?: of|['’]s|,|\.?$)/ : /^(?!\. | [A-Z])/).test(after);
+      (roman === 'I' ? /^(?: of|['’]s|\.?$)/ : /^(?!\. | [A-Z])/).test(after);
     return isNumeral && roman !== 'L' ? `the ${ordinal(valueOf(roman))}` : undefined;
   }),
   rule(/(?<=\b[A-Z][a-z]{1,20} )(?:II|III|VII|VIII)\b/u, ([roman], { before }) => {

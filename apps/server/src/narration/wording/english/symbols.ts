@@ -40,7 +40,9 @@ function splitCamelCase(name: string): string {
 export const symbolRules: Rule[] = [
   rule(/(?<= )[&+=@÷−≠](?= )/u, ([sign]) => spacedSigns[sign]),
   rule(/(?:(?<![\w&"'/<>=-])([#~<>])|([№§≈±≤≥]|\+\/-)) ?(?=[$£€]?\.?\d)/u, ([, first, second], { after }) =>
-    first === '<' && /^3(?![\d.,%]| ?[a-z])/.test(after) ? undefined : ` ${signsBeforeNumbers[first ?? second ?? '']} `,
+    first === '<' && /^3(?: (?:you|u|it|this)\b| ?[^\w.,% ]|$| [A-Z])/.test(after)
+      ? undefined
+      : ` ${signsBeforeNumbers[first ?? second ?? '']} `,
   ),
   rule(
     /(?<![\w&/])#([A-Za-z]\w{1,60})/u,
@@ -49,6 +51,7 @@ export const symbolRules: Rule[] = [
   rule(/(?<!\w)@(\w{2,30})/u, ([, name = '']) => `at ${splitCamelCase(name)}`),
   rule(/(?<=\b[A-G])#(?!\w)/u, ' sharp'),
   rule(/(?<=[\w%]\+?)\+(?![A-Za-z])|\+(?=[\d.]{1,6}%)/u, ' plus '),
+  rule(/[²³](?<=\b(?:[rxyz]|mc).)/u, ([power]) => (power === '²' ? ' squared' : ' cubed')),
   rule(/\band\/or\b/u, 'and or'),
   rule(
     /\/(?<=\d[kKM]?(?: ?[a-z]{1,10})?\/)(mo|yr|hr|wk|lb|kg|[Mm]onth|[Yy]ear|hour|week|day|night|person|user|share|barrel|gallon)\b/u,

@@ -71,8 +71,8 @@ function withUnit(amount: string, sign: string, isSingular: boolean): string {
 }
 
 export const unitRules: Rule[] = [
-  rule(/(?<=\d ?)[°º] (?=[CF]\b)|(?<=(?:minus |\d\.|\b[1-9]\d?)\d)(?=[CF]\b)/u, (_, { before }) =>
-    /\b(?:[A-Z]\w*|seat|row|flat|gate|section)[ -]?\d+$/.test(before) ? undefined : '°',
+  rule(/(?:[°º] |(?<=(?:minus |\d\.|\b[1-9]\d?)\d))([CF])\b/u, ([, scale], { before }) =>
+    /\b(?:[A-Z]\w*|seat|row|flat|gate|section)[ -]?\d+$/.test(before) ? undefined : `°${scale}`,
   ),
   rule(/(?<=\bdegrees )[CF]\b/u, ([scale]) => (scale === 'C' ? 'Celsius' : 'Fahrenheit')),
   rule(

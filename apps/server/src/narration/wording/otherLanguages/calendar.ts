@@ -1,4 +1,7 @@
 import type { Language } from '@earmark/contract';
+import { wordGap } from '../../numbers/spellNumber';
+import { remember } from '../../remember';
+import { anyOf } from '../../spellings';
 import { NUMBER_END, NUMBER_START } from '../patterns';
 import { rule, type Rule } from '../rewrite';
 
@@ -19,23 +22,43 @@ const clockWords: Partial<Record<Language, [hours: string, minutes: string]>> = 
   zh: ['点', '分'],
 };
 
+const LEAP_YEAR = 2000;
+
+const dateFormat = remember(
+  (language: Language, length: 'withYear' | 'withoutYear') =>
+    new Intl.DateTimeFormat(language, {
+      day: 'numeric',
+      month: 'long',
+      year: length === 'withYear' ? 'numeric' : undefined,
+      calendar: 'gregory',
+      numberingSystem: 'latn',
+      timeZone: 'UTC',
+    }),
+);
+
+/** The source of a pattern that looks ahead for a month's name, in the form it has after a day. */
+export function beforeMonth(language: Language): string {
+  const names = Array.from({ length: 12 }, (_, month) => Date.UTC(LEAP_YEAR, month))
+    .flatMap((date) => dateFormat(language, 'withoutYear').formatToParts(date))
+    .flatMap(({ type, value }) => (type === 'month' ? value : []));
+  return String.raw`(?= ${anyOf(names)}(?!\p{L}))`;
+}
+
 /** Rewrites numeric dates and times in their long form. Later rules spell the digits. */
 export function calendarRules(language: Language): Rule[] {
-  const longDate = new Intl.DateTimeFormat(language, {
-    dateStyle: 'long',
-    calendar: 'gregory',
-    numberingSystem: 'latn',
-    timeZone: 'UTC',
-  });
-
-  function sayDate(year = '', month = '', day = ''): string | undefined {
-    const date = new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)));
-    return date.getUTCMonth() === Number(month) - 1 ? longDate.format(date).replace(/\s/g, ' ') : undefined;
+  function sayDate(year: string | undefined, month = '', day = ''): string | undefined {
+    const date = new Date(Date.UTC(Number(year ?? LEAP_YEAR), Number(month) - 1, Number(day)));
+    if (date.getUTCMonth() !== Number(month) - 1) return undefined;
+    return dateFormat(language, year ? 'withYear' : 'withoutYear')
+      .format(date)
+      .replace(/\s/g, ' ');
   }
 
   function sayTime([, hour, minutes = '00']: string[]): string {
     const [hoursWord, minutesWord] = clockWords[language] ?? ['', ''];
-    return `${Number(hour)}${hoursWord}${minutes === '00' ? '' : ` ${Number(minutes)}${minutesWord}`}`;
+    // With no word between them, "20:03" needs its zero or it would be twenty-three.
+    const rest = hoursWord ? `${Number(minutes)}${minutesWord}` : minutes;
+    return `${Number(hour)}${hoursWord}${minutes === '00' ? '' : wordGap(language) + rest}`;
   }
 
   const ownClockWord = `(?:${clockWords[language]?.[0] ?? ''})?`;
@@ -47,7 +70,10 @@ export function calendarRules(language: Language): Rule[] {
     rule(String.raw`${NUMBER_START}([12]\d{3})(\. ?|[/-])(\d\d?)\2(\d\d?)${NUMBER_END}`, ([, year, , month, day]) =>
       sayDate(year, month, day),
     ),
-    rule(String.raw`(?<![\d:])${HOUR}:${MINUTES}(?!:?\d)${ownClockWord}`, sayTime),
+    rule(/(?<=\p{Ll} )(\d\d?)\.(\d\d?)\.(?=[ ,])/u, ([, day, month]) => sayDate(undefined, month, day)),
+    rule(/(?<=(?<![\w.])\d\d?)\.(?=\p{Ll}{3})/u, '. '),
+    rule(/(?<![\d.,])0(?=[1-9][月日時时点分월일시분])/u, ''),
+    rule(String.raw`(?<![\d:])${HOUR}:${MINUTES}(?![:.,]?\d)${ownClockWord}`, sayTime),
     rule(String.raw`${BEFORE_TIME}${HOUR}\.${MINUTES}(?!\d)`, sayTime),
     rule(String.raw`(?<![\d.])${HOUR}\.${MINUTES}${AFTER_TIME}${ownClockWord}`, sayTime),
     ...(language === 'fr' ? [rule(String.raw`\b${HOUR} ?h(?: ?${MINUTES})?(?![\p{L}\d])`, sayTime)] : []),

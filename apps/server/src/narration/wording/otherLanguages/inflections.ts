@@ -1,18 +1,19 @@
 import type { Language } from '@earmark/contract';
-import { spellDigits, spellNumber } from '../../numbers/spellNumber';
+import { spellNumber } from '../../numbers/spellNumber';
 import { WORD_END } from '../patterns';
 import { rule, type Rule } from '../rewrite';
+import { beforeMonth } from './calendar';
+import { irregularRules } from './irregulars';
 
-/** A pattern in which `#` is a number of up to four digits and `YEAR` a year, and the CLDR form it takes there. */
+/**
+ * A pattern and the CLDR form that a number takes there. In the pattern, `#` is a number of up to four digits,
+ * `YEAR` is a year, and `MONTH` says that a month's name follows.
+ */
 type Inflection = [pattern: string, form: string];
 
 const HUNDREDS_YEAR: Inflection = [String.raw`(?=1[1-9])YEAR(?! (?:Euro|euro|kro|kró|Meter|meter))`, 'numbering-year'];
 const DOTTED = String.raw`(?!\d{4})#\.(?= \p{Ll})`;
 const GERMAN_DOTTED = String.raw`(?!\d{4})#\.(?= \p{L})`;
-const GERMAN_MONTH = '(?= (?:Jan|Jän|Feb|März|April|Ju[nl]i|August|Sep|Okt|Nov|Dez|Mai\\b))';
-const POLISH_MONTH =
-  '(?= (?:stycznia|lutego|marca|kwietnia|maja|czerwca|lipca|sierpnia|września|października|listopada|grudnia))';
-const RUSSIAN_MONTH = '(?= (?:января|февраля|марта|апреля|мая|июня|июля|августа|сентября|октября|ноября|декабря))';
 const KOREAN_COUNTER = '(?= ?(?:명|살|마리|가지|시간|시(?![즌리장])|개(?![월국년])|권|잔|곳|차례|달(?!러)))';
 
 const ROMANCE_ORDINALS: Inflection[] = [
@@ -29,7 +30,7 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
     ],
     [String.raw`(?<=\b(?:[Dd](?:er|ie|as)|seine|ihre) )${GERMAN_DOTTED}`, 'ordinal'],
     [String.raw`(?<=\b(?:bis|und|[Aa]b|[Ss]eit) )${GERMAN_DOTTED}`, 'ordinal-n'],
-    [GERMAN_DOTTED + GERMAN_MONTH, 'ordinal-r'],
+    [`${GERMAN_DOTTED}MONTH`, 'ordinal-r'],
     ['#(?= (?:Million|Milliarde|Stunde|Minute|Sekunde|Woche)\\b)', 'cardinal-feminine'],
     [
       '(?=1 )#(?= (?:Uhr|Prozent|Euro|US-Dollar|Grad|Jahr|Monat|Tag|\\p{L}*(?:[Mm]eter|[Gg]ramm|byte))\\b)',
@@ -56,7 +57,7 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
     [`#(?:re|ère)${WORD_END}`, 'ordinal-feminine'],
     ['#(?= (?:heure|minute|seconde|semaine|personne|fois))', 'cardinal-feminine'],
   ],
-  hu: [[DOTTED, 'ordinal']],
+  hu: [[`${DOTTED}|(?!1-|\\d{3})#-(?=(?:[áé]n|i)${WORD_END})`, 'ordinal']],
   is: [HUNDREDS_YEAR],
   it: [
     ...ROMANCE_ORDINALS,
@@ -70,7 +71,7 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
   no: [[DOTTED, 'ordinal-masculine'], HUNDREDS_YEAR],
   pl: [
     [String.raw`(?<=\b[Ww] )YEAR(?= roku)|(?<=\b[Ww] roku )YEAR`, 'ordinal-masculine-locative'],
-    [`YEAR(?= roku)|#${POLISH_MONTH}`, 'ordinal-masculine-genitive'],
+    [`YEAR(?= roku)|#MONTH`, 'ordinal-masculine-genitive'],
   ],
   pt: [
     ...ROMANCE_ORDINALS,
@@ -79,32 +80,18 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
   ru: [
     [`(?<=(?:^| )[Кк] )YEAR(?= году)|#-му${WORD_END}`, 'ordinal-masculine-dative'],
     [`YEAR(?= году)|#-о?м${WORD_END}`, 'ordinal-masculine-prepositional'],
-    [`YEAR(?= года)|#${RUSSIAN_MONTH}|#-о?го${WORD_END}`, 'ordinal-masculine-genitive'],
+    [`YEAR(?= года)|#MONTH|#-о?го${WORD_END}`, 'ordinal-masculine-genitive'],
     [`YEAR(?= год${WORD_END})|#-ы?й${WORD_END}`, 'ordinal-masculine'],
     [`#-а?я${WORD_END}`, 'ordinal-feminine'],
     [`#(?<=0)-ы?х${WORD_END}`, 'ordinal-plural-genitive'],
     [`#(?<=0)-ы?е${WORD_END}`, 'ordinal-plural'],
     [`#-о?е${WORD_END}`, 'ordinal-neuter'],
+    [`#-(?:ти|ми|х)${WORD_END}`, 'cardinal-masculine-genitive'],
     ['#(?= (?:тысяч|минут|секунд|недел))', 'cardinal-feminine'],
   ],
   sv: [[`#:[ae]${WORD_END}`, 'ordinal-reale'], HUNDREDS_YEAR],
   tr: [[String.raw`(?<!^)(?!\d{4})#\.(?= \p{L})`, 'ordinal']],
   uk: [['#(?= (?:тисяч|хвилин|годин|грив|українськ))', 'cardinal-feminine']],
-};
-
-/** Words that no CLDR form gives. */
-const irregulars: Partial<Record<Language, Rule[]>> = {
-  ko: [rule(/(?<!\d)6월/u, '유월'), rule(/(?<!\d)10월/u, '시월')],
-  pl: [rule(/(?<=\d{4}) ?r\b(?:\.(?!$))?(?!\p{L})/u, ' roku')],
-  ru: [
-    rule(/(?<=\d{4}) ?г(?=\.)(?:\.(?!$))?/u, (_, { before }) =>
-      /(?:^| )[ВвКк] \d{4}$/.test(before) ? ' году' : ' года',
-    ),
-  ],
-  zh: [
-    rule(/(?<![\d.,])(?:1\d|20)\d\d(?= ?年|到\d{4} ?年)/u, ([year]) => spellDigits(year, 'zh')),
-    rule(/(?<![\d.,第])2(?= ?[个個位名种種次天周岁歲家条條只张張本件倍千万萬亿億人])/u, '两'),
-  ],
 };
 
 /** Numbers whose neighbours make them an ordinal or a year, or give them a gender or a case. */
@@ -115,9 +102,10 @@ export function inflectionRules(language: Language): Rule[] {
     rule(
       pattern
         .replaceAll('#', String.raw`${start}\d{1,4}${end}`)
+        .replaceAll('MONTH', () => beforeMonth(language))
         .replaceAll('YEAR', String.raw`${start}(?:1\d|20)\d\d${end}`),
       ([written]) => spellNumber(parseInt(written, 10), language, form),
     ),
   );
-  return [...(irregulars[language] ?? []), ...regular];
+  return [...(irregularRules[language]?.() ?? []), ...regular];
 }

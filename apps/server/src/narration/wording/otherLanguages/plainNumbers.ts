@@ -10,7 +10,7 @@ export function rangeRule(language: Language): Rule {
   const NUMERAL = numeralPattern(language);
   const gap = wordGap(language);
   return rule(
-    `${NUMBER_START}(${NUMERAL})(%?)[-–~〜～](?=(${NUMERAL})${NUMBER_END})`,
+    `${NUMBER_START}(${NUMERAL})(%?)[-–~∼〜～](?=(${NUMERAL})${NUMBER_END})`,
     ([, low = '', percent, high = '']) =>
       !/^0\d/.test(low) && valueOfNumeral(low, language) < valueOfNumeral(high, language)
         ? `${low}${percent}${gap}${signWords(language).to}${gap}`
@@ -29,6 +29,8 @@ export function plainNumberRules(language: Language): Rule[] {
     ),
     // A voice would pause at the sign in a score, and at the full stop of an ordinal.
     rule(/(?<=\d)(?:[/:](?=\d)|\. (?=\p{Ll}))/u, ' '),
+    // Finnish and Hungarian write a hyphen before an ending that is said as part of the number.
+    ...(language === 'fi' || language === 'hu' ? [rule(/(?<=\d|százalék)-(?=\p{Ll})/u, '')] : []),
     rule(numeralPattern(language), ([numeral], { before, after }) => {
       // A short run of small letters is an ending that belongs to the number, as in "80er".
       const lead = /[\p{Lu}\p{Ll}]$/u.test(before) ? ' ' : '';

@@ -60,7 +60,7 @@ function unitRule(language: Language): Rule {
   const UNIT = anyOf(unitSigns.keys());
   const signFirst = language === 'tr' || language === 'ar' ? `|[%٪] ?(${NUMERAL})` : '';
   return rule(
-    String.raw`${WORD_START}(${NUMERAL}) ?(${UNIT})(?:(?<=[%٪])|${WORD_END}(?![²³/]|['’.]\p{Ll}))(?:(?<=proc)${INNER_STOP})?${signFirst}`,
+    String.raw`(?<![A-Z])(${NUMERAL}) ?(${UNIT})(?:(?<=[%٪])|${WORD_END}(?![²³/]|['’.]\p{Ll}))(?:(?<=proc)${INNER_STOP})?${signFirst}`,
     ([, leading, sign = '%', trailing = '']) => {
       const numeral = leading ?? trailing;
       const unit = unitSigns.get(sign) ?? '';

@@ -34,7 +34,7 @@ export function scaleWordPattern(language: Language): string {
 
 export function scaleAbbreviationRule(language: Language): Rule {
   return rule(
-    `(${numeralPattern(language)}) ?(${anyOf(abbreviatedPowers.keys())}|M(?= ?[€$]))${WORD_END}(?:${INNER_STOP})?`,
+    `(${numeralPattern(language)}) ?(${anyOf(abbreviatedPowers.keys())}|M(?= ?[€$])|M(?<=[€$] ?[0-9.,]{1,9} ?M))${WORD_END}(?:${INNER_STOP})?`,
     ([, numeral = '', short = '']) => {
       const value = valueOfNumeral(numeral, language);
       // Intl would move other counts to another scale, and only their last digits decide the word's form.
