@@ -17,12 +17,6 @@ function explainExhaustion(error: NodeJS.ErrnoException): never {
   throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('PAGE_TOO_COMPLEX', { cause: error }) : error;
 }
 
-/** On Node 20, importing tsx registers it on the main thread only. */
-function typeScriptLoader(): string[] {
-  const source = `import { register } from ${JSON.stringify(import.meta.resolve('tsx/esm/api'))}; register();`;
-  return ['--import', `data:text/javascript,${encodeURIComponent(source)}`];
-}
-
 export function createPageReader({
   allowedAddresses,
   readingDeadlineMs = READING_DEADLINE_MS,
@@ -32,7 +26,7 @@ export function createPageReader({
   // One thread stays warm. Others start only while it is busy, and soon give their memory back.
   const threads = new Piscina<ReadingTask, ReadingOutcome>({
     filename: path,
-    execArgv: execArgv.length > 0 ? typeScriptLoader() : [],
+    execArgv,
     minThreads: 1,
     maxThreads: 3,
     idleTimeout: 5000,

@@ -9,7 +9,7 @@ const MAX_BARE_PAGE_LINKS = 8;
 function isChallengeWidget(element: Element): boolean {
   if (!/^(form|div|script|iframe)$/.test(element.tagName)) return false;
   return ['id', 'class', 'src', 'action'].some((name) =>
-    /captcha|challenge|turnstile/i.test(attribute(element, name) ?? ''),
+    /captcha|turnstile|(?:^|\/)challenges?(?:$|[./]|-(?:form|platform|stage))/i.test(attribute(element, name) ?? ''),
   );
 }
 
@@ -25,7 +25,6 @@ export function isBotCheck({ elements }: Page, { passages }: Outline, metadata: 
       .split(/ [|–-] /)
       .some((part) => challengeHeading.test(part)),
   );
-  if (phrases === 0 && !isTitled) return false;
 
   const signs = [
     isTitled,
@@ -36,5 +35,5 @@ export function isBotCheck({ elements }: Page, { passages }: Outline, metadata: 
     elements.filter(({ tagName }) => tagName === 'a').length <= MAX_BARE_PAGE_LINKS,
   ];
   const claimsArticle = metadata.markedAsArticle || elements.some(({ tagName }) => tagName === 'article');
-  return signs.filter(Boolean).length >= (claimsArticle ? 4 : 3);
+  return signs.filter(Boolean).length >= (claimsArticle ? 5 : 3);
 }

@@ -8,9 +8,9 @@ import type { ReadPage } from '../pageReading';
 import { findBody } from './body';
 import { isBotCheck } from './botCheck';
 import { readEmbeddedBody } from './embeddedBody';
-import { endsAtGate, isCutShort } from './paywall';
+import { isTeaser } from './paywall';
 import { totalSize } from './prose';
-import { withoutPullQuotes, withoutTitle } from './repeats';
+import { withoutCopies, withoutPullQuotes, withoutTitle } from './repeats';
 import { findTitle } from './title';
 
 type Article = Pick<ReadPage, 'title' | 'siteName' | 'canonicalLink' | 'blocks'>;
@@ -33,8 +33,9 @@ export function extractArticle(html: string, url: string): Article {
   // The embedded copy has lost its structure, so it serves only where scripts were to draw the article.
   const body = sizeOf(articleBody) > totalSize(shown) * 2.5 ? readEmbeddedBody(articleBody, url) : shown;
 
-  if (isBotCheck(page, outline, metadata) || endsAtGate(shown, outline, metadata) || isCutShort(body, metadata)) {
+  if (isBotCheck(page, outline, metadata) || isTeaser({ body, shown }, outline, metadata)) {
     throw new Refusal('UNREADABLE_PAGE');
   }
-  return { title, siteName, canonicalLink, blocks: withoutPullQuotes(withoutTitle(body, title)).map(toBlock) };
+  const blocks = withoutCopies(withoutPullQuotes(withoutTitle(body, title))).map(toBlock);
+  return { title, siteName, canonicalLink, blocks };
 }

@@ -1,17 +1,21 @@
 import { namedAny, tags } from '../page/dom';
 import type { Outline } from '../page/outline';
 import type { Passage, Region } from '../page/passage';
+import { commentCount } from '../phrases/clutterPhrases';
+import { isCard } from './cards';
 import { proseIn } from './prose';
 
 const furnitureTags = tags('nav aside footer menu dialog figcaption');
 const listingTags = tags('table tbody thead tr ul ol dl');
 
+export const consentNames = namedAny('consent gdpr cookies?-(?:notice|banner|bar|law|settings)');
+const commentNames = namedAny('comments? comment-list commentaires? kommentare? comentarios? disqus respond replies');
+
 /** Parts of a site that may hold any amount of text. */
 const sectionNames = namedAny(String.raw`
   nav navbar navigation menu sidebar complementary footer contentinfo widget-area infobox navbox
-  comments? comment-list commentaires? kommentare? comentarios? disqus respond replies
   related\w* recommend\w* recirc\w* trending popular most-read more-(?:stories|from|on) outbrain taboola
-  cookies? consent gdpr modal popup dialog gallery slideshow carousel footnotes? endnotes references reflist
+  modal popup dialog gallery slideshow carousel footnotes? endnotes references reflist
 `);
 
 /** Small fittings. Wrappers of whole articles borrow these words too, as in "ad-free" or "share-layout". */
@@ -19,7 +23,7 @@ const fittingNames = namedAny(String.raw`
   breadcrumbs? pagination pager toolbar toc table-of-contents masthead banner skip hatnote noprint nocontent
   ads? adv advert\w* ad-(?:slot|unit|box|container|wrapper) adsense dfp sponsor\w* promo\w* anzeige werbung reklama publicidade?
   read-(?:more|next|also) see-also shar(?:e|ing)\w* social\w* follow newsletter\w* subscri(?:be|ption) sign-up login
-  cta call-to-action donat(?:e|ion) \w*caption\w* credits? photo-credit copyright cutline bildunterschrift legende didascalia
+  cookies? cta call-to-action donat(?:e|ion) \w*caption\w* credits? photo-credit copyright cutline bildunterschrift legende didascalia
   byline author\w* bio meta metadata post-(?:meta\w*|info) timestamp date tags tag-list categories rating disclaimer disclosure
 `);
 
@@ -31,6 +35,12 @@ export function isFurnitureName(names: string): boolean {
   return sectionNames.test(names) || fittingNames.test(names);
 }
 
+/** A long hidden stretch of prose, such as a "Read more" button unfolds. */
+export function isFoldedText({ hidden, names, from, to }: Region, passages: Passage[]): boolean {
+  if (!hidden || sectionNames.test(names) || commentNames.test(names)) return false;
+  return passages.slice(from, to).reduce((sum, passage) => sum + proseIn(passage), 0) > MAX_FITTING_PROSE;
+}
+
 /** Makes a function that sums a measure over the passages of any region at once. */
 function summing(passages: Passage[], measure: (passage: Passage) => number): (region: Region) => number {
   let total = 0;
@@ -38,11 +48,9 @@ function summing(passages: Passage[], measure: (passage: Passage) => number): (r
   return ({ from, to }) => (upTo[to] ?? 0) - (upTo[from] ?? 0);
 }
 
-/** A card that opens with the linked headline of another of the site's pages. */
-function isTeaser({ hasMedia, tag }: Region, lines: Passage[]): boolean {
-  const opening = lines.find((line) => line.size > 20 || line.kind === 'heading');
-  if (!opening || opening.linkedInward < 0.6) return false;
-  return opening.kind === 'heading' || (hasMedia && tag !== 'p');
+export function isCommentThread({ names, from, to }: Region, passages: Passage[]): boolean {
+  const heading = to - from > 2 && passages[from]?.kind === 'heading' ? passages[from].text : '';
+  return commentNames.test(names) || commentCount.test(heading.slice(0, 200).toLowerCase());
 }
 
 /** The regions that look like the site's fittings. Those that prove to hold the article are let off later. */
@@ -54,6 +62,7 @@ export function findFurniture({ regions, passages }: Outline): Set<Region> {
   function isFurniture(region: Region): boolean {
     const { tag, names, from, to } = region;
     if (region.hidden || furnitureTags.has(tag) || sectionNames.test(names)) return true;
+    if (consentNames.test(names) || isCommentThread(region, passages)) return true;
     if (proseOf(region) > MAX_FITTING_PROSE) return false;
     // An embedded post is a quotation, whatever its wrapper is called.
     if (passages[from]?.kind === 'quote' && (tag === 'figure' || / (embed|social)/.test(names))) return false;
@@ -66,7 +75,7 @@ export function findFurniture({ regions, passages }: Outline): Set<Region> {
     if (isLinkBox || isChart) return true;
 
     if (lines > MAX_CARD_LINES || proseOf(region) > MAX_CARD_PROSE) return false;
-    return (tag === 'figure' && region.hasMedia) || region.hasInput || isTeaser(region, passages.slice(from, to));
+    return isCard(region, passages.slice(from, to));
   }
 
   return new Set(regions.filter(isFurniture));

@@ -2,49 +2,73 @@ import { countWords } from '../countWords';
 import { namedAny } from '../page/dom';
 import type { Metadata } from '../page/metadata';
 import type { Outline } from '../page/outline';
-import { ancestry, type Passage } from '../page/passage';
+import { ancestry, holds, type Passage } from '../page/passage';
 import { joiningOffer, paywallPrompt } from '../phrases/barrierPhrases';
 import { totalSize } from './prose';
 
-const gateNames = namedAny(
-  '(?:pay|reg|registration|login|subscriber?)-wall (?:content|article|paid)-gate gated? barrier locked',
-);
+const gateNames = namedAny('(?:pay|reg|registration|login|subscriber?)-wall (?:content|article|paid)-gate barrier');
 const overlayNames = namedAny('modal dialog popup');
 const MAX_PROMPT_SIZE = 300;
 const MAX_USUAL_TEASER_SIZE = 2000;
+/** How many lines around the end of the text are searched for a prompt. */
+const LINES = { before: 6, afterLongText: 4, afterShortText: 10 };
 
-const says = ({ text, size }: Passage, wording: RegExp): boolean =>
-  size <= MAX_PROMPT_SIZE && wording.test(text.toLowerCase());
-const isGated = ({ region }: Passage): boolean =>
-  ancestry(region)
-    .slice(0, 5)
-    .some(({ names, from, to }) => to - from < 200 && gateNames.test(names));
+function isPrompt({ text, size }: Passage): boolean {
+  // An article about paywalls may quote their wording.
+  return size <= MAX_PROMPT_SIZE && !/["“„«]/.test(text) && paywallPrompt.test(text.toLowerCase());
+}
+
+/** A link or offer in a box that is named as a gate. Sites give that name to the paid text itself, too. */
+function isOffer({ region, linked, text }: Passage, body: Passage[]): boolean {
+  const gate = ancestry(region).find(({ tag, names }) => tag !== 'p' && gateNames.test(names));
+  if (!gate || totalSize(body.filter((passage) => holds(gate, passage))) > MAX_PROMPT_SIZE) return false;
+  return linked > 0.9 || joiningOffer.test(text.toLowerCase());
+}
 
 /** Metered sites send every reader the prompt, hidden or in an overlay, along with the whole article. */
-function isInView({ region }: Passage): boolean {
-  return !ancestry(region).some(
-    ({ hidden, tag, names }) => hidden || /^(dialog|nav)$/.test(tag) || (tag !== 'body' && overlayNames.test(names)),
-  );
+function isInView({ region }: Passage, end: Passage): boolean {
+  return ancestry(region)
+    .filter((wrapper) => !holds(wrapper, end))
+    .every(({ hidden, tag, names }) => !hidden && tag !== 'dialog' && !overlayNames.test(names));
 }
 
 /** Whether the text stops at a demand to subscribe or sign in. */
-export function endsAtGate(body: Passage[], { passages }: Outline, { markedNotFree }: Metadata): boolean {
-  // An article about paywalls may quote their wording.
-  const isPrompt = (passage: Passage): boolean => says(passage, paywallPrompt) && !/["“„«]/.test(passage.text);
-  const isOffer = (passage: Passage): boolean => says(passage, joiningOffer) && isGated(passage);
-  const ending = body.slice(-6);
-  const gate = ending.find((passage) => isPrompt(passage) || isOffer(passage));
-  const from = gate?.index ?? (body.at(-1)?.index ?? Infinity) + 1;
-  if (totalSize(ending.filter(({ index }) => index > from)) > MAX_PROMPT_SIZE) return false;
-
+function endsAtGate(body: Passage[], { passages }: Outline, { markedNotFree }: Metadata): boolean {
+  const end = body.at(-1);
+  if (!end) return false;
   const isShort = totalSize(body) <= MAX_USUAL_TEASER_SIZE;
-  const following = passages.slice(from, from + (isShort ? 10 : 4)).filter(isInView);
-  return following.some((passage) => isPrompt(passage) || ((isShort || markedNotFree) && isOffer(passage)));
+  const isDemand = (line: Passage): boolean => isPrompt(line) || ((isShort || markedNotFree) && isOffer(line, body));
+
+  const ending = body.slice(-LINES.before);
+  const place = ending.findLastIndex(isDemand);
+  if (place >= 0 && totalSize(ending.slice(place + 1)) <= MAX_PROMPT_SIZE) return true;
+  const following = passages.slice(
+    end.index + 1,
+    end.index + 1 + (isShort ? LINES.afterShortText : LINES.afterLongText),
+  );
+  return following.some((line) => isInView(line, end) && isDemand(line));
 }
 
-/** Whether an article that is marked as not free is visibly less than whole. */
-export function isCutShort(body: Passage[], { markedNotFree, declaredWords }: Metadata): boolean {
-  if (!markedNotFree) return false;
-  if (declaredWords) return countWords(body.map(({ text }) => text).join(' '), declaredWords) < declaredWords / 2;
-  return totalSize(body) <= MAX_USUAL_TEASER_SIZE && /(…|\.{3})[\])]?$/.test(body.at(-1)?.text ?? '');
+/** The share of its declared words that the text has, if the page declares a count. */
+function completeness(body: Passage[], { declaredWords }: Metadata): number | undefined {
+  return declaredWords && countWords(body.map(({ text }) => text).join(' '), declaredWords) / declaredWords;
+}
+
+/** Whether a short text trails off, or lacks the part that the page says is for subscribers. */
+function breaksOff(body: Passage[], { lacksPaidPart }: Metadata): boolean {
+  return (
+    totalSize(body) <= MAX_USUAL_TEASER_SIZE && (lacksPaidPart || /(…|\.{3})[\])]?$/.test(body.at(-1)?.text ?? ''))
+  );
+}
+
+/** Whether `body` is only the opening of a withheld article. `shown` is the part of it that the page displays. */
+export function isTeaser(
+  { body, shown }: { body: Passage[]; shown: Passage[] },
+  outline: Outline,
+  metadata: Metadata,
+): boolean {
+  if (endsAtGate(shown, outline, metadata)) return (completeness(shown, metadata) ?? 0) < 0.9;
+  if (!metadata.markedNotFree) return false;
+  const share = completeness(body, metadata);
+  return share === undefined ? breaksOff(body, metadata) : share < 0.5;
 }

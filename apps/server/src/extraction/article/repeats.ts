@@ -5,6 +5,7 @@ import { essence } from '../page/text';
 const displayNames = namedAny(String.raw`pull\w* \w*quote\w* call-out highlight lift-out zitat exergue`);
 const MIN_REPEAT_SIZE = 20;
 const MAX_PULL_QUOTE_SIZE = 400;
+const MIN_COPY_SIZE = 60;
 const MAX_PULL_QUOTES = 200;
 const MAX_ATTRIBUTION_SIZE = 80;
 
@@ -16,7 +17,7 @@ function isDisplayed({ kind, text, size, region, inlineNames, muted, bold }: Pas
   return (
     kind === 'quote' ||
     isQuoted ||
-    (size > 40 && (muted > 0.9 || isAllBold || region.tag !== 'p')) ||
+    (size > 40 && (muted > 0.9 || isAllBold || (region.tag !== 'p' && region.to - region.from === 1))) ||
     displayNames.test(inlineNames + region.names + region.parent?.names)
   );
 }
@@ -54,6 +55,15 @@ export function withoutPullQuotes(body: Passage[]): Passage[] {
     if (next && frame && next.index < frame.to && next.size <= MAX_ATTRIBUTION_SIZE) essences.delete(next);
   }
   return [...essences.keys()];
+}
+
+/** Drops the second copy of text that a page holds once for each screen size. A refrain stays in one container. */
+export function withoutCopies(body: Passage[]): Passage[] {
+  const firstCopies = new Map(body.toReversed().map(({ text, region }) => [text, region]));
+  return body.filter(({ text, size, region }) => {
+    const first = firstCopies.get(text);
+    return size < MIN_COPY_SIZE || (first?.names === region.names && first.parent?.names === region.parent?.names);
+  });
 }
 
 /** The title is spoken on its own, so the body must not open with it. */

@@ -1,6 +1,7 @@
 import { namedAny, tags } from '../page/dom';
 import type { Outline } from '../page/outline';
-import { holds, type Passage, type Region } from '../page/passage';
+import { ancestry, holds, type Passage, type Region } from '../page/passage';
+import { consentNames, isCommentThread } from './furniture';
 import { proseIn, totalSize } from './prose';
 
 /** Passages that sit in the same kinds of wrappers, as an article's paragraphs do even when adverts split them up. */
@@ -8,14 +9,23 @@ interface Strand {
   trust: number;
   weight: number;
   passages: Passage[];
-  branches: Map<Region | string, Strand>;
+  branches: Map<string, Strand>;
 }
 
 /** Elements that structure a text, as opposed to laying out a page. */
 export const textTags = tags('p li ul ol dl dd dt blockquote pre h1 h2 h3 h4 h5 h6 b i em strong font');
 
+const pageTags = tags('html body');
+
 const bodyNames = namedAny('(?:article|entry|post|story)-(?:body|content|text)');
-const TRUST = { namedAsBody: 1.5, furniture: 0.25, hiddenOrComments: 0.04, aboveHeadline: 0.3 };
+const TRUST = {
+  most: 2,
+  namedAsBody: 1.5,
+  otherStory: 0.25,
+  furniture: 0.25,
+  hiddenOrComments: 0.04,
+  aboveHeadline: 0.3,
+};
 // Text that comes after this much of a rival's counts half, since an article precedes its comments and teasers.
 const HALVING_WEIGHT = 1200;
 // What a character lying between two passages of a strand costs, against 1 for a character of prose.
@@ -23,22 +33,31 @@ const GAP_COST = 0.1;
 
 const newStrand = (trust: number): Strand => ({ trust, weight: 0, passages: [], branches: new Map() });
 
-function trustIn(region: Region, isSuspect: boolean): number {
-  if (!isSuspect) return bodyNames.test(region.names) ? TRUST.namedAsBody : 1;
-  return region.hidden || / [ck]omm?ent/.test(region.names) ? TRUST.hiddenOrComments : TRUST.furniture;
+/** Makes the judge of how far a region's markup speaks for or against its holding the article. */
+function trustJudge({ passages }: Outline, furniture: Set<Region>, headline?: Passage): (region: Region) => number {
+  const story = headline && ancestry(headline.region).findLast(({ tag }) => tag === 'article');
+  return (region) => {
+    const { tag, names, from, to } = region;
+    if (furniture.has(region) && !pageTags.has(tag) && !(headline && holds(region, headline))) {
+      if (tag === 'footer' || consentNames.test(names)) return 0;
+      return region.hidden || isCommentThread(region, passages) ? TRUST.hiddenOrComments : TRUST.furniture;
+    }
+    if (tag === 'article' && story && (from >= story.to || to <= story.from)) return TRUST.otherStory;
+    return bodyNames.test(names) ? TRUST.namedAsBody : 1;
+  };
 }
 
-function sortIntoStrands(regions: Region[], isSuspect: (region: Region) => boolean): Map<Region | undefined, Strand> {
+function sortIntoStrands(regions: Region[], trustIn: (region: Region) => number): Map<Region | undefined, Strand> {
   const strands = new Map<Region | undefined, Strand>();
   for (const region of regions) {
     const outer = strands.get(region.parent) ?? newStrand(1);
-    const suspect = isSuspect(region);
-    if (textTags.has(region.tag) && !suspect) {
+    const trust = trustIn(region);
+    if (textTags.has(region.tag) && trust >= 1) {
       strands.set(region, outer);
       continue;
     }
-    const likeness = region.tag === 'article' ? region : [region.tag, suspect, region.names.split(' ', 4)].join();
-    const strand = outer.branches.get(likeness) ?? newStrand(Math.min(2, outer.trust * trustIn(region, suspect)));
+    const likeness = [region.tag, trust, region.names.split(' ', 4)].join();
+    const strand = outer.branches.get(likeness) ?? newStrand(Math.min(TRUST.most, outer.trust * trust));
     outer.branches.set(likeness, strand);
     strands.set(region, strand);
   }
@@ -61,8 +80,9 @@ function densestStretch(strand: Passage[], passages: Passage[]): Passage[] {
 }
 
 /** The article's ordinary paragraphs: the strand with the most prose, allowing for where it sits. */
-export function findSpine({ regions, passages }: Outline, furniture: Set<Region>, headline?: Passage): Passage[] {
-  const strands = sortIntoStrands(regions, (region) => furniture.has(region) && !(headline && holds(region, headline)));
+export function findSpine(outline: Outline, furniture: Set<Region>, headline?: Passage): Passage[] {
+  const { regions, passages } = outline;
+  const strands = sortIntoStrands(regions, trustJudge(outline, furniture, headline));
   let leader = newStrand(1);
   for (const passage of passages) {
     const strand = strands.get(passage.region);

@@ -1,23 +1,16 @@
 import type { Passage } from '../page/passage';
 import { endsSentence } from '../page/text';
-import {
-  appealToReader,
-  appendixHeading,
-  creditLine,
-  pointerHeading,
-  pointerOpening,
-  signOffLine,
-  siteLabel,
-} from '../phrases/clutterPhrases';
+import { appealToReader, creditLine, pointerHeading, pointerOpening, siteLabel } from '../phrases/clutterPhrases';
 import { isFurnitureName } from './furniture';
 
 const MAX_STRAY_SIZE = 350;
 const MAX_CREDIT_SIZE = 140;
+const MAX_LABEL_SIZE = 50;
 const bareAddress = /^(?:https?:\/\/|www\.|pic\.)\S+$/;
 const unexpandedShortcode = /^\[[a-z_]+ [^\]]*=.*\]$/;
 
 /** A line that only leads to another page. */
-export function isLink({ linked, linkedInward, kind, text }: Passage): boolean {
+function isLink({ linked, linkedInward, kind, text }: Passage): boolean {
   if (kind === 'heading' || kind === 'item' || kind === 'quote') return linkedInward > 0.85;
   return endsSentence(text) ? linkedInward > 0.99 : linked > 0.75;
 }
@@ -35,22 +28,16 @@ export function isStray(passage: Passage): boolean {
   if (size > MAX_STRAY_SIZE) return linked > 0.9;
   if (isLink(passage) || isCaption(passage) || isFurnitureName(passage.inlineNames)) return true;
   const text = passage.text.toLowerCase();
-  if (siteLabel.test(text) || pointerHeading.test(text) || bareAddress.test(text) || unexpandedShortcode.test(text))
-    return true;
+  // In a main heading, a word such as "Advertising" is a subject and not a label.
+  if (siteLabel.test(text) && passage.region.tag !== 'h2') return true;
+  if (pointerHeading.test(text) || bareAddress.test(text) || unexpandedShortcode.test(text)) return true;
   if (size <= MAX_CREDIT_SIZE && creditLine.test(text)) return true;
   if (linked > 0.2 && pointerOpening.test(text)) return true;
   const isPitch = linked > 0.3 || muted > 0.9 || /\b(our|us|cookies|unser\w*|uns|notre|nuestr[oa])\b/.test(text);
   return kind !== 'quote' && isPitch && !/["”»]/.test(text) && appealToReader.test(text);
 }
 
-/** Whether a line is the kind of plug or credit that opens or closes a page. In mid-article it could be the story. */
-export function isSignOff({ text, size, kind }: Passage): boolean {
-  if (size > MAX_STRAY_SIZE || kind === 'quote' || /^["“„«]/.test(text)) return false;
-  return [signOffLine, appealToReader, pointerOpening].some((pattern) => pattern.test(text.toLowerCase()));
-}
-
-/** Whether a line announces what follows an article: comments, sources or other stories. */
-export function opensAppendix({ text, size, linked, kind }: Passage): boolean {
-  if (size > 120 || linked > 0.5 || kind === 'item') return false;
-  return appendixHeading.test(text.toLowerCase()) || (kind === 'heading' && pointerHeading.test(text.toLowerCase()));
+/** A short label, such as "Catch up:", for a link that is not read. */
+export function introducesLink({ text, size }: Passage, next: Passage | undefined): boolean {
+  return size < MAX_LABEL_SIZE && /[:：]$/.test(text) && next !== undefined && isLink(next);
 }

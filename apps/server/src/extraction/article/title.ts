@@ -1,9 +1,11 @@
 import { siteOf } from '@earmark/contract';
 import type { Metadata } from '../page/metadata';
 import type { Passage } from '../page/passage';
-import { essence } from '../page/text';
+import { essence, sizeOf } from '../page/text';
 
 const MAX_TITLE_LENGTH = 300;
+// Text this short is more likely the name of a site or section than a headline.
+const MAX_NAME_LENGTH = 24;
 const separator = /(\s+(?:[-–—·•»«›/~]|::|--)\s+|\s*[|｜]\s*|:\s+|(?<=[\u3040-\u9fff])[-_]+)/;
 
 interface Titling {
@@ -38,7 +40,7 @@ function withoutSiteName(title: string, isSiteName: (text: string) => boolean): 
   return pieces
     .join('')
     .split(/[|｜]/)
-    .reduce((longest, part) => (part.length > longest.length * 1.5 ? part : longest))
+    .reduce((longest, part) => (part.length > Math.max(MAX_NAME_LENGTH, longest.length * 1.5) ? part : longest))
     .trim();
 }
 
@@ -73,6 +75,7 @@ export function findTitle(passages: Passage[], metadata: Metadata, url: string):
   );
 
   const shown = matches[0] && withoutSiteName(matches[0].text, isSiteName);
-  const title = shown ?? declared[0] ?? mainHeadings[0]?.text ?? titles[0];
+  const others = [declared[0], mainHeadings[0]?.text].filter((text) => text !== undefined);
+  const title = shown ?? others.find((text) => sizeOf(text) > MAX_NAME_LENGTH) ?? others[0] ?? titles[0];
   return { title: title || siteOf(url), headlines: [...matches, ...mainHeadings] };
 }

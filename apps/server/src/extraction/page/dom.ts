@@ -16,6 +16,8 @@ export function parsePage(html: string): Page {
   const elements: Element[] = [];
   let depth = 0;
   parse(html, {
+    // Some sites that draw the article with scripts keep a copy in <noscript>.
+    scriptingEnabled: false,
     treeAdapter: {
       ...defaultTreeAdapter,
       createElement(tagName, namespace, attributes) {
@@ -63,6 +65,7 @@ export function namesOf(element: Element): string {
     // The id of a heading or section is usually made from its words, such as "social-life".
     if (name === 'id' && /^(h\d|section|a|span)$/.test(element.tagName) && value !== 'comments') continue;
     if (namingAttributes.has(name)) names += ` ${value.slice(0, 300)}`;
+    else if (/^data-ad(-?(unit|slot|client))?$/.test(name)) names += ' ad';
   }
   if (!names) return '';
   return ` ${names} `

@@ -14,7 +14,9 @@ function hiddenSelectors({ elements }: Page): Set<string> {
   const shown = new Set<string>();
   for (const sheet of elements.filter((element) => element.tagName === 'style' && !attribute(element, 'media'))) {
     let depth = 0;
-    for (const rule of textOf(sheet).split('}')) {
+    for (const rule of textOf(sheet)
+      .replace(/\/\*.*?(?:\*\/|$)/gs, '')
+      .split('}')) {
       const [declarations = '', selectors = '', ...enclosing] = rule.split('{').reverse();
       depth += selectors ? enclosing.length : -1;
       if (hidingStyle.test(declarations)) {
@@ -35,6 +37,7 @@ function hasOwnText(element: Element): boolean {
 export function hiddenTestFor(page: Page): (element: Element) => boolean {
   const selectors = hiddenSelectors(page);
   return (element) =>
+    element.tagName === 'noscript' ||
     element.attrs.some(({ name, value }) => {
       if (name === 'hidden') return value !== 'until-found';
       if (name === 'style') return hidingStyle.test(value) || (vanishingStyle.test(value) && hasOwnText(element));

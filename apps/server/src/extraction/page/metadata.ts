@@ -12,6 +12,8 @@ export interface Metadata {
   markedAsArticle: boolean;
   markedNoIndex: boolean;
   markedNotFree: boolean;
+  /** Whether the element named as the part for subscribers is there, but all but empty. */
+  lacksPaidPart: boolean;
   declaredWords: number | undefined;
   articleBody: string;
 }
@@ -28,7 +30,13 @@ function thingsIn(value: unknown, depth = 0): Thing[] {
 function readLinkedData(script: Element): Thing[] {
   try {
     // Many sites leave raw line breaks inside strings, which JSON forbids.
-    return thingsIn(JSON.parse(textOf(script).replace(/[\n\r\t]/g, ' ')));
+    return thingsIn(
+      JSON.parse(
+        textOf(script).replace(/"[^"\\]*(?:\\.[^"\\]*)*"?/g, (text) =>
+          text.replace(/\n/g, '\\n').replace(/\p{Cc}/gu, ' '),
+        ),
+      ),
+    );
   } catch {
     return [];
   }
@@ -65,6 +73,14 @@ export function readMetadata({ elements }: Page, url: string): Metadata {
   const titleTag = all('title').find(({ namespaceURI }) => namespaceURI.endsWith('xhtml'));
   const canonical = all('link').find((link) => attribute(link, 'rel')?.toLowerCase() === 'canonical');
   const freeMarks = [meta('isaccessibleforfree'), ...things.map((thing) => thing.isAccessibleForFree)];
+  const paidSelector = things.find(({ cssSelector }) => cssSelector)?.cssSelector;
+  const paidPart = paidSelector
+    ? elements.filter((element) =>
+        attribute(element, 'class')
+          ?.split(' ')
+          .some((name) => `.${name}` === paidSelector),
+      )
+    : [];
   const body = [article.articleBody ?? article.text].flat().filter((part) => typeof part === 'string');
 
   return {
@@ -83,6 +99,7 @@ export function readMetadata({ elements }: Page, url: string): Metadata {
     markedAsArticle: articles.length > 0 || meta('og:type') === 'article',
     markedNoIndex: /noindex/i.test(meta('robots') ?? ''),
     markedNotFree: /false/i.test(JSON.stringify(freeMarks)) || meta('article:content_tier') === 'locked',
+    lacksPaidPart: paidPart.length > 0 && tidy(paidPart.slice(0, 20).map(textOf).join('')).length < 100,
     declaredWords: Number(JSON.stringify(article.wordCount ?? 0).replace(/[",]/g, '')) || undefined,
     articleBody: body.join('\n'),
   };

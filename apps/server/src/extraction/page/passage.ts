@@ -18,11 +18,12 @@ export interface Setting {
   /** The nearest block. */
   region: Region;
   kind: TextBlock['kind'];
-  bold?: boolean;
+  bold: boolean;
   /** In italics or small print. */
-  muted?: boolean;
-  preformatted?: boolean;
-  link?: 'inward' | 'outward';
+  muted: boolean;
+  preformatted: boolean;
+  /** Inward links and buttons stay on the site. */
+  link: 'inward' | 'outward' | undefined;
   /** The names of the inline elements around the text. */
   inlineNames: string;
 }
@@ -109,6 +110,6 @@ export function toPassage(raw: Run[], place: Pick<Passage, 'index' | 'followsMed
     linked: share(({ link }) => link),
     linkedInward: share(({ link }) => link === 'inward'),
     muted: share(({ muted }) => muted),
-    inlineNames: main.text.length > text.length * 0.7 ? main.setting.inlineNames : '',
+    inlineNames: share(({ inlineNames }) => inlineNames) > 0.7 ? main.setting.inlineNames : '',
   };
 }

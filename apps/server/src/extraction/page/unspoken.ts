@@ -1,61 +1,75 @@
 import { attribute, hasDescendant, isElement, namedAny, tags, textOf, type Element } from './dom';
+import { isNoteMarker } from './noteMarkers';
 
 const wordlessTags = tags(`
-  head title script style template noscript noframes noembed svg canvas video audio iframe object map
+  head title script style template noframes noembed svg canvas video audio iframe object map
   select datalist textarea progress meter rt rp rtc annotation annotation-xml del
 `);
-const ornamentNames = namedAny('material-icons material-symbols editsection headerlink furigana ruby-text rt rp');
-const codeNames = namedAny(String.raw`
+const inlineTags = tags('span i a small');
+const annotationNames = namedAny(`
+  material-icons material-symbols editsection headerlink furigana ruby-text rt rp
+  side-note margin-note (?:tooltip|popover|footnote)-(?:text|content|body|tooltip)
+`);
+const codeNames = namedAny(`
   code-block code-snippet code-mirror codehilite syntax-highlighter source-code hljs prettyprint shiki chroma gist
   crayon-syntax line-numbers
 `);
-const noteMarkerNames = namedAny('note-ref footnote fn fn-ref ftn cite-ref reference citation');
-const noteMarker = /^[[(]?(?:\d{1,3}(?:\s?[,–-]\s?\d{1,3})*|[a-z]|[ivx]{2,4}|[*†‡§¶#↩↑^]+\ufe0e?)[\])]?,?$/;
+const codeSigns = /[{}[\]<>=$_|\\/#@%&*+`]|\w\(|\w\.\w|\s--?\w|^ *[\w-]+:(?: |$)|^[A-Z]{3,} [a-z]/gm;
+
+const holdsTag = (element: Element, tag: string): boolean => hasDescendant(element, ({ tagName }) => tagName === tag);
 
 function looksLikeCode(text: string): boolean {
-  const symbols = text.match(/[{}[\]<>=$_|\\/#@%&*+`]|\w\(|;$|\w\.\w|\s--?\w|^\s*[\w-]+: /gm)?.length ?? 0;
-  return text.length < 60 || symbols > text.length / 60;
+  return (text.match(codeSigns)?.length ?? 0) > text.length / 60 || /^[$>#] /.test(text);
+}
+
+function standsAlone(element: Element): boolean {
+  const siblings = element.parentNode?.childNodes ?? [];
+  return siblings.length <= 3 && siblings.every((node) => node === element || !textOf(node).trim());
 }
 
 function isCodeListing(element: Element, names: string): boolean {
-  if (element.tagName === 'code') return textOf(element).trim().split('\n').length > 2;
-  if (element.tagName !== 'pre')
-    return (
-      /^(div|table|figure)$/.test(element.tagName) &&
-      codeNames.test(names) &&
-      !hasDescendant(element, ({ tagName }) => tagName === 'p')
-    );
-  // Poems, letters and whole plain-text stories are set in <pre> too.
+  switch (element.tagName) {
+    case 'pre':
+      // Poems, letters and whole plain-text stories are set in <pre> too.
+      return (
+        / (code|lang\w*|highlight|brush) /.test(names) ||
+        codeNames.test(names) ||
+        holdsTag(element, 'code') ||
+        looksLikeCode(textOf(element))
+      );
+    case 'code':
+    case 'samp': {
+      const text = textOf(element).trim();
+      return holdsTag(element, 'br') || text.split('\n').length > 2 || (text.length > 30 && standsAlone(element));
+    }
+    case 'div':
+    case 'table':
+    case 'figure':
+      if (codeNames.test(names)) return !holdsTag(element, 'p');
+      return (
+        / (code|highlight|terminal) /.test(names) &&
+        !holdsTag(element, 'p') &&
+        (holdsTag(element, 'pre') || looksLikeCode(textOf(element)))
+      );
+    default:
+      return false;
+  }
+}
+
+/** A card of links that opens in mid-sentence when the pointer rests on a name. */
+function isHoverCard(element: Element, textBefore: string): boolean {
+  if (textBefore === '' || element.childNodes.length < 3) return false;
+  const children = element.childNodes.filter((node) => isElement(node) || textOf(node).trim());
   return (
-    codeNames.test(names) ||
-    hasDescendant(element, ({ tagName }) => tagName === 'code') ||
-    looksLikeCode(textOf(element))
+    children.every(isElement) &&
+    children.some(({ tagName }) => tagName === 'img') &&
+    children.filter(({ tagName }) => tagName === 'a').length > 1
   );
 }
 
-function pointsToNote(element: Element): boolean {
-  return element.tagName === 'a' && /#./.test(attribute(element, 'href') ?? '');
-}
-
-function isNoteMarker(element: Element, names: string, textBefore: string): boolean {
-  const isRaised = element.tagName === 'sup';
-  const isNamed = noteMarkerNames.test(names);
-  if (!isRaised && !isNamed && !pointsToNote(element)) return false;
-  const text = textOf(element).trim();
-  if (/^\[.{1,30}\]$/.test(text)) return true;
-  if (!noteMarker.test(text)) return false;
-  if (isNamed || hasDescendant(element, ({ tagName }) => tagName === 'a' || tagName === 'sup')) return true;
-  // A linked number that stands apart, as in "see table 2", is part of its sentence.
-  if (!isRaised) return !/^\w+$/.test(text) || !/\p{L} $/u.test(textBefore);
-  // A raised figure after a number, unit or variable is a power, and a raised letter ends an ordinal.
-  return /^[a-z]+$/.test(text)
-    ? /\p{L}{3}[.,]$/u.test(textBefore)
-    : !/(?:(?<!\d)\d{1,3}|\)|(?<!\p{L})\p{L}|[kcmd]m|ft|mc)$/u.test(textBefore);
-}
-
-/** A drop cap is often hidden from screen readers, which get the whole word from an unseen twin. */
-function isDecoration(element: Element, isHidden: (element: Element) => boolean): boolean {
-  if (attribute(element, 'aria-hidden') !== 'true' || !/^(span|i|a)$/.test(element.tagName)) return false;
+/** Icons are hidden from screen readers. So are drop caps, whose word those get from an unseen twin. */
+function isIcon(element: Element, isHidden: (element: Element) => boolean): boolean {
+  if (attribute(element, 'aria-hidden') !== 'true') return false;
   const hasTwin = element.parentNode?.childNodes.slice(0, 4).some((sibling) => isElement(sibling) && isHidden(sibling));
   return !hasTwin && !/^\p{Lu}$/u.test(textOf(element));
 }
@@ -67,11 +81,13 @@ export function isUnspoken(
   textBefore: string,
   isHidden: (element: Element) => boolean,
 ): boolean {
+  if (wordlessTags.has(element.tagName) || isCodeListing(element, names)) return true;
+  if (isNoteMarker(element, names, textBefore)) return true;
+  if (!inlineTags.has(element.tagName)) return false;
   return (
-    wordlessTags.has(element.tagName) ||
-    (/^(span|i|a)$/.test(element.tagName) && ornamentNames.test(names)) ||
-    isDecoration(element, isHidden) ||
-    isCodeListing(element, names) ||
-    isNoteMarker(element, names, textBefore)
+    annotationNames.test(names) ||
+    attribute(element, 'role') === 'tooltip' ||
+    isIcon(element, isHidden) ||
+    isHoverCard(element, textBefore)
   );
 }

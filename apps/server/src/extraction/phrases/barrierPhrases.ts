@@ -3,13 +3,13 @@ import { anyOf } from './anyOf';
 // What a page says when it withholds the article. Every pattern here is matched against lower-case text.
 
 const joining = anyOf`
-  subscri, sign (?:in|up), log ?in, regist, member, account, trial, upgrade, premium, abo\b, abonn, anmeld, suscr, assin, abbona,
+  subscri, sign (?:in|up), log ?in, regist, (?:a|for) members?, membership, (?:an|free) account, free trial, join (?:now|us|today), upgrade, premium, abo\b, abonn, anmeld, suscr, assin, abbona,
   prenum, logga? in, tila[au], předplat, predplat, előfizet, abonea?z?, áskri, langganan, đăng (?:ký|nhập), подпи[сш], передплат, підпи[сш],
   συνδρομ, اشترك, सब्सक्राइब, सदस्य, 订阅, 訂閱, 会员, 付费, 登录, 会員, 有料, ログイン, 구독, 로그인
 `;
 
 const readingOn = anyOf`
-  (?:continue|keep) reading, to continue\b(?! \w+ing), read on\b, (?:full|whole|entire|complete|rest of th(?:e|is)) (?:story|article|post|piece),
+  (?:continue|keep) reading, to (?:continue|read on)\b(?! \w), (?:full|whole|entire|complete|rest of th(?:e|is)) (?:story|article|post|piece),
   (?:unlock|read) this (?:story|article|post), weiter(?:zu)?lesen, (?:ganzen|vollständigen) artikel, lire la suite, (?:poursuivre|continuer) (?:la|votre) lecture,
   (?:seguir|sigue|continuar) le(?:ye)?ndo, continuar a ler, continua(?:re)? a leggere, verder (?:te )?lezen, lees verder,
   l[äæe]s[ae]? (?:vidare|videre|hel[ae]), fortsätta? läsa, lukeaksesi, jatka\S* lukemista, czyta[ćj] dalej, dočíst, dočítať, pokrač\S+ ve? č\S+,
@@ -19,7 +19,7 @@ const readingOn = anyOf`
 
 const reserved = anyOf`
   (?:article|story|post|content) is (?:\w+ ){0,3}(?:for|to) (?:\w+ ){0,2}(?:subscribers|members), ^(?:for )?(?:subscriber|member)s?[ -]only,
-  reached (?:your|the) [^.]{0,30}limit, (?:read|used) (?:all )?your [^.]{0,20}free (?:articles|stories),
+  want (?:to read )?the (?:rest of this|full) (?:story|article)\?, reached (?:your|the) [^.]{0,20}(?:(?:article|story|reading) limit|limit of [^.]{0,20}(?:articles|stories)), (?:read|used) (?:all )?your [^.]{0,20}free (?:articles|stories),
   (?:nur|exklusiv) für abonnent, réservée? (?:aux|à nos) abonnés, (?:exclusivo|s[oó]lo) para (?:suscriptores|assinantes),
   riservat[oa] agli abbonati, (?:alleen|exclusief) voor abonnees, (?:kun for|forbeholdt) abonnenter, för prenumeranter, vain tilaajille,
   dla (?:prenumeratorów|subskrybentów), pr[oe] p[řr]edplatite, только (?:для )?подписчик, khusus pelanggan, 会員限定, 有料記事, 仅限(?:会员|订阅)
@@ -42,7 +42,10 @@ const challengeTitle = anyOf`
   (?:nur )?einen moment, sicherheits(?:über)?prüfung, zugriff verweigert, un instant, vérification, u[nm] momento, verificación, 安全验证
 `;
 
-export const paywallPrompt = new RegExp(`^(?=.*${joining}).*${readingOn}|${reserved}`, 'u');
+export const paywallPrompt = new RegExp(
+  `${joining}[^.!…]{0,80}${readingOn}|${readingOn}[^.…]{0,60}${joining}|${reserved}`,
+  'u',
+);
 export const joiningOffer = new RegExp(joining, 'u');
 export const challengeWording = new RegExp(challenge, 'gu');
 export const challengeHeading = new RegExp(String.raw`^${challengeTitle}\P{L}*$`, 'u');

@@ -33,7 +33,7 @@ const pointer = anyOf`
 const appendix = anyOf`
   (?:\d+ |no |reader )?comments?, \d+ (?:responses?|replies|thoughts)(?: (?:to|on) .*)?, leave an? (?:comment|reply), about the authors?,
   references, footnotes, sources, external links, (?:\d+ |keine )?kommentare?, schreibe einen kommentar, quellen(?:angaben)?,
-  einzelnachweise, weblinks, über (?:den|die) autor(?:in)?, (?:\d+ )?(?:commentaires?|coment[aá]rios?|commenti|reacties|kommentarer|komentarze|комментарии),
+  (?:press|media) contacts?, pressekontakt, einzelnachweise, weblinks, über (?:den|die) autor(?:in)?, (?:\d+ )?(?:commentaires?|coment[aá]rios?|commenti|reacties|kommentarer|komentarze|комментарии),
   (?:notes et )?références, refer[eê]ncias, przypisy, примечания, 评论, コメント, 参考(?:文献|资料), 參考資料, 脚注, 댓글
 `;
 
@@ -59,13 +59,15 @@ const signOff = anyOf`
   contributed (?:reporting|to this (?:report|story|article)), (?:can|may) be (?:reached|contacted) (?:at|by|on),
   (?:contact|e-?mail|reach|write to) [^.]{0,40}\S@\w, (?:originally|first) (?:appeared|published) (?:on|in|at|by),
   all rights reserved, alle rechte vorbehalten, tous droits réservés, derechos reservados, affiliate[ -]links?, earn (?:a |an affiliate |a small )?commission,
-  ^copyright\b, ©, 무단 ?전재
+  ^this entry was posted, ^dieser (?:beitrag|eintrag|artikel) (?:wurde|erschien), ^(?:veröffentlicht|aktualisiert|publié|publicado) (?:am|in|unter|le|dans|el|e[nm])\b,
+  ^\(?\w{2,8}(?:/\w{2,8})+\)?$, ^copyright\b, ©, 무단 ?전재
 `;
 
 const wholeLine = (phrase: string): RegExp =>
   new RegExp(String.raw`^[^\p{L}\p{N}]*${phrase}[^\p{L}\p{N}.。]*(?:\.{3})?$`, 'u');
 
 export const siteLabel = wholeLine(`(?:${advert}(?: [-–—|:] ${advert})?|${control})`);
+export const commentCount = new RegExp(String.raw`^(?=.*\d)${appendix}\P{L}*$`, 'u');
 export const pointerHeading = wholeLine(pointer);
 export const appendixHeading = wholeLine(appendix);
 export const pointerOpening = new RegExp(
@@ -73,7 +75,7 @@ export const pointerOpening = new RegExp(
   'u',
 );
 export const creditLine = new RegExp(
-  String.raw`^[(（[]?${creditRole}(?: ?[:：©/=]| by | courtesy | via )|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
+  String.raw`^[(（[]?${creditRole}(?: ?[:：©/=]| (?:by|courtesy|via)(?: \S+){1,7}$)|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
   'u',
 );
 export const appealToReader = new RegExp(String.raw`(?:^[^\p{L}"“‘«„]{0,3}|[.!?] )(?:please |you can )?${appeal}`, 'u');

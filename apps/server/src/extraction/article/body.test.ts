@@ -1,0 +1,201 @@
+import { describe, expect, it } from 'vitest';
+import {
+  first,
+  HEADLINE,
+  heard,
+  interruptedBy,
+  linkedData,
+  page,
+  paragraphs,
+  second,
+  story,
+  third,
+} from '../test/pages';
+
+const chatter =
+  'I have lived here for forty years, and in all that time nobody has once asked me what I think about anything. ';
+
+describe('in the middle of an article', () => {
+  it.each([
+    '<figure><img src="a.jpg"><figcaption>The weir at dawn.</figcaption></figure>',
+    '<figure><picture><img src="a.jpg"></picture><div>The weir at dawn.</div></figure>',
+    '<div class="wp-caption"><img src="a.jpg"><p class="wp-caption-text">The weir at dawn.</p></div>',
+    '<div class="x1"><img src="a.jpg"><span>The weir at dawn</span></div>',
+    '<div class="photo"><img src="a.jpg"><p>The weir at dawn, seen from the north bank.</p><p>Ann Pike</p></div>',
+    '<table><tr><td><img src="a.jpg"><tr><td class="tr-caption">The weir at dawn.</table>',
+    '<p><img src="a.jpg"></p><p><em>The weir at dawn.</em></p>',
+    '<p><img src="a.jpg"><br><small>The weir at dawn.</small></p>',
+    '<p><span class="imageCaption">The weir at dawn.</span> <span class="credit">Ann Pike for the Courier</span></p>',
+    '<p>Photo by Ann Pike</p>',
+    '<p>Foto: Anna Hecht/dpa</p>',
+  ])('a caption or credit is dropped: %s', (markup) => {
+    expect(heard(interruptedBy(markup))).toEqual(story);
+  });
+
+  it.each([
+    '<p>ADVERTISEMENT</p>',
+    '<div>– Anzeige –</div>',
+    '<p>Story continues below advertisement</p>',
+    '<p>Advertisement - Continue Reading Below</p>',
+    '<div class="adSlot"><p>Mattresses are half price until Sunday.</p></div>',
+    '<div data-ad-unit="mid"><p>Mattresses are half price until Sunday.</p></div>',
+    '<div><span>Sponsored</span><p>Mattresses are half price until Sunday.</p></div>',
+    '<div><h3>The Weekly Wade</h3><p>River news, every Friday morning.</p><form><input type="email"></form></div>',
+    '<div><h3>The Weekly Wade</h3><p>Sign up for our newsletter and never miss a story.</p></div>',
+    '<p><em>Sign up for our free newsletter <a href="/n">here</a>.</em></p>',
+    '<div><p>We use cookies to improve the site.</p><button>Agree</button></div>',
+    '<p><b>Read more:</b> <a href="/mill">The mill is for sale</a></p>',
+    '<p>À lire aussi : <a href="/moulin">Le moulin est à vendre</a></p>',
+    '<h3>Related stories</h3><ul><li><a href="/a">The mill is for sale</a><li><a href="/b">Ducks return</a></ul>',
+    '<section><h4>Elsewhere</h4><a href="/a">The mill is for sale</a><br><a href="/b">Ducks return to the pond</a></section>',
+    '<div><img src="m.jpg"><h3><a href="/mill">The mill is for sale</a></h3><p>Its owners are retiring.</p></div>',
+    '<aside><p>The valley has eleven bridges in all.</p></aside>',
+    '<div class="share-bar">Tell a friend about this story.</div>',
+    '<div aria-hidden="true"><p>Slide one of four.</p></div>',
+    '<noscript><p>Turn on scripts to see the map.</p></noscript>',
+  ])('site clutter is dropped: %s', (markup) => {
+    expect(heard(interruptedBy(markup))).toEqual(story);
+  });
+
+  it.each([
+    '<blockquote>Children from the primary school were the first to cross</blockquote>',
+    '<div class="pull-quote"><p>“They raised it by half a metre”</p><p>Ann Pike, engineer</p></div>',
+    '<figure><blockquote><p>They raised it … enough for the worst winter on record.</p></blockquote></figure>',
+    '<h3>‘Several of them had never walked to lessons’</h3>',
+    '<p><strong>Carpenters built the new deck from oak that had fallen.</strong></p>',
+    '<blockquote>“Two had stopped to count the ducks.” — A teacher</blockquote>',
+  ])('a pull quote is dropped: %s', (markup) => {
+    expect(heard(interruptedBy(markup))).toEqual(story);
+  });
+
+  it.each([
+    ['blockquote class="pullquote"', 'We thought we would never see it finished.'],
+    ['h2', 'Children from the primary school'],
+    ['h2 id="social-life"', 'Social life'],
+    ['h2', 'Sources'],
+    ['h2', 'Advertising'],
+    ['p', 'No.'],
+    ['p', 'An advertisement for carpenters drew sixty replies.'],
+    ['p', '“Subscribe to our newsletter,” the mayor told the crowd.'],
+    ['p', 'Photos by villagers helped the carpenters to copy the old railing.'],
+    ['p class="has-social-background-color"', 'The work cost less than expected.'],
+  ])('<%s> keeps “%s”', (tag, text) => {
+    expect(heard(interruptedBy(`<${tag}>${text}</${tag.split(' ')[0]}>`))).toEqual([first, text, second, third]);
+  });
+
+  it('a refrain is heard every time', () => {
+    const refrain = 'Over the water and home again';
+    expect(heard(interruptedBy(`<blockquote>${refrain}<br>Sang the miller<br>${refrain}</blockquote>`))).toEqual([
+      first,
+      refrain,
+      'Sang the miller',
+      refrain,
+      second,
+      third,
+    ]);
+  });
+});
+
+describe('around an article', () => {
+  it.each([
+    ['a byline and a date', page(`<p>By Ann Pike</p><p>March 3, 2021</p>${paragraphs()}`)],
+    ['the title again', page(`<h2>${HEADLINE}</h2>${paragraphs()}`)],
+    ['sign-offs', page(`${paragraphs()}<p>Tom Reed contributed to this report.</p><p>Follow Ann Pike on Twitter.</p>`)],
+    ['sources', page(`${paragraphs()}<h2>References</h2><ol><li>Pike, A. (2019). Bridges of the valley.</ol>`)],
+    [
+      'comments that are far longer',
+      page(`${paragraphs()}<div id="comments">${`<div><p>${chatter.repeat(4)}</div>`.repeat(20)}</div>`),
+    ],
+    [
+      'unnamed comments',
+      page(
+        `<div>${paragraphs()}</div><section><h2>12 comments</h2>${`<div><b>Tom</b><p>${chatter}</div>`.repeat(12)}</section>`,
+      ),
+    ],
+    ['the next story', page().replace('</main>', `<article><h2>Letters</h2><p>${chatter.repeat(8)}</article></main>`)],
+    [
+      'a wordy consent notice',
+      page().replace('<main>', `<div id="cookie-banner"><p>${chatter.repeat(40)}</div><main>`),
+    ],
+  ])('%s is left out', (_, html) => {
+    expect(heard(html)).toEqual(story);
+  });
+
+  it('the standfirst is kept', () => {
+    const standfirst = 'A village that was cut in two by a flood is whole again.';
+    const header = `<p class="dek">${standfirst}</p><div class="byline">Ann Pike</div>`;
+    expect(heard(page(`${header}<div>${paragraphs()}</div>`))).toEqual([standfirst, ...story]);
+  });
+});
+
+describe('the whole article is found', () => {
+  const advert = '<div class="ad">Advertisement</div>';
+  const [opening, closing] = ['It took one night to fall.', 'The ducks stayed.'];
+  const whole = [opening, ...story, closing];
+  const parts = [[opening], story, [closing]].map(paragraphs);
+  const bare = (body) => `<title>${HEADLINE}</title><h1>${HEADLINE}</h1>${body}`;
+
+  it.each([
+    [
+      'in like wrappers between adverts',
+      page(parts.map((part) => `<section><div class="text">${part}</div></section>`).join(advert)),
+    ],
+    [
+      'in unlike wrappers',
+      page(parts.map((part, nth) => `<div class="${['intro', 'middle', 'end'][nth]}">${part}</div>`).join(advert)),
+    ],
+    [
+      'at different depths',
+      page(`${parts[0]}${advert}<div><div>${parts[1]}</div></div>${advert}<div>${parts[2]}</div>`),
+    ],
+    [
+      'in like wrappers at different depths',
+      bare(
+        `<div class="copy">${parts[0]}</div><div><div class="copy">${parts[1]}</div>${advert}</div><div class="copy">${parts[2]}</div>`,
+      ),
+    ],
+    ['in a wrapper named like furniture', bare(`<div class="sidebar-layout share-enabled">${parts.join('')}</div>`)],
+    ['inside a form', bare(`<form><input name="q">${parts.join('')}</form>`)],
+    ['in a layout table', bare(`<table><tr><td><a href="/">Home</a><td><font>${whole.join('<br><br>')}</table>`)],
+    ['with tags left open', bare(whole.map((text) => `<P><FONT face=serif>${text}`).join('\r\n'))],
+    ['in the entries of a live report', page(whole.map((text) => `<article><p>${text}</p></article>`).join(''))],
+    ['where a script was to reveal it', bare(`<p>Loading…</p><div hidden>${parts.join('')}</div>`)],
+    ['in a copy for browsers without scripts', bare(`<div id="app"></div><noscript>${parts.join('')}</noscript>`)],
+    ['in linked data as text', bare(linkedData({ articleBody: whole.join('\n\n') }))],
+    ['in linked data as HTML', bare(linkedData({ articleBody: parts.join('') }))],
+    [
+      'in linked data with raw line breaks',
+      bare(linkedData({ articleBody: whole.join('\n') }).replaceAll('\\n', '\n')),
+    ],
+    [
+      'in a graph of linked data',
+      bare(
+        `<script type="application/ld+json">{oops</script>${linkedData({ '@type': 'WebSite', '@graph': [{ '@type': ['BlogPosting'], articleBody: whole }] })}`,
+      ),
+    ],
+  ])('%s', (_, html) => {
+    expect(heard(html)).toEqual(whole);
+  });
+
+  it('behind a "Read more" button', () => {
+    const rest = chatter.repeat(12).trim();
+    expect(heard(page(`${paragraphs()}<button>Read more</button><div style="display:none"><p>${rest}</div>`))).toEqual([
+      ...story,
+      rest,
+    ]);
+  });
+
+  it('in a poem of short lines', () => {
+    const lines = Array.from({ length: 20 }, (_, nth) => `The river runs past mill ${nth}`);
+    expect(heard(page(`<div><p>${lines.join('<br>')}</p></div>`))).toEqual(lines);
+  });
+
+  it('down to a closing list', () => {
+    expect(heard(page(`${paragraphs()}<h2>Materials</h2><ul><li>Oak<li>Iron</ul>`))).toEqual([
+      ...story,
+      'Materials',
+      'Oak',
+      'Iron',
+    ]);
+  });
+});

@@ -1,0 +1,64 @@
+import { holds, type Passage, type Region } from '../page/passage';
+import { endsSentence } from '../page/text';
+import { proseIn } from './prose';
+
+/** In characters of prose: what it takes to outweigh leaving the spine's container, and each line of clutter there. */
+interface Costs {
+  leaving: number;
+  clutter: number;
+}
+
+export interface Surroundings {
+  /** The smallest region that holds the whole spine. */
+  container: Region;
+  /** The element of a typical paragraph of the spine. */
+  model: Region;
+  isClutter: (passage: Passage) => boolean;
+}
+
+export const BELOW_HEADLINE: Costs = { leaving: 50, clutter: 2 };
+export const WITHIN_ARTICLE: Costs = { leaving: 70, clutter: 40 };
+export const OPEN_PAGE: Costs = { leaving: 400, clutter: 80 };
+
+/** What a sentence gains by being marked up like the spine's paragraphs, and by being wrapped like them too. */
+const BONUS = { sameMarkup: 100, sameWrapper: 600 };
+const MIN_UNPUNCTUATED_PROSE = 30;
+const MIN_STANDFIRST_SIZE = 100;
+
+/** Whether a passage outside the spine's container reads as text, not as a label, date or name. */
+export function isText(passage: Passage): boolean {
+  const { kind, size, text } = passage;
+  // Many sites mark up the standfirst as a heading.
+  if (kind === 'heading') return size >= MIN_STANDFIRST_SIZE && endsSentence(text);
+  return proseIn(passage) >= (endsSentence(text) && !/\d\s?[ap]\.m\.$/.test(text) ? 1 : MIN_UNPUNCTUATED_PROSE);
+}
+
+function worthOf(passage: Passage, model: Region): number {
+  const { region, kind, size, text } = passage;
+  if (kind === 'heading') return size;
+  if (region.tag !== model.tag || region.names !== model.names || !endsSentence(text)) return proseIn(passage);
+  const isWrappedAlike = model.parent?.names && region.parent?.names === model.parent.names;
+  return proseIn(passage) + (isWrappedAlike ? BONUS.sameWrapper : BONUS.sameMarkup);
+}
+
+/** The furthest of the passages, walking away from the spine, up to which text outweighs clutter. */
+export function reach(
+  walk: Passage[],
+  costs: Costs,
+  { container, model, isClutter }: Surroundings,
+): Passage | undefined {
+  let furthest: Passage | undefined;
+  let gain = 0;
+  let isOutside = false;
+  for (const passage of walk) {
+    if (!isOutside && !holds(container, passage)) {
+      isOutside = true;
+      gain -= costs.leaving;
+    }
+    if (isClutter(passage)) gain -= isOutside ? costs.clutter : 1;
+    else if (isText(passage)) gain += worthOf(passage, model);
+    else gain += isOutside ? -costs.clutter : 2;
+    if (gain > 0) [furthest, gain] = [passage, 0];
+  }
+  return furthest;
+}

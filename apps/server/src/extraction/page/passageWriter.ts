@@ -1,0 +1,92 @@
+import { withoutTypedMarkers } from './noteMarkers';
+import { toPassage, type Passage, type Run, type Setting } from './passage';
+
+// Plain text is wrapped at about this width, so a line this long was not ended on purpose.
+const WRAPPED_LINE_LENGTH = 55;
+
+/** Gathers the text met on a walk through a page into passages. */
+export class PassageWriter {
+  readonly passages: Passage[] = [];
+  private runs: Run[] = [];
+  private lineBreaks = 0;
+  private followsMedia = false;
+  private dropCap = '';
+
+  /** The last few characters of the open passage. */
+  get ending(): string {
+    return this.runs.at(-1)?.text.slice(-8) ?? '';
+  }
+
+  write(text: string, setting: Setting): void {
+    if (!setting.preformatted) return this.append(withoutTypedMarkers(text), setting);
+    const lines = text.split('\n');
+    lines.forEach((line, nth) => {
+      const isLast = nth === lines.length - 1;
+      this.append(isLast ? line : `${line} `, setting);
+      if (isLast || line.length >= WRAPPED_LINE_LENGTH) return;
+      if (line.trim() || nth === 0) this.breakLine(setting);
+      else this.endPassage();
+    });
+  }
+
+  breakLine(setting: Setting): void {
+    this.append(' ', setting);
+    this.lineBreaks += 1;
+  }
+
+  /** Puts a comma after the cell just written, so that a row's values are heard apart. */
+  endCell(): void {
+    while (this.runs.at(-1)?.text.trim() === '') this.runs.pop();
+    const last = this.runs.at(-1);
+    if (last) last.text = `${last.text.trimEnd().replace(/[^,.:;]$/, '$&,')} `;
+  }
+
+  /** Keeps an initial for the text that follows, which may be in the next block. */
+  holdDropCap(letter: string): void {
+    this.dropCap = letter;
+  }
+
+  noteMedia(): void {
+    this.followsMedia ||= this.runs.length === 0;
+  }
+
+  endPassage(): void {
+    if (this.runs.length === 0) return;
+    const passage = toPassage(this.runs, { index: this.passages.length, followsMedia: this.followsMedia });
+    this.runs = [];
+    if (!passage) return;
+    this.passages.push(passage);
+    this.followsMedia = false;
+  }
+
+  private append(text: string, setting: Setting): void {
+    if (!text.trim()) {
+      if (this.runs.length > 0) this.runs.push({ text, setting });
+      return;
+    }
+    if (this.closesEmptyBrackets(text)) return this.append(text.slice(1), setting);
+    const wrapsSentence = this.lineBreaks === 1 && /^\s*\p{Ll}/u.test(text) && !setting.link;
+    if (this.lineBreaks > 0 && !wrapsSentence) this.endPassage();
+    this.lineBreaks = 0;
+    this.runs.push({ text: this.spaced(text), setting });
+  }
+
+  /** Takes back an opening bracket when all that stood after it was note markers. */
+  private closesEmptyBrackets(text: string): boolean {
+    if (!/^[\])]/.test(text)) return false;
+    const place = this.runs.findLastIndex((run) => /[^\s,–-]/.test(run.text));
+    const opening = this.runs[place];
+    if (!opening || !/[\s.,][[(]$|\[$/.test(opening.text)) return false;
+    this.runs.splice(place, Infinity, { ...opening, text: opening.text.slice(0, -1).trimEnd() });
+    return true;
+  }
+
+  /** Restores the spacing that style sheets give: none after a drop cap, and some between a label and a sentence. */
+  private spaced(text: string): string {
+    const { dropCap } = this;
+    this.dropCap = '';
+    // These letters are whole words in some languages, so a space after one is meant.
+    if (dropCap) return dropCap + (/[AÀEÉIOYАВИКОСУЯ]/.test(dropCap) ? text.replace(/^\n\s*/, '') : text.trimStart());
+    return /^\p{Lu}\p{Ll}/u.test(text) && /\p{Ll}{3}[.!?:]?$/u.test(this.ending) ? ` ${text}` : text;
+  }
+}

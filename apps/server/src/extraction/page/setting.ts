@@ -1,0 +1,49 @@
+import type { TextBlock } from '@earmark/contract';
+import { attribute, isElement, namedAny, textOf, type Element } from './dom';
+import type { Setting } from './passage';
+
+const dropCapNames = namedAny('drop-caps? first-letter initial lettrine versal');
+
+/** A lone capital that is named or floated as an initial, or that a word lacking its own follows. */
+export function isDropCap(element: Element, names: string): boolean {
+  const [only, other] = element.childNodes;
+  if (!only || other || !('value' in only) || !/^\s*["“‘„«]?\p{Lu}\s*$/u.test(only.value)) return false;
+  if (dropCapNames.test(names) || /float\s*:/.test(attribute(element, 'style') ?? '')) return true;
+  if (element.tagName !== 'div') return false;
+  const siblings = element.parentNode?.childNodes.slice(0, 10).filter(isElement) ?? [];
+  const next = siblings.find((_, place) => siblings[place - 1] === element);
+  return next !== undefined && /^\s*\p{Ll}/u.test(textOf(next));
+}
+
+function kindOf(tag: string, outer: TextBlock['kind']): TextBlock['kind'] {
+  if (/^h\d$/.test(tag)) return 'heading';
+  if (tag === 'blockquote') return 'quote';
+  if (tag === 'li') return 'item';
+  // Only a heading that was never closed holds paragraphs.
+  return tag === 'p' && outer === 'heading' ? 'paragraph' : outer;
+}
+
+function linkOf(element: Element, outer: Setting, site: string): Setting['link'] {
+  if (element.tagName === 'button' && outer.kind !== 'heading') return 'inward';
+  const href = element.tagName === 'a' ? attribute(element, 'href') : undefined;
+  if (href === undefined) return outer.link;
+  // A mail address is part of what is said, and a heading links to itself so that it can be cited.
+  if (/^(mailto:[^?]|tel:)/.test(href) || (outer.kind === 'heading' && href.startsWith('#'))) return undefined;
+  const host = /^(?:https?:)?\/\/([^/:?#]+)/i.exec(href)?.[1];
+  return host && !host.endsWith(site) ? 'outward' : 'inward';
+}
+
+/** How text inside an element is set, given how it is set around it. */
+export function settingWithin(element: Element, outer: Setting, site: string): Setting {
+  const tag = element.tagName;
+  const style = attribute(element, 'style') ?? '';
+  const weight = /font-weight\s*:\s*(\w+)/i.exec(style)?.[1];
+  return {
+    ...outer,
+    kind: kindOf(tag, outer.kind),
+    bold: weight ? /^(bold|[6-9]00)/i.test(weight) : outer.bold || tag === 'b' || tag === 'strong',
+    muted: outer.muted || /^(em|i|small|cite)$/.test(tag) || style.includes('italic'),
+    preformatted: outer.preformatted || tag === 'pre',
+    link: linkOf(element, outer, site),
+  };
+}
