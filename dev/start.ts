@@ -2,6 +2,8 @@ import { randomInt } from 'node:crypto';
 import { SetupError } from '../apps/server/src/platform/settings';
 import { type RunningServer, startServer } from '../apps/server/src/server';
 import { installDefaultVoices } from '../apps/server/src/speech/models/installVoices';
+import { supplyKokoroVoices } from './kokoroVoices';
+import { supplyKokoroVoices } from './kokoroVoices';
 import { appSettings } from './launcher/appSettings';
 import { mountLocalRoutes } from './launcher/localRoutes';
 import { localSettings } from './launcher/localSettings';
@@ -24,6 +26,8 @@ async function launch(options: LaunchOptions, signal: AbortSignal): Promise<Runn
   const [webBuild, voices] = await Promise.all([
     options.apiOnly ? undefined : prepareWebBuild(appSettings(options), signal),
     installDefaultVoices(settings),
+    supplyKokoroVoices(settings),
+    supplyKokoroVoices(settings),
   ]);
 
   const parts = options.phone ? { webBuild, accessCode: newAccessCode() } : { webBuild, mail: mailCatcher.caught };

@@ -20,6 +20,6 @@ export const espeakVoices: CatalogueVoice[] = languages.flatMap((language) =>
     kind: 'espeak',
     speaker: variants[gender],
     dialect: dialects[language] ?? language,
-    rate: 0.93,
+    rate: 0.86,
   })),
 );

@@ -14,9 +14,9 @@ const siwis = { licence: 'CC BY 4.0', recordings: 'the SIWIS French database (Ho
 const sharvard = { licence: 'CC BY 3.0', recordings: 'the Sharvard corpus (Aubanel et al.)' };
 const carlfm = { licence: 'Public domain', recordings: "carlfm01's speech datasets" };
 const thorsten = { licence: 'CC0', recordings: 'Thorsten-Voice (Thorsten Müller)' };
-const kerstin = { licence: 'CC0', recordings: "Rhasspy's Kerstin dataset" };
+const rhasspy = { licence: 'CC0', recordings: "Rhasspy's voice datasets" };
 const rdh = { licence: 'CC0', recordings: "r-dh's Flemish dataset" };
-const css10 = { licence: 'CC0', recordings: 'the Greek Single Speaker Speech Dataset' };
+const css10 = { licence: 'CC0', recordings: 'CSS10 (Park and Mulc)' };
 const talromur = { licence: 'CC BY 4.0', recordings: 'Talrómur (Reykjavík University)' };
 const serena = { licence: 'CC BY 4.0', recordings: 'the Serena dataset' };
 const nvcc = { licence: 'CC0', recordings: 'the Norwegian Voice Control Corpus (Språkbanken)' };
@@ -34,12 +34,12 @@ export const piperModels: PiperModel[] = [
   { key: 'en_US-norman-medium', ...libriVox, speakers: [male('Norman', { rate: 1 })] },
   { key: 'en_GB-alba-medium', ...alba, base: 'hifi_tts_92', speakers: [female('Alba', { accent: 'Scottish' })] },
   { key: 'en_GB-jenny_dioco-medium', ...jenny, base: 'hifi_tts_92', speakers: [female('Jenny', { accent: 'Irish' })] },
-  { key: 'en_US-kathleen-medium', ...openHome, base: 'hifi_tts_92', speakers: [female('Kathleen')] },
+  { key: 'en_US-kathleen-medium', ...rhasspy, base: 'hifi_tts_92', speakers: [female('Kathleen')] },
   { key: 'en_US-joe-medium', ...openHome, base: 'rdh', speakers: [male('Joe')] },
   { key: 'en_US-mike-medium', ...openHome, base: 'rdh', speakers: [male('Mike')] },
 
   { key: 'cs_CZ-jirka-medium', ...openHome, base: 'hifi_tts_92', speakers: [male('Jirka')] },
-  { key: 'de_DE-kerstin-medium', ...kerstin, base: 'hifi_tts_92', speakers: [female('Kerstin')] },
+  { key: 'de_DE-kerstin-medium', ...rhasspy, base: 'hifi_tts_92', speakers: [female('Kerstin')] },
   { key: 'de_DE-thorsten-medium', ...thorsten, base: 'rdh', speakers: [male('Thorsten')] },
   { key: 'el_GR-rapunzelina-medium', ...css10, speakers: [female('Rapunzelina')] },
   { key: 'es_ES-davefx-medium', ...openHome, base: 'rdh', speakers: [male('David')] },
@@ -50,7 +50,7 @@ export const piperModels: PiperModel[] = [
     speakers: [female('Lucía', { speaker: 'F' }), male('Mateo', { speaker: 'M' })],
   },
   { key: 'es_ES-carlfm-x_low', ...carlfm, speakers: [male('Carlos', { accent: null })] },
-  { key: 'fi_FI-harri-medium', ...openHome, base: 'rdh', speakers: [male('Harri')] },
+  { key: 'fi_FI-harri-medium', ...css10, base: 'rdh', speakers: [male('Harri')] },
   { key: 'fr_FR-siwis-medium', ...siwis, base: 'hifi_tts_92', speakers: [female('Sylvie')] },
   { key: 'hu_HU-anna-medium', ...openHome, base: 'hifi_tts_92', speakers: [female('Anna')] },
   { key: 'hu_HU-berta-medium', ...openHome, base: 'hifi_tts_92', speakers: [female('Berta')] },
@@ -64,8 +64,8 @@ export const piperModels: PiperModel[] = [
   { key: 'nl_NL-ronnie-medium', ...openHome, base: 'rdh', speakers: [male('Ronnie')] },
   { key: 'nl_NL-alex-medium', ...openHome, base: 'rdh', speakers: [male('Alex')] },
   { key: 'nl_BE-rdh-medium', ...rdh, speakers: [male('Ruben')] },
-  { key: 'nl_BE-flemishguy-medium', ...openHome, base: 'rdh', speakers: [male('Guy')] },
-  { key: 'nl_BE-nathalie-x_low', ...openHome, speakers: [female('Nathalie')] },
+  { key: 'nl_BE-flemishguy-medium', ...rhasspy, base: 'rdh', speakers: [male('Guy')] },
+  { key: 'nl_BE-nathalie-x_low', ...rhasspy, speakers: [female('Nathalie')] },
   {
     key: 'no_NO-nvcc-medium',
     ...nvcc,
@@ -84,9 +84,9 @@ export const piperModels: PiperModel[] = [
     ],
   },
   { key: 'pl_PL-darkman-medium', ...openHome, base: 'rdh', speakers: [male('Darek')] },
-  { key: 'pt_BR-faber-medium', ...openHome, base: 'hifi_tts_92', speakers: [male('Faber')] },
   { key: 'pt_BR-cadu-medium', ...openHome, base: 'rdh', speakers: [male('Cadu')] },
   { key: 'pt_BR-jeff-medium', ...openHome, base: 'rdh', speakers: [male('Jeff')] },
+  { key: 'pt_BR-faber-medium', ...openHome, base: 'hifi_tts_92', speakers: [male('Faber')] },
   { key: 'ro_RO-mihai-medium', ...openHome, base: 'rdh', speakers: [male('Mihai')] },
   { key: 'ru_RU-denis-medium', ...openHome, base: 'rdh', speakers: [male('Denis')] },
   { key: 'ru_RU-dmitri-medium', ...openHome, base: 'hifi_tts_92', speakers: [male('Dmitri')] },
@@ -96,9 +96,9 @@ export const piperModels: PiperModel[] = [
     key: 'uk_UA-ukrainian_tts-medium',
     ...openHome,
     speakers: [
-      female('Lada', { speaker: 'lada' }),
-      male('Mykyta', { speaker: 'mykyta' }),
       female('Tetiana', { speaker: 'tetiana' }),
+      male('Mykyta', { speaker: 'mykyta' }),
+      female('Lada', { speaker: 'lada' }),
     ],
   },
   { key: 'zh_CN-chaowen-medium', ...openHome, base: 'hifi_tts_92', speakers: [male('Chaowen')] },

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 import { Refusal, type VoiceDetails } from '@earmark/contract';
 import type { SpeechSettings } from '../../platform/settings';
 import type { ProgressListener } from './repositoryCopy';
-import { openVoiceLibrary, type VoiceLibrary } from './voiceLibrary';
+import { openVoiceLibrary, type HubLog, type VoiceLibrary } from './voiceLibrary';
 
 const BAR_WIDTH = 24;
 
@@ -21,8 +21,8 @@ function progressBar(): ProgressListener {
   };
 }
 
-export const terminalLog = {
-  warn({ err, repository }: { err?: unknown; repository?: string }, message: string): void {
+export const terminalLog: HubLog = {
+  warn({ err, repository }, message) {
     console.warn(`${message} (${repository}: ${String(err instanceof Error ? (err.cause ?? err.message) : err)})`);
   },
 };

@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import type { SpeechSettings } from '../../platform/settings';
 import type { ModelSource, Repository } from '../catalogue/catalogueVoice';
 import { isTrainedFrom } from '../catalogue/modelCard';
@@ -12,7 +12,7 @@ interface Options {
   repository: Repository;
   /** The model cards that decide whether a voice may be offered. */
   cards: string[];
-  settings: Pick<SpeechSettings, 'MODEL_HUB_URL' | 'MODELS_DIR'>;
+  settings: SpeechSettings;
   onHubFound(): void;
   onHubLost(error: unknown): void;
 }
@@ -24,7 +24,8 @@ const LONGEST_RETRY_MS = 3_600_000;
 export class RepositoryCopy {
   private listing: Listing = new Map();
   private hubCards = new Map<string, string>();
-  private readonly checks = new Map<string, Promise<boolean>>();
+  private readonly checked = new Set<string>();
+  private readonly brokenModels = new Set<string>();
   private readonly closing = new AbortController();
   private retry?: NodeJS.Timeout;
   private retryMs = FIRST_RETRY_MS;
@@ -44,6 +45,7 @@ export class RepositoryCopy {
       );
       this.hubCards = new Map(await Promise.all(readings));
       this.listing = listing;
+      this.brokenModels.clear();
       this.options.onHubFound();
     } catch (error) {
       this.loseHub(error);
@@ -51,14 +53,15 @@ export class RepositoryCopy {
   }
 
   locate(path: string): string {
-    return resolve(join(this.options.settings.MODELS_DIR, this.options.repository.name), path);
+    return resolve(this.options.settings.MODELS_DIR, this.options.repository.name, path);
   }
 
   holds({ files }: ModelSource): boolean {
     return files.every((path) => existsSync(this.locate(path)));
   }
 
-  canSupply({ files, retrained }: ModelSource): boolean {
+  canSupply({ model, files, retrained }: ModelSource): boolean {
+    if (this.brokenModels.has(model)) return false;
     if (!files.every((path) => this.listing.has(path) || existsSync(this.locate(path)))) return false;
     if (!retrained) return true;
     const card = this.hubCards.get(retrained.card) ?? readFileSync(this.locate(retrained.card), 'utf8');
@@ -74,12 +77,17 @@ export class RepositoryCopy {
       this.loseHub(error);
       return false;
     }
-    return fetched.includes(true);
+    if (!fetched.includes(true)) return false;
+    this.retryMs = FIRST_RETRY_MS;
+    return true;
   }
 
-  /** Has the next `fetch` check these files afresh. */
-  distrust({ files }: ModelSource): void {
-    for (const path of files) this.checks.delete(path);
+  /** Checks a failing model afresh. Unless that replaces a file, it is given up until the hub is next consulted. */
+  async repair(source: ModelSource): Promise<boolean> {
+    for (const path of source.files) this.checked.delete(path);
+    const repaired = await this.fetch(source);
+    if (!repaired) this.brokenModels.add(source.model);
+    return repaired;
   }
 
   close(): void {
@@ -89,17 +97,15 @@ export class RepositoryCopy {
 
   private async check(path: string, onProgress?: ProgressListener): Promise<boolean> {
     const file = this.listing.get(path);
-    const earlier = this.checks.get(path);
-    if (earlier || !file) return earlier ?? false;
-    const check = ensureDownloaded({
+    if (!file || this.checked.has(path)) return false;
+    const fetched = await ensureDownloaded({
       file,
       path: this.locate(path),
       signal: this.closing.signal,
       onProgress: (receivedBytes) => onProgress?.({ path, receivedBytes, totalBytes: file.size }),
     });
-    this.checks.set(path, check);
-    check.catch(() => this.checks.delete(path));
-    return check;
+    this.checked.add(path);
+    return fetched;
   }
 
   private loseHub(error: unknown): void {

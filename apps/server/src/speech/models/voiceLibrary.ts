@@ -8,10 +8,8 @@ import { offerVoices } from '../catalogue/offer';
 import type { VoiceRecipe } from '../engines/engine';
 import { RepositoryCopy, type ProgressListener } from './repositoryCopy';
 
-type ModelSettings = Pick<SpeechSettings, 'MODEL_HUB_URL' | 'MODELS_DIR'>;
-
-interface Log {
-  warn(details: { err?: unknown; repository?: string; voiceId?: string }, message: string): void;
+export interface HubLog {
+  warn(details: { err: unknown; repository: string }, message: string): void;
 }
 
 const LONGEST_WAIT_FOR_HUB_MS = 3000;
@@ -21,14 +19,12 @@ const sources = catalogue.flatMap((voice) => voice.source ?? []);
 /** The voices that this machine has or can get, and their files. */
 export class VoiceLibrary {
   private readonly copies = new Map<Repository, RepositoryCopy>();
-  private readonly withdrawn = new Set<CatalogueVoice>();
-  private readonly repairs = new Map<string, Promise<boolean>>();
   private readonly listeners: (() => void)[] = [];
   private offered: VoiceDetails[] = [];
 
   constructor(
-    private readonly settings: ModelSettings,
-    private readonly log: Log,
+    private readonly settings: SpeechSettings,
+    private readonly log: HubLog,
   ) {
     this.review();
   }
@@ -67,32 +63,17 @@ export class VoiceLibrary {
 
   /**
    * For a voice that failed. True means that a damaged file was fetched again, so it deserves another try.
-   * Otherwise the voice is withdrawn, with every voice of its model when the model is at fault.
+   * Otherwise every voice of its model is withdrawn.
    */
-  async repair(voiceId: string, fault: 'model' | 'speaker' = 'model'): Promise<boolean> {
-    const voice = this.find(voiceId);
-    const { source } = voice;
-    if (!source) return false;
-    if (await this.fetchAgain(voiceId, source)) return true;
-    const failed = fault === 'model' ? catalogue.filter((other) => sharesModel(other.source, source)) : [voice];
-    for (const other of failed) this.withdrawn.add(other);
-    this.log.warn({ voiceId }, 'A voice does not speak and is withdrawn');
+  async repair(voiceId: string): Promise<boolean> {
+    const { source } = this.find(voiceId);
+    const repaired = source ? await this.copyOf(source).repair(source) : false;
     this.review();
-    return false;
+    return repaired;
   }
 
   close(): void {
     for (const copy of this.copies.values()) copy.close();
-  }
-
-  private fetchAgain(voiceId: string, source: ModelSource): Promise<boolean> {
-    const running = this.repairs.get(voiceId);
-    if (running) return running;
-    const copy = this.copyOf(source);
-    copy.distrust(source);
-    const repair = copy.fetch(source).finally(() => this.repairs.delete(voiceId));
-    this.repairs.set(voiceId, repair);
-    return repair;
   }
 
   private find(voiceId: string): CatalogueVoice {
@@ -101,8 +82,8 @@ export class VoiceLibrary {
     return voice;
   }
 
-  private isObtainable(voice: CatalogueVoice): boolean {
-    return !voice.source || (!this.withdrawn.has(voice) && this.copyOf(voice.source).canSupply(voice.source));
+  private isObtainable({ source }: CatalogueVoice): boolean {
+    return !source || this.copyOf(source).canSupply(source);
   }
 
   private review(): void {
@@ -119,11 +100,7 @@ export class VoiceLibrary {
         repository,
         cards: sources.flatMap((source) => source.retrained?.card ?? []),
         settings: this.settings,
-        onHubFound: () => {
-          // What was withdrawn while the hub was away can now be fetched again.
-          for (const voice of this.withdrawn) if (voice.source?.repository === repository) this.withdrawn.delete(voice);
-          this.review();
-        },
+        onHubFound: () => this.review(),
         onHubLost: (err) => {
           this.log.warn({ err, repository: repository.name }, 'Voices cannot be downloaded for now');
           this.review();
@@ -134,12 +111,8 @@ export class VoiceLibrary {
   }
 }
 
-function sharesModel(one: ModelSource | undefined, other: ModelSource): boolean {
-  return one?.repository === other.repository && one.model === other.model;
-}
-
 /** A slow hub holds up the start only briefly: its voices are announced as a change when it answers. */
-export async function openVoiceLibrary(settings: ModelSettings, log: Log): Promise<VoiceLibrary> {
+export async function openVoiceLibrary(settings: SpeechSettings, log: HubLog): Promise<VoiceLibrary> {
   const library = new VoiceLibrary(settings, log);
   await Promise.race([library.consultHub(), pause(LONGEST_WAIT_FOR_HUB_MS, undefined, { ref: false })]);
   return library;

@@ -37,7 +37,7 @@ async function startEspeak(): Promise<Espeak> {
       // "(en)" marks a change of language and "|" the end of a clause.
       return transcript
         .replace(/\([^)]*\)/g, '')
-        .replace(/(?:^|_*[\s|])[\s|_]*/g, ' ')
+        .replace(/[\s|](?:_*[\s|])*/g, ' ')
         .trim();
     },
 

@@ -9,6 +9,7 @@ const piperConfigSchema = z.object({
   phoneme_id_map: z.record(z.string(), z.array(z.int())),
   /** Runs of symbols that the model learnt as one. */
   vowel_clusters: z.array(z.array(z.string())).nullish(),
+  piper_version: z.string().nullish(),
   num_speakers: z.int().positive(),
   speaker_id_map: z.record(z.string(), z.int()).default({}),
 });

@@ -1,10 +1,16 @@
 import { readChinese } from './chinese';
 import { toIpa } from './ipa';
 import type { PiperConfig } from './piperConfig';
+import { recentSpelling } from './recentSpelling';
 
 const START = '^';
 const PAD = '_';
 const END = '$';
+
+function espeakSounds(text: string, { espeak, piper_version }: PiperConfig): Promise<string> {
+  const isRecent = (piper_version ?? '').localeCompare('1.5', 'en', { numeric: true }) >= 0;
+  return toIpa(text, espeak.voice, isRecent ? recentSpelling(espeak.voice) : undefined);
+}
 
 function splitSymbols(sounds: string, config: PiperConfig): string[] {
   const clusters = (config.vowel_clusters ?? []).map((cluster) => cluster.join('')).sort((a, b) => b.length - a.length);
@@ -21,7 +27,7 @@ async function symbolGroups(text: string, config: PiperConfig): Promise<string[]
     );
   }
   const sounds =
-    config.phoneme_type === 'text' ? text.toLowerCase().replace(/[\^_$]/g, '') : await toIpa(text, config.espeak.voice);
+    config.phoneme_type === 'text' ? text.toLowerCase().replace(/[\^_$]/g, '') : await espeakSounds(text, config);
   return splitSymbols(sounds, config).map((symbol) => [symbol]);
 }
 
