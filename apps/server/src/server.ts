@@ -5,7 +5,7 @@ import { buildApi } from './http/buildApi';
 import { openEmbedded } from './platform/database/embedded';
 import { openPostgres } from './platform/database/postgres';
 import { createDiskStore } from './platform/files/diskStore';
-import { createS3Store } from './platform/files/s3Store';
+import type { FileStore } from './platform/files/fileStore';
 import { openJobQueue } from './platform/jobs/jobQueue';
 import { createLog } from './platform/log';
 import { createSmtpMailer } from './platform/mail';
@@ -27,6 +27,13 @@ export interface ServerOptions {
 export interface RunningServer {
   services: Services;
   close(): Promise<void>;
+}
+
+async function openFiles(settings: Settings): Promise<FileStore> {
+  if (!settings.S3_ENDPOINT) return createDiskStore(settings.DATA_DIR);
+  // The AWS SDK is large, so a server that keeps files on disk never loads it.
+  const { createS3Store } = await import('./platform/files/s3Store');
+  return createS3Store(settings);
 }
 
 async function drain(api: Api): Promise<void> {
@@ -59,7 +66,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       speech: keep(await startSpeech({ settings, log })),
     };
     const jobs = keep(await openJobQueue(queueConnection, log));
-    const files = settings.S3_ENDPOINT ? createS3Store(settings) : createDiskStore(DATA_DIR);
+    const files = await openFiles(settings);
     const services = { settings, db, jobs, files, mailer: createSmtpMailer(settings), log, clock };
 
     if (workerParts) await startWorker(services, workerParts.reader, workerParts.speech);

@@ -47,7 +47,12 @@ function toHref(address: string): string | undefined {
 
 /** The first web address in typed or shared text, with its scheme. */
 export function findWebAddress(text: string): string | undefined {
-  const runs = text.slice(0, MAX_SEARCHED_CHARACTERS).replace(invisibleMarks, '').match(addressRun) ?? [];
+  const visible = text.slice(0, MAX_SEARCHED_CHARACTERS).replace(invisibleMarks, '').trim();
+  // With no sentence around it, all its punctuation is its own, as in /wiki/Washington,_D.C.
+  const whole = /^https?:\/\/[^\s/]+\/\S*$/i.test(visible) ? toHref(visible) : undefined;
+  if (whole) return whole;
+
+  const runs = visible.match(addressRun) ?? [];
   return runs
     .flatMap((run) => toCandidate(run) ?? [])
     .filter(({ doubt }) => doubt < 2 || runs.length === 1)

@@ -4,10 +4,11 @@ import normalizeUrl from 'normalize-url';
 import { digest } from '../platform/digests';
 
 const trackingParameters = [
-  /^(utm|mtm|pk|mc|hsa|oly|vero|itm|at|wt|ns)[_.]/i,
+  /^(utm|mtm|hsa|oly|vero)_/i,
+  /^((pk|at|itm|ns)_(campaign|source|medium|content|kwd)|mc_[ce]id|wt[_.]mc(_id)?)$/i,
   /^(fb|g|d|ms|tw|tt|y|ys|ir)clk?id$/i,
   /^(gbraid|wbraid|gclsrc|gad_source|gad_campaignid|srsltid|_ga|_gl|_hsenc|_hsmi|mkt_tok|li_fat_id|igshid|igsh|mibextid)$/i,
-  /^(ref_src|ref_url|cmpid|cmp|intcmp|icid|ncid|ocid|smid|smtyp|xtor|s_cid|sr_share|ck_subscriber_id|guccounter|guce_referrer\w*)$/i,
+  /^(ref_src|ref_url|cmpid|intcmp|icid|ncid|ocid|smid|smtyp|xtor|s_cid|sr_share|ck_subscriber_id|guccounter|guce_referrer\w*)$/i,
 ];
 
 /** An address without tracking parameters, fragment, credentials or upper case in the host. */

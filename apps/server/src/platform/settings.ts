@@ -9,6 +9,8 @@ const secret = z.string().min(32, 'must be at least 32 characters');
 const count = z.coerce.number().int().positive();
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges');
+
 const speechSettingsSchema = z.object({
   MODEL_HUB_URL: z.union([z.literal('off'), baseUrl]).default('https://huggingface.co'),
   MODELS_DIR: z.string().default(join(homedir(), '.cache', 'earmark', 'models')),
@@ -22,7 +24,7 @@ const fieldsSchema = speechSettingsSchema.extend({
   PUBLIC_URL: baseUrl,
   WEB_APP_URL: webUrl.optional(),
   SIGNING_SECRET: secret,
-  TRUSTED_PROXIES: list.default([]),
+  TRUSTED_PROXIES: list.pipe(z.array(network)).default([]),
   REQUESTS_PER_MINUTE: count.default(1200),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   FETCH_ALLOW: list.pipe(z.array(allowedAddressSchema)).default([]),

@@ -1,0 +1,112 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, vi } from 'vitest';
+import { connect } from '../../../../test/support/listener';
+import { fetchBytes, secondsUsed, startTestServer } from '../support/testServer';
+
+const REQUESTS_PER_MINUTE = 400;
+const server = await startTestServer({ REQUESTS_PER_MINUTE: String(REQUESTS_PER_MINUTE) });
+const open = connect(server.origin);
+
+it('publishes the OpenAPI description that the docs hold', async () => {
+  const description = `${JSON.stringify(await open.get('/openapi.json'), null, 2)}\n`;
+  await expect(description).toMatchFileSnapshot('../../../../docs/openapi.json');
+});
+
+it('says so when it has no checkout provider or mail server', async () => {
+  const { api, email } = await server.listener();
+  expect(await api.get('/entitlement')).toMatchObject({ checkoutAvailable: false });
+  await expect(api.post('/billing/checkout', { tier: 'plus', returnUrl: server.origin })).rejects.toThrow(
+    'BILLING_UNAVAILABLE',
+  );
+  await expect(open.post('/auth/code', { email })).rejects.toThrow('MAIL_UNAVAILABLE');
+});
+
+describe('rate limits', () => {
+  it("count all of an account's sessions together, and no other account's", async () => {
+    const phone = await server.listener();
+    const desktop = await server.listener({ email: phone.email });
+    await Promise.allSettled(Array.from({ length: REQUESTS_PER_MINUTE }, () => phone.api.get('/account')));
+
+    const refused = await fetch(`${server.origin}/usage`, { headers: { authorization: `Bearer ${desktop.token}` } });
+    expect([refused.status, (await refused.json()).code]).toEqual([429, 'RATE_LIMITED']);
+    expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect(await secondsUsed(await server.listener())).toBe(0);
+  });
+
+  it('are twenty times stricter for signing in', async () => {
+    const guess = () => open.post('/auth/code/verify', { email: 'nobody@example.com', code: '1' });
+    for (let tries = 0; tries < REQUESTS_PER_MINUTE / 20; tries++) await expect(guess()).rejects.toThrow('WRONG_CODE');
+    await expect(guess()).rejects.toThrow('RATE_LIMITED');
+  });
+});
+
+describe('when storage fails', () => {
+  it.each(['parts', 'whole'])(
+    'on writing the %s, the article fails with its cause at no cost, and Retry works',
+    async (broken) => {
+      const { files } = server.services;
+      const { write } = files;
+      const failing = vi.spyOn(files, 'write').mockImplementation(async (path, content) => {
+        await write(path, content);
+        if (path.includes(broken)) throw new Error('No space left on device');
+      });
+      const listener = await server.listener();
+      const failed = await listener.save(server.site.publish().url);
+      failing.mockRestore();
+
+      expect(failed).toMatchObject({ state: 'failed', errorCode: 'STORAGE_FAILED', audio: null });
+      expect(await secondsUsed(listener)).toBe(0);
+
+      await listener.api.post(`/articles/${failed.id}/retry`);
+      const { audio } = await listener.settled(failed.id);
+      expect(await secondsUsed(listener)).toBe(audio.durationSec);
+      await expect.poll(() => server.filesOf(listener)).toEqual([`${audio.id}/1/whole.mp3`]);
+    },
+  );
+
+  it('on a deletion, the files go once it works again', async () => {
+    const listener = await server.listener();
+    const { id } = await listener.save(server.site.publish().url);
+    const failing = vi.spyOn(server.services.files, 'removeFolder').mockRejectedValue(new Error('Storage is down'));
+    await listener.api.delete(`/articles/${id}`);
+    await expect.poll(() => failing.mock.calls.flat()).toContainEqual(expect.not.stringContaining('parts'));
+    failing.mockRestore();
+
+    await expect.poll(() => server.filesOf(listener)).toEqual([]);
+  });
+});
+
+it.each([
+  ['reading', 'speak-audio'],
+  ['speaking', 'remove-files'],
+])('gives up with a cause, at no cost, when %s breaks on every try', async (_, brokenJob) => {
+  const { jobs } = server.services;
+  const { send } = jobs;
+  const breaking = vi.spyOn(jobs, 'send').mockImplementation((db, name, data, options) => {
+    const isLastStep = name === brokenJob && (name === 'speak-audio' || data.folder.endsWith('parts'));
+    return isLastStep ? Promise.reject(new Error('The database went away')) : send(db, name, data, options);
+  });
+  const listener = await server.listener();
+  const article = await listener.save(server.site.publish().url);
+  breaking.mockRestore();
+
+  expect(article).toMatchObject({ state: 'failed', errorCode: 'INTERRUPTED' });
+  expect(await secondsUsed(listener)).toBe(0);
+  await expect.poll(() => server.filesOf(listener)).toEqual([]);
+});
+
+it('logs JSON with no token, signature, address, e-mail or article text', async () => {
+  const { db, log } = server.services;
+  const listener = await server.listener();
+  const { audio, url, title } = await listener.save(server.site.publish().url);
+  await Promise.all([fetchBytes(audio.fileUrl), fetchBytes(audio.streamUrl), fetch(`${audio.streamUrl}/unknown`)]);
+  await db.execute(sql`select ${title} from nowhere`).catch((err) => log.error({ err }, 'query failed'));
+  log.error({ err: new Error('outer', { cause: new Error(`${url} refused ${listener.email}`) }) }, 'call failed');
+
+  expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ req: { method: 'GET', route: '/audio/:id/file' } }),
+  );
+  const signatures = [audio.fileUrl.split('=')[1], audio.streamUrl.split('/').at(-2)];
+  for (const secret of [listener.token, listener.email, url, title, ...signatures])
+    expect(server.logLines.join('')).not.toContain(secret);
+});

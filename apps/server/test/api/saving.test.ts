@@ -1,0 +1,167 @@
+import { articleWithTextSchema, MAX_PAGE_BYTES } from '@earmark/contract';
+import { afterAll, describe, expect, it } from 'vitest';
+import { startSite, writeArticle } from '../../../../test/support/site';
+import { playlistIds, secondsUsed, startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+const { site } = server;
+const privateSite = await startSite();
+afterAll(privateSite.close);
+
+const servePage = (page: () => string) =>
+  site.serve((_, response) => response.writeHead(200, { 'content-type': 'text/html' }).end(page()));
+const redirectTo = (location) => site.serve((_, response) => response.writeHead(301, { location }).end());
+const claiming = (canonical, html) =>
+  servePage(() => html.replace('<title>', `<link rel="canonical" href="${canonical}"><title>`));
+
+describe('saving an address', () => {
+  it('queues it, then makes it ready with its title, text and minutes', async () => {
+    const listener = await server.listener();
+    const page = site.publish({ words: 170, title: `Tides & <break time="9s"/> 'drifts'; DROP TABLE` });
+
+    const saved = await listener.api.post('/articles', { url: `Worth a listen: ${page.url}.`, source: 'share' });
+    expect(saved).toMatchObject({ url: page.url, state: 'queued', source: 'share', audio: null });
+
+    expect(articleWithTextSchema.parse(await listener.settled(saved.id))).toMatchObject({
+      state: 'ready',
+      title: page.title,
+      siteName: page.siteName,
+      language: 'en',
+      estMinutes: 2,
+      text: page.paragraphs.join('\n\n'),
+      audio: { complete: true },
+    });
+  });
+
+  it.each(['', 'just some words', 'javascript:alert(1)', 'file:///notes.txt'])('refuses %j', async (url) => {
+    const listener = await server.listener();
+    await expect(listener.api.post('/articles', { url })).rejects.toThrow(/400.*INVALID_URL/);
+    expect(await playlistIds(listener)).toEqual([]);
+  });
+
+  it.each([
+    ['a short page', site.publish({ paragraphs: ['Too short to be an article.'] }).url, "Couldn't read this page"],
+    [
+      'a PDF',
+      site.serve((_, reply) => reply.writeHead(200, { 'content-type': 'application/pdf' }).end('%PDF')),
+      "Couldn't read this page",
+    ],
+    ['Swahili', site.publish({ language: 'sw' }).url, 'Language not supported yet'],
+    ['a missing page', `${site.origin}/missing`, 'This page no longer exists'],
+    ['a site that hangs up', site.serve((request) => request.destroy()), "Couldn't reach this site"],
+    ['a private address', privateSite.publish().url, "This address isn't on the public web"],
+    ['a redirect to a private address', redirectTo(privateSite.publish().url), "This address isn't on the public web"],
+  ])('fails on %s with its cause, and charges nothing', async (_, url, error) => {
+    const listener = await server.listener();
+    expect(await listener.save(url)).toMatchObject({ state: 'failed', error });
+    expect(await secondsUsed(listener)).toBe(0);
+  });
+
+  it.each([
+    ['Retry', ({ id }) => [`/articles/${id}/retry`]],
+    ['saving it again', ({ url }) => ['/articles', { url }]],
+  ])('reads a failed page afresh on %s', async (_, call) => {
+    const listener = await server.listener();
+    let html = '<p>Back soon</p>';
+    const failed = await listener.save(servePage(() => html));
+    html = writeArticle().html;
+
+    expect(await listener.api.post(...call(failed))).toMatchObject({ id: failed.id, state: 'queued', error: null });
+    expect(await listener.settled(failed.id)).toMatchObject({ state: 'ready' });
+  });
+});
+
+describe('posted HTML', () => {
+  const membersOnly = site.serve((_, response) => response.writeHead(403).end());
+
+  it('is read in place of the page, for that account alone', async () => {
+    const [member, other] = [await server.listener(), await server.listener()];
+    const { html, title } = writeArticle();
+    const { id } = await member.save(membersOnly);
+
+    await member.api.post('/articles', { url: membersOnly, html: html.replace('<p>', '<p>\0\ud800&#0;&#xD800;') });
+
+    expect(await member.settled(id)).toMatchObject({ state: 'ready', title });
+    expect(await other.save(membersOnly)).toMatchObject({ state: 'failed', text: '' });
+  });
+
+  it('is refused past the size limit', async () => {
+    const listener = await server.listener();
+    const oversized = { url: membersOnly, html: 'é'.repeat(MAX_PAGE_BYTES / 2 + 1) };
+    await expect(listener.api.post('/articles', oversized)).rejects.toThrow(/413.*PAGE_TOO_LARGE/);
+    expect(await playlistIds(listener)).toEqual([]);
+  });
+});
+
+describe('duplicates', () => {
+  it('match at once when only tracking parameters or the fragment differ', async () => {
+    const listener = await server.listener();
+    const { url } = site.publish();
+    const [first, later] = [await listener.save(url), await listener.save(site.publish().url)];
+
+    expect(await listener.api.post('/articles', { url: ` ${url}?utm_source=x&fbclid=1#top ` })).toMatchObject({
+      id: first.id,
+      state: 'ready',
+    });
+    expect(await playlistIds(listener)).toEqual([first.id, later.id]);
+  });
+
+  it.each([
+    ['a short link', ({ url }) => redirectTo(url)],
+    ['a canonical link', ({ url, html }) => claiming(url, html)],
+  ])('merge through %s into one item, on top, charged once', async (_, aliasOf) => {
+    const listener = await server.listener();
+    const page = site.publish();
+    const [first, later] = [await listener.save(page.url), await listener.save(site.publish().url)];
+    const charged = await secondsUsed(listener);
+    const alias = aliasOf(page);
+
+    expect((await listener.save(alias)).id).toBe(first.id);
+    expect(await playlistIds(listener)).toEqual([first.id, later.id]);
+    expect(await secondsUsed(listener)).toBe(charged);
+    expect((await listener.api.post('/articles', { url: alias })).id).toBe(first.id);
+  });
+
+  it('merge when every form is saved at the same moment', async () => {
+    const listener = await server.listener();
+    const { url, html } = site.publish();
+    const [{ id, audio }] = await Promise.all([claiming(url, html), redirectTo(url), url, url].map(listener.save));
+
+    expect(await playlistIds(listener)).toEqual([id]);
+    expect(await secondsUsed(listener)).toBe(audio.durationSec);
+  });
+
+  it('are not made of different articles that claim one canonical address', async () => {
+    const listener = await server.listener();
+    const home = site.publish().url;
+    for (const url of [claiming(home, writeArticle().html), claiming(home, writeArticle().html), home])
+      await listener.save(url);
+    expect(await playlistIds(listener)).toHaveLength(3);
+  });
+
+  it('start afresh after a deletion', async () => {
+    const listener = await server.listener();
+    const { id, url } = await listener.save(site.publish().url);
+    await listener.api.delete(`/articles/${id}`);
+    expect((await listener.save(url)).id).not.toBe(id);
+  });
+});
+
+describe('the free playlist', () => {
+  it('keeps exactly 20 of 30 simultaneous saves, still takes a duplicate, and has room after a deletion', async () => {
+    const listener = await server.listener();
+    const save = (url) => listener.api.post('/articles', { url });
+    const outcomes = await Promise.allSettled(
+      Array.from({ length: 30 }, (_, index) => save(`${site.origin}/${index}`)),
+    );
+
+    const refusals = outcomes.filter(({ status }) => status === 'rejected').map(({ reason }) => reason.message);
+    expect(refusals).toEqual(Array(10).fill(expect.stringContaining('PLAYLIST_FULL')));
+    expect(await playlistIds(listener)).toHaveLength(20);
+
+    const { id, url } = outcomes.find(({ status }) => status === 'fulfilled').value;
+    expect(await save(url)).toMatchObject({ id });
+    await listener.api.delete(`/articles/${id}`);
+    expect(await save(`${site.origin}/another`)).toMatchObject({ state: 'queued' });
+  });
+});

@@ -1,0 +1,139 @@
+import { languages, voiceListSchema } from '@earmark/contract';
+import { afterEach, describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/platform/time';
+import { offeredVoices, publishVoices } from '../../src/voices/offeredVoices';
+import { decodeMp3 } from '../support/sound';
+import { fetchBytes, secondsUsed, startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+const { db } = server.services;
+const offered = await offeredVoices(db);
+const [female, male] = ['female', 'male'].map((gender) =>
+  offered.find((voice) => voice.language === 'en' && voice.gender === gender),
+);
+afterEach(() => publishVoices(db, offered));
+
+/** Without a model there is no premium voice, so the basic male one plays that part. */
+const makeMalePremium = () =>
+  publishVoices(
+    db,
+    offered.map((voice) => ({ ...voice, premium: voice === male })),
+  );
+const voicesOf = async ({ api }, language = '') =>
+  voiceListSchema.parse(await api.get(`/voices?language=${language}`)).voices;
+const chosenIn = async (listener, language) => (await voicesOf(listener, language)).filter(({ chosen }) => chosen);
+const speakIn = ({ api }, { id }, voice) => api.post(`/articles/${id}/audio`, { voiceId: voice.id });
+
+async function listenerWithArticle(options?) {
+  const listener = await server.listener(options);
+  return [listener, await listener.save(server.site.publish().url)] as const;
+}
+
+describe('the voice list', () => {
+  it('unlocks one female and one male voice in each of the 28 languages for a free account', async () => {
+    const unlocked = (await voicesOf(await server.listener())).filter(({ locked }) => !locked);
+    expect(languages).toHaveLength(28);
+    expect(unlocked.map(({ language, gender }) => `${language} ${gender}`).sort()).toEqual(
+      languages.flatMap((language) => [`${language} female`, `${language} male`]).sort(),
+    );
+  });
+
+  it.each([
+    ['pt-BR', ['pt', 'pt']],
+    ['NB_no', ['no', 'no']],
+    ['sw', []],
+  ])('filters by the tag %s', async (tag, expected) => {
+    expect((await voicesOf(await server.listener(), tag)).map(({ language }) => language)).toEqual(expected);
+  });
+
+  it('has a free spoken preview, for a locked voice too', async () => {
+    await makeMalePremium();
+    const listener = await server.listener();
+    const { previewUrl } = (await voicesOf(listener, 'en')).find(({ locked }) => locked);
+
+    const [preview, repeat] = await Promise.all([
+      fetchBytes(previewUrl),
+      fetchBytes(previewUrl, { range: 'bytes=0-1' }),
+    ]);
+    expect((await decodeMp3(preview)).seconds).toBeGreaterThan(2);
+    expect(repeat).toEqual(preview.subarray(0, 2));
+    expect(await secondsUsed(listener)).toBe(0);
+  });
+});
+
+describe('the default voice', () => {
+  it('reads new articles, and its gender carries to languages with no choice', async () => {
+    const listener = await server.listener();
+    const [french] = await chosenIn(listener, 'fr');
+    await listener.api.put('/account/voice', { voiceId: french.id });
+    await listener.api.put('/account/voice', { voiceId: male.id });
+
+    const [german] = await chosenIn(listener, 'de');
+    expect(german.gender).toBe('male');
+    expect(await chosenIn(listener, 'fr')).toMatchObject([{ gender: 'female' }]);
+    expect(await listener.save(server.site.publish({ language: 'de' }).url)).toMatchObject({
+      audio: { voiceId: german.id },
+    });
+  });
+});
+
+describe("changing an article's voice", () => {
+  it('is charged once, has the same sentences, and going back is free and immediate', async () => {
+    const [listener, article] = await listenerWithArticle();
+    const [ordered, repeated] = await Promise.all([speakIn(listener, article, male), speakIn(listener, article, male)]);
+    const changed = await listener.settled(article.id);
+    const placesOf = async ({ id }) =>
+      (await listener.api.get(`/audio/${id}`)).sentences.map(({ block, from }) => [block, from]);
+
+    expect([ordered.id, repeated.id]).toEqual([changed.audio.id, changed.audio.id]);
+    expect(changed.spokenVoiceIds.sort()).toEqual([female.id, male.id]);
+    expect(await placesOf(changed.audio)).toEqual(await placesOf(article.audio));
+    expect(await chosenIn(listener, 'en')).toMatchObject([{ id: male.id }]);
+
+    expect(await speakIn(listener, article, female)).toMatchObject({ id: article.audio.id, complete: true });
+    expect(await secondsUsed(listener)).toBe(article.audio.durationSec + changed.audio.durationSec);
+  });
+
+  it('leaves the article and the default as they were when minutes run out', async () => {
+    const [listener, article] = await listenerWithArticle({ secondsUsed: 29 * 60 });
+    await expect(speakIn(listener, article, male)).rejects.toThrow('QUOTA_EXCEEDED');
+    expect(await listener.settled(article.id)).toMatchObject({ state: 'ready', audio: { id: article.audio.id } });
+    expect(await chosenIn(listener, 'en')).toMatchObject([{ id: female.id }]);
+  });
+
+  it('returns to the old audio, with the minutes, when the new voice cannot speak', async () => {
+    const broken = { ...male, id: 'unobtainable', premium: true };
+    await publishVoices(db, [...offered, broken]);
+    const [listener, article] = await listenerWithArticle({ tier: 'premium' });
+
+    await speakIn(listener, article, broken);
+
+    expect(await listener.settled(article.id)).toMatchObject({ state: 'ready', audio: { id: article.audio.id } });
+    expect(await secondsUsed(listener)).toBe(article.audio.durationSec);
+  });
+
+  it('refuses a locked voice, an unknown one and one of another language', async () => {
+    await makeMalePremium();
+    const [listener, article] = await listenerWithArticle();
+    await expect(speakIn(listener, article, male)).rejects.toThrow(/403.*VOICE_LOCKED/);
+    await expect(listener.api.put('/account/voice', { voiceId: male.id })).rejects.toThrow(/403.*VOICE_LOCKED/);
+    await expect(speakIn(listener, article, { id: 'nobody' })).rejects.toThrow('VOICE_UNAVAILABLE');
+    await expect(speakIn(listener, article, (await voicesOf(listener, 'de'))[0])).rejects.toThrow(
+      'VOICE_LANGUAGE_MISMATCH',
+    );
+  });
+
+  it('keeps premium audio playable after the subscription ends', async () => {
+    await makeMalePremium();
+    const [listener, article] = await listenerWithArticle({ tier: 'premium' });
+    const { id } = await speakIn(listener, article, male);
+    await listener.settled(article.id);
+    await speakIn(listener, article, female);
+
+    server.advanceClock(40 * DAY_MS);
+
+    expect(await voicesOf(listener, 'en')).toContainEqual(expect.objectContaining({ id: male.id, locked: true }));
+    expect(await speakIn(listener, article, male)).toMatchObject({ id, complete: true });
+    expect(await chosenIn(listener, 'en')).toMatchObject([{ id: female.id }]);
+  });
+});
