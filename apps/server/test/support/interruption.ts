@@ -1,7 +1,8 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 import type { Listener } from '../../../../test/support/listener';
+import { descendantsOf, liveProcesses } from '../../../../test/support/processes';
 import { checkout } from '../../../../test/support/serverProcess';
 import { decodeMp3 } from './sound';
 import { fetchBytes, secondsUsed } from './testServer';
@@ -28,8 +29,8 @@ export function spawnServer(environment: Record<string, string>) {
     exitCode,
     output: () => output,
     speechProcesses: () =>
-      liveProcesses()
-        .filter(({ parent, command }) => parent === child.pid && command.includes('speechProcess'))
+      descendantsOf(child.pid)
+        .filter(({ command }) => command.includes('speechProcess'))
         .map(({ pid }) => pid),
     async started() {
       await expect.poll(() => output).toContain('"msg":"started"');
@@ -37,14 +38,6 @@ export function spawnServer(environment: Record<string, string>) {
     },
   };
   return server;
-}
-
-function liveProcesses() {
-  const rows = execFileSync('ps', ['-Awwo', 'pid=,ppid=,stat=,args='], { encoding: 'utf8' }).trim().split('\n');
-  return rows
-    .map((row) => row.trim().split(/\s+/))
-    .filter(([, , state]) => !state?.startsWith('Z'))
-    .map(([pid, parent, , ...command]) => ({ pid: Number(pid), parent: Number(parent), command: command.join(' ') }));
 }
 
 export async function expectEnded(pids: number[]) {
