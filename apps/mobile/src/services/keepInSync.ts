@@ -2,7 +2,9 @@ import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { isOffline, useConnectionStore } from '../stores/connectionStore';
 import { usePlaylistStore } from '../stores/playlistStore';
+import { isSignedIn } from '../stores/sessionStore';
 import { refreshSubscription } from '../stores/subscription';
+import { oneAtATime } from '../utils/oneAtATime';
 import { downloadOnWifi } from './autoDownload';
 import { finishDeletions } from './deleting';
 import { watchNetwork } from './network';
@@ -10,6 +12,8 @@ import { syncPlaylist } from './playlistSync';
 import { findWait, pollDelayMs, type Wait } from './pollPace';
 import { hasUnsentPreferences, sendPreferencesWhenSettled, syncPreferences } from './preferencesSync';
 import { sendQueuedSaves } from './saving';
+
+const CATCH_UP_GAP_MS = 3000;
 
 /** Takes the server's changes and sends what the device still owes it. Never rejects. */
 export async function syncNow(): Promise<void> {
@@ -63,6 +67,12 @@ function catchUp(): void {
   refreshAccount();
 }
 
+// Where only some calls get through, each catching up would otherwise set off the next at once.
+const catchUpAfterOutage = oneAtATime(async () => {
+  if (isSignedIn()) catchUp();
+  await new Promise((resolve) => setTimeout(resolve, CATCH_UP_GAP_MS));
+});
+
 // The system may stop the app's timers, or the app, at any moment after this.
 function sendBeforeLeaving(): void {
   void finishDeletions();
@@ -81,10 +91,10 @@ export function keepInSync(): () => void {
     downloadOnWifi(),
     sendPreferencesWhenSettled(),
     watchNetwork(() => {
-      if (isOffline()) void syncPlaylist();
+      if (isOffline()) void syncNow();
     }),
     useConnectionStore.subscribe(({ offline }, before) => {
-      if (before.offline && !offline) catchUp();
+      if (before.offline && !offline) void catchUpAfterOutage();
     }),
   ];
   refreshAccount();

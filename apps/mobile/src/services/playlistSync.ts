@@ -1,10 +1,12 @@
 import type { Article } from '@earmark/contract';
 import { api, explainFailure, isRefusal, Unreachable } from '../api';
+import { accountCleared } from '../stores/events';
 import { dropArticle, receiveArticles, usePlaylistStore } from '../stores/playlistStore';
 import { oneAtATime } from '../utils/oneAtATime';
 
 // The first listing carries no deletions, so a download that it leaves out has to be asked about.
 const unconfirmed = new Map(usePlaylistStore.getState().received);
+accountCleared.listen(() => unconfirmed.clear());
 
 async function confirm(article: Article): Promise<void> {
   try {

@@ -5,7 +5,7 @@ import { addressSaved } from '../stores/events';
 import { receiveArticles } from '../stores/playlistStore';
 import { holdSave, queueSave, unqueueSave, useQueuedSavesStore, type QueuedSave } from '../stores/queuedSavesStore';
 import { isSignedIn } from '../stores/sessionStore';
-import { showShare, type SaveOutcome } from '../stores/shareStore';
+import { showShare, useShareStore, type SaveOutcome } from '../stores/shareStore';
 import { oneAtATime } from '../utils/oneAtATime';
 import { finishDeletions } from './deleting';
 
@@ -41,6 +41,9 @@ export async function saveAddress(url: string, source: SaveSource): Promise<Save
 
 export async function saveSharedText(text: string): Promise<void> {
   const url = findWebAddress(text);
+  const { share, visible } = useShareStore.getState();
+  // iOS can hand one share over twice: once for its link, and once for the app coming to the front.
+  if (visible && share && share.url === url && share.outcome.kind !== 'refused') return;
   showShare({ url, outcome: { kind: url ? 'saving' : 'noLink' } });
   if (url) showShare({ url, outcome: await saveAddress(url, 'share') });
 }

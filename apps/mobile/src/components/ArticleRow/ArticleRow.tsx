@@ -1,11 +1,12 @@
-import { errorMessages, siteOf, type Article } from '@earmark/contract';
+import { errorMessages, type Article } from '@earmark/contract';
 import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { retryArticle, toggleFavourite } from '../../services/articleActions';
 import { deleteWithUndo } from '../../services/deleting';
 import { useOffline } from '../../stores/connectionStore';
 import { useDownload, useDownloadProgress } from '../../stores/downloadsStore';
-import { useHeardPercent } from '../../stores/positionsStore';
+import { FINISHED_PERCENT, useHeardPercent } from '../../stores/positionsStore';
+import { siteNameOf } from '../../utils/siteName';
 import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { RowFailure } from '../RowFailure';
@@ -29,7 +30,7 @@ export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPre
   const heardPercent = useHeardPercent(id);
   const badges = badgesOf(article, { downloaded, outOfReach, heardPercent, downloadProgress: useDownloadProgress(id) });
 
-  const site = article.siteName ?? siteOf(article.url);
+  const site = siteNameOf(article);
   const details = estMinutes > 0 ? [site, `${estMinutes} min`] : [site];
   const favouriteLabel = favourite ? 'Remove from favourites' : 'Add to favourites';
   const onFavourite = (): void => void toggleFavourite(id);
@@ -77,7 +78,7 @@ export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPre
             language={language}
             // The mark keeps the minutes from being drawn into a right-to-left site name.
             details={details.join('\u200e · ')}
-            muted={outOfReach || state === 'failed' || heardPercent === 100}
+            muted={outOfReach || state === 'failed' || heardPercent === FINISHED_PERCENT}
           >
             {badges.map((badge, place) => (
               <Badge key={place} {...badge} />

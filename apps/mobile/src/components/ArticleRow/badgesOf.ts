@@ -1,6 +1,7 @@
 import type { Article } from '@earmark/contract';
 import type { ComponentProps } from 'react';
 import { NEEDS_CONNECTION } from '../../api';
+import { FINISHED_PERCENT } from '../../stores/positionsStore';
 import type { Badge } from '../Badge';
 
 type BadgeProps = ComponentProps<typeof Badge>;
@@ -27,7 +28,7 @@ function downloadBadge({ downloaded, downloadProgress }: OnDevice): BadgeProps |
 }
 
 function listeningBadge({ state, audio }: Article, { heardPercent, outOfReach }: OnDevice): BadgeProps | undefined {
-  if (heardPercent === 100) return { label: 'Finished', icon: 'tick' };
+  if (heardPercent === FINISHED_PERCENT) return { label: 'Finished', icon: 'tick' };
   if (heardPercent > 0) return { label: `${heardPercent}% heard`, tone: 'accent' };
   const openingIsSpoken = state === 'synthesizing' && audio?.streamUrl && !outOfReach;
   return openingIsSpoken ? { label: 'Listen now', tone: 'accent', icon: 'play' } : undefined;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { syncPlaylist } from '../../services/playlistSync';
 import { useOffline } from '../../stores/connectionStore';
 import { usePlaylistStore, type ListName } from '../../stores/playlistStore';
@@ -8,6 +8,9 @@ import { Notice } from '../Notice';
 import { Spinner } from '../Spinner';
 import { styles } from './EmptyPlaylist.styles';
 
+// Below this, the illustration would push the voice choice under the add button.
+const ILLUSTRATED_FROM_HEIGHT = 660;
+
 const tryAgain = { label: 'Try again', onPress: () => void syncPlaylist() };
 
 /** What a list without rows shows: that it is loading, could not load, or is empty. */
@@ -15,6 +18,7 @@ export function EmptyPlaylist({ list }: { list: ListName }): ReactNode {
   const loaded = usePlaylistStore(({ cursor }) => cursor !== undefined);
   const failure = usePlaylistStore((playlist) => playlist.failure);
   const offline = useOffline();
+  const roomy = useWindowDimensions().height >= ILLUSTRATED_FROM_HEIGHT;
 
   if (!loaded && offline) {
     const message = 'Your playlist will be back with the connection. Download articles to hear them anywhere.';
@@ -35,7 +39,11 @@ export function EmptyPlaylist({ list }: { list: ListName }): ReactNode {
   }
   return (
     <View>
-      <Notice title="Nothing to hear yet" message="Share an article from any app or tap + to add one." />
+      <Notice
+        icon={roomy ? undefined : 'waveform'}
+        title="Nothing to hear yet"
+        message="Share an article from any app or tap + to add one."
+      />
       <GenderChoice />
     </View>
   );

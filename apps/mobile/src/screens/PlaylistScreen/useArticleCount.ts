@@ -1,6 +1,7 @@
 import { useOffline } from '../../stores/connectionStore';
 import { usePlaylistStore } from '../../stores/playlistStore';
 import { useSubscription } from '../../stores/subscription';
+import { counted } from '../../utils/counted';
 
 /** The line under the title, such as "3 of 20 articles". */
 export function useArticleCount(): string {
@@ -12,5 +13,5 @@ export function useArticleCount(): string {
   if (!loaded) return offline ? `${count} downloaded` : 'Updating…';
   // After a subscription ends, the playlist may hold more than its limit.
   if (limit && count <= limit) return `${count} of ${limit} articles`;
-  return count === 1 ? '1 article' : `${count.toLocaleString('en')} articles`;
+  return counted(count, 'article');
 }

@@ -1,0 +1,66 @@
+import { launchSignedIn, pass, server } from '../support/launch';
+
+describe('a deleted article', () => {
+  let app, tides;
+
+  beforeEach(async () => {
+    server.add('Gulls');
+    tides = server.add('Tides');
+    server.add('Ropes');
+    app = await launchSignedIn();
+    app.deleteWithUndo(tides);
+  });
+
+  it('leaves the list at once, and the server when the time for Undo is over', async () => {
+    expect(app.titles()).toEqual(['Ropes', 'Gulls']);
+    await pass(app.ACTION_TOAST_MS - 1);
+    expect(server.live()).toHaveLength(3);
+    await pass(1);
+    expect(server.live()).toHaveLength(2);
+  });
+
+  it('returns to its place with Undo, and the server never hears of it', async () => {
+    app.toast().action.onPress();
+    await pass(60_000);
+    expect(app.titles()).toEqual(['Ropes', 'Tides', 'Gulls']);
+    expect(server.calls('DELETE /articles/:id')).toEqual([]);
+  });
+
+  it('stays hidden when a sync brings news of it', async () => {
+    server.change(tides.id, { favourite: true });
+    await app.syncNow();
+    expect(app.titles()).toEqual(['Ropes', 'Gulls']);
+  });
+
+  it('makes room at once for a new save, which ends the offer of Undo', async () => {
+    server.playlistLimit = 3;
+    expect(await app.saveAddress('https://harbour.example/new', 'manual')).toMatchObject({ kind: 'saved' });
+    expect(app.toast()).toBeNull();
+  });
+
+  it('starts afresh when the same address is saved again', async () => {
+    expect(await app.saveAddress(tides.url, 'share')).toMatchObject({ kind: 'saved' });
+    await pass(60_000);
+    expect(app.titles()).toEqual([tides.url, 'Ropes', 'Gulls']);
+  });
+
+  it('is sent when another is deleted, so that Undo brings back only the last', async () => {
+    app.deleteWithUndo(server.live()[0]);
+    app.toast().action.onPress();
+    await pass();
+    expect(app.titles()).toEqual(['Ropes', 'Gulls']);
+    expect(server.live()).toHaveLength(2);
+  });
+
+  it('is sent as the app leaves the screen, where Android stops timers', async () => {
+    await app.moveTo('background');
+    expect(server.live()).toHaveLength(2);
+  });
+
+  it('comes back, with the reason, when the server cannot be told', async () => {
+    server.reach = 'down';
+    await pass(app.ACTION_TOAST_MS);
+    expect(app.titles()).toContain('Tides');
+    expect(app.toast().message).toBe("Couldn't delete the article. Needs connection");
+  });
+});

@@ -1,0 +1,190 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { Profiler } from 'react';
+import { Platform, RefreshControl } from 'react-native';
+import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { App } from '../../App';
+import { ArticleList } from '../../src/components';
+import { setOffline } from '../../src/stores/connectionStore';
+import { savePosition } from '../../src/stores/positionsStore';
+import { beginSession, forgetAccount } from '../../src/stores/sessionStore';
+import { dismissShare } from '../../src/stores/shareStore';
+import { dismissToast } from '../../src/stores/toasts';
+import { refusal } from '../fakes/server';
+import { shareSheet } from '../fakes/shareIntent';
+import { pass, server } from '../support/launch';
+
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
+jest.mock('expo-share-intent/build/ExpoShareIntentModule', () => require('../fakes/shareIntent').nativeModule);
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `earmark://${path}`,
+  useLinkingURL: require('../fakes/shareIntent').useLinkingURL,
+}));
+
+async function after(action, ms = 1000) {
+  await act(async () => action());
+  await act(() => pass(ms));
+}
+
+const button = (name) => screen.getByRole('button', { name });
+const press = (name) => after(() => fireEvent.press(button(name)));
+const signIn = () => beginSession('token', server.account);
+
+async function openApp() {
+  render(<App />);
+  await after(pass);
+}
+
+beforeEach(() => {
+  jest.restoreAllMocks();
+  jest.mocked(impactAsync).mockClear();
+  for (const reset of [forgetAccount, dismissShare, dismissToast]) reset();
+  setOffline(false);
+});
+
+describe('the Playlist screen', () => {
+  beforeEach(signIn);
+
+  function swipe(translationX, state = State.END) {
+    const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+    const path = [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX: translationX / 2 },
+      { translationX },
+    ];
+    return after(() => fireGestureHandler(gesture, [...path, { state, translationX }]));
+  }
+
+  it("reads out each row's title, site, minutes and state", async () => {
+    server.add('Tides');
+    server.add('Gulls', { state: 'synthesizing' });
+    server.add('Ropes', { state: 'extracting', siteName: null, estMinutes: 0, audio: null });
+    await openApp();
+
+    expect(button('Tides, Harbour Review, 3 min, Ready')).toBeOnTheScreen();
+    expect(button('Gulls, Harbour Review, 3 min, Processing, Listen now')).toBeOnTheScreen();
+    expect(button('Ropes, harbour.example, Processing')).toBeOnTheScreen();
+  });
+
+  it('favourites on a swipe right and deletes on a swipe left, each with one haptic tap', async () => {
+    server.add('Tides');
+    await openApp();
+
+    await swipe(240);
+    expect(server.live()).toMatchObject([{ favourite: true }]);
+    await swipe(-240);
+    expect(screen.queryByText('Tides')).toBeNull();
+    expect(impactAsync).toHaveBeenCalledTimes(2);
+
+    await press('Undo');
+    expect(screen.getByText('Tides')).toBeOnTheScreen();
+  });
+
+  it('ignores a swipe that the system cancels', async () => {
+    server.add('Tides');
+    await openApp();
+    await swipe(-240, State.CANCELLED);
+    expect(screen.getByText('Tides')).toBeOnTheScreen();
+  });
+
+  it('offers both swipes to screen readers as actions', async () => {
+    server.add('Tides');
+    await openApp();
+    const choose = (actionName) => fireEvent(button(/^Tides/), 'accessibilityAction', { nativeEvent: { actionName } });
+
+    await after(() => choose('favourite'));
+    expect(server.live()).toMatchObject([{ favourite: true }]);
+    await after(() => choose('delete'), 10_000);
+    expect(server.live()).toEqual([]);
+  });
+
+  it('syncs when pulled down', async () => {
+    await openApp();
+    server.add('Tides');
+    await after(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    expect(screen.getByText('Tides')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+  });
+
+  it('says why it could not load, and tries again', async () => {
+    const list = server.routes['GET /articles'];
+    server.routes['GET /articles'] = () => refusal('SERVER_ERROR', 500);
+    await openApp();
+    expect(screen.getByText("Couldn't load your playlist")).toBeOnTheScreen();
+
+    server.routes['GET /articles'] = list;
+    await press('Try again');
+    expect(screen.getByText('Share an article from any app or tap + to add one.')).toBeOnTheScreen();
+  });
+
+  it('marks progress and what is finished, without drawing again for every tick', async () => {
+    const { id } = server.add('Tides');
+    await openApp();
+    const drawn = jest.fn();
+    screen.rerender(
+      <GestureHandlerRootView>
+        <NavigationContainer>
+          <Profiler id="list" onRender={drawn}>
+            <ArticleList list="all" bottomRoom={0} />
+          </Profiler>
+        </NavigationContainer>
+      </GestureHandlerRootView>,
+    );
+    const hear = (positionSec, heardPercent) => after(() => savePosition(id, { positionSec, heardPercent }));
+
+    await hear(72, 40);
+    expect(screen.getByText('40% heard')).toBeOnTheScreen();
+    drawn.mockClear();
+    await hear(73, 40);
+    expect(drawn).not.toHaveBeenCalled();
+    await hear(180, 100);
+    expect(screen.getByText('Finished')).toBeOnTheScreen();
+  });
+});
+
+describe.each(['ios', 'android'])('a share on %s', (system) => {
+  const address = 'https://harbour.example/wiki/Прилив_(море),_2026';
+  const saves = () => server.calls('POST /articles').map(({ body }) => body);
+
+  function expectOneSave() {
+    expect(saves()).toEqual([{ url: encodeURI(address), source: 'share' }]);
+    expect(screen.getByText('Saved to playlist')).toBeOnTheScreen();
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', system);
+    shareSheet.watchAppState();
+  });
+
+  it('that starts the app is saved whole', async () => {
+    signIn();
+    shareSheet.launchWith(address);
+    await openApp();
+    expectOneSave();
+  });
+
+  it('of text to the running app is saved once, and not again on the next return', async () => {
+    signIn();
+    await openApp();
+    await after(() => shareSheet.bringToFrontWith(`Worth hearing: ${address}`));
+    expectOneSave();
+
+    await press('Done');
+    await after(shareSheet.returnToApp);
+    expect(saves()).toHaveLength(1);
+  });
+
+  it('made while signed out is saved after signing in', async () => {
+    shareSheet.launchWith(address);
+    await openApp();
+    expect(screen.getByText('Sign in to finish saving')).toBeOnTheScreen();
+    await press('OK');
+    expect(button('Continue with Google')).toBeOnTheScreen();
+
+    await after(signIn);
+    expectOneSave();
+  });
+});
