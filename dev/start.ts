@@ -3,12 +3,11 @@ import { SetupError } from '../apps/server/src/platform/settings';
 import { type RunningServer, startServer } from '../apps/server/src/server';
 import { installDefaultVoices } from '../apps/server/src/speech/models/installVoices';
 import { supplyKokoroVoices } from './kokoroVoices';
-import { supplyKokoroVoices } from './kokoroVoices';
 import { appSettings } from './launcher/appSettings';
 import { mountLocalRoutes } from './launcher/localRoutes';
 import { localSettings } from './launcher/localSettings';
 import { type LaunchOptions, parseOptions, usage } from './launcher/options';
-import { assertPortFree } from './launcher/port';
+import { assertPortFree } from './launcher/network';
 import { prepareWebBuild } from './launcher/webBuild';
 import { welcome } from './launcher/welcome';
 import { startMailCatcher } from './standIns/mailCatcher';
@@ -26,7 +25,6 @@ async function launch(options: LaunchOptions, signal: AbortSignal): Promise<Runn
   const [webBuild, voices] = await Promise.all([
     options.apiOnly ? undefined : prepareWebBuild(appSettings(options), signal),
     installDefaultVoices(settings),
-    supplyKokoroVoices(settings),
     supplyKokoroVoices(settings),
   ]);
 

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseSettings, type Settings, SetupError } from '../../apps/server/src/platform/settings';
 import { CHECKOUT_PATH, MANAGE_PATH, SIGN_IN_CLIENT_ID, SIGN_IN_PATH } from '../standIns/addresses';
-import { localNetworkAddress } from './options';
+import { localNetworkAddress } from './network';
 
 /** The server's settings, pointed at the stand-ins. Others, such as MODELS_DIR, come from the environment. */
 export function localSettings(environment: NodeJS.ProcessEnv, { phone }: { phone: boolean }): Settings {

@@ -1,6 +1,4 @@
-import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import ipaddr from 'ipaddr.js';
 import { SetupError } from '../../apps/server/src/platform/settings';
 
 export const usage = `Usage: npm start -- [options]
@@ -35,13 +33,4 @@ export function parseOptions(args: string[]): LaunchOptions {
   } catch (error) {
     throw new SetupError(`${(error as Error).message}\n\n${usage}`);
   }
-}
-
-/** This computer's address on the local network. */
-export function localNetworkAddress(interfaces = networkInterfaces()): string {
-  const found = Object.entries(interfaces)
-    .flatMap(([name, addresses = []]) => (/^(docker|br-|bridge|veth|virbr|vmnet|u?tun)/i.test(name) ? [] : addresses))
-    .find(({ address }) => ipaddr.parse(address).range() === 'private');
-  if (!found) throw new SetupError('This computer is on no local network. Join one, or set PUBLIC_URL.');
-  return found.address;
 }

@@ -25,12 +25,12 @@ export type Site = Awaited<ReturnType<typeof startSite>>;
 export async function startSite() {
   const pages = new Map<string, RequestListener>();
   const server = createServer((request, response) => {
-    const answer = pages.get(request.url.split('?')[0]);
+    const answer = pages.get(new URL(request.url ?? '/', origin).pathname);
     if (answer) answer(request, response);
     else response.writeHead(404).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin: string = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   /** Answers at a new address, which it returns. */
   function serve(answer: RequestListener) {
@@ -72,7 +72,9 @@ export function writeArticle(options: ArticleOptions = {}) {
 }
 
 function writeParagraphs(language: keyof typeof samples, words: number, seed: number) {
-  const split = (text, granularity) => [...new Intl.Segmenter(language, { granularity }).segment(text)];
+  const split = (text: string, granularity: 'word' | 'sentence') => [
+    ...new Intl.Segmenter(language, { granularity }).segment(text),
+  ];
   const sample = readFileSync(new URL(`../../dev/samples/${samples[language]}.html`, import.meta.url), 'utf8');
   const sentences = [...sample.matchAll(/<p>([^<]+)<\/p>/g)]
     .flatMap(([, text]) => split(text.replace(/\s+/g, ' ').trim(), 'sentence'))
@@ -81,9 +83,11 @@ function writeParagraphs(language: keyof typeof samples, words: number, seed: nu
   const shuffled = fc.noBias(fc.shuffledSubarray(sentences, { minLength: sentences.length }));
   const supply = fc.sample(shuffled, { seed, numRuns: Math.ceil(words / sentences.length) }).flat();
   const paragraphs: string[][] = [];
-  for (let index = 0, count = 0; count < words; index++) {
-    (paragraphs[Math.floor(index / 3)] ??= []).push(supply[index]);
-    count += split(supply[index], 'word').filter(({ isWordLike }) => isWordLike).length;
+  let count = 0;
+  for (const [index, sentence] of supply.entries()) {
+    if (count >= words) break;
+    (paragraphs[Math.floor(index / 3)] ??= []).push(sentence);
+    count += split(sentence, 'word').filter(({ isWordLike }) => isWordLike).length;
   }
   return paragraphs.map((paragraph) => paragraph.join(language === 'ja' ? '' : ' '));
 }
