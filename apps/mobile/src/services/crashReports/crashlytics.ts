@@ -13,11 +13,12 @@ export function startCrashReports(): void {
     const crashlytics = getCrashlytics();
     record = (error) => recordError(crashlytics, error);
 
-    // Crashlytics has just installed its handler, which would send messages as they are.
-    const reportCrash = ErrorUtils.getGlobalHandler();
+    // Crashlytics has just installed its handler, which sends an error as it is and then ends the app.
+    const crashWith = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {
+      if (!isFatal) return reportError(error);
       showToDeveloper(error);
-      return reportCrash(anonymize(error), isFatal);
+      crashWith(anonymize(error), isFatal);
     });
   } catch (error) {
     showToDeveloper(error);
