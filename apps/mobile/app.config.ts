@@ -63,6 +63,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false }],
+    // The screens are in English. Each article sets its own direction.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

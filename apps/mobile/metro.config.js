@@ -18,7 +18,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
 // Expo finds workspaces by itself only on Node 22 and later.
 config.watchFolders = [
   existing('../../node_modules'),
-  existing('../../packages/contract'),
+  existing('../../node_modules/@earmark/contract'),
   ...[...standIns.values()].map(dirname),
 ];
 
