@@ -7,5 +7,7 @@ export const READING_HEAP_MB = 256;
 /** Browsers stop nesting elements at the same depth. */
 export const MAX_NESTING = 512;
 export const MAX_ELEMENTS = 150_000;
+/** Characters of text on the whole page, spaces aside. */
+export const MAX_TEXT_LENGTH = 1_200_000;
 export const MIN_WORDS = 50;
 export const MAX_WORDS = 100_000;

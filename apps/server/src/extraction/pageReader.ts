@@ -6,6 +6,9 @@ import { createGuardedAgent } from './fetching/guardedAgent';
 import { READING_DEADLINE_MS, READING_HEAP_MB } from './limits';
 import type { PageReader } from './pageReading';
 import type { ReadingOutcome, ReadingTask } from './readingThread';
+import { takeTurns } from './takeTurns';
+
+const SLOW_PAGE_MS = 250;
 
 interface PageReaderOptions {
   /** Non-public IP ranges and ip:port pairs that may be fetched. */
@@ -23,7 +26,8 @@ export function createPageReader({
 }: PageReaderOptions): PageReader {
   const dispatcher = createGuardedAgent(allowedAddresses);
   const { path, execArgv } = siblingProgram(import.meta.url, 'readingThread');
-  // One thread stays warm. Others start only while it is busy, and soon give their memory back.
+  // One thread stays warm. Starting another costs as much as reading dozens of pages, so only a slow page causes it.
+  const inTurn = takeTurns(SLOW_PAGE_MS);
   const threads = new Piscina<ReadingTask, ReadingOutcome>({
     filename: path,
     execArgv,
@@ -36,7 +40,7 @@ export function createPageReader({
   return {
     async read({ url, html, signal }) {
       const page = html === undefined ? await fetchPage(url, { dispatcher, signal }) : { url, html };
-      const outcome = await threads.run({ page, deadlineMs: readingDeadlineMs }).catch(explainExhaustion);
+      const outcome = await inTurn(() => threads.run({ page, deadlineMs: readingDeadlineMs })).catch(explainExhaustion);
       // Aborting the task itself would cost the warm thread.
       signal?.throwIfAborted();
       if ('refused' in outcome) throw new Refusal(outcome.refused);

@@ -2,7 +2,7 @@ import { MAX_PAGE_BYTES } from '@earmark/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { countWords } from './countWords';
-import { MAX_ELEMENTS, MAX_NESTING, MAX_WORDS } from './limits';
+import { MAX_ELEMENTS, MAX_NESTING, MAX_TEXT_LENGTH, MAX_WORDS } from './limits';
 import { readPage } from './readPage';
 import { page, paragraphs, refusal, story, URL_OF_PAGE } from './test/pages';
 
@@ -39,6 +39,12 @@ describe('limits', () => {
     expect(read(page(`<p>${tenWords.repeat(6)}`.repeat(500))).wordCount).toBe(30_000);
   });
 
+  it('reads an article beside megabytes of scripts and inlined pictures', () => {
+    const bulk = 'A'.repeat(4_000_000);
+    const html = page(`<img src="data:image/png;base64,${bulk}">${paragraphs()}`, `<script>${bulk}</script>`);
+    expect(read(html).blocks.map(({ text }) => text)).toEqual(story);
+  });
+
   it('reads an article nested almost as deep as allowed', () => {
     expect(read(page('<div>'.repeat(MAX_NESTING - 10) + paragraphs())).blocks).toHaveLength(3);
   });
@@ -47,6 +53,7 @@ describe('limits', () => {
     ['an empty page', 'UNREADABLE_PAGE', () => ''],
     ['49 words', 'UNREADABLE_PAGE', () => page(`<p>${tenWords.repeat(5).replace('old ', '')}`)],
     ['too many words', 'ARTICLE_TOO_LONG', () => page(`<p>${tenWords.repeat(MAX_WORDS / 10 + 1)}`)],
+    ['one endless word', 'ARTICLE_TOO_LONG', () => page(paragraphs([...story, 'a'.repeat(MAX_TEXT_LENGTH)]))],
     ['too many bytes', 'PAGE_TOO_LARGE', () => 'é'.repeat(MAX_PAGE_BYTES / 2 + 1)],
     ['too deep nesting', 'PAGE_TOO_COMPLEX', () => page('<div>'.repeat(MAX_NESTING))],
     ['too many elements', 'PAGE_TOO_COMPLEX', () => page('<br>'.repeat(MAX_ELEMENTS))],

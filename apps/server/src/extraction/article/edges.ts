@@ -16,6 +16,9 @@ const byline = /^(?:[Bb]y|BY|[Vv]on|[Pp][ao]r|[Dd]i|[Dd]oor|[Aa][fv]|Autor(?:in)
 const timestamp =
   /\b\d{1,2}[./]\d{1,2}[./]\d{4}\b|\b\d{4}[-年/.]\d{1,2}[-月/.]\d|\b\d{1,2}\.? \p{L}+\.? \d{4}\b|\p{L}\.? \d{1,2}, \d{4}\b/u;
 
+// A mail address or a list of social networks looks the same in any language.
+const contactDetails = /\w@[\w-]+\.\w|\b(Facebook|Twitter|Instagram)\b.{1,20}\b(Facebook|Twitter|Instagram|YouTube)\b/;
+
 function isOrdinaryParagraph({ kind, linked, text }: Passage): boolean {
   const isCitation = /^[[(]?\p{N}|https?:|\(\d{4}\)/u.test(text);
   return kind === 'paragraph' && linked < 0.3 && !isCitation;
@@ -36,10 +39,11 @@ export function withoutAppendix(body: Passage[], spine: Passage[]): Passage[] {
 }
 
 /** A plug, credit or date of the kind that opens or closes a page. In mid-article it could be part of the story. */
-function isTrimming({ text, size, kind }: Passage): boolean {
+function isTrimming({ text, size, kind, linked }: Passage): boolean {
   if (size > MAX_SIGN_OFF_SIZE || kind === 'quote' || /^["“„«]/.test(text)) return false;
   const isLabel = kind === 'paragraph' && size < MAX_LABEL_SIZE / 2 && !endsSentence(text);
   if (isLabel && (byline.test(text) || timestamp.test(text))) return true;
+  if (kind === 'paragraph' && linked > 0.1 && contactDetails.test(text)) return true;
   return [signOffLine, appealToReader, pointerOpening].some((pattern) => pattern.test(text.toLowerCase()));
 }
 

@@ -9,17 +9,15 @@ import { findBody } from './body';
 import { isBotCheck } from './botCheck';
 import { readEmbeddedBody } from './embeddedBody';
 import { isTeaser } from './paywall';
-import { totalSize } from './prose';
+import { isStandfirst, totalSize } from './prose';
 import { withoutCopies, withoutPullQuotes, withoutTitle } from './repeats';
 import { findTitle } from './title';
 
 type Article = Pick<ReadPage, 'title' | 'siteName' | 'canonicalLink' | 'blocks'>;
 
-// Anything longer is an introduction in a heading's type, and would be tiring to hear with emphasis.
-const MAX_HEADING_SIZE = 160;
-
-function toBlock({ kind, text, bold, size }: Passage): TextBlock {
-  return { kind: kind === 'heading' && size > MAX_HEADING_SIZE ? 'paragraph' : kind, text, bold };
+function toBlock(passage: Passage): TextBlock {
+  const { kind, text, bold } = passage;
+  return { kind: isStandfirst(passage) ? 'paragraph' : kind, text, bold };
 }
 
 /** Finds the article in a page. Throws a Refusal for a paywall, a bot check or a page past the limits. */

@@ -1,6 +1,6 @@
 import { holds, type Passage, type Region } from '../page/passage';
 import { endsSentence } from '../page/text';
-import { proseIn } from './prose';
+import { isStandfirst, proseIn } from './prose';
 
 /** In characters of prose: what it takes to outweigh leaving the spine's container, and each line of clutter there. */
 interface Costs {
@@ -22,14 +22,14 @@ export const OPEN_PAGE: Costs = { leaving: 400, clutter: 80 };
 
 /** What a sentence gains by being marked up like the spine's paragraphs, and by being wrapped like them too. */
 const BONUS = { sameMarkup: 100, sameWrapper: 600 };
+// Text beyond this much clutter is another story, however long it is.
+const PATIENCE = 800;
 const MIN_UNPUNCTUATED_PROSE = 30;
-const MIN_STANDFIRST_SIZE = 100;
 
 /** Whether a passage outside the spine's container reads as text, not as a label, date or name. */
 export function isText(passage: Passage): boolean {
-  const { kind, size, text } = passage;
-  // Many sites mark up the standfirst as a heading.
-  if (kind === 'heading') return size >= MIN_STANDFIRST_SIZE && endsSentence(text);
+  const { kind, text } = passage;
+  if (kind === 'heading') return isStandfirst(passage);
   return proseIn(passage) >= (endsSentence(text) && !/\d\s?[ap]\.m\.$/.test(text) ? 1 : MIN_UNPUNCTUATED_PROSE);
 }
 
@@ -59,6 +59,7 @@ export function reach(
     else if (isText(passage)) gain += worthOf(passage, model);
     else gain += isOutside ? -costs.clutter : 2;
     if (gain > 0) [furthest, gain] = [passage, 0];
+    if (gain < -PATIENCE) break;
   }
   return furthest;
 }

@@ -44,10 +44,14 @@ function withoutSiteName(title: string, isSiteName: (text: string) => boolean): 
     .trim();
 }
 
-/** Every run of whole parts of a title: "A | B" may be shown as "A", "B" or "A B". */
+/** Every run of whole parts of a title: "A | B" may be shown as "A", "B" or both. "A: B" is not shown as just "A". */
 function waysToShow(title: string): string[] {
-  const parts = title.split(separator, 15).map(essence).filter(Boolean);
-  return parts.flatMap((_, from) => parts.slice(from).map((_, more) => parts.slice(from, from + more + 1).join('')));
+  const pieces = title.split(separator, 15);
+  const places = [...pieces.keys()].filter((place) => place % 2 === 0);
+  const ends = places.filter((place) => !pieces[place + 1]?.startsWith(':'));
+  return places.flatMap((from) =>
+    ends.filter((to) => to >= from).map((to) => essence(pieces.slice(from, to + 1).join(''))),
+  );
 }
 
 function prominence({ region, kind, linked, text }: Passage, titleOpening: string): number {

@@ -1,6 +1,6 @@
 import { Refusal } from '@earmark/contract';
 import { defaultTreeAdapter, parse, type DefaultTreeAdapterTypes } from 'parse5';
-import { MAX_ELEMENTS, MAX_NESTING } from '../limits';
+import { MAX_ELEMENTS, MAX_NESTING, MAX_TEXT_LENGTH } from '../limits';
 
 export type Element = DefaultTreeAdapterTypes.Element;
 export type Node = DefaultTreeAdapterTypes.ChildNode;
@@ -11,11 +11,24 @@ export interface Page {
   elements: Element[];
 }
 
+const HEAVY_PAGE_LENGTH = 300_000;
+const scripts = /(<script\b(?<=(?:^|>)\s*<script)[^>]{0,1000}>)[^]*?(?=<\/script|$)/gi;
+const inlinedFiles = /;base64,[\w+/=]+/g;
+
+/** The parser spends some thirty bytes on each character, so a heavy page first loses its programs and inlined files. */
+function lightened(html: string): string {
+  if (html.length < HEAVY_PAGE_LENGTH) return html;
+  return html
+    .replace(scripts, (script, tag: string) => (/ld\+json/i.test(tag) ? script : tag))
+    .replace(inlinedFiles, '');
+}
+
 /** Parses as a browser would, and gives up the moment the page passes a limit. */
 export function parsePage(html: string): Page {
   const elements: Element[] = [];
   let depth = 0;
-  parse(html, {
+  let textLength = 0;
+  parse(lightened(html), {
     // Some sites that draw the article with scripts keep a copy in <noscript>.
     scriptingEnabled: false,
     treeAdapter: {
@@ -24,6 +37,11 @@ export function parsePage(html: string): Page {
         const element = defaultTreeAdapter.createElement(tagName, namespace, attributes);
         if (elements.push(element) > MAX_ELEMENTS) throw new Refusal('PAGE_TOO_COMPLEX');
         return element;
+      },
+      insertText(parent, text) {
+        if (parent.nodeName !== 'style' && parent.nodeName !== 'script') textLength += text.trim().length;
+        if (textLength > MAX_TEXT_LENGTH) throw new Refusal('ARTICLE_TOO_LONG');
+        defaultTreeAdapter.insertText(parent, text);
       },
       onItemPush() {
         depth += 1;

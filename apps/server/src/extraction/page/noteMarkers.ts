@@ -25,5 +25,5 @@ export function isNoteMarker(element: Element, names: string, textBefore: string
 
 /** Drops markers such as "[3]" that are typed beside punctuation, and leaves an index such as "rows[3]". */
 export function withoutTypedMarkers(text: string): string {
-  return text.includes('[') ? text.replace(typedMarkers, '') : text;
+  return /[[¹²³⁴-⁹]/.test(text) ? text.replace(typedMarkers, '') : text;
 }

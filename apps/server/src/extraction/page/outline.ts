@@ -1,9 +1,8 @@
-import { siteOf } from '@earmark/contract';
 import { attribute, hasDescendant, isElement, namesOf, tags, textOf, type Element, type Page } from './dom';
 import { hiddenTestFor } from './hidden';
 import type { Passage, Region, Setting } from './passage';
 import { PassageWriter } from './passageWriter';
-import { isDropCap, settingWithin } from './setting';
+import { homeSiteOf, isDropCap, settingWithin } from './setting';
 import { isUnspoken } from './unspoken';
 
 /** A page as the lines of text it shows, in order, and the elements that hold them. */
@@ -42,7 +41,7 @@ function impliedText(element: Element, textBefore: string): string | undefined {
 }
 
 export function outlinePage(page: Page, url: string): Outline {
-  const site = siteOf(url);
+  const site = homeSiteOf(page, url);
   const isHidden = hiddenTestFor(page);
   const writer = new PassageWriter();
   const regions: Region[] = [];
@@ -87,8 +86,10 @@ export function outlinePage(page: Page, url: string): Outline {
     if (dropCap) return writer.holdDropCap(textOf(element).trim());
 
     const region = openRegion(tag, names, parent, hidden);
-    const place = breaksLine ? { region, inlineNames: '' } : { inlineNames: outer.inlineNames + names };
-    visitChildren(element, region, { ...settingWithin(element, outer, site), ...place });
+    const setting = settingWithin(element, outer, site);
+    if (breaksLine) setting.region = region;
+    setting.inlineNames = breaksLine ? '' : outer.inlineNames + names;
+    visitChildren(element, region, setting);
     if (breaksLine) writer.endPassage();
     region.to = writer.passages.length;
     parent.hasMedia ||= region.hasMedia;

@@ -1,7 +1,8 @@
-import type { TextBlock } from '@earmark/contract';
-import { attribute, isElement, namedAny, textOf, type Element } from './dom';
+import { siteOf, type TextBlock } from '@earmark/contract';
+import { attribute, isElement, namedAny, textOf, type Element, type Page } from './dom';
 import type { Setting } from './passage';
 
+const MIN_LINKS_OF_MIRRORED_SITE = 20;
 const dropCapNames = namedAny('drop-caps? first-letter initial lettrine versal');
 
 /** A lone capital that is named or floated as an initial, or that a word lacking its own follows. */
@@ -23,13 +24,26 @@ function kindOf(tag: string, outer: TextBlock['kind']): TextBlock['kind'] {
   return tag === 'p' && outer === 'heading' ? 'paragraph' : outer;
 }
 
+const hostOf = (href: string): string | undefined => /^(?:https?:)?\/\/(?:www\.)?([^/:?#]+)/i.exec(href)?.[1];
+
+/** The host that most of a page's links lead to, which is its own even when it is read from a mirror or an archive. */
+export function homeSiteOf({ elements }: Page, url: string): string {
+  const servedBy = siteOf(url);
+  const counts = new Map([[servedBy, MIN_LINKS_OF_MIRRORED_SITE]]);
+  for (const link of elements.filter(({ tagName }) => tagName === 'a')) {
+    const host = hostOf(attribute(link, 'href') ?? '') ?? servedBy;
+    counts.set(host, (counts.get(host) ?? 0) + 1);
+  }
+  return [...counts].reduce((most, entry) => (entry[1] > most[1] ? entry : most))[0];
+}
+
 function linkOf(element: Element, outer: Setting, site: string): Setting['link'] {
   if (element.tagName === 'button' && outer.kind !== 'heading') return 'inward';
   const href = element.tagName === 'a' ? attribute(element, 'href') : undefined;
   if (href === undefined) return outer.link;
   // A mail address is part of what is said, and a heading links to itself so that it can be cited.
   if (/^(mailto:[^?]|tel:)/.test(href) || (outer.kind === 'heading' && href.startsWith('#'))) return undefined;
-  const host = /^(?:https?:)?\/\/([^/:?#]+)/i.exec(href)?.[1];
+  const host = hostOf(href);
   return host && !host.endsWith(site) ? 'outward' : 'inward';
 }
 

@@ -11,7 +11,7 @@ const advert = anyOf`
 `;
 
 const control = anyOf`
-  share(?: (?:this|on|it|via)(?: \w+)?)?, tweet, print, pin it, like this, loading, \d+ min(?:ute)?s? read, \d+ (?:shares?|views),
+  share(?: (?:this|on|it|via)(?: \w+)?)?, tweet, print, tags, pin it, like this, loading, \d+ min(?:ute)?s? read, \d+ (?:shares?|views),
   (?:click|tap) to (?:enlarge|expand), back to top, (?:artikel )?teilen(?: mit)?, drucken, gefällt mir, partager, compartir,
   compartilh[ae]r?, condividi, delen, udostępnij, поделиться, 分享到?, シェア, 공유하기
 `;
