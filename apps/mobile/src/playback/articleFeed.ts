@@ -26,6 +26,7 @@ export class ArticleFeed {
   /** Work under way: the text, and each audio by its id. */
   private readonly tasks = new Map<string, AbortController>();
   private wantedAudioId?: string;
+  private openedDownloadId?: string;
 
   constructor(articleId: string, deck: Deck) {
     this.articleId = articleId;
@@ -58,6 +59,15 @@ export class ArticleFeed {
     if ((previous || !getState().blocks) && !this.isDownloaded(wanted)) this.fetchText();
   }
 
+  /** A player is slow to give up on a dead connection, so this gives up for it when there is something better. */
+  relieveStall({ reconnected }: { reconnected: boolean }): void {
+    const { audio, wantsSound, sounding } = getState();
+    if (!audio || !wantsSound || sounding || audio.id === this.openedDownloadId) return;
+    if (!reconnected && !this.isDownloaded(audio.id)) return;
+    this.deck.distrust();
+    this.refresh();
+  }
+
   close(): void {
     this.tasks.forEach((task) => task.abort());
   }
@@ -87,6 +97,7 @@ export class ArticleFeed {
         if (signal.aborted) return;
         if (download) {
           if (!getState().blocks) showText(download.article);
+          this.openedDownloadId = audioId;
           return this.pass({ ...download.audio, fileUrl: download.uri });
         }
         this.fetchText();

@@ -1,35 +1,14 @@
 import { MAX_SPEED, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
-import {
-  createAudioPlayer,
-  setAudioModeAsync,
-  type AudioLockScreenOptions,
-  type AudioPlayer,
-  type AudioStatus,
-} from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { AppState, Platform } from 'react-native';
 import { reportError } from '../services/crashReports';
-import {
-  SKIP_SEC,
-  type SoundEvents,
-  type SoundPlayer,
-  type SoundStatus,
-  type Track,
-  type TrackLabel,
-} from './soundPlayer';
+import { lockScreenOptions, toMetadata } from './lockScreen';
+import { type SoundEvents, type SoundPlayer, type SoundStatus, type Track, type TrackLabel } from './soundPlayer';
 
 const STATUS_INTERVAL_MS = 100;
 // Apple promises higher speeds only for files.
 const IOS_MAX_STREAM_SPEED = 2;
 const IOS_STALLED = 'waitingToPlayAtSpecifiedRate';
-
-const lockScreenOptions: AudioLockScreenOptions = {
-  showSeekBackward: true,
-  showSeekForward: true,
-  seekBackwardIntervalSeconds: SKIP_SEC,
-  seekForwardIntervalSeconds: SKIP_SEC,
-  // Both phones would take a growing stream for a live one and hide the skip buttons.
-  isLiveStream: false,
-};
 
 function stateOf({ playing, isBuffering, timeControlStatus }: AudioStatus): SoundStatus['state'] {
   if (timeControlStatus === IOS_STALLED || (playing && isBuffering)) return 'waiting';
@@ -43,10 +22,10 @@ class PhonePlayer implements SoundPlayer {
   private native?: AudioPlayer;
   /** A track makes no sound until it has loaded and been placed at its start. */
   private stage: 'empty' | 'loading' | 'placing' | 'ready' = 'empty';
-  private startSec = 0;
+  private targetSec = 0;
   private pendingSeek?: Promise<void>;
   private speed = NORMAL_SPEED;
-  private wanted = false;
+  private playWhenPlaced = false;
   private stalled = false;
   private onLockScreen = false;
 
@@ -63,25 +42,25 @@ class PhonePlayer implements SoundPlayer {
     // Left playing, the native player would start the new track from its beginning.
     this.pause();
     this.stage = 'loading';
-    this.startSec = startSec;
+    this.targetSec = startSec;
     this.pendingSeek = undefined;
     this.native.replace({ uri });
     if (label) this.showOnLockScreen(this.native, label);
   }
 
   play(): void {
-    this.wanted = true;
-    if (this.stage === 'ready') this.native?.play();
+    this.playWhenPlaced = this.stage !== 'ready' || this.pendingSeek !== undefined;
+    if (!this.playWhenPlaced) this.native?.play();
   }
 
   pause(): void {
-    this.wanted = false;
+    this.playWhenPlaced = false;
     this.stalled = false;
     this.native?.pause();
   }
 
   seek(positionSec: number): void {
-    this.startSec = positionSec;
+    this.targetSec = positionSec;
     if (this.stage === 'placing' || this.stage === 'ready') this.place(positionSec).catch(reportError);
   }
 
@@ -116,9 +95,9 @@ class PhonePlayer implements SoundPlayer {
   }
 
   // Each activation rebuilds Android's media session, so later tracks only change the text.
-  private showOnLockScreen(native: AudioPlayer, { title, site }: TrackLabel): void {
-    if (this.onLockScreen) native.updateLockScreenMetadata({ title, artist: site });
-    else native.setActiveForLockScreen(true, { title, artist: site }, lockScreenOptions);
+  private showOnLockScreen(native: AudioPlayer, label: TrackLabel): void {
+    if (this.onLockScreen) native.updateLockScreenMetadata(toMetadata(label));
+    else native.setActiveForLockScreen(true, toMetadata(label), lockScreenOptions);
     this.onLockScreen = true;
   }
 
@@ -128,10 +107,8 @@ class PhonePlayer implements SoundPlayer {
     await seek;
     if (seek !== this.pendingSeek) return;
     this.pendingSeek = undefined;
-    if (this.stage !== 'placing') return;
-    this.stage = 'ready';
-    this.setSpeed(this.speed);
-    if (this.wanted) this.play();
+    if (this.stage === 'placing') this.stage = 'ready';
+    if (this.playWhenPlaced) this.play();
   }
 
   private receive(status: AudioStatus): void {
@@ -139,7 +116,7 @@ class PhonePlayer implements SoundPlayer {
     const state = stateOf(status);
     // When iOS gives up on a dead connection it only pauses, with nothing buffered.
     const gaveUp = this.stalled && state === 'paused' && status.isBuffering;
-    this.stalled = this.wanted && status.timeControlStatus === IOS_STALLED;
+    this.stalled = status.timeControlStatus === IOS_STALLED;
 
     if (status.error || gaveUp) {
       this.stage = 'empty';
@@ -148,13 +125,14 @@ class PhonePlayer implements SoundPlayer {
       // The status may be a late one from the previous track, so ask the player itself.
       if (!this.native?.isLoaded) return;
       this.stage = 'placing';
-      this.seek(this.startSec);
+      this.setSpeed(this.speed);
+      this.seek(this.targetSec);
     } else if (status.didJustFinish && this.stage === 'ready') {
       this.events.onEnded();
-    } else if (!this.pendingSeek) {
+    } else if (this.stage === 'ready') {
       // After a call, iOS resumes at normal speed.
       if (state === 'playing' && Math.abs(status.playbackRate - this.speed) > SPEED_STEP / 2) this.setSpeed(this.speed);
-      this.events.onStatus({ state, positionSec: status.currentTime });
+      this.events.onStatus({ state, positionSec: this.pendingSeek ? this.targetSec : status.currentTime });
     }
   }
 }

@@ -9,12 +9,15 @@ import { Transport } from './transport';
 const { getState, setState } = usePlaybackStore;
 
 const MOST_FAILURES_IN_A_ROW = 3;
+// After a longer silence the headphones may be off, so the listener has to press play.
+const LONGEST_OUTAGE_MS = 10 * 60_000;
 // Lengths are whole seconds, and landing on the very end would finish the article.
 const END_MARGIN_SEC = 1;
 
 interface DeckOwner {
   label(): TrackLabel | undefined;
   onEnded(): void;
+  onStalled(): void;
   /** The audio's addresses may have expired, so it should be offered again. */
   onBroken(): void;
 }
@@ -27,7 +30,7 @@ export class Deck {
   private incoming?: TimedAudio;
   /** The listener's place while there is no audio to hold it. */
   private bookmark?: Place;
-  private broken = false;
+  private brokenAt?: number;
   private failures = { count: 0, atSec: 0 };
 
   constructor(owner: DeckOwner) {
@@ -36,7 +39,7 @@ export class Deck {
       label: () => owner.label(),
       onStatus: (status) => this.advance(status),
       onToggledOutside: (wantsSound) => setState({ wantsSound, gathering: false }),
-      onRanDry: () => this.gatherIfCaughtUp(),
+      onRanDry: () => this.weighStall(),
       onEnded: () => owner.onEnded(),
       onFailed: (cause) => this.recover(cause),
     });
@@ -59,7 +62,8 @@ export class Deck {
   offer(audio: TimedAudio): void {
     const heard = getState().audio;
     if (heard?.id === audio.id && heard.take === audio.take) {
-      this.broken = false;
+      if (this.brokenAt && Date.now() - this.brokenAt > LONGEST_OUTAGE_MS) setState({ wantsSound: false });
+      this.brokenAt = undefined;
       setState({ audio });
     } else {
       this.withdraw(audio.id);
@@ -76,6 +80,12 @@ export class Deck {
     this.bookmark = placeIn(audio, positionSec);
     this.eject();
     setState({ audio: null, gathering: false });
+  }
+
+  /** Stays silent until the audio is offered again. */
+  distrust(): void {
+    this.brokenAt ??= Date.now();
+    this.eject();
   }
 
   want(wantsSound: boolean): void {
@@ -107,7 +117,7 @@ export class Deck {
   settle(): void {
     this.handOver();
     const { audio, positionSec, wantsSound, gathering: wasGathering, speedLimit } = getState();
-    if (!audio || this.broken) return;
+    if (!audio || this.brokenAt) return;
     const gathering = wasGathering && this.mustWait(audio, positionSec);
     if (!gathering) this.transport.hold(audio, positionSec);
     this.transport.run(wantsSound && !gathering);
@@ -131,7 +141,7 @@ export class Deck {
     const startSec = secondOf(audio ? placeIn(audio, positionSec) : this.bookmark, incoming);
     if (startSec === undefined || (audio && this.lacksLead(incoming, startSec))) return;
     this.incoming = undefined;
-    this.broken = false;
+    this.brokenAt = undefined;
     this.eject();
     setState({ audio: incoming, positionSec: startSec, gathering: !incoming.complete });
   }
@@ -141,18 +151,19 @@ export class Deck {
     this.settle();
   }
 
-  private gatherIfCaughtUp(): void {
+  private weighStall(): void {
     const { audio, positionSec } = getState();
     const caughtUp = audio && !audio.complete && preparedSec(audio) - positionSec <= SEGMENT_SEC * 2;
-    if (caughtUp && this.transport.canIdle()) setState({ gathering: true });
+    if (!caughtUp) return this.owner.onStalled();
+    setState({ gathering: this.transport.canIdle() });
+    this.settle();
   }
 
   private recover(cause: Error): void {
     const atSec = getState().positionSec;
     const again = Math.abs(atSec - this.failures.atSec) < SEGMENT_SEC;
     this.failures = { count: again ? this.failures.count + 1 : 1, atSec };
-    this.broken = true;
-    this.eject();
+    this.distrust();
     if (this.failures.count < MOST_FAILURES_IN_A_ROW) return this.owner.onBroken();
     reportError(cause);
     setState({ wantsSound: false, problem: "Couldn't play this audio" });

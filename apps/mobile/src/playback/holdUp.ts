@@ -24,7 +24,7 @@ function roughly(seconds: number): string {
 function describeWait({ audio, positionSec }: Playback, speed: number): HoldUp {
   const waitSec = audio?.pace ? missingLeadSec(audio, positionSec, speed) / audio.pace : 0;
   if (!audio || waitSec < SHORTEST_ANNOUNCED_SEC) return { message: 'Preparing the audio…' };
-  const message = `Starts in about ${roughly(waitSec)}, so that it plays without stopping`;
+  const message = `${positionSec > 0 ? 'Continues' : 'Starts'} in about ${roughly(waitSec)}, so that it plays without stopping`;
   return preparedSec(audio) > positionSec + 1 ? { message, remedy: 'playNow' } : { message };
 }
 

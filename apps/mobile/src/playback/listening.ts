@@ -16,7 +16,12 @@ import type { TrackLabel } from './soundPlayer';
 const { getState, setState } = usePlaybackStore;
 
 let feed: ArticleFeed | undefined;
-const deck = new Deck({ label, onEnded: finishArticle, onBroken: () => feed?.refresh() });
+const deck = new Deck({
+  label,
+  onEnded: finishArticle,
+  onStalled: () => feed?.relieveStall({ reconnected: false }),
+  onBroken: () => feed?.refresh(),
+});
 
 function label(): TrackLabel | undefined {
   const article = findArticle(getState().articleId ?? '');
@@ -95,7 +100,10 @@ usePlaybackStore.subscribe((now, before) => {
   if (countDownToSleep(now, before)) pause();
 });
 usePlaylistStore.subscribe(() => feed?.update());
-useConnectionStore.subscribe(() => feed?.update());
+useConnectionStore.subscribe(({ offline }, before) => {
+  feed?.update();
+  if (before.offline && !offline) feed?.relieveStall({ reconnected: true });
+});
 usePreferencesStore.subscribe(({ defaultSpeed }) => deck.setSpeed(defaultSpeed));
 useSessionStore.subscribe(({ token }) => token ?? closeArticle());
 

@@ -115,7 +115,7 @@ export class Transport {
       this.running = !this.running;
       this.owner.onToggledOutside(this.running);
     }
-    if (before === 'playing' && state === 'waiting') this.owner.onRanDry();
     this.owner.onStatus(status);
+    if (before === 'playing' && this.state === 'waiting') this.owner.onRanDry();
   }
 }

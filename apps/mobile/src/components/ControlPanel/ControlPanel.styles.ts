@@ -15,5 +15,7 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
     gap: spacing.xxl,
     paddingVertical: spacing.sm,
   },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: spacing.xs },
+  chips: { flexDirection: 'row', justifyContent: 'space-evenly', columnGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
+  shrinking: { flexShrink: 1 },
 }));

@@ -23,7 +23,8 @@ interface ControlPanelProps {
   onToggleText: () => void;
 }
 
-const NARROWEST_WITH_ICONS = 380;
+const NARROWEST_WITH_ICONS = 370;
+const NARROWEST_IN_ONE_ROW = 320;
 
 export function ControlPanel({ article, textShown, onToggleText }: ControlPanelProps): ReactNode {
   const styles = useStyles();
@@ -34,7 +35,8 @@ export function ControlPanel({ article, textShown, onToggleText }: ControlPanelP
   const [choosingSpeed, setChoosingSpeed] = useState(false);
   const [height, setHeight] = useState(0);
   useToastClearance(height - insets.bottom);
-  const roomy = width / fontScale >= NARROWEST_WITH_ICONS;
+  const room = width / fontScale;
+  const roomy = room >= NARROWEST_WITH_ICONS;
   const skip = { size: 56, iconSize: 32, disabled: silent };
 
   return (
@@ -48,21 +50,14 @@ export function ControlPanel({ article, textShown, onToggleText }: ControlPanelP
         <PlayButton size={56} />
         <IconButton {...skip} icon="forward15" label={`Forward ${SKIP_SEC} seconds`} onPress={() => skipBy(SKIP_SEC)} />
       </View>
-      <View style={styles.chips}>
+      <View style={[styles.chips, room < NARROWEST_IN_ONE_ROW && styles.wrapping]}>
         <VoiceChip article={article} withIcon={roomy} />
         <Chip
-          icon={roomy ? 'speed' : undefined}
           label={formatSpeed(speed)}
           accessibilityLabel={`Speed, ${formatSpeed(speed)}`}
           onPress={() => setChoosingSpeed(true)}
         />
-        <Chip
-          role="switch"
-          icon={roomy ? 'text' : undefined}
-          label="Read text"
-          selected={textShown}
-          onPress={onToggleText}
-        />
+        <Chip role="switch" label="Read text" selected={textShown} onPress={onToggleText} />
         <SleepChip withIcon={roomy} />
       </View>
       <SpeedSheet visible={choosingSpeed} onClose={() => setChoosingSpeed(false)} />

@@ -1,13 +1,16 @@
 import { toLanguage, type Article } from '@earmark/contract';
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { reportUnexpected } from '../../api';
 import { useOffline } from '../../stores/connectionStore';
 import { usePlaybackStore } from '../../stores/playbackStore';
 import { loadVoices, useVoicesStore } from '../../stores/voicesStore';
 import { ArticleVoiceSheet } from '../ArticleVoiceSheet';
 import { Chip } from '../Chip';
+import { useStyles } from './ControlPanel.styles';
 
 export function VoiceChip({ article, withIcon }: { article: Article; withIcon: boolean }): ReactNode {
+  const styles = useStyles();
   const language = toLanguage(article.language);
   const offline = useOffline();
   const voiceId = usePlaybackStore(({ audio }) => audio?.voiceId ?? article.audio?.voiceId);
@@ -19,7 +22,7 @@ export function VoiceChip({ article, withIcon }: { article: Article; withIcon: b
   }, [voiceId, name, offline]);
 
   return (
-    <>
+    <View style={styles.shrinking}>
       <Chip
         icon={withIcon ? 'waveform' : undefined}
         label={name ?? 'Voice'}
@@ -35,6 +38,6 @@ export function VoiceChip({ article, withIcon }: { article: Article; withIcon: b
           onClose={() => setChoosing(false)}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -22,6 +22,9 @@ export const useStyles = themedStyles(({ colors }) => ({
   input: {
     ...textStyle('display'),
     minHeight: 64,
+    // The serif's digits sit high in their line.
+    paddingTop: spacing.sm,
+    paddingBottom: 0,
     paddingHorizontal: spacing.xxl,
     textAlign: 'center',
     fontVariant: ['tabular-nums'],

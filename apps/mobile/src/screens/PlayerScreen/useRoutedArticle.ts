@@ -1,8 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { openArticle } from '../../playback/listening';
+import { closeArticle, openArticle } from '../../playback/listening';
 import { usePlaybackStore } from '../../stores/playbackStore';
+import { findArticle } from '../../stores/playlistStore';
+
+// Left open, it would start to speak by itself after a later Retry.
+function closeIfFailed(): void {
+  if (findArticle(usePlaybackStore.getState().articleId ?? '')?.state === 'failed') closeArticle();
+}
 
 /** Opens the route's article, then keeps the route on whichever article plays. True while the two agree. */
 export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): boolean {
@@ -13,6 +19,7 @@ export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): 
   const openId = usePlaybackStore((playback) => playback.articleId);
 
   useLayoutEffect(() => openArticle(articleId, list), [articleId, list]);
+  useEffect(() => closeIfFailed, []);
 
   useEffect(() => {
     // The rendered id is out of date when the effect above has just run.
