@@ -52,4 +52,5 @@ async function save(name: string, svg: string, pixels: number): Promise<void> {
 }
 
 await save('favicon', source, 96);
+for (const pixels of [16, 32, 48, 96, 128]) await save(`../../extension/public/icon/${pixels}`, source, pixels);
 for (const [name, picture] of Object.entries(pictures)) await save(name, compose(picture), picture.pixels);

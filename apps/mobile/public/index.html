@@ -40,6 +40,9 @@
       :where(:focus-visible) {
         outline: 2px solid var(--accent);
       }
+      [tabindex='-1'] {
+        outline: none;
+      }
       [role='slider'] {
         touch-action: none;
       }

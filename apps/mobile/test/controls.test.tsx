@@ -89,6 +89,7 @@ describe('ProgressBar', () => {
 describe('SiteTile', () => {
   it.each([
     ['example.com', 'E'],
+    ['The Harbour Review', 'H'],
     ['«Ведомости»', 'В'],
     ['朝日新聞', '朝'],
   ])('marks %s with %s', (site, initial) => {

@@ -2,7 +2,7 @@ import { radii, spacing, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors, shadows }) => ({
   card: {
-    width: '88%',
+    width: '84%',
     maxWidth: 380,
     maxHeight: '88%',
     margin: 'auto',

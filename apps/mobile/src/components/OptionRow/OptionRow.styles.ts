@@ -9,7 +9,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     // Keeps the focus ring inside the card that clips it.
     outlineOffset: -2,
   },

@@ -20,7 +20,14 @@ export function Overlay({ presence: { shown, leaving, progress }, label, onClose
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   if (!shown) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <Animated.View
         aria-hidden
         style={[styles.scrim, fade]}

@@ -2,11 +2,12 @@ import { radii, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   track: {
-    height: 8,
+    height: 10,
     overflow: 'hidden',
     borderRadius: radii.round,
     backgroundColor: colors.paperInset,
-    boxShadow: `inset 0 0 0 1px ${colors.outline}`,
+    borderWidth: 1,
+    borderColor: colors.outline,
   },
   fill: { height: '100%', borderRadius: radii.round },
 }));

@@ -23,6 +23,10 @@ function toneOf(site: string): Tone {
   return tileTones[sum % tileTones.length] ?? 'neutral';
 }
 
+function initialOf(site: string): string | undefined {
+  return /[\p{L}\p{N}]/u.exec(site.toUpperCase().replace(/^THE /, ''))?.[0];
+}
+
 /** A dog-eared page that bears the site's initial. */
 export function SiteTile({ site, size = 'regular' }: SiteTileProps): ReactNode {
   const { colors } = useTheme();
@@ -41,7 +45,7 @@ export function SiteTile({ site, size = 'regular' }: SiteTileProps): ReactNode {
         allowFontScaling={false}
         style={{ fontSize: width * 0.55, lineHeight: width * 0.8 }}
       >
-        {/[\p{L}\p{N}]/u.exec(site.toUpperCase())?.[0]}
+        {initialOf(site)}
       </AppText>
     </View>
   );

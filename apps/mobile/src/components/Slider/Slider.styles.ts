@@ -14,7 +14,7 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
   },
   // Touches must land on the touch area itself, since their position is measured from the view they hit.
   rail: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
-  track: { ...bar, right: 0, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.paperInset },
+  track: { ...bar, right: 0, height: 2, backgroundColor: colors.outline },
   buffered: { ...bar, backgroundColor: colors.outline },
   filled: { ...bar, backgroundColor: colors.accent },
   thumb: {

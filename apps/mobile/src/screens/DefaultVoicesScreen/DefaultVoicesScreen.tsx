@@ -21,7 +21,7 @@ export function DefaultVoicesScreen(): ReactNode {
       <OptionRow
         key={language}
         title={title}
-        value={`${voice.name}, ${voice.gender}`}
+        detail={voice.name.includes(voice.gender) ? voice.name : `${voice.name}, ${voice.gender}`}
         onPress={() => setSheet({ language, visible: true })}
       />
     );

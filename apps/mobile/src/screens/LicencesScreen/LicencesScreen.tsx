@@ -6,7 +6,7 @@ import { type Credit, fontCredits, libraryCredits, voiceCredits } from './credit
 import { SupertonicTerms } from './SupertonicTerms';
 
 function rowOf({ work, by, licence }: Credit): ReactNode {
-  return <OptionRow key={work + by} title={work} detail={`${by} · ${licence}`} />;
+  return <OptionRow key={work + by} title={work} detail={`${by}\n${licence}`} />;
 }
 
 export function LicencesScreen(): ReactNode {

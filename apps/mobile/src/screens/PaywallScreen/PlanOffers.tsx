@@ -40,7 +40,11 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
 
   function offerOf(tier: PaidTier): ButtonProps {
     if (subscribed) return { ...buttonFor(tier), label: 'Change plan', variant: 'tinted' };
-    return { ...buttonFor(tier), label: offersTrial ? 'Start trial' : 'Subscribe' };
+    return {
+      ...buttonFor(tier),
+      label: offersTrial ? 'Start trial' : 'Subscribe',
+      variant: tier === 'premium' ? 'filled' : 'tinted',
+    };
   }
 
   return (
