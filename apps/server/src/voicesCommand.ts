@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { parseSpeechSettings, SetupError } from './platform/settings';
 import { terminalLog } from './speech/models/installVoices';
 import { manageVoices } from './speech/models/manageVoices';

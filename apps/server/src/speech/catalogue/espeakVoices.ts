@@ -2,6 +2,7 @@ import { genderSchema, languages, type Language } from '@earmark/contract';
 import type { CatalogueVoice } from './catalogueVoice';
 
 const dialects: Partial<Record<Language, string>> = { en: 'en-us', no: 'nb', pt: 'pt-br', zh: 'cmn-latn-pinyin' };
+const rates: Partial<Record<Language, number>> = { en: 0.86, zh: 1.05 };
 const variants = { female: 'f3', male: 'm3' };
 
 export const espeakVoices: CatalogueVoice[] = languages.flatMap((language) =>
@@ -20,6 +21,6 @@ export const espeakVoices: CatalogueVoice[] = languages.flatMap((language) =>
     kind: 'espeak',
     speaker: variants[gender],
     dialect: dialects[language] ?? language,
-    rate: 0.86,
+    rate: rates[language] ?? 0.93,
   })),
 );

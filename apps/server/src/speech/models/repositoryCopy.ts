@@ -8,6 +8,8 @@ import { listRepository, readHubText, type Listing } from './hub';
 
 export type ProgressListener = (progress: { path: string; receivedBytes: number; totalBytes: number }) => void;
 
+export type Fault = 'model' | 'speaker';
+
 interface Options {
   repository: Repository;
   /** The model cards that decide whether a voice may be offered. */
@@ -25,7 +27,8 @@ export class RepositoryCopy {
   private listing: Listing = new Map();
   private hubCards = new Map<string, string>();
   private readonly checked = new Set<string>();
-  private readonly brokenModels = new Set<string>();
+  /** Whole models by their path, and single voices by their source. */
+  private readonly broken = new Set<string | ModelSource>();
   private readonly closing = new AbortController();
   private retry?: NodeJS.Timeout;
   private retryMs = FIRST_RETRY_MS;
@@ -45,7 +48,7 @@ export class RepositoryCopy {
       );
       this.hubCards = new Map(await Promise.all(readings));
       this.listing = listing;
-      this.brokenModels.clear();
+      this.broken.clear();
       this.options.onHubFound();
     } catch (error) {
       this.loseHub(error);
@@ -60,8 +63,9 @@ export class RepositoryCopy {
     return files.every((path) => existsSync(this.locate(path)));
   }
 
-  canSupply({ model, files, retrained }: ModelSource): boolean {
-    if (this.brokenModels.has(model)) return false;
+  canSupply(source: ModelSource): boolean {
+    const { model, files, retrained } = source;
+    if (this.broken.has(model) || this.broken.has(source)) return false;
     if (!files.every((path) => this.listing.has(path) || existsSync(this.locate(path)))) return false;
     if (!retrained) return true;
     const card = this.hubCards.get(retrained.card) ?? readFileSync(this.locate(retrained.card), 'utf8');
@@ -83,10 +87,10 @@ export class RepositoryCopy {
   }
 
   /** Checks a failing model afresh. Unless that replaces a file, it is given up until the hub is next consulted. */
-  async repair(source: ModelSource): Promise<boolean> {
+  async repair(source: ModelSource, fault: Fault): Promise<boolean> {
     for (const path of source.files) this.checked.delete(path);
     const repaired = await this.fetch(source);
-    if (!repaired) this.brokenModels.add(source.model);
+    if (!repaired) this.broken.add(fault === 'model' ? source.model : source);
     return repaired;
   }
 

@@ -145,20 +145,23 @@ describe('a corrupt model', () => {
     const library = await open();
     await library.recipe(JOHN);
     await writeFile(modelPath, 'damaged');
-    expect(await library.repair(JOHN)).toBe(true);
+    expect(await library.repair(JOHN, 'model')).toBe(true);
     expect(await readFile(modelPath, 'utf8')).toBe(weights);
     expect(neural(library)).toEqual([JOHN]);
   });
 
-  it('has all its voices withdrawn when it cannot be fetched again', async () => {
+  it.each([
+    ['model', [JOHN]],
+    ['speaker', [JOHN, 'kokoro-af_bella']],
+  ] as const)('that cannot be fetched again loses the voices of the faulty %s', async (fault, left) => {
     const { open } = await setUp(kokoroFiles);
     const online = await open();
     await Promise.all(neural(online).map((id) => online.recipe(id)));
     const library = await open({ MODEL_HUB_URL: 'off' });
     const changed = nextChange(library);
-    expect(await library.repair('kokoro-af_heart')).toBe(false);
+    expect(await library.repair('kokoro-af_heart', fault)).toBe(false);
     await changed;
-    expect(neural(library)).toEqual([JOHN]);
-    await expect(library.recipe('kokoro-af_bella')).rejects.toMatchObject(unavailable);
+    expect(neural(library)).toEqual(left);
+    await expect(library.recipe('kokoro-af_heart')).rejects.toMatchObject(unavailable);
   });
 });

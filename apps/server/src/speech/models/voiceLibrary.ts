@@ -6,7 +6,7 @@ import { catalogue } from '../catalogue/catalogue';
 import type { CatalogueVoice, ModelSource, Repository } from '../catalogue/catalogueVoice';
 import { offerVoices } from '../catalogue/offer';
 import type { VoiceRecipe } from '../engines/engine';
-import { RepositoryCopy, type ProgressListener } from './repositoryCopy';
+import { RepositoryCopy, type Fault, type ProgressListener } from './repositoryCopy';
 
 export interface HubLog {
   warn(details: { err: unknown; repository: string }, message: string): void;
@@ -63,11 +63,11 @@ export class VoiceLibrary {
 
   /**
    * For a voice that failed. True means that a damaged file was fetched again, so it deserves another try.
-   * Otherwise every voice of its model is withdrawn.
+   * Otherwise it is withdrawn, with every voice of its model if the model is at fault.
    */
-  async repair(voiceId: string): Promise<boolean> {
+  async repair(voiceId: string, fault: Fault): Promise<boolean> {
     const { source } = this.find(voiceId);
-    const repaired = source ? await this.copyOf(source).repair(source) : false;
+    const repaired = source ? await this.copyOf(source).repair(source, fault) : false;
     this.review();
     return repaired;
   }
