@@ -17,10 +17,24 @@ export interface VoiceRecipe {
   rate: number;
 }
 
+export interface PacedRun {
+  text: string;
+  /** How many times longer than usual its sounds are held. */
+  stretch: number;
+}
+
+export interface PacedSpeech {
+  samples: Float32Array;
+  /** The sample at which each run ends. */
+  runEnds: number[];
+}
+
 /** A loaded model. */
 export interface Engine {
   sampleRate: number;
   /** Mono samples between -1 and 1, at `recipe.rate`. There are none for a text with nothing to pronounce. */
   speak(text: string, recipe: VoiceRecipe): Promise<Float32Array>;
+  /** Only an engine that can change its rate within one utterance has this. */
+  speakPaced?: (runs: PacedRun[], recipe: VoiceRecipe) => Promise<PacedSpeech>;
   release(): Promise<void>;
 }

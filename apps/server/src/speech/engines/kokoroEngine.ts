@@ -3,8 +3,11 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { kokoroSounds } from '../phonemes/kokoro/kokoroSounds';
 import type { Engine } from './engine';
-import { joinSamples } from './joinSamples';
-import { floatOutput, floatTensor, integerTensor, openSession } from './onnxSession';
+import { openRewritten, type Rewriting } from './graph/rewrittenModel';
+import { STRETCHES } from './graph/stages';
+import { floatTensor, integerTensor, type Tensors } from './onnxSession';
+import { pacedEngine } from './pacedEngine';
+import { rewriteKokoro } from './rewriteKokoro';
 
 /** A voice file holds one style for each length of input, and the model takes nothing longer. */
 const STYLES = 510;
@@ -21,25 +24,30 @@ async function readStyle(path: string, symbolCount: number): Promise<Float32Arra
   return styles.slice((symbolCount - 1) * STYLE_SIZE, symbolCount * STYLE_SIZE);
 }
 
+export function kokoroInputs(ids: number[], style: Float32Array, rate: number): Tensors {
+  return {
+    input_ids: integerTensor(ids, [1, ids.length]),
+    style: floatTensor(style, [1, STYLE_SIZE]),
+    speed: floatTensor([rate]),
+  };
+}
+
+export const kokoroRewriting: Rewriting = {
+  rewrite: rewriteKokoro,
+  trial: { ...kokoroInputs([0, 50, 43, 0], new Float32Array(STYLE_SIZE), 2), [STRETCHES]: floatTensor([1]) },
+};
+
 export async function loadKokoro(folder: string): Promise<Engine> {
   const { vocab } = tokenizerSchema.parse(JSON.parse(await readFile(join(folder, 'tokenizer.json'), 'utf8'))).model;
-  const session = await openSession(join(folder, 'onnx/model.onnx'));
-  return {
+  return pacedEngine({
+    session: await openRewritten(join(folder, 'onnx/model.onnx'), kokoroRewriting),
     sampleRate: 24_000,
-    async speak(text, { speaker, dialect, rate }) {
+    async symbolsOf(text, { dialect }) {
       const sounds = Array.from(await kokoroSounds(text, dialect)).filter((symbol) => symbol in vocab);
-      const spoken: Float32Array[] = [];
-      for (const piece of sounds.join('').match(fittingPiece) ?? []) {
-        const ids = [0, ...Array.from(piece, (symbol) => vocab[symbol] ?? 0), 0];
-        const outputs = await session.run({
-          input_ids: integerTensor(ids, [1, ids.length]),
-          style: floatTensor(await readStyle(join(folder, `voices/${speaker}.bin`), piece.length), [1, STYLE_SIZE]),
-          speed: floatTensor([rate]),
-        });
-        spoken.push(floatOutput(outputs, 'waveform'));
-      }
-      return joinSamples(spoken);
+      const pieces = sounds.join('').match(fittingPiece) ?? [];
+      return pieces.map((piece) => [0, ...Array.from(piece, (symbol) => vocab[symbol] ?? 0), 0]);
     },
-    release: () => session.release(),
-  };
+    inputsFor: async (ids, { speaker, rate }) =>
+      kokoroInputs(ids, await readStyle(join(folder, `voices/${speaker}.bin`), ids.length - 2), rate),
+  });
 }

@@ -5,8 +5,11 @@ import { giveWay } from './turns';
 process.env.ORT_DISABLE_TELEMETRY = '1';
 const runtime = await import('onnxruntime-node');
 
+export type Tensors = Record<string, Tensor>;
+
 export interface Session extends Pick<InferenceSession, 'inputNames' | 'outputNames' | 'release'> {
-  run(inputs: InferenceSession.FeedsType): Promise<InferenceSession.ReturnType>;
+  /** Inputs that the model does not take are left out. */
+  run(inputs: Tensors): Promise<Tensors>;
 }
 
 /** Opens a model on one thread: a process per core gets more out of the cores than threads do. */
@@ -16,6 +19,8 @@ export async function openSession(path: string): Promise<Session> {
     interOpNumThreads: 1,
     // A pattern is kept for every input length, so they would pile up.
     enableMemPattern: false,
+    // Each session would keep an arena of its own at its largest size. Without, they share the process's heap.
+    enableCpuMemArena: false,
     logSeverityLevel: 4,
   });
   return {
@@ -23,7 +28,7 @@ export async function openSession(path: string): Promise<Session> {
     outputNames: session.outputNames,
     async run(inputs) {
       await giveWay();
-      return session.run(inputs);
+      return session.run(pick(inputs, session.inputNames));
     },
     release: () => session.release(),
   };
@@ -37,8 +42,12 @@ export function integerTensor(values: number[], shape: readonly number[] = [valu
   return new runtime.Tensor('int64', BigInt64Array.from(values, BigInt), shape);
 }
 
-export function floatOutput(outputs: InferenceSession.ReturnType, name: string): Float32Array {
+export function floatOutput(outputs: Tensors, name: string): Float32Array {
   const data = outputs[name]?.data;
   if (!(data instanceof Float32Array)) throw new Error(`The model has no output "${name}" of floats`);
   return data;
+}
+
+export function pick(tensors: Tensors, names: readonly string[]): Tensors {
+  return Object.fromEntries(Object.entries(tensors).filter(([name]) => names.includes(name)));
 }

@@ -2,6 +2,14 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { siblingProgram } from '../../platform/siblingProgram';
 import { MODELS_PER_PROCESS, type Command, type Reply, type SpeechRequest, type Spoken } from './messages';
 
+/**
+ * On Linux, has malloc keep and reuse the large blocks that a model frees after every layer, in huge pages. By
+ * default each goes back to the system, and faulting it in again can take as long as the arithmetic.
+ */
+const GLIBC_TUNABLES = ['mmap_max=0', `trim_threshold=${2 ** 30}`, 'hugetlb=1', 'tcache_count=0', 'mxfast=0']
+  .map((setting) => `glibc.malloc.${setting}`)
+  .join(':');
+
 export interface ProcessLimits {
   /** A process that has work and says nothing for this long is taken to hang. */
   silenceMs: number;
@@ -11,8 +19,10 @@ export interface ProcessLimits {
 /** The process ended before it answered, so another one can be asked. */
 export class ProcessLost extends Error {}
 
+export class ModelNotLoaded extends Error {}
+
 interface Pending {
-  urgent: boolean;
+  request: SpeechRequest;
   resolve: (spoken: Spoken) => void;
   reject: (error: Error) => void;
 }
@@ -30,7 +40,12 @@ export class ProcessHandle {
 
   constructor(private readonly limits: ProcessLimits) {
     const { path, execArgv } = siblingProgram(import.meta.url, 'speechProcess');
-    this.child = fork(path, { execArgv, serialization: 'advanced', stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    this.child = fork(path, {
+      execArgv,
+      env: { GLIBC_TUNABLES, ...process.env },
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
     this.child.on('message', (reply: Reply) => this.receive(reply));
     this.ended = new Promise<string>((resolve) => {
       this.child.on('error', (error) => resolve(error.message));
@@ -43,7 +58,7 @@ export class ProcessHandle {
   }
 
   get interruptible(): boolean {
-    return !this.endCause && ![...this.pending.values()].some(({ urgent }) => urgent);
+    return !this.endCause && ![...this.pending.values()].some(({ request }) => request.urgent);
   }
 
   holds(model: string): boolean {
@@ -60,7 +75,7 @@ export class ProcessHandle {
     const cancel = (): void => this.send({ type: 'cancel', id });
     signal?.addEventListener('abort', cancel);
     return new Promise<Spoken>((resolve, reject) => {
-      this.pending.set(id, { urgent: request.urgent, resolve, reject });
+      this.pending.set(id, { request, resolve, reject });
       this.send({ type: 'speak', id, request });
       this.watch();
     }).finally(() => signal?.removeEventListener('abort', cancel));
@@ -81,13 +96,15 @@ export class ProcessHandle {
 
   private receive({ id, outcome, loadedModels, memoryBytes }: Reply): void {
     const pending = this.pending.get(id);
+    if (!pending) return;
     this.pending.delete(id);
     this.loadedModels = loadedModels;
     this.watch();
     if (memoryBytes > this.limits.memoryBytes) this.endCause ??= 'past its memory ceiling';
     if (this.endCause && this.pending.size === 0) this.kill(this.endCause);
-    if ('spoken' in outcome) pending?.resolve(outcome.spoken);
-    else pending?.reject(new Error(outcome.failure));
+    if ('spoken' in outcome) pending.resolve(outcome.spoken);
+    else if (this.holds(pending.request.recipe.model)) pending.reject(new Error(outcome.failure));
+    else pending.reject(new ModelNotLoaded(outcome.failure));
   }
 
   private watch(): void {

@@ -4,6 +4,7 @@ import { previewTexts } from '../catalogue/previews';
 import type { VoiceRecipe } from '../engines/engine';
 import type { VoiceLibrary } from '../models/voiceLibrary';
 import type { SpeechRequest, Spoken } from '../pool/messages';
+import { ModelNotLoaded } from '../pool/processHandle';
 import type { SpeechPool, Ticket } from '../pool/speechPool';
 import { shortestSpokenSec } from '../pool/spokenLength';
 
@@ -22,7 +23,7 @@ export function trialRequest({ recipe, language }: CheckedVoice): SpeechRequest 
   return { recipe, runs: [{ text: first?.segment ?? '', emphasised: false }], urgent: true };
 }
 
-/** Hears each model speak before its first use and after any failure, and has a faulty one repaired or withdrawn. */
+/** Hears each voice speak before its first use and after any failure, and has a faulty one repaired or withdrawn. */
 export class CheckedVoices {
   private readonly checks = new Map<string, Promise<void>>();
 
@@ -41,27 +42,26 @@ export class CheckedVoices {
   }
 
   async speak(voice: CheckedVoice, speech: Omit<SpeechRequest, 'recipe'>, ticket: Ticket): Promise<Spoken> {
-    const { recipe } = voice;
-    const trusted = this.checks.get(recipe.model);
+    const { id, recipe } = voice;
+    const trusted = this.checks.get(id);
     try {
       return await this.pool.speak({ ...speech, recipe }, ticket);
     } catch (error) {
       if (ticket.signal?.aborted) throw error;
-      if (this.checks.get(recipe.model) === trusted) this.checks.delete(recipe.model);
+      if (this.checks.get(id) === trusted) this.checks.delete(id);
       await this.checked(voice);
       return this.pool.speak({ ...speech, recipe }, ticket);
     }
   }
 
   private checked(voice: CheckedVoice): Promise<void> {
-    const { model } = voice.recipe;
     const check =
-      this.checks.get(model) ??
+      this.checks.get(voice.id) ??
       this.checkOrRepair(voice).catch((error: unknown) => {
-        this.checks.delete(model);
+        this.checks.delete(voice.id);
         throw error;
       });
-    this.checks.set(model, check);
+    this.checks.set(voice.id, check);
     return check;
   }
 
@@ -71,7 +71,7 @@ export class CheckedVoices {
     } catch (error) {
       if (this.pool.closed) throw error;
       this.log.warn({ voiceId: voice.id, err: error }, 'A voice failed its spoken check');
-      const repaired = await this.library.repair(voice.id);
+      const repaired = await this.library.repair(voice.id, error instanceof ModelNotLoaded ? 'model' : 'speaker');
       this.pool.unload(voice.recipe.model);
       if (!repaired) throw new Refusal('VOICE_UNAVAILABLE', { cause: error });
       // A second failure finds the files sound, and so withdraws the voice.

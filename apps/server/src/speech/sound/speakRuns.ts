@@ -1,6 +1,5 @@
 import type { SpokenRun } from '../../narration/utterance';
-import type { Engine, VoiceRecipe } from '../engines/engine';
-import type { PacedEngine, PacedRun, PacedSpeech } from '../engines/pacedEngine';
+import type { Engine, PacedRun, PacedSpeech, VoiceRecipe } from '../engines/engine';
 import { cutIntoFrames, type Sound } from './frames';
 import { levelFrames } from './loudness';
 import { trimSilence } from './silence';
@@ -17,11 +16,7 @@ async function speakEvenly(engine: Engine, runs: PacedRun[], recipe: VoiceRecipe
 }
 
 /** Speaks an utterance in one breath, which keeps its melody whole, with emphasised runs slower and louder. */
-export async function speakRuns(
-  engine: Engine & Partial<PacedEngine>,
-  runs: SpokenRun[],
-  recipe: VoiceRecipe,
-): Promise<Sound> {
+export async function speakRuns(engine: Engine, runs: SpokenRun[], recipe: VoiceRecipe): Promise<Sound> {
   const paced = runs.map(({ text, emphasised }) => ({ text, stretch: emphasised ? EMPHASIS_STRETCH : 1 }));
   const { samples, runEnds } = await (engine.speakPaced?.(paced, recipe) ?? speakEvenly(engine, paced, recipe));
   const { sampleRate } = engine;

@@ -1,25 +1,41 @@
 import { readPiperConfig } from '../../phonemes/piperConfig';
 import { piperIds } from '../../phonemes/piperIds';
 import type { Engine } from '../engine';
-import { floatOutput, floatTensor, integerTensor, openSession } from '../onnxSession';
+import { openRewritten, type Rewriting } from '../graph/rewrittenModel';
+import { STRETCHES } from '../graph/stages';
+import { floatTensor, integerTensor, type Tensors } from '../onnxSession';
+import { pacedEngine } from '../pacedEngine';
+import { rewritePiper } from './rewritePiper';
+
+/** "Hello" in the ids that most models share. Any ids would do. */
+const TRIAL_IDS = [1, 0, 20, 0, 59, 0, 24, 0, 27, 0, 2];
+
+export function piperInputs(
+  ids: number[],
+  scales: [noise: number, length: number, lengthNoise: number],
+  speaker = 0,
+): Tensors {
+  return {
+    input: integerTensor(ids, [1, ids.length]),
+    input_lengths: integerTensor([ids.length]),
+    scales: floatTensor(scales),
+    sid: integerTensor([speaker]),
+  };
+}
+
+export const piperRewriting: Rewriting = {
+  rewrite: rewritePiper,
+  trial: { ...piperInputs(TRIAL_IDS, [0, 1, 0]), [STRETCHES]: floatTensor([1]) },
+};
 
 export async function loadPiper(modelPath: string): Promise<Engine> {
   const config = await readPiperConfig(modelPath);
-  const session = await openSession(modelPath);
   const { noise_scale, length_scale, noise_w } = config.inference;
-  return {
+  return pacedEngine({
+    session: await openRewritten(modelPath, piperRewriting),
     sampleRate: config.audio.sample_rate,
-    async speak(text, { rate, speaker }) {
-      const ids = await piperIds(text, config);
-      if (ids.length === 0) return new Float32Array();
-      const outputs = await session.run({
-        input: integerTensor(ids, [1, ids.length]),
-        input_lengths: integerTensor([ids.length]),
-        scales: floatTensor([noise_scale, length_scale / rate, noise_w]),
-        ...(session.inputNames.includes('sid') && { sid: integerTensor([config.speaker_id_map[speaker] ?? 0]) }),
-      });
-      return floatOutput(outputs, 'output');
-    },
-    release: () => session.release(),
-  };
+    symbolsOf: async (text) => [await piperIds(text, config)].filter((ids) => ids.length > 0),
+    inputsFor: (ids, { rate, speaker }) =>
+      piperInputs(ids, [noise_scale, length_scale / rate, noise_w], config.speaker_id_map[speaker]),
+  });
 }

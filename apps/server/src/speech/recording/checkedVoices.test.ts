@@ -1,0 +1,75 @@
+import type { VoiceDetails } from '@earmark/contract';
+import { describe, expect, it, vi } from 'vitest';
+import { basicRecipe } from '../../../test/support/recordings';
+import type { SpeechRequest } from '../pool/messages';
+import { ModelNotLoaded } from '../pool/processHandle';
+import { CheckedVoices } from './checkedVoices';
+
+const lasting = (seconds: number) => ({ samples: new Float32Array(seconds * 100), sampleRate: 100, busySec: 1 });
+const sentence = { runs: [{ text: 'A sentence.', emphasised: false }], urgent: false };
+const ticket = { accountId: 'ann', dueSec: 0 };
+
+function setUp() {
+  const library = {
+    list: () => ['linda', 'sister'].map((id) => ({ id, language: 'en' }) as VoiceDetails),
+    recipe: async (speaker: string) => ({ ...basicRecipe, speaker }),
+    repair: vi.fn(async () => false),
+  };
+  const pool = {
+    closed: false,
+    unload: vi.fn(),
+    speak: vi.fn<(request: SpeechRequest) => Promise<ReturnType<typeof lasting>>>(async () => lasting(2)),
+  };
+  return { library, pool, voices: new CheckedVoices(library, pool, { warn: vi.fn() }) };
+}
+
+describe('the spoken check', () => {
+  it('is made once for a voice, however many recordings use it', async () => {
+    const { voices, pool } = setUp();
+    await Promise.all([voices.open('linda'), voices.open('linda')]);
+    expect(pool.speak).toHaveBeenCalledOnce();
+  });
+
+  it.each([0, 40])('withdraws a voice that gives %i seconds for a short sentence', async (seconds) => {
+    const { voices, pool, library } = setUp();
+    pool.speak.mockResolvedValue(lasting(seconds));
+    await expect(voices.open('linda')).rejects.toMatchObject({ code: 'VOICE_UNAVAILABLE' });
+    expect(library.repair).toHaveBeenCalledExactlyOnceWith('linda', 'speaker');
+  });
+
+  it('loads and hears a model again after its file was fetched anew', async () => {
+    const { voices, pool, library } = setUp();
+    pool.speak.mockRejectedValueOnce(new Error('Protobuf parsing failed'));
+    library.repair.mockResolvedValueOnce(true);
+    await voices.open('linda');
+    expect(pool.unload).toHaveBeenCalledWith(basicRecipe.model);
+    expect(pool.speak).toHaveBeenCalledTimes(2);
+  });
+
+  it('is repeated when a sentence fails, and keeps a voice that still passes', async () => {
+    const { voices, pool, library } = setUp();
+    const voice = await voices.open('linda');
+    pool.speak.mockImplementation(async ({ runs }) =>
+      runs === sentence.runs ? Promise.reject(new Error('Odd text')) : lasting(2),
+    );
+    await expect(voices.speak(voice, sentence, ticket)).rejects.toThrow('Odd text');
+    expect(library.repair).not.toHaveBeenCalled();
+  });
+
+  it('withdraws only the voice at fault when its model loads', async () => {
+    const { voices, pool, library } = setUp();
+    pool.speak.mockImplementation(async ({ recipe }) =>
+      recipe.speaker === 'sister' ? Promise.reject(new Error('No style')) : lasting(2),
+    );
+    const [sister, linda] = await Promise.allSettled([voices.open('sister'), voices.open('linda')]);
+    expect([sister.status, linda.status]).toEqual(['rejected', 'fulfilled']);
+    expect(library.repair).toHaveBeenCalledExactlyOnceWith('sister', 'speaker');
+  });
+
+  it('withdraws every voice of a model that does not load', async () => {
+    const { voices, pool, library } = setUp();
+    pool.speak.mockRejectedValue(new ModelNotLoaded('Protobuf parsing failed'));
+    await expect(voices.open('linda')).rejects.toMatchObject({ code: 'VOICE_UNAVAILABLE' });
+    expect(library.repair).toHaveBeenCalledExactlyOnceWith('linda', 'model');
+  });
+});
