@@ -6,7 +6,7 @@ export const WORD_END = String.raw`(?![\p{Lu}\p{Ll}\d])`;
 export const NUMBER_START = String.raw`(?<![A-Za-z\d]|\d[.,:/–-])`;
 export const NUMBER_END = String.raw`(?!\d|[.,:/–-]\d)`;
 
-export const SENTENCE_END = String.raw`["'”’»)\]]{0,4}$`;
+const SENTENCE_END = String.raw`["'”’»)\]]{0,4}$`;
 
 /** An abbreviation's full stop, which would make a voice pause. It stays where it also ends the sentence. */
 export const INNER_STOP = String.raw`\.(?!\.|${SENTENCE_END})`;

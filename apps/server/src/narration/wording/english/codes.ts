@@ -12,7 +12,10 @@ function sayDigitGroups([written]: RegExpExecArray): string {
 
 /** Digits that name something and count nothing. */
 export const codeRules: Rule[] = [
-  rule(String.raw`${NUMBER_START}(?:\+?1[-. ])?(?:\(\d{3}\) ?|\d{3}[-.])\d{3}[-.]\d{4}${NUMBER_END}`, sayDigitGroups),
+  rule(
+    String.raw`${NUMBER_START}(?:\+?1[-. ])?(?:\(\d{3}\)[ -]?|\d{3}[-.])\d{3}[-.]\d{4}${NUMBER_END}`,
+    sayDigitGroups,
+  ),
   rule(
     String.raw`${NUMBER_START}(?:\+\d{1,3}[ -]\d{1,4}|0\d{1,4}(?!-\d\d?-\d{4}))(?:[ -]\d{2,6}){2,4}${NUMBER_END}`,
     sayDigitGroups,

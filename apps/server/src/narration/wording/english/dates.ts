@@ -35,6 +35,7 @@ function sayNumericDate([, first = '', , second = '', year = '']: string[]): str
 }
 
 export const dateRules: Rule[] = [
+  rule(String.raw`(?<=${MONTH}(?: ${YEAR})?)[-–](?=\d\d? ${MONTH})|(?<=${MONTH} \d\d?)[-–](?=${MONTH})`, ' to '),
   rule(/\bFY ?(?=\d\d)/u, 'fiscal year '),
   rule(
     String.raw`\b(${SHORT_MONTH})\.?(?= \d)|(?<=\d(?:st|nd|rd|th)? )(${SHORT_MONTH})\b(?:${INNER_STOP})?`,

@@ -21,6 +21,7 @@ describe.each(
       'a $5 million deal': 'a five million dollar deal',
       'the $5 he owed': 'the five dollars he owed',
       '$5 million dollars': 'five million dollars',
+      'a $10 T-shirt': 'a ten dollar T-shirt',
       '$8/mo': 'eight dollars per month',
     },
     'years and dates': {
@@ -31,6 +32,7 @@ describe.each(
       'Tue., Sept. 30, 2025': 'Tuesday, September thirtieth, twenty twenty-five',
       '5 March 2020': 'the fifth of March twenty twenty',
       'Oct. 5–7': 'October fifth to seventh',
+      'May 30–June 2': 'May thirtieth to June second',
       '2020-03-04': 'March fourth, twenty twenty',
       '25/12/2020': 'December twenty-fifth, twenty twenty',
       '3/4/2020': 'three, four, twenty twenty',

@@ -19,7 +19,7 @@ const coins: Record<string, [one: string, several: string]> = {
 };
 
 const SIGN = anyOf(currencySigns.keys());
-const AMOUNT = String.raw`(${NUMERAL})(?:[ -]?(${anyOf(scales.keys())})\b(?!-[A-Z]|-shirt))?`;
+const AMOUNT = String.raw`(${NUMERAL})(?:(?![ -][BKT]\b)[ -]?(${anyOf(scales.keys())})\b(?!&))?`;
 
 /** A bare sign is said without its country: "dollars", but "US dollars" for "US$". */
 function withCurrency(amount: string, sign: string, isSingular: boolean): string {

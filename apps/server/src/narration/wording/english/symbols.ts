@@ -45,7 +45,7 @@ export const symbolRules: Rule[] = [
       : ` ${signsBeforeNumbers[first ?? second ?? '']} `,
   ),
   rule(
-    /(?<![\w&/])#([A-Za-z]\w{1,60})/u,
+    /(?<![\w&/])#([A-Za-z]{2}\w{0,60})/u,
     ([, tag = ''], { before }) => `${/hashtag $/i.test(before) ? '' : 'hashtag '}${splitCamelCase(tag)}`,
   ),
   rule(/(?<!\w)@(\w{2,30})/u, ([, name = '']) => `at ${splitCamelCase(name)}`),

@@ -23,7 +23,7 @@ export const timeRules: Rule[] = [
     },
   ),
   rule(
-    String.raw`${NUMBER_START}([01]?\d|2[0-4]):(${MINUTES})(?::(${MINUTES}))?(?!\d)`,
+    String.raw`${NUMBER_START}([01]?\d|2[0-4]):(${MINUTES})(?::(${MINUTES}))?(?!\.?\d)`,
     ([, hour = '', minutes, seconds]) => {
       if (seconds) return `${sayTime(hour, minutes)} and ${cardinal(String(Number(seconds)))} seconds`;
       if (minutes !== '00') return sayTime(hour, minutes);
