@@ -31,10 +31,10 @@ async function createSharedServices() {
   };
 }
 
-/** An empty database and file store. */
-export async function createBackingServices() {
-  const folder = temporaryFolder();
-  const shared = usesSharedServices ? await createSharedServices() : undefined;
+/** An empty database and file store, or the embedded ones in a given folder. */
+export async function createBackingServices(givenFolder?: string) {
+  const folder = givenFolder ?? temporaryFolder();
+  const shared = usesSharedServices && !givenFolder ? await createSharedServices() : undefined;
 
   async function filesOf(userId: string) {
     if (shared) {

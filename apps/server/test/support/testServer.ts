@@ -10,7 +10,11 @@ import { createBackingServices } from './backingServices';
 
 /** The real server, speaking with eSpeak, on empty storage and a clock that tests can move. One per test file. */
 export async function startTestServer(extraSettings: Record<string, string> = {}) {
-  const [backing, site, port] = await Promise.all([createBackingServices(), startSite(), getPort()]);
+  const [backing, site, port] = await Promise.all([
+    createBackingServices(extraSettings.DATA_DIR),
+    startSite(),
+    getPort(),
+  ]);
   const origin = `http://127.0.0.1:${port}`;
   const environment = {
     ...backing.environment,
