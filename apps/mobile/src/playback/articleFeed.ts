@@ -44,7 +44,7 @@ export class ArticleFeed {
   refresh(): void {
     this.wantedAudioId = this.chooseAudioId();
     for (const audioId of new Set([getState().audio?.id, this.wantedAudioId])) if (audioId) this.fetchAudio(audioId);
-    if (!getState().blocks && !this.isDownloaded(this.wantedAudioId)) this.fetchText();
+    this.fetchMissingText();
   }
 
   /** Catches up with the playlist, where the article may have got its first audio or another voice. */
@@ -55,8 +55,7 @@ export class ArticleFeed {
     if (previous && previous !== getState().audio?.id) this.drop(previous);
     if (!wanted) return;
     this.fetchAudio(wanted);
-    // The text comes with the list of voices that cost nothing, which a change of voice alters.
-    if ((previous || !getState().blocks) && !this.isDownloaded(wanted)) this.fetchText();
+    this.fetchMissingText();
   }
 
   /** A player is slow to give up on a dead connection, so this gives up for it when there is something better. */
@@ -79,6 +78,10 @@ export class ArticleFeed {
 
   private isDownloaded(audioId: string | undefined): boolean {
     return audioId !== undefined && findDownload(this.articleId)?.audioId === audioId;
+  }
+
+  private fetchMissingText(): void {
+    if (!getState().blocks && !this.isDownloaded(this.wantedAudioId)) this.fetchText();
   }
 
   private fetchText(): void {

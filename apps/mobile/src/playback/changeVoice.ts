@@ -1,6 +1,13 @@
 import { api } from '../api';
 import { syncPlaylist } from '../services/playlistSync';
+import { usePlaybackStore } from '../stores/playbackStore';
 import { refreshSubscription } from '../stores/subscription';
+
+/** The list that came with the text, or with a download, may have grown since. */
+export async function refreshSpokenVoices(articleId: string): Promise<void> {
+  const { spokenVoiceIds } = await api.getArticle(articleId);
+  if (usePlaybackStore.getState().articleId === articleId) usePlaybackStore.setState({ spokenVoiceIds });
+}
 
 /** The open article follows the playlist, so the new voice takes over by itself once it reaches the listener. */
 export async function changeVoice(articleId: string, voiceId: string): Promise<void> {

@@ -90,6 +90,7 @@ export class Deck {
 
   want(wantsSound: boolean): void {
     this.failures.count = 0;
+    this.brokenAt &&= Date.now();
     setState({ wantsSound });
     this.settle();
   }

@@ -111,10 +111,18 @@ describe('the voice sheet', () => {
 
   it('shows the cost before anything is spent', async () => {
     await press(/^John/, 'radio');
-    expect(screen.getByText('John uses about 3 min. You have 30 min left this month.')).toBeOnTheScreen();
+    expect(screen.getByText('John uses about 3 min of the 30 you have left.')).toBeOnTheScreen();
     expect(server.calls('POST /articles/:id/audio')).toEqual([]);
     await press('Switch to John');
     expect(server.calls('POST /articles/:id/audio')).toMatchObject([{ body: { voiceId: 'john' } }]);
+  });
+
+  it('returns to a voice whose audio exists with one tap', async () => {
+    await press(/^John/, 'radio');
+    await press('Switch to John');
+    await press('Voice, Linda');
+    await press(/^Linda.*Uses no minutes/, 'radio');
+    expect(server.live()[0].audio.voiceId).toBe('linda');
   });
 
   it('offers an upgrade when the minutes run out, and keeps playing', async () => {

@@ -7,15 +7,18 @@ import { SiteTile } from '../SiteTile';
 import { styles } from './ArticleCover.styles';
 
 const SHORTEST_WITH_LARGE_TILE = 660;
+const LONGEST_LARGE_TITLE = 60;
 
 export function ArticleCover({ article }: { article: Article }): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const site = siteNameOf(article);
+  const roomy = height / fontScale >= SHORTEST_WITH_LARGE_TILE;
+  const titleVariant = roomy && article.title.length <= LONGEST_LARGE_TITLE ? 'display' : 'headline';
   return (
     <ScrollView contentContainerStyle={styles.cover}>
-      <SiteTile site={site} size={height / fontScale < SHORTEST_WITH_LARGE_TILE ? 'regular' : 'large'} />
+      <SiteTile site={site} size={roomy ? 'large' : 'regular'} />
       <View style={styles.words}>
-        <AppText variant="headline" role="heading" language={article.language} numberOfLines={5} centred>
+        <AppText variant={titleVariant} role="heading" language={article.language} numberOfLines={5} centred>
           {article.title}
         </AppText>
         <AppText variant="supporting" color="inkSoft" centred>

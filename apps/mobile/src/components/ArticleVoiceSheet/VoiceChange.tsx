@@ -1,8 +1,8 @@
 import { Refusal, type Article, type Language, type Voice } from '@earmark/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { explainFailure } from '../../api';
-import { changeVoice } from '../../playback/changeVoice';
+import { explainFailure, reportUnexpected } from '../../api';
+import { changeVoice, refreshSpokenVoices } from '../../playback/changeVoice';
 import { usePlaybackStore } from '../../stores/playbackStore';
 import { refreshSubscription, useSubscription } from '../../stores/subscription';
 import { upgradeCanHelp } from '../../utils/remedies';
@@ -30,7 +30,7 @@ function useCost({ estMinutes }: Article): string {
   useEffect(() => void refreshSubscription(), []);
   if (!entitlement?.monthlyMinutes || !usage) return `about ${estMinutes} min`;
   const left = Math.max(0, Math.floor(entitlement.monthlyMinutes - usage.secondsSynthesized / 60));
-  return `about ${estMinutes} min. You have ${left} min left this month`;
+  return `about ${estMinutes} min of the ${left} you have left`;
 }
 
 /** A voice that costs minutes is proposed first, and one that costs nothing applies at once. */
@@ -39,6 +39,8 @@ export function VoiceChange({ article, language, onDone, onUpgrade }: VoiceChang
   const cost = useCost(article);
   const [proposal, setProposal] = useState<Proposal>();
   const costly = proposal && !freeIds.includes(proposal.voice.id) ? proposal : undefined;
+
+  useEffect(() => void refreshSpokenVoices(article.id).catch(reportUnexpected), [article.id]);
 
   function apply(voice: Voice): void {
     setProposal({ voice, busy: true });

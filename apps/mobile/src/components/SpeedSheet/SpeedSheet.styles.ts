@@ -34,7 +34,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.paperInset,
   },
   invalid: { borderColor: colors.critical },
-  unit: { position: 'absolute', right: spacing.md, pointerEvents: 'none' },
+  unit: { position: 'absolute', right: spacing.md, paddingTop: spacing.md, pointerEvents: 'none' },
   ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.sm, pointerEvents: 'none' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 }));
