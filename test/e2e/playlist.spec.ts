@@ -26,6 +26,7 @@ test('acceptance check 11: Delete article', async ({ page }) => {
 });
 
 test('a swiped row comes back in its place with Undo', async ({ page }) => {
+  await row(page, 'Herring gulls').hover();
   const place = await row(page, 'Herring gulls').getByText('Herring gulls').boundingBox();
 
   await swipe(row(page, 'Herring gulls'), 'left');
@@ -34,6 +35,15 @@ test('a swiped row comes back in its place with Undo', async ({ page }) => {
   await expectOrder(page, ['Herring gulls', 'Spring tides']);
   await expect.poll(() => row(page, 'Herring gulls').getByText('Herring gulls').boundingBox()).toEqual(place);
   expect(await onServer()).toHaveLength(2);
+});
+
+test('a deletion is sent when the page is left before the time for Undo is over', async ({ page }) => {
+  await swipe(row(page, 'Herring gulls'), 'left');
+  await expectOrder(page, ['Spring tides']);
+
+  await page.goto('about:blank');
+
+  await expect.poll(onServer).toHaveLength(1);
 });
 
 test('a swipe to the right makes a favourite, and half a swipe does nothing', async ({ page }) => {
@@ -70,4 +80,27 @@ test('deleting an article on another device removes its download here', async ({
 
   await expectOrder(page, ['Herring gulls']);
   await expect.poll(() => downloadedFiles(page)).toEqual([]);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a finger swipes a row, and holds it for its menu', async ({ page, context }) => {
+    const chromium = await context.newCDPSession(page);
+    await row(page, 'Spring tides').tap({ trial: true });
+    const { y } = await row(page, 'Spring tides').boundingBox();
+    const touch = (type, x?) =>
+      chromium.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: y + 30 }] : [] });
+
+    await touch('touchStart', 100);
+    for (let x = 120; x <= 280; x += 20) await touch('touchMove', x);
+    await touch('touchEnd');
+    await button(row(page, 'Spring tides'), 'Remove from favourites').tap({ trial: true });
+
+    await touch('touchStart', 200);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await touch('touchEnd');
+    await button(page, 'Download').tap();
+    await expect(row(page, 'Spring tides')).toContainText('Downloaded');
+  });
 });

@@ -42,6 +42,8 @@ async function exchange(method: Method, path: string, token: string | null, opti
         ...(body && { 'Content-Type': 'application/json' }),
       },
       body: body && JSON.stringify(body),
+      // A deletion may be sent just as a browser closes the page.
+      keepalive: method === 'DELETE',
       signal: signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal,
     });
     const text = await response.text();

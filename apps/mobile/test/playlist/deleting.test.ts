@@ -64,3 +64,13 @@ describe('a deleted article', () => {
     expect(app.toast().message).toBe("Couldn't delete the article. Needs connection");
   });
 });
+
+it('offline, deleting says that it needs a connection and changes nothing', async () => {
+  const tides = server.add('Tides');
+  const app = await launchSignedIn();
+  await app.joinNetwork('none');
+
+  app.deleteWithUndo(tides);
+
+  expect([app.titles(), app.toast().message]).toEqual([['Tides'], 'Deleting needs a connection']);
+});

@@ -124,7 +124,8 @@ describe('the Playlist screen', () => {
     const { id } = server.add('Tides');
     await openApp();
     const drawn = jest.fn();
-    screen.rerender(
+    screen.unmount();
+    render(
       <GestureHandlerRootView>
         <NavigationContainer>
           <Profiler id="list" onRender={drawn}>

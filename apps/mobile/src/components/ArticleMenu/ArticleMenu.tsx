@@ -1,12 +1,15 @@
 import type { Article } from '@earmark/contract';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { downloadArticle, toggleFavourite } from '../../services/articleActions';
 import { deleteWithUndo } from '../../services/deleting';
 import { removeDownloads } from '../../services/downloads';
 import { useDownload } from '../../stores/downloadsStore';
+import { siteNameOf } from '../../utils/siteName';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
+import { OptionRow } from '../OptionRow';
+import { styles } from './ArticleMenu.styles';
 
 interface ArticleMenuProps {
   article: Article;
@@ -27,25 +30,27 @@ export function ArticleMenu({ article, visible, onClose }: ArticleMenuProps): Re
   }
 
   return (
-    <BottomSheet visible={visible} onClose={onClose} title="Article">
+    <BottomSheet visible={visible} onClose={onClose} title={siteNameOf(article)}>
       <AppText variant="rowTitle" language={language} numberOfLines={4}>
         {title}
       </AppText>
-      <Button
-        variant="outlined"
-        icon="star"
-        label={favourite ? 'Remove from favourites' : 'Add to favourites'}
-        onPress={closing(() => toggleFavourite(id))}
-      />
-      {(downloaded || state === 'ready') && (
-        <Button
-          variant="outlined"
-          icon="download"
-          label={downloaded ? 'Remove download' : 'Download'}
-          onPress={closing(() => (downloaded ? removeDownloads(id) : downloadArticle(id)))}
+      <View style={styles.options}>
+        <OptionRow
+          kind="action"
+          icon="star"
+          title={favourite ? 'Remove from favourites' : 'Add to favourites'}
+          onPress={closing(() => toggleFavourite(id))}
         />
-      )}
-      <Button variant="danger" icon="trash" label="Delete" onPress={closing(() => deleteWithUndo(article))} />
+        {(downloaded || state === 'ready') && (
+          <OptionRow
+            kind="action"
+            icon="download"
+            title={downloaded ? 'Remove download' : 'Download'}
+            onPress={closing(() => (downloaded ? removeDownloads(id) : downloadArticle(id)))}
+          />
+        )}
+        <OptionRow kind="destructive" icon="trash" title="Delete" onPress={closing(() => deleteWithUndo(article))} />
+      </View>
     </BottomSheet>
   );
 }

@@ -76,8 +76,7 @@ export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPre
             site={site}
             title={title}
             language={language}
-            // The mark keeps the minutes from being drawn into a right-to-left site name.
-            details={details.join('\u200e · ')}
+            minutes={estMinutes}
             muted={outOfReach || state === 'failed' || heardPercent === FINISHED_PERCENT}
           >
             {badges.map((badge, place) => (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 import { useTheme } from '../../theme';
 
-const RADIUS = 12;
-const LENGTH = 2 * Math.PI * RADIUS;
+const RING_RADIUS = 12;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 /** Rings the icon of the button that it shares a parent with. The value runs from 0 to 1. */
 export function ProgressCircle({ label, value }: { label: string; value: number }): ReactNode {
@@ -21,8 +21,13 @@ export function ProgressCircle({ label, value }: { label: string; value: number 
     >
       <Svg width="100%" height="100%" viewBox="-24 -24 48 48">
         <G fill="none" strokeWidth={2.5} transform="rotate(-90)">
-          <Circle r={RADIUS} stroke={colors.paperInset} />
-          <Circle r={RADIUS} stroke={colors.accent} strokeLinecap="round" strokeDasharray={[LENGTH * value, LENGTH]} />
+          <Circle r={RING_RADIUS} stroke={colors.paperInset} />
+          <Circle
+            r={RING_RADIUS}
+            stroke={colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={[RING_LENGTH * value, RING_LENGTH]}
+          />
         </G>
       </Svg>
     </View>

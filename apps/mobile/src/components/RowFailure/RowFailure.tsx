@@ -2,11 +2,12 @@ import type { ErrorCode } from '@earmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTransition, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { Navigation } from '../../navigation/routes';
 import { retryCanHelp, upgradeCanHelp } from '../../utils/remedies';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { useStyles } from './RowFailure.styles';
+import { styles } from './RowFailure.styles';
 
 interface RowFailureProps {
   code: ErrorCode;
@@ -17,13 +18,13 @@ interface RowFailureProps {
 
 /** Why an item failed, with whatever can be done about it. */
 export function RowFailure({ code, message, onRetry, onDelete }: RowFailureProps): ReactNode {
-  const styles = useStyles();
+  const largeText = useLargeText();
   const navigation = useNavigation<Navigation>();
   const [retrying, startRetry] = useTransition();
 
   return (
-    <View style={styles.failure}>
-      <AppText variant="supporting" color="critical" style={styles.reason}>
+    <View style={[styles.failure, !largeText && styles.besideTile]}>
+      <AppText variant="supporting" color="critical">
         {message}
       </AppText>
       <View style={styles.remedies}>

@@ -11,5 +11,8 @@ export const styles = StyleSheet.create({
     paddingRight: TOUCH_SIZE + spacing.xs,
   },
   words: { flex: 1 },
+  details: { flexDirection: 'row', gap: spacing.xs },
+  site: { flexShrink: 1 },
+  minutes: { flexShrink: 0 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
 });

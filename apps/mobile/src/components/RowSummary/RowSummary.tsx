@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../AppText';
 import { SiteTile } from '../SiteTile';
 import { styles } from './RowSummary.styles';
@@ -8,18 +9,16 @@ interface RowSummaryProps {
   site: string;
   title: string;
   language?: string;
-  details: string;
+  minutes?: number;
   /** For what is finished, or cannot be played. */
   muted: boolean;
   /** Badges. */
   children: ReactNode;
 }
 
-const LARGE_TEXT = 1.3;
-
 /** What every row of the playlist shows. */
-export function RowSummary({ site, title, language, details, muted, children }: RowSummaryProps): ReactNode {
-  const largeText = useWindowDimensions().fontScale > LARGE_TEXT;
+export function RowSummary({ site, title, language, minutes = 0, muted, children }: RowSummaryProps): ReactNode {
+  const largeText = useLargeText();
   return (
     <View style={styles.summary}>
       {!largeText && <SiteTile site={site} />}
@@ -32,9 +31,16 @@ export function RowSummary({ site, title, language, details, muted, children }: 
         >
           {title.replace(/^https?:\/\/(www\.)?/, '')}
         </AppText>
-        <AppText variant="supporting" color="inkSoft">
-          {details}
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="supporting" color="inkSoft" numberOfLines={1} style={styles.site}>
+            {site}
+          </AppText>
+          {minutes > 0 && (
+            <AppText variant="supporting" color="inkSoft" style={styles.minutes}>
+              · {minutes} min
+            </AppText>
+          )}
+        </View>
         <View style={styles.badges}>{children}</View>
       </View>
     </View>

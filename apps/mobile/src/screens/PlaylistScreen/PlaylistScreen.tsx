@@ -58,7 +58,7 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>): ReactNo
         onPress={() => setAdding(true)}
         style={[styles.addButton, { bottom: homeBar + belowAddButton }]}
       />
-      <FloatingPlayer bottom={homeBar + adHeight} />
+      <FloatingPlayer bottom={homeBar + adHeight + spacing.md} />
       <View style={[styles.adDock, adHeight > 0 && { paddingBottom: homeBar }]}>
         <View onLayout={({ nativeEvent }) => setAdHeight(nativeEvent.layout.height)}>
           <AdSlot onUpgrade={upgrade} />
