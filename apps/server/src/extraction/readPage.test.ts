@@ -51,6 +51,7 @@ describe('limits', () => {
 
   it.each([
     ['an empty page', 'UNREADABLE_PAGE', () => ''],
+    ['a PDF served as HTML', 'UNREADABLE_PAGE', () => `%PDF-1.7 ${tenWords.repeat(9)}`],
     ['49 words', 'UNREADABLE_PAGE', () => page(`<p>${tenWords.repeat(5).replace('old ', '')}`)],
     ['too many words', 'ARTICLE_TOO_LONG', () => page(`<p>${tenWords.repeat(MAX_WORDS / 10 + 1)}`)],
     ['one endless word', 'ARTICLE_TOO_LONG', () => page(paragraphs([...story, 'a'.repeat(MAX_TEXT_LENGTH)]))],

@@ -21,7 +21,11 @@ export function decodePage({ bytes, charset }: Omit<FetchedPage, 'url'>): string
 /** Turns a page into an article that is ready to be spoken, or throws the Refusal that says why not. */
 export function readPage(page: RawPage): ReadPage {
   if ('html' in page && Buffer.byteLength(page.html) > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
-  const article = extractArticle('html' in page ? page.html : decodePage(page), page.url);
+  const html = 'html' in page ? page.html : decodePage(page);
+  const isMislabelledFile = html.startsWith('%PDF') || html.slice(0, 256).includes('\0');
+  if (isMislabelledFile) throw new Refusal('UNREADABLE_PAGE');
+
+  const article = extractArticle(html, page.url);
   const { title, blocks } = article;
   const text = blocks.map((block) => block.text).join(' ');
 

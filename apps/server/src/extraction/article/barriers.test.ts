@@ -44,6 +44,14 @@ describe('a paywall', () => {
       'a hidden prompt',
       page(`${paragraphs()}<div class="paywall" hidden>Subscribe to continue reading.</div>`, notFree()),
     ],
+    [
+      'comments for subscribers',
+      page(`${paragraphs()}<div class="paywall comments">Subscribers only</div>`, notFree()),
+    ],
+    [
+      'a link to a paid story',
+      page(`${paragraphs()}<p><a href="/mill">Subscribers only: why the old mill is up for sale again</a></p>`),
+    ],
     ['a plain appeal', page(`${paragraphs()}<div class="promo">Subscribe today and support local news.</div>`)],
   ])('is not assumed of a whole article with %s', (_, html) => {
     expect(heard(html)).toEqual(story);

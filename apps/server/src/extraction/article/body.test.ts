@@ -157,6 +157,7 @@ describe('the whole article is found', () => {
     ['in a wrapper named like furniture', bare(`<div class="sidebar-layout share-enabled">${parts.join('')}</div>`)],
     ['inside a form', bare(`<form><input name="q">${parts.join('')}</form>`)],
     ['in a layout table', bare(`<table><tr><td><a href="/">Home</a><td><font>${whole.join('<br><br>')}</table>`)],
+    ['after a link left open', bare(`<p><a href="/">Home${parts.join('')}`)],
     ['with tags left open', bare(whole.map((text) => `<P><FONT face=serif>${text}`).join('\r\n'))],
     ['in the entries of a live report', page(whole.map((text) => `<article><p>${text}</p></article>`).join(''))],
     ['where a script was to reveal it', bare(`<p>Loading…</p><div hidden>${parts.join('')}</div>`)],
@@ -185,9 +186,33 @@ describe('the whole article is found', () => {
     ]);
   });
 
+  it('in a list article whose headings link to other pages of the site', () => {
+    const entries = [second, third].map(
+      (text, nth) => `<div><h2><a href="/${nth}">Bridge ${nth}</a></h2><p>${text}</div>`,
+    );
+    expect(heard(page(`<p>${first}</p>${entries.join('')}`))).toEqual([first, 'Bridge 0', second, 'Bridge 1', third]);
+  });
+
+  it('when it opens and closes like a credit', () => {
+    const texts = [
+      'Published in 1851, the map shows a ford.',
+      ...story,
+      'Credit: it is the one thing the mill never gave.',
+    ];
+    expect(heard(page(paragraphs(texts)))).toEqual(texts);
+  });
+
   it('in a poem of short lines', () => {
     const lines = Array.from({ length: 20 }, (_, nth) => `The river runs past mill ${nth}`);
     expect(heard(page(`<div><p>${lines.join('<br>')}</p></div>`))).toEqual(lines);
+  });
+
+  it('from an opening list in a wrapper of its own', () => {
+    const items = ['Oak', 'Iron', 'Rope', 'Tar'];
+    const html = page(
+      `<div class="needs"><h2>Materials</h2><ul><li>${items.join('<li>')}</ul></div><div>${paragraphs()}</div>`,
+    );
+    expect(heard(html)).toEqual(['Materials', ...items, ...story]);
   });
 
   it('down to a closing list', () => {

@@ -1,12 +1,22 @@
 import type { Outline } from '../page/outline';
 import { ancestry, holds, type Passage, type Region } from '../page/passage';
-
 import { withoutAppendix, withoutTrimmings } from './edges';
 import { findFurniture, isFoldedText } from './furniture';
 import { totalSize } from './prose';
-import { BELOW_HEADLINE, isText, OPEN_PAGE, reach, WITHIN_ARTICLE, type Surroundings } from './reach';
+import {
+  BELOW_HEADLINE,
+  isText,
+  listAmong,
+  OPEN_PAGE,
+  reach,
+  WITHIN_ARTICLE,
+  type Costs,
+  type Surroundings,
+} from './reach';
 import { findSpine, textTags } from './spine';
 import { introducesLink, isStray } from './strays';
+
+const MAX_SIZE_ABOVE_HEADLINE = 250;
 
 /** Every region inside furniture, except furniture that holds part of the spine or is named like one that does. */
 function droppedRegions(regions: Region[], spine: Passage[], isFurniture: (region: Region) => boolean): Set<Region> {
@@ -18,17 +28,26 @@ function droppedRegions(regions: Region[], spine: Passage[], isFurniture: (regio
 
   const dropped = new Set<Region>();
   for (const region of regions) {
-    if ((region.parent && dropped.has(region.parent)) || (isFurniture(region) && !isExcused(region)))
-      dropped.add(region);
+    const inDropped = region.parent && dropped.has(region.parent);
+    if (inDropped || (isFurniture(region) && !isExcused(region))) dropped.add(region);
   }
   return dropped;
 }
 
-/** A line that repeats the title is the headline only if nearly all of the text comes after it. */
-function headlineAbove(spine: Passage[], headlines: Passage[]): Passage | undefined {
-  let allowance = totalSize(spine) * 0.2;
-  const underWay = spine.find(({ size }) => (allowance -= size) < 0);
+/** A line that looks like the title is the headline only if no more than a label or two of the text precede it. */
+function headlineAbove(strand: Passage[], headlines: Passage[]): Passage | undefined {
+  let allowance = Math.min(MAX_SIZE_ABOVE_HEADLINE, totalSize(strand) / 5);
+  const underWay = strand.find(({ size }) => (allowance -= size) < 0);
   return underWay && headlines.find(({ index }) => index < underWay.index);
+}
+
+/** What belongs to the article among the lines above its spine: a standfirst or a list, but no dates or names. */
+function openingAmong(above: Passage[], costs: Costs, surroundings: Surroundings): Passage[] {
+  const start = reach(above.toReversed(), costs, surroundings)?.index ?? Infinity;
+  const listStart = (costs === BELOW_HEADLINE ? listAmong(above, surroundings) : undefined)?.index ?? Infinity;
+  const isLabel = (line: Passage): boolean =>
+    !holds(surroundings.container, line) && line.kind === 'paragraph' && !isText(line);
+  return above.filter((line) => line.index >= listStart || (line.index >= start && !isLabel(line)));
 }
 
 /** The passages that make up a page's article: its spine, what lies between, and the prose that adjoins it. */
@@ -54,15 +73,12 @@ export function findBody(outline: Outline, headlines: Passage[]): Passage[] {
     isClutter: (passage) => dropped.has(passage.region) || isStray(passage),
   };
   const costs = fence.tag === 'article' ? WITHIN_ARTICLE : OPEN_PAGE;
-  const above = passages.slice(headline ? headline.index + 1 : fence.from, first.index).reverse();
-  const start = reach(above, headline ? BELOW_HEADLINE : costs, surroundings) ?? first;
+  const above = passages.slice(headline ? headline.index + 1 : fence.from, first.index);
   const end = reach(passages.slice(last.index + 1, fence.to), costs, surroundings) ?? last;
+  const span = openingAmong(above, headline ? BELOW_HEADLINE : costs, surroundings)
+    .concat(passages.slice(first.index, end.index + 1))
+    .filter(({ region }) => !dropped.has(region));
 
-  const isHeaderLabel = (passage: Passage): boolean =>
-    passage.index < container.from && passage.kind === 'paragraph' && !isText(passage);
-  const span = passages
-    .slice(start.index, end.index + 1)
-    .filter((passage) => !dropped.has(passage.region) && !isHeaderLabel(passage));
   const isSpoken = (passage: Passage): boolean =>
     !isStray(passage) && !introducesLink(passage, passages[passage.index + 1]);
   return withoutTrimmings(withoutAppendix(span, spine).filter(isSpoken));

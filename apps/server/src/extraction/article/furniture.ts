@@ -20,8 +20,8 @@ const sectionNames = namedAny(String.raw`
 
 /** Small fittings. Wrappers of whole articles borrow these words too, as in "ad-free" or "share-layout". */
 const fittingNames = namedAny(String.raw`
-  breadcrumbs? pagination pager toolbar toc table-of-contents masthead banner skip hatnote noprint nocontent
-  ads? adv advert\w* ad-(?:slot|unit|box|container|wrapper) adsense dfp sponsor\w* promo\w* anzeige werbung reklama publicidade?
+  breadcrumbs? pagination pager toolbar toc table-of-contents masthead banner skip hatnote fn ftn noprint nocontent
+  ads? adv advert\w* ad-(?:slot|unit|box|container|wrapper) adsense adsbygoogle dfp sponsor\w* promo\w* anzeige werbung reklama publicidade?
   read-(?:more|next|also) see-also shar(?:e|ing)\w* social\w* follow newsletter\w* subscri(?:be|ption) sign-up login
   cookies? cta call-to-action donat(?:e|ion) \w*caption\w* credits? photo-credit copyright cutline bildunterschrift legende didascalia
   byline author\w* bio meta metadata post-(?:meta\w*|info) timestamp date tags tag-list categories rating disclaimer disclosure
@@ -57,6 +57,7 @@ export function isCommentThread({ names, from, to }: Region, passages: Passage[]
 export function findFurniture({ regions, passages }: Outline): Set<Region> {
   const proseOf = summing(passages, proseIn);
   const sizeOf = summing(passages, ({ size }) => size);
+  const figuresOf = summing(passages, ({ text }) => Number(!/\p{L}/u.test(text)));
   const linksOf = summing(passages, ({ size, linkedInward }) => size * linkedInward);
 
   function isFurniture(region: Region): boolean {
@@ -71,7 +72,7 @@ export function findFurniture({ regions, passages }: Outline): Set<Region> {
     const lines = to - from;
     if (listingTags.has(tag) && !region.hasMedia) return false;
     const isLinkBox = lines > 1 && proseOf(region) < 40 && linksOf(region) > sizeOf(region) * 0.6;
-    const isChart = lines > 15 && sizeOf(region) < lines * 10;
+    const isChart = lines > 15 && figuresOf(region) > lines / 3;
     if (isLinkBox || isChart) return true;
 
     if (lines > MAX_CARD_LINES || proseOf(region) > MAX_CARD_PROSE) return false;

@@ -7,15 +7,20 @@ import { joiningOffer, paywallPrompt } from '../phrases/barrierPhrases';
 import { totalSize } from './prose';
 
 const gateNames = namedAny('(?:pay|reg|registration|login|subscriber?)-wall (?:content|article|paid)-gate barrier');
-const overlayNames = namedAny('modal dialog popup');
+const elsewhereNames = namedAny(String.raw`modal dialog popup comments? related\w* recommend\w* sidebar`);
 const MAX_PROMPT_SIZE = 300;
+const MAX_BUTTON_SIZE = 50;
 const MAX_USUAL_TEASER_SIZE = 2000;
 /** How many lines around the end of the text are searched for a prompt. */
 const LINES = { before: 6, afterLongText: 4, afterShortText: 10 };
 
-function isPrompt({ text, size }: Passage): boolean {
+function isPrompt({ text, size, linked }: Passage): boolean {
   // An article about paywalls may quote their wording.
-  return size <= MAX_PROMPT_SIZE && !/["“„«]/.test(text) && paywallPrompt.test(text.toLowerCase());
+  return (
+    size <= (linked > 0.5 ? MAX_BUTTON_SIZE : MAX_PROMPT_SIZE) &&
+    !/["“„«]/.test(text) &&
+    paywallPrompt.test(text.toLowerCase())
+  );
 }
 
 /** A link or offer in a box that is named as a gate. Sites give that name to the paid text itself, too. */
@@ -25,11 +30,11 @@ function isOffer({ region, linked, text }: Passage, body: Passage[]): boolean {
   return linked > 0.9 || joiningOffer.test(text.toLowerCase());
 }
 
-/** Metered sites send every reader the prompt, hidden or in an overlay, along with the whole article. */
-function isInView({ region }: Passage, end: Passage): boolean {
+/** Metered sites send every reader the prompt, hidden or in an overlay. Others gate only comments or other stories. */
+function barsTheWay({ region }: Passage, end: Passage): boolean {
   return ancestry(region)
     .filter((wrapper) => !holds(wrapper, end))
-    .every(({ hidden, tag, names }) => !hidden && tag !== 'dialog' && !overlayNames.test(names));
+    .every(({ hidden, tag, names }) => !hidden && tag !== 'dialog' && tag !== 'nav' && !elsewhereNames.test(names));
 }
 
 /** Whether the text stops at a demand to subscribe or sign in. */
@@ -46,7 +51,7 @@ function endsAtGate(body: Passage[], { passages }: Outline, { markedNotFree }: M
     end.index + 1,
     end.index + 1 + (isShort ? LINES.afterShortText : LINES.afterLongText),
   );
-  return following.some((line) => isInView(line, end) && isDemand(line));
+  return following.some((line) => barsTheWay(line, end) && isDemand(line));
 }
 
 /** The share of its declared words that the text has, if the page declares a count. */

@@ -25,6 +25,8 @@ const BONUS = { sameMarkup: 100, sameWrapper: 600 };
 // Text beyond this much clutter is another story, however long it is.
 const PATIENCE = 800;
 const MIN_UNPUNCTUATED_PROSE = 30;
+const MAX_LIST_HEADING_SIZE = 30;
+const MIN_LIST_LINES = 4;
 
 /** Whether a passage outside the spine's container reads as text, not as a label, date or name. */
 export function isText(passage: Passage): boolean {
@@ -50,16 +52,28 @@ export function reach(
   let furthest: Passage | undefined;
   let gain = 0;
   let isOutside = false;
+  let clutterInARow = 0;
   for (const passage of walk) {
     if (!isOutside && !holds(container, passage)) {
       isOutside = true;
       gain -= costs.leaving;
     }
-    if (isClutter(passage)) gain -= isOutside ? costs.clutter : 1;
+    clutterInARow = isClutter(passage) ? clutterInARow + 1 : 0;
+    // A long box of links says little more about where the article ends than a short one.
+    if (clutterInARow > 0) gain -= (isOutside ? costs.clutter : 1) / Math.sqrt(clutterInARow);
     else if (isText(passage)) gain += worthOf(passage, model);
     else gain += isOutside ? -costs.clutter : 2;
     if (gain > 0) [furthest, gain] = [passage, 0];
     if (gain < -PATIENCE) break;
   }
   return furthest;
+}
+
+/** The heading of the first list, such as a recipe's ingredients, whose lines are too short to count as prose. */
+export function listAmong(passages: Passage[], { isClutter }: Surroundings): Passage | undefined {
+  return passages.find((heading, place) => {
+    if (!/^h[23]$/.test(heading.region.tag) || heading.size > MAX_LIST_HEADING_SIZE || isClutter(heading)) return false;
+    const lines = passages.slice(place + 1, place + 1 + MIN_LIST_LINES);
+    return lines.filter((line) => line.kind !== 'heading' && !isClutter(line)).length === MIN_LIST_LINES;
+  });
 }

@@ -1,18 +1,24 @@
 import type { Passage } from '../page/passage';
 import { endsSentence } from '../page/text';
 import { appealToReader, creditLine, pointerHeading, pointerOpening, siteLabel } from '../phrases/clutterPhrases';
+import { namesListEntry } from './cards';
 import { isFurnitureName } from './furniture';
 
 const MAX_STRAY_SIZE = 350;
-const MAX_CREDIT_SIZE = 140;
+const MAX_LINE_SIZE = 140;
 const MAX_LABEL_SIZE = 50;
 const bareAddress = /^(?:https?:\/\/|www\.|pic\.)\S+$/;
+const ownVoice = /\b(our|us|cookies|unser\w*|uns|notre|nuestr[oa])\b/i;
 const unexpandedShortcode = /^\[[a-z_]+ [^\]]*=.*\]$/;
 
 /** A line that only leads to another page. */
-function isLink({ linked, linkedInward, kind, text }: Passage): boolean {
+function isLink(passage: Passage): boolean {
+  const { linked, linkedInward, kind, text, size } = passage;
+  if (namesListEntry(passage)) return false;
   if (kind === 'heading' || kind === 'item' || kind === 'quote') return linkedInward > 0.85;
-  return endsSentence(text) ? linkedInward > 0.99 : linked > 0.75;
+  if (endsSentence(text)) return linkedInward > 0.99;
+  // A round-up is made of long links to other sites.
+  return (size > MAX_LINE_SIZE ? linkedInward : linked) > 0.75;
 }
 
 /** A line under a picture that is set apart by its type, or shares a wrapper with nothing but the picture. */
@@ -22,19 +28,32 @@ function isCaption({ followsMedia, kind, muted, region, text }: Passage): boolea
   return muted > 0.9 || (isFramed && !endsSentence(text) && !text.endsWith(':')) || /\b(ph|f)oto\w*\s?[:/]/i.test(text);
 }
 
+function isCredit({ size, text }: Passage): boolean {
+  const isSentence = endsSentence(text) && /( \p{Ll}+){5}/u.test(text);
+  return size <= MAX_LINE_SIZE && !isSentence && creditLine.test(text.toLowerCase());
+}
+
+function isSiteLabel({ text, region, inlineNames }: Passage): boolean {
+  if (isFurnitureName(inlineNames) || unexpandedShortcode.test(text)) return true;
+  // In a main heading, a word such as "Advertising" is a subject and not a label.
+  return region.tag !== 'h2' && siteLabel.test(text.toLowerCase());
+}
+
+function isPointer({ text, linked }: Passage): boolean {
+  const words = text.toLowerCase();
+  return bareAddress.test(words) || pointerHeading.test(words) || (linked > 0.2 && pointerOpening.test(words));
+}
+
+/** The site speaking for itself, as opposed to someone in the story being quoted. */
+function isAppeal({ text, kind, linked, muted }: Passage): boolean {
+  if (kind === 'quote' || /["”»]/.test(text)) return false;
+  return (linked > 0.3 || muted > 0.9 || ownVoice.test(text)) && appealToReader.test(text.toLowerCase());
+}
+
 /** Whether a line belongs to the site rather than to the article, wherever it stands. */
 export function isStray(passage: Passage): boolean {
-  const { size, linked, muted, kind } = passage;
-  if (size > MAX_STRAY_SIZE) return linked > 0.9;
-  if (isLink(passage) || isCaption(passage) || isFurnitureName(passage.inlineNames)) return true;
-  const text = passage.text.toLowerCase();
-  // In a main heading, a word such as "Advertising" is a subject and not a label.
-  if (siteLabel.test(text) && passage.region.tag !== 'h2') return true;
-  if (pointerHeading.test(text) || bareAddress.test(text) || unexpandedShortcode.test(text)) return true;
-  if (size <= MAX_CREDIT_SIZE && creditLine.test(text)) return true;
-  if (linked > 0.2 && pointerOpening.test(text)) return true;
-  const isPitch = linked > 0.3 || muted > 0.9 || /\b(our|us|cookies|unser\w*|uns|notre|nuestr[oa])\b/.test(text);
-  return kind !== 'quote' && isPitch && !/["”»]/.test(text) && appealToReader.test(text);
+  if (passage.size > MAX_STRAY_SIZE) return passage.linkedInward > 0.9;
+  return [isLink, isCaption, isCredit, isSiteLabel, isPointer, isAppeal].some((isOfKind) => isOfKind(passage));
 }
 
 /** A short label, such as "Catch up:", for a link that is not read. */

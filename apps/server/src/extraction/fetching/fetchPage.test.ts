@@ -41,6 +41,7 @@ describe('fetching a page', () => {
 
   it.each([
     ['a PDF', 'UNREADABLE_PAGE', replying('%PDF-1.7', { 'content-type': 'application/pdf' })],
+    ['a bot check that poses as an outage', 'UNREADABLE_PAGE', replying('<h1>Checking your browser</h1>', {}, 503)],
     ['a dropped connection', 'PAGE_UNREACHABLE', (request) => request.socket.destroy()],
     ['a redirect away from the web', 'UNREADABLE_PAGE', redirecting('data:text/html,Hello')],
     [

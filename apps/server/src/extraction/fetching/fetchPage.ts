@@ -1,6 +1,7 @@
 import { MAX_PAGE_BYTES, Refusal, type ErrorCode } from '@earmark/contract';
 import { fetch, getSetCookies, type Dispatcher, type Response } from 'undici';
 import { FETCH_DEADLINE_MS, MAX_REDIRECTS } from '../limits';
+import { challengeWording } from '../phrases/barrierPhrases';
 
 export interface FetchedPage {
   url: string;
@@ -15,17 +16,11 @@ interface FetchOptions {
   deadlineMs?: number;
 }
 
-const headers = {
+const requestHeaders = {
   accept: 'text/html,application/xhtml+xml;q=0.9,*/*;q=0.1',
   'user-agent': 'Mozilla/5.0 (compatible; Earmark/1.0)',
 };
 const redirectStatuses = new Set([301, 302, 303, 307, 308]);
-
-function causeOf(status: number): ErrorCode {
-  if (status === 404 || status === 410) return 'PAGE_NOT_FOUND';
-  if (status === 408 || status === 504) return 'PAGE_TOO_SLOW';
-  return status === 429 || status >= 500 ? 'PAGE_UNREACHABLE' : 'UNREADABLE_PAGE';
-}
 
 async function followRedirects(start: string, dispatcher: Dispatcher, signal: AbortSignal): Promise<Response> {
   // Some sites redirect until the cookie they have just set comes back. None outlives this fetch.
@@ -38,7 +33,7 @@ async function followRedirects(start: string, dispatcher: Dispatcher, signal: Ab
       dispatcher,
       signal,
       redirect: 'manual',
-      headers: cookies.size > 0 ? { ...headers, cookie: [...cookies.values()].join('; ') } : headers,
+      headers: cookies.size > 0 ? { ...requestHeaders, cookie: [...cookies.values()].join('; ') } : requestHeaders,
     });
     const location = response.headers.get('location');
     if (!redirectStatuses.has(response.status) || location === null) return response;
@@ -51,19 +46,34 @@ async function followRedirects(start: string, dispatcher: Dispatcher, signal: Ab
   throw new Refusal('TOO_MANY_REDIRECTS');
 }
 
-async function receive(response: Response): Promise<FetchedPage> {
-  if (!response.ok) throw new Refusal(causeOf(response.status));
-  const type = response.headers.get('content-type') || 'text/html';
-  if (!/^(text\/html|application\/xhtml\+xml)\b/i.test(type) || !response.body) throw new Refusal('UNREADABLE_PAGE');
-
+async function readBody({ headers, body }: Response): Promise<Buffer> {
+  if (Number(headers.get('content-length')) > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+  for await (const chunk of (body ?? []) as AsyncIterable<Uint8Array>) {
     size += chunk.length;
     if (size > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
     chunks.push(chunk);
   }
-  return { url: response.url, bytes: Buffer.concat(chunks), charset: /charset\s*=\s*["']?([\w:.-]+)/i.exec(type)?.[1] };
+  return Buffer.concat(chunks);
+}
+
+async function causeOf(response: Response): Promise<ErrorCode> {
+  const { status } = response;
+  if (status === 404 || status === 410) return 'PAGE_NOT_FOUND';
+  if (status === 408 || status === 504) return 'PAGE_TOO_SLOW';
+  if (status !== 429 && status !== 503) return status >= 500 ? 'PAGE_UNREACHABLE' : 'UNREADABLE_PAGE';
+  // Busy sites and bot checks answer with the same statuses.
+  const opening = (await readBody(response)).toString('utf8', 0, 65536).toLowerCase();
+  return opening.match(challengeWording) ? 'UNREADABLE_PAGE' : 'PAGE_UNREACHABLE';
+}
+
+async function receive(response: Response): Promise<FetchedPage> {
+  if (!response.ok) throw new Refusal(await causeOf(response));
+  const type = response.headers.get('content-type') || 'text/html';
+  if (!/^(text\/html|application\/xhtml\+xml)\b/i.test(type) || !response.body) throw new Refusal('UNREADABLE_PAGE');
+  const charset = /charset\s*=\s*["']?([\w:.-]+)/i.exec(type)?.[1];
+  return { url: response.url, bytes: await readBody(response), charset };
 }
 
 export async function fetchPage(

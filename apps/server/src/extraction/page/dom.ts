@@ -26,6 +26,7 @@ function lightened(html: string): string {
 /** Parses as a browser would, and gives up the moment the page passes a limit. */
 export function parsePage(html: string): Page {
   const elements: Element[] = [];
+  let lastLink: Element['attrs'] | undefined;
   let depth = 0;
   let textLength = 0;
   parse(lightened(html), {
@@ -34,7 +35,10 @@ export function parsePage(html: string): Page {
     treeAdapter: {
       ...defaultTreeAdapter,
       createElement(tagName, namespace, attributes) {
-        const element = defaultTreeAdapter.createElement(tagName, namespace, attributes);
+        // A link left unclosed is reopened in every later paragraph, which would make the article look like a menu.
+        const isReopenedLink = tagName === 'a' && attributes === lastLink;
+        if (tagName === 'a') lastLink = attributes;
+        const element = defaultTreeAdapter.createElement(tagName, namespace, isReopenedLink ? [] : attributes);
         if (elements.push(element) > MAX_ELEMENTS) throw new Refusal('PAGE_TOO_COMPLEX');
         return element;
       },

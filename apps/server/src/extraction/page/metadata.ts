@@ -1,4 +1,5 @@
 import { attribute, parsePage, textOf, type Element, type Page } from './dom';
+import { readLinkedData, type LinkedData } from './linkedData';
 import { tidy } from './text';
 
 /** What a page says about itself, in its head and its schema.org data. */
@@ -18,35 +19,14 @@ export interface Metadata {
   articleBody: string;
 }
 
-type Thing = Record<string, unknown>;
-
-function thingsIn(value: unknown, depth = 0): Thing[] {
-  if (typeof value !== 'object' || value === null || depth > 6) return [];
-  if (Array.isArray(value)) return value.flatMap((item) => thingsIn(item, depth + 1));
-  const thing = value as Thing;
-  return [thing, ...thingsIn([thing['@graph'], thing.mainEntity, thing.hasPart], depth + 1)];
-}
-
-function readLinkedData(script: Element): Thing[] {
-  try {
-    // Many sites leave raw line breaks inside strings, which JSON forbids.
-    return thingsIn(
-      JSON.parse(
-        textOf(script).replace(/"[^"\\]*(?:\\.[^"\\]*)*"?/g, (text) =>
-          text.replace(/\n/g, '\\n').replace(/\p{Cc}/gu, ' '),
-        ),
-      ),
-    );
-  } catch {
-    return [];
-  }
-}
+const MAX_FIELD_LENGTH = 1000;
+const MIN_PAID_PART_LENGTH = 100;
 
 function plain(value: unknown): string | undefined {
   if (typeof value !== 'string') return undefined;
   // Publishing systems often escape these fields once too often.
   const text = /&#?\w+;/.test(value) ? textOf(parsePage(value.replaceAll('<', '&lt;')).root) : value;
-  return tidy(text).trim() || undefined;
+  return tidy(text.slice(0, MAX_FIELD_LENGTH)).trim() || undefined;
 }
 
 function webAddress(href: string | undefined, base: string): string | null {
@@ -54,53 +34,38 @@ function webAddress(href: string | undefined, base: string): string | null {
   return url && /^https?:$/.test(url.protocol) ? url.href : null;
 }
 
+function lacksPaidPart(elements: Element[], { paidSelector }: LinkedData): boolean {
+  if (typeof paidSelector !== 'string') return false;
+  const parts = elements.filter((element) => attribute(element, 'class')?.split(' ').includes(paidSelector.slice(1)));
+  return parts.length > 0 && parts.every((part) => tidy(textOf(part)).length < MIN_PAID_PART_LENGTH);
+}
+
+function toEntry(meta: Element): [string | undefined, string | undefined] {
+  const name = attribute(meta, 'property') ?? attribute(meta, 'name') ?? attribute(meta, 'itemprop');
+  return [name?.toLowerCase(), attribute(meta, 'content')];
+}
+
 export function readMetadata({ elements }: Page, url: string): Metadata {
   const all = (tag: string): Element[] => elements.filter(({ tagName }) => tagName === tag);
-  const metaTags = new Map(
-    all('meta')
-      .reverse()
-      .map((meta) => [
-        (attribute(meta, 'property') ?? attribute(meta, 'name') ?? attribute(meta, 'itemprop'))?.toLowerCase(),
-        attribute(meta, 'content'),
-      ]),
-  );
+  const metaTags = new Map(all('meta').reverse().map(toEntry));
   const meta = (name: string): string | undefined => plain(metaTags.get(name));
-  const things = all('script')
-    .filter((script) => attribute(script, 'type')?.toLowerCase().includes('ld+json'))
-    .flatMap(readLinkedData);
-  const articles = things.filter((thing) => /Article|Posting|Report|Review/.test(JSON.stringify(thing['@type'] ?? '')));
-  const article = articles.find(({ articleBody }) => articleBody) ?? articles[0] ?? {};
+  const data = readLinkedData(all('script'));
   const titleTag = all('title').find(({ namespaceURI }) => namespaceURI.endsWith('xhtml'));
+  const titles = [meta('og:title'), plain(data.headline), meta('twitter:title'), plain(titleTag && textOf(titleTag))];
   const canonical = all('link').find((link) => attribute(link, 'rel')?.toLowerCase() === 'canonical');
-  const freeMarks = [meta('isaccessibleforfree'), ...things.map((thing) => thing.isAccessibleForFree)];
-  const paidSelector = things.find(({ cssSelector }) => cssSelector)?.cssSelector;
-  const paidPart = paidSelector
-    ? elements.filter((element) =>
-        attribute(element, 'class')
-          ?.split(' ')
-          .some((name) => `.${name}` === paidSelector),
-      )
-    : [];
-  const body = [article.articleBody ?? article.text].flat().filter((part) => typeof part === 'string');
+  const homeLinks = all('a').filter((link) => /^(?:\/|https?:\/\/[^/]+\/?)$/.test(attribute(link, 'href') ?? ''));
 
   return {
-    titles: [
-      meta('og:title'),
-      plain(article.headline),
-      meta('twitter:title'),
-      plain(titleTag && textOf(titleTag)),
-    ].filter((title) => title !== undefined),
-    siteName: meta('og:site_name') ?? plain(thingsIn(article.publisher)[0]?.name) ?? meta('application-name') ?? null,
+    titles: titles.filter((title) => title !== undefined),
+    siteName: meta('og:site_name') ?? plain(data.publisher) ?? meta('application-name') ?? null,
     canonicalLink: webAddress(canonical && attribute(canonical, 'href'), url) ?? webAddress(meta('og:url'), url),
-    homeLinks: all('a')
-      .filter((link) => /^(?:\/|https?:\/\/[^/]+\/?)$/.test(attribute(link, 'href') ?? ''))
-      .slice(0, 3)
-      .map(textOf),
-    markedAsArticle: articles.length > 0 || meta('og:type') === 'article',
+    homeLinks: homeLinks.slice(0, 3).map(textOf),
+    markedAsArticle: data.describesArticle || meta('og:type') === 'article',
     markedNoIndex: /noindex/i.test(meta('robots') ?? ''),
-    markedNotFree: /false/i.test(JSON.stringify(freeMarks)) || meta('article:content_tier') === 'locked',
-    lacksPaidPart: paidPart.length > 0 && tidy(paidPart.slice(0, 20).map(textOf).join('')).length < 100,
-    declaredWords: Number(JSON.stringify(article.wordCount ?? 0).replace(/[",]/g, '')) || undefined,
-    articleBody: body.join('\n'),
+    markedNotFree:
+      data.notFree || /false/i.test(meta('isaccessibleforfree') ?? '') || meta('article:content_tier') === 'locked',
+    lacksPaidPart: lacksPaidPart(elements, data),
+    declaredWords: data.wordCount,
+    articleBody: data.articleBody,
   };
 }

@@ -1,6 +1,6 @@
 // Joiners stay, since they shape Arabic and Indic words.
 const invisible =
-  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc\ufffd\p{Co}]|[^\P{Cc}\s]|(?<=[A-zÀ-ӿ])[\u200c\u200d]/gu;
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc\ufffd\p{Co}\p{Cs}]|[^\P{Cc}\s]|(?<=[A-zÀ-ӿ])[\u200c\u200d]/gu;
 const printableAscii = /^[ -~\s]*$/;
 
 /** Text as it looks on screen: nothing invisible, accents composed, and single spaces. */

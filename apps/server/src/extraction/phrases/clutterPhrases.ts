@@ -11,7 +11,7 @@ const advert = anyOf`
 `;
 
 const control = anyOf`
-  share(?: (?:this|on|it|via)(?: \w+)?)?, tweet, print, tags, pin it, like this, loading, \d+ min(?:ute)?s? read, \d+ (?:shares?|views),
+  share(?: (?:this|on|it|via)(?: \w+)?)?, tags, pin it, like this, loading, \d+ min(?:ute)?s? read, \d+ (?:shares?|views),
   (?:click|tap) to (?:enlarge|expand), back to top, (?:artikel )?teilen(?: mit)?, drucken, gefällt mir, partager, compartir,
   compartilh[ae]r?, condividi, delen, udostępnij, поделиться, 分享到?, シェア, 공유하기
 `;
@@ -48,16 +48,16 @@ const appeal = anyOf`
   (?:sign up|subscribe|join|get|receive) [^.]{0,70}(?:newsletter|inbox|mailing list|our channel|podcast),
   follow (?:us|me|him|her|them|@?\S+(?: \S+){0,2}) (?:on (?:twitter|facebook|instagram|x\b|social|telegram|linkedin)|(?:at )?@), (?:click|tap) here,
   (?:download|get) (?:our|the) [^.]{0,25}app\b, share (?:it|this)\b[^.]{0,30}(?:friend|facebook|twitter|below), support (?:our|independent) journalism,
-  (?:let us know|tell us) [^.]{0,50}comments, (?:we|this (?:web)?site) uses? cookies,
+  (?:let us know|tell us) [^.]{0,50}comments, (?:we|this (?:web)?site) uses? cookies(?:\p{P}| (?:to|and|on|so|for (?:ana|adv))),
   (?:jetzt |hier )?(?:abonnieren?|melden? (?:sie sich|dich)) [^.]{0,60}newsletter, folge?[nt]? (?:sie )?uns, wir (?:verwenden|nutzen) cookies,
   (?:abonnez|inscrivez)-vous, suivez-nous, nous utilisons des cookies, suscríb[ae][ts]e, síguenos, siga-nos, (?:utiliz|us)amos cookies,
   iscriviti, seguici, подписывайтесь
 `;
 
 const signOff = anyOf`
-  ^\(?(?:additional )?(?:reporting|writing|editing|written|edited|posted|published|(?:last )?updated)(?::| by | on | at | in ),
+  ^\(?(?:additional )?(?:reporting|writing|editing|posted) by\b, ^\(?(?:posted|published|(?:last )?updated)(?::| on| at)? [^.]{0,25}\d(?::\d|\P{L}*$),
   contributed (?:reporting|to this (?:report|story|article)), (?:can|may) be (?:reached|contacted) (?:at|by|on),
-  (?:contact|e-?mail|reach|write to) [^.]{0,40}\S@\w, (?:originally|first) (?:appeared|published) (?:on|in|at|by),
+  (?:contact|e-?mail|reach|write to) [^.]{0,40}\S@\w, (?:this \w+ (?:was )?|^)(?:originally|first) (?:appeared|published) (?:on|in|at|by) \D,
   all rights reserved, alle rechte vorbehalten, tous droits réservés, derechos reservados, affiliate[ -]links?, earn (?:a |an affiliate |a small )?commission,
   ^this entry was posted, ^dieser (?:beitrag|eintrag|artikel) (?:wurde|erschien), ^(?:veröffentlicht|aktualisiert|publié|publicado) (?:am|in|unter|le|dans|el|e[nm])\b,
   ^\(?\w{2,8}(?:/\w{2,8})+\)?$, ^copyright\b, ©, 무단 ?전재
