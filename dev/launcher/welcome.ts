@@ -18,9 +18,7 @@ export function welcome(launch: Launch): string {
     aboutVoices(launch),
     [
       'Add any article, or one of these samples:',
-      ...Object.entries(samples).map(
-        ([name, label]) => `  ${label.padEnd(24)}http://127.0.0.1:${settings.PORT}/samples/${name}`,
-      ),
+      ...samples.map(({ name, label }) => `  ${label.padEnd(24)}http://127.0.0.1:${settings.PORT}/samples/${name}`),
     ],
     ...(options.phone ? aboutPhones(launch) : []),
     ['Sign-in, checkout and mail are local stand-ins; mail is printed here. Ctrl-C stops everything.'],

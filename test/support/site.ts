@@ -77,7 +77,7 @@ function writeParagraphs(language: keyof typeof samples, words: number, seed: nu
   ];
   const sample = readFileSync(new URL(`../../dev/samples/${samples[language]}.html`, import.meta.url), 'utf8');
   const sentences = [...sample.matchAll(/<p>([^<]+)<\/p>/g)]
-    .flatMap(([, text]) => split(text.replace(/\s+/g, ' ').trim(), 'sentence'))
+    .flatMap(([, text = '']) => split(text.replace(/\s+/g, ' ').trim(), 'sentence'))
     .map(({ segment }) => segment.trim());
 
   const shuffled = fc.noBias(fc.shuffledSubarray(sentences, { minLength: sentences.length }));

@@ -26,7 +26,7 @@ export const test = base.extend<Fixtures>({
     site.close();
   },
 
-  newListener: ({ baseURL }, use) => use((options) => createListener(baseURL, options)),
+  newListener: ({ baseURL }, use) => use((options) => createListener(String(baseURL), options)),
 
   signIn: ({ page, newListener }, use) =>
     use(async (options) => {
@@ -35,7 +35,7 @@ export const test = base.extend<Fixtures>({
       return listener;
     }),
 
-  mailTo: ({ baseURL }, use) => use((to) => connect(baseURL).get(`/dev/mail?${new URLSearchParams({ to })}`)),
+  mailTo: ({ baseURL }, use) => use((to) => connect(String(baseURL)).get(`/dev/mail?${new URLSearchParams({ to })}`)),
 });
 
 /** Stores the session once, as signing in does, so that signing out lasts through a reload. */
