@@ -18,7 +18,7 @@ export function QueuedSaveRow({ save: { url, refusal } }: { save: QueuedSave }):
   return (
     <RowFrame corner={<IconButton icon="close" iconSize={22} color="inkFaint" label="Don't save" onPress={discard} />}>
       <View accessible>
-        <RowSummary site={site} title={url} details={site} muted>
+        <RowSummary site={site} title={url} muted>
           {refusal ? (
             <Badge label="Not saved" tone="critical" />
           ) : (
