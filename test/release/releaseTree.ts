@@ -37,12 +37,14 @@ export async function run(cwd: string, [command, ...args]: string[], settings = 
   return stdout;
 }
 
+const sourcesOf = ({ sources, sections }) => sources ?? sections.flatMap(({ map }) => sourcesOf(map));
+
 /** The code of a build, and the source files that its maps say it was made from. */
 export function readBuild(folder: string) {
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' });
   const read = (ending) =>
     files.filter((file) => file.endsWith(ending)).map((file) => readFileSync(join(folder, file), 'utf8'));
-  return { code: read('.js').join('\n'), sources: read('.js.map').flatMap((map) => JSON.parse(map).sources) };
+  return { code: read('.js').join('\n'), sources: read('.js.map').flatMap((map) => sourcesOf(JSON.parse(map))) };
 }
 
 export function expectNothingFromDev({ code, sources }: ReturnType<typeof readBuild>) {
