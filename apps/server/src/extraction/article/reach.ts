@@ -3,7 +3,7 @@ import { endsSentence } from '../page/text';
 import { isStandfirst, proseIn } from './prose';
 
 /** In characters of prose: what it takes to outweigh leaving the spine's container, and each line of clutter there. */
-interface Costs {
+export interface Costs {
   leaving: number;
   clutter: number;
 }
