@@ -62,7 +62,8 @@ export async function startSpeech({
     record: (order) => recorder.record(order),
     preview: async (voiceId) => recordPreview(recorder, await voices.open(voiceId)),
     async close() {
-      await Promise.all([library.close(), pool.close(), encoders.close()]);
+      library.close();
+      await Promise.all([pool.close(), encoders.close()]);
     },
   };
   try {

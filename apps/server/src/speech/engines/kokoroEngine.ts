@@ -7,7 +7,7 @@ import { openRewritten, type Rewriting } from './graph/rewrittenModel';
 import { STRETCHES } from './graph/stages';
 import { floatTensor, integerTensor, type Tensors } from './onnxSession';
 import { pacedEngine } from './pacedEngine';
-import { rewriteKokoro } from './rewriteKokoro';
+import { rewriteApart } from './rewriteApart';
 
 /** A voice file holds one style for each length of input, and the model takes nothing longer. */
 const STYLES = 510;
@@ -33,7 +33,7 @@ export function kokoroInputs(ids: number[], style: Float32Array, rate: number): 
 }
 
 export const kokoroRewriting: Rewriting = {
-  rewrite: rewriteKokoro,
+  write: (path) => rewriteApart('kokoro', path),
   trial: { ...kokoroInputs([0, 50, 43, 0], new Float32Array(STYLE_SIZE), 2), [STRETCHES]: floatTensor([1]) },
 };
 

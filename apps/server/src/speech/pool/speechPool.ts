@@ -6,7 +6,7 @@ import { ProcessHandle, ProcessLost, type ProcessLimits } from './processHandle'
 import { SpeedGauge } from './speedGauge';
 import { shortestSpokenSec } from './spokenLength';
 
-const DEFAULT_LIMITS: ProcessLimits = { silenceMs: 90_000, memoryBytes: 1.5 * 2 ** 30 };
+const DEFAULT_LIMITS: ProcessLimits = { silenceMs: 120_000, memoryBytes: 2 * 2 ** 30 };
 /** Past this, it is the text or the model that ends the processes. */
 const MOST_ATTEMPTS = 4;
 /** Keeps a process that cannot start from being started in a tight loop. */

@@ -1,10 +1,11 @@
-import { createMp3Encoder, type WasmMediaEncoder } from 'wasm-media-encoders';
+import { readFile } from 'node:fs/promises';
+import { createEncoder, type WasmMediaEncoder } from 'wasm-media-encoders';
 import { MP3_KILOBITS, mp3SampleRate } from './mp3Format';
 
 type Encoder = WasmMediaEncoder<'audio/mpeg'>;
 
 const encoders = new Map<number, Encoder>();
-let spare = createMp3Encoder();
+const lame = await WebAssembly.compile(await readFile(new URL(import.meta.resolve('wasm-media-encoders/wasm/mp3'))));
 
 function encoderOf(id: number): Encoder {
   const encoder = encoders.get(id);
@@ -13,8 +14,7 @@ function encoderOf(id: number): Encoder {
 }
 
 export async function begin({ id, sampleRate }: { id: number; sampleRate: number }): Promise<void> {
-  const encoder = await spare;
-  spare = createMp3Encoder();
+  const encoder = await createEncoder('audio/mpeg', lame);
   encoder.configure({ channels: 1, sampleRate, bitrate: MP3_KILOBITS, outputSampleRate: mp3SampleRate(sampleRate) });
   encoders.set(id, encoder);
 }

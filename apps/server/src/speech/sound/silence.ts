@@ -1,7 +1,8 @@
 import { FRAME_SEC, powerRatio, speechPower, type Frame } from './frames';
 
 const SILENCE_BELOW_SPEECH_DB = -32;
-const INAUDIBLE = powerRatio(-70);
+/** Anything fainter is hiss or an echo, which levelling would turn into a roar. */
+const FAINTEST_SPEECH_DB = -45;
 /** Soft consonants begin and fade just under the threshold. */
 const EDGE_FRAMES = 1;
 /** Shorter than the gap between sentences, so a comma never outweighs a full stop. */
@@ -9,7 +10,9 @@ const LONGEST_PAUSE_FRAMES = Math.round(0.24 / FRAME_SEC);
 
 /** Drops the silence that a voice puts around an utterance, and shortens overlong pauses within it. */
 export function trimSilence(frames: Frame[]): Frame[] {
-  const threshold = Math.max(INAUDIBLE, speechPower(frames) * powerRatio(SILENCE_BELOW_SPEECH_DB));
+  const power = speechPower(frames);
+  if (power < powerRatio(FAINTEST_SPEECH_DB)) return [];
+  const threshold = power * powerRatio(SILENCE_BELOW_SPEECH_DB);
   const kept: Frame[] = [];
   let pause: Frame[] = [];
   for (const frame of frames) {

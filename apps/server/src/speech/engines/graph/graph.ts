@@ -108,7 +108,7 @@ export class Graph {
   }
 
   floats(values: Float32Array | number[], shape: number[] = [values.length]): string {
-    return this.addConstant(DataType.FLOAT, Float32Array.from(values).buffer, shape);
+    return this.addConstant(DataType.FLOAT, new Float32Array(values).buffer, shape);
   }
 
   integers(values: number[], shape: number[] = [values.length]): string {

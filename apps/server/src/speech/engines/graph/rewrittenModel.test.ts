@@ -4,13 +4,15 @@ import { join } from 'node:path';
 import { create, toBinary } from '@bufbuild/protobuf';
 import { ModelProtoSchema } from 'onnx-buf';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { floatOutput, floatTensor, openSession } from '../onnxSession';
+import { compareWithOriginal } from '../../../../test/support/rewrittenModels';
+import { floatTensor } from '../onnxSession';
 import { cutAt } from './edits';
 import { speedUpConvolutions } from './fastConvolutions';
 import { Graph } from './graph';
 import { reachOf } from './reach';
-import { openRewritten, samplesOf, soundsTheSame } from './rewrittenModel';
+import { openRewritten } from './rewrittenModel';
 import { SAMPLES, type Stage } from './stages';
+import { writeCopy } from './writeCopy';
 
 const CHANNELS = 48;
 const noise = (length: number) => Float32Array.from({ length }, (_, at) => Math.sin(at * at));
@@ -55,14 +57,9 @@ function rewrite(graph: Graph): Stage[] {
   ];
 }
 
-async function compare(path: string, { using = rewrite, length = 50, channels = CHANNELS } = {}) {
-  const session = await openRewritten(path, { rewrite: using, trial: inputOf(3, channels) });
-  const input = inputOf(length, channels);
-  const original = floatOutput(await (await openSession(path)).run(input), 'y');
-  return {
-    rewritten: session.outputNames.includes(SAMPLES),
-    same: soundsTheSame(original, samplesOf(session, await session.run(input))),
-  };
+function compare(path: string, { using = rewrite, length = 50, channels = CHANNELS } = {}) {
+  const trial = inputOf(3, channels);
+  return compareWithOriginal(path, { trial, write: () => writeCopy(path, using, trial) }, inputOf(length, channels));
 }
 
 describe('a rewritten model', () => {
@@ -102,7 +99,10 @@ describe('a rewritten model', () => {
     const path = await writeModel();
     await compare(path);
     await writeFile(path, 'not a model');
-    await expect(openRewritten(path, { rewrite, trial: inputOf(3) })).rejects.toThrow();
+    const trial = inputOf(3);
+    await expect(openRewritten(path, { trial, write: () => writeCopy(path, rewrite, trial) })).rejects.toThrow(
+      'Protobuf',
+    );
   });
 
   it.each([

@@ -5,7 +5,7 @@ import { openRewritten, type Rewriting } from '../graph/rewrittenModel';
 import { STRETCHES } from '../graph/stages';
 import { floatTensor, integerTensor, type Tensors } from '../onnxSession';
 import { pacedEngine } from '../pacedEngine';
-import { rewritePiper } from './rewritePiper';
+import { rewriteApart } from '../rewriteApart';
 
 /** "Hello" in the ids that most models share. Any ids would do. */
 const TRIAL_IDS = [1, 0, 20, 0, 59, 0, 24, 0, 27, 0, 2];
@@ -24,7 +24,7 @@ export function piperInputs(
 }
 
 export const piperRewriting: Rewriting = {
-  rewrite: rewritePiper,
+  write: (path) => rewriteApart('piper', path),
   trial: { ...piperInputs(TRIAL_IDS, [0, 1, 0]), [STRETCHES]: floatTensor([1]) },
 };
 
