@@ -2,7 +2,7 @@ import { genderSchema, languages, type Language } from '@earmark/contract';
 import type { CatalogueVoice } from './catalogueVoice';
 
 const dialects: Partial<Record<Language, string>> = { en: 'en-us', no: 'nb', pt: 'pt-br', zh: 'cmn-latn-pinyin' };
-const rates: Partial<Record<Language, number>> = { en: 0.86, zh: 1.05 };
+const rates: Partial<Record<Language, number>> = { en: 0.83, zh: 1.05 };
 const variants = { female: 'f3', male: 'm3' };
 
 export const espeakVoices: CatalogueVoice[] = languages.flatMap((language) =>
