@@ -51,6 +51,7 @@ export * from './Spinner';
 export * from './SwipeRow';
 export * from './TextField';
 export * from './ThemedInput';
+export * from './TitleBlock';
 export * from './ToastHost';
 export * from './VoiceList';
 export * from './Wordmark';

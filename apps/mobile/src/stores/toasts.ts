@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { accountCleared } from './events';
 
 interface ToastAction {
   label: string;
@@ -27,3 +28,5 @@ export function showToast(message: string, action?: ToastAction): void {
 export function dismissToast(): void {
   useToasts.setState({ toast: null });
 }
+
+accountCleared.listen(dismissToast);

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, wide: 40, huge: 48 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, huge: 48 } as const;
 
 export const radii = { small: 6, control: 10, card: 16, sheet: 24, round: 999 } as const;
 

@@ -2,6 +2,7 @@ import { languages } from '@earmark/contract';
 import { screen } from '@testing-library/react-native';
 import { billing } from '../../../../dev/app/memoryBilling';
 import { voicePromise } from '../../src/screens/PaywallScreen/voicePromise';
+import { refreshSubscription } from '../../src/stores/subscription';
 import { answer } from '../fakes/server';
 import { server } from '../support/launch';
 import { openScreen, press, voice } from './openScreen';
@@ -76,6 +77,15 @@ describe('Paywall', () => {
     await openScreen('Paywall');
     expect(screen.getByText("Subscriptions aren't available right now")).toBeOnTheScreen();
     expect(screen.queryByText(/trial|Manage/)).toBeNull();
+  });
+
+  it('shows the last known plan without a connection', async () => {
+    await billing.startTrial('plus');
+    await refreshSubscription();
+    server.reach = 'down';
+    await openScreen('Paywall');
+    expect(screen.getByText('Plus (trialing)')).toBeOnTheScreen();
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
   });
 
   it('offers to try again when the plan cannot be loaded', async () => {

@@ -10,6 +10,9 @@ interface AppTextProps extends TextProps {
   centred?: boolean;
 }
 
+// Beyond this, single words of the largest type outgrow a phone's width.
+const LARGEST_DISPLAY_SCALE = 1.5;
+
 const languageProp = Platform.OS === 'web' ? 'lang' : 'accessibilityLanguage';
 
 export function AppText({
@@ -24,6 +27,7 @@ export function AppText({
   return (
     <Text
       {...(language && language !== 'und' && { [languageProp]: language })}
+      maxFontSizeMultiplier={variant === 'display' ? LARGEST_DISPLAY_SCALE : undefined}
       {...rest}
       style={[textStyle(variant, language), { color: colors[color] }, centred && { textAlign: 'center' }, style]}
     />

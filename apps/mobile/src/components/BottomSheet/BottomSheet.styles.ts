@@ -29,6 +29,5 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  titles: { flex: 1 },
   body: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
 }));

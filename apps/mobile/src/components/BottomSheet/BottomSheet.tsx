@@ -2,17 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Overlay, usePresence } from '../Overlay';
+import { TitleBlock, type Titles } from '../TitleBlock';
 import { useStyles } from './BottomSheet.styles';
 import { useDragToClose } from './useDragToClose';
 
-interface BottomSheetProps {
+interface BottomSheetProps extends Titles {
   visible: boolean;
   onClose: () => void;
-  title: string;
-  subtitle?: string;
   /** Takes most of the screen, and leaves padding and scrolling to the list inside. */
   tall?: boolean;
   children: ReactNode;
@@ -40,16 +38,7 @@ export function BottomSheet({ visible, onClose, title, subtitle, tall, children 
         <View {...drag}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <View style={styles.titles}>
-              <AppText variant="title" role="heading">
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="supporting" color="inkSoft">
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </View>
+            <TitleBlock title={title} subtitle={subtitle} />
             <IconButton icon="close" label="Close" color="inkSoft" onPress={onClose} />
           </View>
         </View>

@@ -37,8 +37,6 @@ export const drawings = {
   close: { line: 'M6.4 6.4l11.2 11.2M17.6 6.4L6.4 17.6' },
   chevronLeft: { line: 'M14.8 5.2L8 12l6.8 6.8' },
   chevronRight: { line: 'M9.2 5.2L16 12l-6.8 6.8' },
-  chevronDown: { line: 'M5.2 9.2L12 16l6.8-6.8' },
-  chevronUp: { line: 'M5.2 14.8L12 8l6.8 6.8' },
   settings: {
     line: `${circle(12, 12, 3)}M10.3 3h3.4l.5 2.5 2.35 1.35 2.4-.8 1.7 2.95-1.9 1.65v2.7l1.9 1.65-1.7 2.95-2.4-.8-2.35 1.35-.5 2.5h-3.4l-.5-2.5-2.35-1.35-2.4.8L3.35 15l1.9-1.65v-2.7L3.35 9l1.7-2.95 2.4.8L9.8 5.5z`,
   },
@@ -56,7 +54,6 @@ export const drawings = {
   offline: { line: `${wifi}M4.5 3.5l15 17` },
   alert: { line: `${ring}M12 7.6v5.2M12 16.3v.01` },
   info: { line: `${ring}M12 11.2v5.2M12 7.7v.01` },
-  contrast: { line: ring, solid: 'M12 3a9 9 0 0 1 0 18z' },
   person: { line: `${circle(12, 8, 3.8)}M4.8 20.2c.7-3.5 3.4-5.2 7.2-5.2s6.5 1.7 7.2 5.2` },
   leave: { line: 'M10 4H6.5a2 2 0 0 0-2 2v12a2 2 0 0 0 2 2H10M10 12h10M16 7.8l4.2 4.2-4.2 4.2' },
   shield: { line: 'M12 3.2l7.2 2.6v5.7c0 4.4-2.8 7.6-7.2 9.3-4.4-1.7-7.2-4.9-7.2-9.3V5.8z' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconDisc } from '../IconDisc';
@@ -22,11 +23,12 @@ interface OptionRowProps {
 
 export function OptionRow({ title, icon, detail, value, checked, kind = 'link', onPress }: OptionRowProps): ReactNode {
   const styles = useStyles();
+  const largeText = useLargeText();
   const destructive = kind === 'destructive';
   const isSwitch = checked !== undefined;
   const content = (
     <>
-      {icon && <IconDisc icon={icon} size={36} tone={destructive ? 'critical' : 'neutral'} />}
+      {icon && !largeText && <IconDisc icon={icon} size={36} tone={destructive ? 'critical' : 'neutral'} />}
       <View style={styles.words}>
         <AppText variant="bodyStrong" color={destructive ? 'critical' : 'ink'}>
           {title}

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { TitleBlock, type Titles } from '../TitleBlock';
 import { useStyles } from './ScreenHeader.styles';
 
-interface ScreenHeaderProps {
-  title: string;
-  subtitle?: string;
+interface ScreenHeaderProps extends Titles {
   onBack?: () => void;
   /** Sets the title as a masthead. */
   large?: boolean;
@@ -19,16 +17,7 @@ export function ScreenHeader({ title, subtitle, onBack, large, children }: Scree
   return (
     <View style={[styles.header, large ? styles.large : styles.ruled]}>
       {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.atGutter]}>
-        <AppText variant={large ? 'display' : 'title'} role="heading" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="supporting" color="inkSoft">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} large={large} style={[styles.titles, !onBack && styles.atGutter]} />
       {children}
     </View>
   );

@@ -1,20 +1,31 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Platform, type TextInput, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ThemedInput, type ThemedInputProps } from '../ThemedInput';
 import { useStyles } from './TextField.styles';
 
-type TextFieldProps = ThemedInputProps & {
+type TextFieldProps = Omit<ThemedInputProps, 'ref' | 'style'> & {
   label: string;
   error?: string;
   /** A control inside the field's right edge. */
   trailing?: ReactNode;
 };
 
-export function TextField({ label, error, trailing, onFocus, onBlur, ...input }: TextFieldProps): ReactNode {
+// Android opens no keyboard for a field that is focused before its sheet's window is.
+const ANDROID_FOCUS_DELAY_MS = 300;
+
+export function TextField({ label, error, trailing, autoFocus, onFocus, onBlur, ...input }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const field = useRef<ComponentRef<typeof TextInput>>(null);
+  const focusesLate = autoFocus && Platform.OS === 'android';
+
+  useEffect(() => {
+    if (!focusesLate) return undefined;
+    const timer = setTimeout(() => field.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
 
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
@@ -30,6 +41,8 @@ export function TextField({ label, error, trailing, onFocus, onBlur, ...input }:
           aria-label={label}
           aria-invalid={Boolean(error)}
           {...input}
+          ref={field}
+          autoFocus={autoFocus && !focusesLate}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

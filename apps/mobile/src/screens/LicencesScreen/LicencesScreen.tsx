@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Awaiting, OptionRow, RowGroup, ScrollingScreen } from '../../components';
 import { useLoading } from '../../hooks/useLoading';
 import { loadVoices, useVoicesStore } from '../../stores/voicesStore';
-import { type Credit, fontCredits, libraryCredits, voiceCredits } from './credits';
+import { type Credit, fontCredits, libraryCredits, speechCredits, voiceCredits } from './credits';
 import { SupertonicTerms } from './SupertonicTerms';
 
 function rowOf({ work, by, licence }: Credit): ReactNode {
@@ -22,6 +22,7 @@ export function LicencesScreen(): ReactNode {
         <Awaiting subject="the voices" {...loading} />
       )}
       {voices.some(({ engine }) => engine === 'supertonic') && <SupertonicTerms />}
+      <RowGroup title="Language and sound">{speechCredits.map(rowOf)}</RowGroup>
       <RowGroup title="Fonts">{fontCredits.map(rowOf)}</RowGroup>
       <RowGroup title="Libraries">{libraryCredits.map(rowOf)}</RowGroup>
     </ScrollingScreen>

@@ -32,6 +32,15 @@ export const libraryCredits: Credit[] = [
   { work: 'Zustand', by: 'Paul Henschel', licence: 'MIT' },
 ];
 
+/** What the server uses to turn a page into speech. */
+export const speechCredits: Credit[] = [
+  { work: 'eSpeak NG', by: 'The eSpeak NG contributors', licence: 'GPL-3.0' },
+  { work: 'ONNX Runtime', by: 'Microsoft Corporation', licence: 'MIT' },
+  { work: 'Unicode CLDR', by: 'Unicode, Inc.', licence: 'Unicode-3.0' },
+  { work: 'fastText language identification', by: 'Facebook, Inc.', licence: 'CC BY-SA 3.0' },
+  { work: 'LAME', by: 'The LAME Project', licence: 'LGPL' },
+];
+
 const MOST_NAMED = 3;
 
 function summarise(names: string[], plural: string): string {

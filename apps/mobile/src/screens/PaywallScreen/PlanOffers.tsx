@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { explainFailure } from '../../api';
 import { AppText, Button, type ButtonProps, Icon } from '../../components';
+import { useOffline } from '../../stores/connectionStore';
 import { changePlan, type PlanErrand, refreshSubscription } from '../../stores/subscription';
 import { showToast } from '../../stores/toasts';
 import { useVoicesStore } from '../../stores/voicesStore';
@@ -18,6 +19,7 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
   const styles = useStyles();
   const { benefit, smallPrint } = voicePromise(useVoicesStore((state) => state.voices));
   const [underway, setUnderway] = useState<PlanErrand>();
+  const offline = useOffline();
   const { checkoutAvailable } = entitlement;
   const subscribed = entitlement.tier !== 'free';
   const offersTrial = checkoutAvailable && entitlement.trialAvailable && !subscribed;
@@ -52,11 +54,11 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
       <AppText variant="capitals" color="inkFaint" role="heading" aria-level={2} style={styles.summary}>
         {offersTrial ? `Try any plan free for ${TRIAL_DAYS} days` : 'All plans'}
       </AppText>
-      {!checkoutAvailable && (
+      {(offline || !checkoutAvailable) && (
         <View style={[styles.benefit, styles.unavailable]}>
-          <Icon name="info" size={20} color="caution" />
+          <Icon name={offline ? 'offline' : 'info'} size={20} color="caution" />
           <AppText color="caution" style={styles.benefitText}>
-            {errorMessages.BILLING_UNAVAILABLE}
+            {offline ? "You're offline. Connect to change your plan." : errorMessages.BILLING_UNAVAILABLE}
           </AppText>
         </View>
       )}

@@ -13,5 +13,4 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 }));

@@ -1,7 +1,7 @@
 import { type ThemeChoice, themeChoiceSchema } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '../../components';
+import { AppText } from '../../components';
 import { changePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { useStyles } from './ThemeChooser.styles';
 import { ThemePreview } from './ThemePreview';
@@ -26,12 +26,9 @@ export function ThemeChooser(): ReactNode {
               <ThemePreview choice={theme} />
             </View>
           </View>
-          <View style={styles.caption}>
-            {theme === chosen && <Icon name="tick" size={14} color="accent" />}
-            <AppText variant="label" color={theme === chosen ? 'accent' : 'ink'} maxFontSizeMultiplier={1.7}>
-              {labels[theme]}
-            </AppText>
-          </View>
+          <AppText variant="label" color={theme === chosen ? 'accent' : 'ink'} maxFontSizeMultiplier={1.7} centred>
+            {labels[theme]}
+          </AppText>
         </Pressable>
       ))}
     </View>
