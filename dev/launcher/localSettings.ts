@@ -23,7 +23,7 @@ export function localSettings(environment: NodeJS.ProcessEnv, { phone }: { phone
     PUBLIC_URL,
     WEB_APP_URL: given('WEB_APP_URL') ?? `http://localhost:${PORT}`,
     DATA_DIR,
-    LOG_LEVEL: given('LOG_LEVEL') ?? 'warn',
+    LOG_LEVEL: given('LOG_LEVEL') ?? 'error',
     FETCH_ALLOW: phone ? `127.0.0.1:${PORT}` : '127.0.0.0/8 ::1/128',
     SIGNING_SECRET: lastingSecret(DATA_DIR),
     GOOGLE_CLIENT_IDS: SIGN_IN_CLIENT_ID,

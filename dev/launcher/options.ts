@@ -8,7 +8,7 @@ export const usage = `Usage: npm start -- [options]
   --memory-billing  Build the web app with subscriptions kept in memory
   --help            Show this text
 
-PORT (4700) and DATA_DIR (.data) are read from the environment.`;
+PORT (4700), DATA_DIR (.data) and LOG_LEVEL (error) are read from the environment.`;
 
 export interface LaunchOptions {
   apiOnly: boolean;
