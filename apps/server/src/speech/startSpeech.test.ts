@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pino } from 'pino';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { hear, orderOf, paragraph } from '../../test/support/recordings';
 import { decodeMp3, findPauses, loudnessDb } from '../../test/support/sound';
 import { startSpeech } from './startSpeech';
@@ -11,10 +12,11 @@ const VOICE = 'espeak-en-female';
 const SENTENCE = 'The last ferry leaves the island at ten past six.';
 const longRead = Array.from({ length: 2000 }, () => paragraph(SENTENCE));
 
-const speech = await startSpeech({
-  settings: { MODEL_HUB_URL: 'off', MODELS_DIR: join(tmpdir(), randomUUID()), SPEECH_PROCESSES: 2 },
-  log: pino({ level: 'silent' }),
-});
+const log = pino({ level: 'silent' });
+const startWith = (MODELS_DIR: string) =>
+  startSpeech({ settings: { MODEL_HUB_URL: 'off', MODELS_DIR, SPEECH_PROCESSES: 2 }, log });
+
+const speech = await startWith(join(tmpdir(), randomUUID()));
 afterAll(() => speech.close());
 
 describe('the speech service', () => {
@@ -69,5 +71,32 @@ describe('the speech service', () => {
     await expect(hear(speech.record(orderOf('nobody', [paragraph(SENTENCE)])))).rejects.toMatchObject({
       code: 'VOICE_UNAVAILABLE',
     });
+  });
+
+  it('starts with a basic voice in place of a default one whose model file is corrupt', async () => {
+    const folder = join(tmpdir(), randomUUID());
+    const model = join(folder, 'rhasspy/piper-voices/en/en_US/john/medium/en_US-john-medium.onnx');
+    const inference = { noise_scale: 0, length_scale: 1, noise_w: 0 };
+    const config = {
+      audio: { sample_rate: 22_050 },
+      espeak: { voice: 'en' },
+      inference,
+      phoneme_id_map: {},
+      num_speakers: 1,
+    };
+    await mkdir(dirname(model), { recursive: true });
+    onTestFinished(() => rm(folder, { recursive: true }));
+    await writeFile(model, 'not a model');
+    await writeFile(`${model}.json`, JSON.stringify(config));
+    const warn = vi.spyOn(log, 'warn');
+    const mended = await startWith(folder);
+    await mended.close();
+    expect(warn).toHaveBeenCalledWith(
+      expect.objectContaining({ voiceId: 'en_US-john-medium' }),
+      expect.stringContaining('spoken check'),
+    );
+    expect(mended.voices().filter(({ language, gender }) => language === 'en' && gender === 'male')).toMatchObject([
+      { id: 'espeak-en-male' },
+    ]);
   });
 });

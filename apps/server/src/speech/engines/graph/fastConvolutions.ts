@@ -6,7 +6,7 @@ import { count, toomCook } from './toomCook';
 
 /** Up to this many channels, moving tiles about costs more than the arithmetic that it saves. */
 const NARROW_CHANNELS = 32;
-/** Rounding errors grow with the tile. At this size they are still some 70 dB below the sound. */
+/** Rounding errors grow with the tile. At this size they are still some 80 dB below the sound. */
 const LARGEST_TILE = 16;
 /** Tiles multiply the weights to be held, so layers with more than this many for each tap get small ones. */
 const MANY_WEIGHTS = 256 * 256;

@@ -24,32 +24,20 @@ function dropIdleArithmetic(graph: Graph, nodes: GraphNode[]): void {
 export function rewritePiper(graph: Graph): Stage[] {
   const nodes = graph.nodesFor(['output']);
   const samples = inputOf(expected(graph.producer('output', 'Unsqueeze'), 'final Unsqueeze'));
-  const noise = expected(
-    nodes.findLast(({ opType }) => opType === 'RandomNormalLike'),
-    'noise',
-  );
-  const latent = expected(
-    nodes.slice(nodes.indexOf(noise)).find(({ opType }) => opType === 'Add'),
-    'latent',
-  );
-  const upsampled = nodes.filter(({ opType }) => opType === 'ConvTranspose').map((node) => inputOf(node));
-  const decoderEnds = [...upsampled.slice(1), samples];
-  const reaches = decoderEnds.map((end) =>
-    reachOf(
-      graph,
-      graph.nodesFor(
-        [end],
-        upsampled.filter((start) => start !== end),
-      ),
-    ),
-  );
+  const afterNoise = nodes.slice(nodes.findLastIndex(({ opType }) => opType === 'RandomNormalLike'));
+  const latent = afterNoise.find(({ opType }) => opType === 'Add');
+  const upsamplings = nodes.filter(({ opType }) => opType === 'ConvTranspose');
+  const decoderStarts = upsamplings.map((node) => inputOf(node));
+  const decoderEnds = [...decoderStarts.slice(1), samples];
+  const decoderParts = decoderEnds.map((end, index) => graph.nodesFor([end], decoderStarts.slice(0, index + 1)));
+  const reaches = decoderParts.map((part) => reachOf(graph, part));
 
   const durations = exposeDurations(graph, nodes, 'Ceil');
   dropIdleArithmetic(graph, nodes);
   speedUpConvolutions(graph, nodes);
   return [
-    { outputs: [cutAt(graph, outputOf(latent)), durations] },
-    { outputs: [cutAt(graph, expected(upsampled[0], 'upsampling'))] },
+    { outputs: [cutAt(graph, outputOf(expected(latent, 'latent'))), durations] },
+    { outputs: [cutAt(graph, expected(decoderStarts[0], 'upsampling'))] },
     ...decoderEnds.map((end, index) => ({
       outputs: [end === samples ? graph.name(swapAxes(graph, end), SAMPLES) : cutAt(graph, end)],
       reach: reaches[index],
