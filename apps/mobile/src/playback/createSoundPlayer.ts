@@ -37,6 +37,10 @@ class PhonePlayer implements SoundPlayer {
     return Platform.OS !== 'ios' || AppState.currentState === 'active';
   }
 
+  warmUp(): void {
+    this.native ??= this.createNative();
+  }
+
   load({ uri, startSec, label }: Track): void {
     this.native ??= this.createNative();
     // Left playing, the native player would start the new track from its beginning.

@@ -1,5 +1,6 @@
 import { MAX_SPEED } from '@earmark/contract';
 import type Hls from 'hls.js';
+import { reportError } from '../services/crashReports';
 import { hideMediaKeys, showMediaKeys } from './mediaKeys.web';
 import type { SoundEvents, SoundPlayer, Track } from './soundPlayer';
 
@@ -30,6 +31,10 @@ class BrowserPlayer implements SoundPlayer {
 
   canIdle(): boolean {
     return true;
+  }
+
+  warmUp(): void {
+    import('hls.js').catch(reportError);
   }
 
   load(track: Track): void {

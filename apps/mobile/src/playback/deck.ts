@@ -144,6 +144,7 @@ export class Deck {
     this.incoming = undefined;
     this.brokenAt = undefined;
     this.eject();
+    if (!incoming.complete) this.transport.warmUp();
     setState({ audio: incoming, positionSec: startSec, gathering: !incoming.complete });
   }
 

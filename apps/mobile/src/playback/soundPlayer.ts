@@ -32,6 +32,8 @@ export interface SoundPlayer {
   readonly maxGrowingSpeed: number;
   /** False while the system would suspend the app for falling silent. */
   canIdle(): boolean;
+  /** Gets ready for a stream while its opening is still being spoken. */
+  warmUp(): void;
   /** Leaves the player paused. The other calls may follow at once. */
   load(track: Track): void;
   play(): void;

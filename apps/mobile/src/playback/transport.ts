@@ -48,6 +48,10 @@ export class Transport {
     return this.player.canIdle();
   }
 
+  warmUp(): void {
+    this.player.warmUp();
+  }
+
   /** Loads the audio unless the player holds the right form of it already. */
   hold(audio: TimedAudio, positionSec: number): void {
     if (this.loaded && !this.isTimeForFile(this.loaded, audio, positionSec)) return;

@@ -15,6 +15,7 @@ export function createSoundPlayer(events) {
     speed: 1,
 
     canIdle: () => !player.suspendedBySilence,
+    warmUp() {},
     load(track) {
       Object.assign(player, { track, playing: false, positionSec: track.startSec });
       player.loads.push(track);
