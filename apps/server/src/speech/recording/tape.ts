@@ -7,6 +7,8 @@ import type { Phrase } from './phrases';
 
 /** Recordings share the encoder's thread, so none holds it for longer than this much audio takes. */
 const SLICE_SEC = 1;
+/** Without it, earphones that are still waking up swallow the first consonant. */
+const LEAD_IN_SEC = 0.1;
 
 export interface SpokenPhrase extends Sound {
   phrase: Phrase;
@@ -38,14 +40,18 @@ export async function* tapePhrases(
   try {
     for await (const spoken of phrases) {
       const { phrase, samples, sampleRate } = spoken;
-      encode ??= await encoders.begin(sampleRate);
+      const parts: Uint8Array[] = [];
+      if (!encode) {
+        encode = await encoders.begin(sampleRate);
+        position = Math.round(LEAD_IN_SEC * sampleRate);
+        parts.push(await encode.add(new Float32Array(position)));
+      }
       startSec ??= secondInFile(position, sampleRate);
       const sentences: TimedSentence[] = [];
       if (phrase.endsSentence) {
         sentences.push({ ...phrase.place, startSec, endSec: secondInFile(position + samples.length, sampleRate) });
         startSec = undefined;
       }
-      const parts: Uint8Array[] = [];
       for (const slice of slicesWithPause(spoken)) {
         position += slice.length;
         parts.push(await encode.add(slice));
