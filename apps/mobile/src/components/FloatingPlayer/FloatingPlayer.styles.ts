@@ -11,7 +11,7 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     borderRadius: radii.card,
     backgroundColor: colors.paperRaised,
     boxShadow: shadows.floating,
