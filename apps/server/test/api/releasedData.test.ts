@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { createBrotliDecompress } from 'node:zlib';
+import { extract } from 'tar';
+import { describe, expect, it } from 'vitest';
+import { temporaryFolder } from '../../../../test/support/serverProcess';
+import release from '../fixtures/format-1.json';
+import { fetchBytes, startTestServer } from '../support/testServer';
+
+// The fixture is a whole data folder as 1.0.0 wrote it, beside what the API then answered. Never regenerate it:
+// it must keep opening through every later migration, and every upgrade of PGlite and pg-boss.
+describe('a data folder of format 1', async () => {
+  const folder = temporaryFolder();
+  const archive = createReadStream(new URL('../fixtures/format-1.tar.br', import.meta.url));
+  await pipeline(archive, createBrotliDecompress(), extract({ cwd: folder }));
+  const server = await startTestServer({ DATA_DIR: folder });
+  const listener = await server.listener({ email: release.email });
+
+  it.each(Object.entries(release.answers))('answers %s as it did', async (path, answer) => {
+    server.advanceClock(Date.parse(release.madeAt) - Date.now());
+    expect(await listener.api.get(path)).toMatchObject(answer);
+  });
+
+  it('serves the same audio', async () => {
+    const { fileUrl } = await listener.api.get(`/audio/${release.audio.id}`);
+    expect(
+      createHash('sha256')
+        .update(await fetchBytes(fileUrl))
+        .digest('hex'),
+    ).toBe(release.audio.sha256);
+  });
+
+  it('still knows its addresses, and speaks its stored SSML in another voice', async () => {
+    const { id, favourite } = await listener.api.post('/articles', { url: 'https://example.com/ready', html: '<p>' });
+    expect(favourite).toBe(true);
+    await listener.api.post(`/articles/${id}/audio`, { voiceId: 'espeak-en-female' });
+    expect(await listener.settled(id)).toMatchObject({ state: 'ready', audio: { voiceId: 'espeak-en-female' } });
+  });
+});
