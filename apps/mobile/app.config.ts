@@ -79,6 +79,7 @@ const config: ExpoConfig = {
         androidIntentFilters: ['text/*'],
       },
     ],
+    './plugins/withShareDelivery.ts',
     [
       'expo-splash-screen',
       {

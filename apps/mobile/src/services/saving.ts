@@ -42,7 +42,7 @@ export async function saveAddress(url: string, source: SaveSource): Promise<Save
 export async function saveSharedText(text: string): Promise<void> {
   const url = findWebAddress(text);
   const { share, visible } = useShareStore.getState();
-  // iOS can hand one share over twice: once for its link, and once for the app coming to the front.
+  // A phone can hand one share over twice: as it arrives, and as the app comes to the front.
   if (visible && share && share.url === url && share.outcome.kind !== 'refused') return;
   showShare({ url, outcome: { kind: url ? 'saving' : 'noLink' } });
   if (url) showShare({ url, outcome: await saveAddress(url, 'share') });

@@ -48,7 +48,7 @@ export const shareSheet = {
   },
   bringToFrontWith(text: string) {
     if (Platform.OS === 'android') announce(text);
-    else shareSheet.launchWith(text);
+    shareSheet.launchWith(text);
     shareSheet.returnToApp();
   },
 };
