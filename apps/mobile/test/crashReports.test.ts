@@ -4,7 +4,7 @@ import { anonymize } from '../src/services/crashReports/anonymize';
 
 const privateText = 'No audio for "Why bread goes stale" at https://news.example/bread?id=7 for listener@example.com';
 
-function launch({ configured = true, linked = true } = {}) {
+function launch({ configured = true, linked = true, entry = '../src/services/crashReports/start' } = {}) {
   const firebase = { loaded: false, recorded: [], crashes: [] };
   jest.resetModules();
   jest.doMock('expo-constants', () => ({ expoConfig: { extra: { crashReports: configured } } }));
@@ -16,8 +16,9 @@ function launch({ configured = true, linked = true } = {}) {
       recordError: (_, error) => firebase.recorded.push(error),
     };
   });
-  const { startCrashReports, reportError } = require('../src/services/crashReports');
-  startCrashReports();
+  global.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
+  require(entry);
+  const { reportError } = require('../src/services/crashReports');
   return { firebase, reportError };
 }
 
@@ -46,6 +47,21 @@ describe('crash reports', () => {
     const { firebase } = launch();
     ErrorUtils.getGlobalHandler()(new RangeError(privateText), false);
     expect(firebase).toMatchObject({ crashes: [], recorded: [new Error('RangeError')] });
+  });
+
+  test('log a rejection that nothing handled', () => {
+    const { firebase } = launch();
+    const [{ onUnhandled }] = HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+    onUnhandled(1, new RangeError(privateText));
+    expect(firebase).toMatchObject({ crashes: [], recorded: [new Error('RangeError')] });
+  });
+
+  test("log an error that is caught while the app's modules load", () => {
+    jest.doMock('../App', () => {
+      require('../src/services/crashReports').reportError(new RangeError(privateText));
+      return { App: () => null };
+    });
+    expect(launch({ entry: '../index' }).firebase.recorded).toEqual([new Error('RangeError')]);
   });
 
   test('leave Firebase unloaded in a build without its configuration', () => {

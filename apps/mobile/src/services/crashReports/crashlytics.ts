@@ -2,9 +2,16 @@ import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 import { anonymize } from './anonymize';
 
+interface RejectionTracking {
+  allRejections: boolean;
+  onUnhandled: (id: number, reason: unknown) => void;
+}
+
+declare const HermesInternal: { enablePromiseRejectionTracker: (tracking: RejectionTracking) => void };
+
 let record: ((error: Error) => void) | undefined;
 
-/** Call once, before anything renders. Does nothing in a build without Firebase's configuration. */
+/** Call once, before the rest of the app loads. Does nothing in a build without Firebase's configuration. */
 export function startCrashReports(): void {
   if (!Constants.expoConfig?.extra?.crashReports) return;
   try {
@@ -19,6 +26,12 @@ export function startCrashReports(): void {
       if (!isFatal) return reportError(error);
       showToDeveloper(error);
       crashWith(anonymize(error), isFatal);
+    });
+
+    // Crashlytics watches only a Promise polyfill, which Hermes does not use.
+    HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, reason) => reportError(reason),
     });
   } catch (error) {
     showToDeveloper(error);

@@ -1,1 +1,1 @@
-export { reportError, startCrashReports } from './crashlytics';
+export { reportError } from './crashlytics';
