@@ -27,6 +27,7 @@ it.each([
   'https://archive.example/2020/https://example.com/story',
 ])('keeps %s whole', (address) => {
   expect(findWebAddress(`See ${address}, soon`)).toBe(new URL(address).href);
+  expect(findWebAddress(`See ${address.replace('https://', '')}, soon`)).toBe(new URL(address).href);
 });
 
 it.each([
@@ -35,6 +36,7 @@ it.each([
   'https://example.com/春（季节）、一',
 ])('keeps the punctuation of %s when it is shared alone', (address) => {
   expect(findWebAddress(` ${address}\n`)).toBe(new URL(address).href);
+  expect(findWebAddress(address.replace('https://', ''))).toBe(new URL(address).href);
 });
 
 it.each([

@@ -27,13 +27,17 @@ interface Candidate {
   doubt: number;
 }
 
-function toCandidate(run: string): Candidate | undefined {
-  const schemeAt = run.search(/https?:\/\//i);
-  if (schemeAt >= 0) return { address: trimProse(run.slice(schemeAt)), doubt: 0 };
-  const bare = trimProse(run.replace(/^[([{'‘]+/, ''));
-  const host = bareHost.exec(bare)?.groups;
+function withScheme(text: string): Candidate | undefined {
+  if (/^https?:\/\//i.test(text)) return { address: text, doubt: 0 };
+  const host = bareHost.exec(text)?.groups;
   if (!host) return undefined;
-  return { address: `${host.local ? 'http' : 'https'}://${bare}`, doubt: host.rest || /^www\./i.test(bare) ? 1 : 2 };
+  return { address: `${host.local ? 'http' : 'https'}://${text}`, doubt: host.rest || /^www\./i.test(text) ? 1 : 2 };
+}
+
+/** An address at the start of a run comes first, since its path may hold another, as an archive's does. */
+function toCandidate(run: string): Candidate | undefined {
+  const fromScheme = /https?:\/\/.*/i.exec(run)?.[0] ?? '';
+  return withScheme(trimProse(run.replace(/^[([{'‘]+/, ''))) ?? withScheme(trimProse(fromScheme));
 }
 
 function toHref(address: string): string | undefined {
@@ -48,9 +52,9 @@ function toHref(address: string): string | undefined {
 /** The first web address in typed or shared text, with its scheme. */
 export function findWebAddress(text: string): string | undefined {
   const visible = text.slice(0, MAX_SEARCHED_CHARACTERS).replace(invisibleMarks, '').trim();
-  // With no sentence around it, all its punctuation is its own, as in /wiki/Washington,_D.C.
-  const whole = /^https?:\/\/[^\s/]+\/\S*$/i.test(visible) ? toHref(visible) : undefined;
-  if (whole) return whole;
+  // With no sentence around it, a path's punctuation is its own, as in /wiki/Washington,_D.C.
+  const whole = !/\s/.test(visible) && /[^/:]\//.test(visible) ? withScheme(visible) : undefined;
+  if (whole) return toHref(whole.address);
 
   const runs = visible.match(addressRun) ?? [];
   return runs

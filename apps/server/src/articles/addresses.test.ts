@@ -20,6 +20,16 @@ it.each([
   expect(addressKey(address)).not.toBe(addressKey(story));
 });
 
+it('tells apart queries in a legacy encoding, but not the case of their escapes', () => {
+  const keyOf = (title) => addressKey(`https://example.com/?title=${title}`);
+  expect(keyOf('%D6%D0%CE%C4')).not.toBe(keyOf('%C8%D5%CE%C4'));
+  expect(keyOf('%D6%D0%CE%C4')).toBe(keyOf('%d6%d0%ce%c4'));
+});
+
+it('matches a home page with and without trackers', () => {
+  expect(addressKey('https://example.com/?utm_source=mail#top')).toBe(addressKey('https://example.com'));
+});
+
 it('shows an address as people write it', () => {
   expect(readableAddress(new URL('https://www.пример.example/статья%00/?key=1').href)).toBe('пример.example/статья');
 });

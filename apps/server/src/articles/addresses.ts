@@ -1,6 +1,5 @@
 import { unescape } from 'node:querystring';
 import { domainToUnicode } from 'node:url';
-import normalizeUrl from 'normalize-url';
 import { digest } from '../platform/digests';
 
 const trackingParameters = [
@@ -11,16 +10,23 @@ const trackingParameters = [
   /^(ref_src|ref_url|cmpid|intcmp|icid|ncid|ocid|smid|smtyp|xtor|s_cid|sr_share|ck_subscriber_id|guccounter|guce_referrer\w*)$/i,
 ];
 
+function isTracker(pair: string): boolean {
+  const [name = ''] = pair.split('=');
+  return trackingParameters.some((pattern) => pattern.test(name));
+}
+
 /** An address without tracking parameters, fragment, credentials or upper case in the host. */
 export function plainAddress(address: string): string {
-  return normalizeUrl(address, {
-    removeQueryParameters: trackingParameters,
-    // A fragment that is a path, as in example.com/#/story, picks the page.
-    stripHash: !/#!?\//.test(address),
-    stripWWW: false,
-    removeTrailingSlash: false,
-    removeSingleSlash: false,
-  });
+  const { origin, pathname, search, hash } = new URL(address);
+  // The pairs stay encoded, since decoding would make all text in a legacy encoding look alike.
+  const pairs = search
+    .slice(1)
+    .split('&')
+    .filter((pair) => pair && !isTracker(pair));
+  const query = pairs.length > 0 ? `?${pairs.sort().join('&')}` : '';
+  // A fragment that is a path, as in example.com/#/story, picks the page.
+  const route = /^#!?\/./.test(hash) ? hash : '';
+  return (origin + pathname + query + route).replace(/%[\da-f]{2}/gi, (escape) => escape.toUpperCase());
 }
 
 /** Equal for addresses that are certainly the same page, and short enough to index. */
