@@ -1,7 +1,7 @@
 import { eraseAccount } from './accounts/accountDeletion';
 import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetExpiredCodes } from './accounts/signInCodes';
-import { failArticle, readArticle } from './articles/readArticleJob';
+import { giveUpArticle, readArticle } from './articles/readArticleJob';
 import { failAudio } from './audio/discardAudio';
 import { speakAudio } from './audio/recording/speakAudioJob';
 import type { PageReader } from './extraction/pageReading';
@@ -21,10 +21,10 @@ export async function startWorker(services: Services, reader: PageReader, speech
   await publishVoices(db, speech.voices());
 
   await jobs.work('read-article', (job, signal) => readArticle(services, reader, job, signal).catch(unlessGone));
-  await jobs.work('give-up-article', (job) => failArticle(services, job, 'INTERRUPTED').catch(unlessGone));
+  await jobs.work('give-up-article', (job) => giveUpArticle(services, job).catch(unlessGone));
   await jobs.work('speak-audio', (job, signal) => speakAudio(services, speech, job, signal).catch(unlessGone));
   await jobs.work('give-up-audio', (job) => failAudio(services, job, 'INTERRUPTED').catch(unlessGone));
-  await jobs.work('speak-preview', ({ voiceId }) => speakPreview(services, speech, voiceId));
+  await jobs.work('speak-preview', ({ voiceId }, signal) => speakPreview(services, speech, voiceId, signal));
   await jobs.work('remove-files', ({ folder }) => files.removeFolder(folder));
   await jobs.work('erase-account', ({ userId }) => eraseAccount(services, userId));
   await jobs.work('forget-expired', async () => {

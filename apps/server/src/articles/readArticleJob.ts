@@ -2,7 +2,7 @@ import { Refusal, type ErrorCode } from '@earmark/contract';
 import { eq } from 'drizzle-orm';
 import { orderAudio } from '../audio/orderAudio';
 import type { PageReader, ReadPage } from '../extraction/pageReading';
-import { changeAccount, isGone, type AccountChange } from '../platform/accountChange';
+import { changeAccount, type AccountChange } from '../platform/accountChange';
 import { firstOrNotFound } from '../platform/database/database';
 import type { ArticleJob } from '../platform/jobs/jobKinds';
 import { articleAddresses, articleTexts, type ArticleRow } from '../platform/schema';
@@ -41,19 +41,29 @@ async function keepPage(change: AccountChange, articleId: string, page: ReadPage
   });
 }
 
+async function fail(change: AccountChange, article: ArticleRow, errorCode: ErrorCode): Promise<void> {
+  await updateArticle(change, article.id, { state: 'failed', errorCode });
+}
+
 /** A refusal, such as for quota, fails the article without undoing the text that was kept with it. */
 async function startSpeaking(change: AccountChange, article: ArticleRow): Promise<void> {
   try {
     await orderAudio(change, article, await defaultVoiceId(change, article.language));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await updateArticle(change, article.id, { state: 'failed', errorCode: error.code });
+    await fail(change, article, error.code);
   }
 }
 
-export async function failArticle(services: Services, job: ArticleJob, errorCode: ErrorCode): Promise<void> {
-  services.log.info({ ...job, code: errorCode }, 'article failed');
-  await whileUnread(services, job, (change, { id }) => updateArticle(change, id, { state: 'failed', errorCode }));
+async function conclude(change: AccountChange, article: ArticleRow, outcome: ReadPage | Refusal): Promise<void> {
+  if (outcome instanceof Refusal) return fail(change, article, outcome.code);
+  const originalId = await findOriginal(change, article, outcome);
+  if (originalId) return mergeInto(change, article, originalId);
+  return startSpeaking(change, await keepPage(change, article.id, outcome));
+}
+
+async function storedText({ tx }: AccountChange, { id }: ArticleRow): Promise<typeof articleTexts.$inferSelect> {
+  return firstOrNotFound(await tx.select().from(articleTexts).where(eq(articleTexts.articleId, id)));
 }
 
 export async function readArticle(
@@ -63,24 +73,25 @@ export async function readArticle(
   signal: AbortSignal,
 ): Promise<void> {
   const source = await whileUnread(services, job, async (change, article) => {
-    const { ssml, postedHtml } = firstOrNotFound(
-      await change.tx.select().from(articleTexts).where(eq(articleTexts.articleId, article.id)),
-    );
+    const { ssml, postedHtml } = await storedText(change, article);
     if (ssml) return startSpeaking(change, article);
     await updateArticle(change, article.id, { state: 'extracting' });
-    return { url: article.url, html: postedHtml ?? undefined };
+    return { url: article.url, postedHtml };
   });
   if (!source) return;
 
-  try {
-    const page = await reader.read({ ...source, signal });
-    await whileUnread(services, job, async (change, article) => {
-      const originalId = await findOriginal(change, article, page);
-      if (originalId) await mergeInto(change, article, originalId);
-      else await startSpeaking(change, await keepPage(change, article.id, page));
-    });
-  } catch (error) {
-    if (signal.aborted || isGone(error) || !(error instanceof Refusal)) throw error;
-    await failArticle(services, job, error.code);
-  }
+  const { url, postedHtml } = source;
+  const outcome = await reader.read({ url, html: postedHtml ?? undefined, signal }).catch((error: unknown) => {
+    if (signal.aborted || !(error instanceof Refusal)) throw error;
+    services.log.info({ ...job, code: error.code }, 'page refused');
+    return error;
+  });
+  await whileUnread(services, job, async (change, article) => {
+    // HTML that was posted in the meantime has a job of its own.
+    if ((await storedText(change, article)).postedHtml === postedHtml) await conclude(change, article, outcome);
+  });
+}
+
+export async function giveUpArticle(services: Services, job: ArticleJob): Promise<void> {
+  await whileUnread(services, job, (change, article) => fail(change, article, 'INTERRUPTED'));
 }

@@ -7,19 +7,21 @@ import { articleAddresses, articles, articleTexts, type ArticleRow } from '../pl
 import { addressKey, plainAddress, readableAddress } from './addresses';
 import { inPlaylistOf, nextRevision, updateArticle } from './articleRows';
 
-export async function retryIfFailed(change: AccountChange, article: ArticleRow): Promise<ArticleRow> {
-  if (article.state !== 'failed') return article;
-  await change.jobs.send(change.tx, 'read-article', { userId: article.userId, articleId: article.id });
-  return updateArticle(change, article.id, { state: 'queued', errorCode: null });
+async function queueAgain(change: AccountChange, articleId: string): Promise<ArticleRow> {
+  await change.jobs.send(change.tx, 'read-article', { userId: change.user.id, articleId });
+  return updateArticle(change, articleId, { state: 'queued', errorCode: null });
 }
 
-/** Saving a known article moves it to the top, and gives a failed one another try. */
+export async function retryIfFailed(change: AccountChange, article: ArticleRow): Promise<ArticleRow> {
+  return article.state === 'failed' ? queueAgain(change, article.id) : article;
+}
+
+/** Moves a known article to the top and retries a failed one. Until it has audio, posted HTML replaces its page. */
 export async function saveAgain(change: AccountChange, articleId: string, postedHtml?: string): Promise<ArticleRow> {
   const article = await updateArticle(change, articleId, { savedAt: change.now });
-  const unread = article.wordCount === 0;
-  if (postedHtml && unread)
-    await change.tx.update(articleTexts).set({ postedHtml }).where(eq(articleTexts.articleId, articleId));
-  return retryIfFailed(change, article);
+  if (!postedHtml || article.audioId) return retryIfFailed(change, article);
+  await change.tx.update(articleTexts).set({ postedHtml, ssml: '' }).where(eq(articleTexts.articleId, articleId));
+  return queueAgain(change, articleId);
 }
 
 async function saveNew(change: AccountChange, { url, source, html }: SaveRequest): Promise<ArticleRow> {

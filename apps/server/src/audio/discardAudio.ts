@@ -26,11 +26,11 @@ export async function discardAudio(
 /** Gives the minutes back. The article returns to an earlier voice if it has one, and fails if not. */
 export async function failAudio(
   services: Services,
-  { userId, audioId }: AudioJob,
+  { userId, audioId, replacesId, take }: AudioJob & { take?: number },
   errorCode: ErrorCode,
 ): Promise<void> {
   await changeAccount(services, userId, async (change) => {
-    const audio = await findAudio(change.tx, { id: audioId });
+    const audio = await findAudio(change.tx, { id: audioId, take });
     if (isComplete(audio)) return;
     await discardAudio(change, audio, { owedSec: 0 });
 
@@ -41,7 +41,7 @@ export async function failAudio(
       .from(audios)
       .where(eq(audios.articleId, article.id))
       .orderBy(desc(audios.createdAt));
-    const earlier = others.find(isComplete) ?? others[0];
+    const earlier = others.find(({ id }) => id === replacesId) ?? others[0];
     if (earlier) await makeCurrent(change, earlier);
     else await updateArticle(change, article.id, { state: 'failed', errorCode, audioId: null });
   });

@@ -27,7 +27,7 @@ export async function orderAudio(change: AccountChange, article: ArticleRow, voi
       .values({ userId: user.id, articleId: article.id, voiceId, expectedSec, createdAt: now, ...charge })
       .returning(),
   );
-  await jobs.send(tx, 'speak-audio', { userId: user.id, audioId: audio.id });
+  await jobs.send(tx, 'speak-audio', { userId: user.id, audioId: audio.id, replacesId: article.audioId });
   return makeCurrent(change, audio);
 }
 

@@ -31,7 +31,8 @@ export async function loadPlan(db: Database, userId: string, now: Date): Promise
   const trialAvailable = !subscription?.trialEndsAt;
 
   if (subscription && status !== 'none') {
-    const { tier, periodStart, periodEnd } = subscription;
+    const { tier, periodStart } = subscription;
+    const periodEnd = shifted(subscription.periodEnd, status === 'past_due' ? GRACE_MS : 0);
     return { tier, status, limits: tierLimits[tier], periodStart, periodEnd, trialAvailable };
   }
   const monthStart = (ahead: number): Date => new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + ahead));

@@ -27,6 +27,15 @@ import { statusRoutes } from './statusRoutes';
 const openRoutes = [statusRoutes, signInRoutes, providerRoutes, mediaRoutes, previewRoutes];
 const signedInRoutes = [accountRoutes, articleRoutes, audioRoutes, voiceRoutes, billingRoutes];
 
+/** Many clients label every call as JSON, those without a body too. */
+function acceptEmptyJson(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) => {
+    if (body) void parseJson(request, body, done);
+    else done(null);
+  });
+}
+
 export async function buildApi(services: Services): Promise<Api> {
   const { settings } = services;
   const loggerInstance: FastifyBaseLogger = services.log;
@@ -39,6 +48,7 @@ export async function buildApi(services: Services): Promise<Api> {
 
   api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerWithRefusal);
+  acceptEmptyJson(api);
   api.decorateRequest('user');
   api.addHook('onRoute', ({ schema }) => {
     if (schema?.response) schema.response = { ...schema.response, default: refusalSchema.describe('A refusal') };

@@ -4,6 +4,7 @@ import { firstOrNotFound } from '../platform/database/database';
 import { pollUntil } from '../platform/pollUntil';
 import { voices } from '../platform/schema';
 import type { Services } from '../platform/services';
+import { unlessAborted } from '../speech/recording/unlessAborted';
 import type { SpeechService } from '../speech/speechService';
 
 /** A first preview may have to wait for its model to download. */
@@ -22,7 +23,12 @@ export async function loadPreview({ db, jobs }: Services, voiceId: string): Prom
   return spoken;
 }
 
-export async function speakPreview({ db }: Services, speech: SpeechService, voiceId: string): Promise<void> {
-  const preview = await speech.preview(voiceId);
+export async function speakPreview(
+  { db }: Services,
+  speech: SpeechService,
+  voiceId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const preview = await unlessAborted(speech.preview(voiceId), signal);
   await db.update(voices).set({ preview }).where(eq(voices.id, voiceId));
 }

@@ -21,6 +21,14 @@ it('says so when it has no checkout provider or mail server', async () => {
   await expect(open.post('/auth/code', { email })).rejects.toThrow('MAIL_UNAVAILABLE');
 });
 
+it('takes a call that is labelled as JSON and has no body, and names broken JSON', async () => {
+  const { token } = await server.listener();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  const broken = await fetch(`${server.origin}/articles`, { method: 'POST', headers, body: '{' });
+  expect(await broken.json()).toEqual({ code: 'INVALID_REQUEST', message: expect.stringContaining('not valid JSON') });
+  expect((await fetch(`${server.origin}/auth/session`, { method: 'DELETE', headers })).status).toBe(204);
+});
+
 describe('rate limits', () => {
   it("count all of an account's sessions together, and no other account's", async () => {
     const phone = await server.listener();
@@ -63,6 +71,23 @@ describe('when storage fails', () => {
       await expect.poll(() => server.filesOf(listener)).toEqual([`${audio.id}/1/whole.mp3`]);
     },
   );
+
+  it('because the article was deleted as its file was written, nothing is left behind', async () => {
+    const { files } = server.services;
+    const { write } = files;
+    const listener = await server.listener();
+    const { id } = await listener.api.post('/articles', { url: server.site.publish().url });
+    await new Promise((resolve) => {
+      const failing = vi.spyOn(files, 'write').mockImplementation(async (path, content) => {
+        if (!path.includes('whole')) return write(path, content);
+        failing.mockRestore();
+        await listener.api.delete(`/articles/${id}`);
+        await vi.waitUntil(async () => (await server.filesOf(listener)).length === 0, 60_000);
+        await write(path, content).finally(resolve);
+      });
+    });
+    await expect.poll(() => server.filesOf(listener)).toEqual([]);
+  });
 
   it('on a deletion, the files go once it works again', async () => {
     const listener = await server.listener();

@@ -85,6 +85,20 @@ describe('posted HTML', () => {
     expect(await other.save(membersOnly)).toMatchObject({ state: 'failed', text: '' });
   });
 
+  it('wins over a fetch that is still under way', async () => {
+    const listener = await server.listener();
+    const { html, title } = writeArticle();
+    let heldReply;
+    const url = site.serve((_, response) => (heldReply = response));
+    const { id } = await listener.api.post('/articles', { url });
+    await expect.poll(() => heldReply).toBeDefined();
+
+    await listener.api.post('/articles', { url, html });
+    heldReply.writeHead(403).end();
+
+    expect(await listener.settled(id)).toMatchObject({ state: 'ready', title });
+  });
+
   it('is refused past the size limit', async () => {
     const listener = await server.listener();
     const oversized = { url: membersOnly, html: 'é'.repeat(MAX_PAGE_BYTES / 2 + 1) };

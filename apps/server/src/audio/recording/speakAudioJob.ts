@@ -36,15 +36,15 @@ export async function speakAudio(
   let take: Take | undefined;
   try {
     take = await beginTake(services, job);
-    if (take) await record(services, speech, take, signal);
+    if (!take) return;
+    await record(services, speech, take, signal).catch((error: unknown) => {
+      if (signal.aborted || isGone(error) || !(error instanceof Refusal)) throw error;
+      services.log.error({ ...job, code: error.code, err: error }, 'audio failed');
+      return failAudio(services, { ...job, take: take?.audio.take }, error.code);
+    });
   } catch (error) {
-    if (isGone(error)) {
-      // A part may have been written after the deletion's own clean-up.
-      await services.files.removeFolder(take ? takeFolder(take.audio) : audioFolder({ ...job, id: job.audioId }));
-      return;
-    }
-    if (signal.aborted || !(error instanceof Refusal)) throw error;
-    services.log.error({ ...job, code: error.code, err: error }, 'audio failed');
-    await failAudio(services, job, error.code);
+    if (!isGone(error)) throw error;
+    // A file may have been written after the deletion's own clean-up.
+    await services.files.removeFolder(take ? takeFolder(take.audio) : audioFolder({ ...job, id: job.audioId }));
   }
 }

@@ -18,7 +18,8 @@ async function migrateAlone(connectionString: string): Promise<void> {
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<OpenDatabase> {
   await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString });
+  // Without the timeout, a machine that vanishes in a transaction keeps an account locked for hours.
+  const pool = new pg.Pool({ connectionString, idle_in_transaction_session_timeout: 15_000 });
   // A lost connection ends the process unless both the pool and a client in use have a listener.
   const logLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', logLoss).on('connect', (client) => client.on('error', logLoss));

@@ -25,6 +25,7 @@ export function createS3Store(settings: Settings): FileStore {
     // Every listener holds a connection while their player reads, so the default of 50 would run out.
     requestHandler: {
       connectionTimeout: 10_000,
+      socketTimeout: 60_000,
       httpAgent: { maxSockets: Infinity },
       httpsAgent: { maxSockets: Infinity },
     },

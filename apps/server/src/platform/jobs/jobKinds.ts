@@ -8,6 +8,8 @@ export interface ArticleJob {
 export interface AudioJob {
   userId: string;
   audioId: string;
+  /** The audio that the article returns to if this one fails. */
+  replacesId: string | null;
 }
 
 /** Jobs carry ids alone, so that the queue holds none of a listener's text. */
@@ -44,7 +46,7 @@ export const jobKinds: Record<JobName, JobKind> = {
   'speak-audio': {
     atOnce: 100,
     perAccount: 24,
-    queue: { retryLimit: 3, deadLetter: 'give-up-audio', expireInSeconds: LONGEST_RECORDING_SEC },
+    queue: { retryLimit: 7, deadLetter: 'give-up-audio', expireInSeconds: LONGEST_RECORDING_SEC },
   },
   'speak-preview': { atOnce: 4, queue: { retryLimit: 0, policy: 'exclusive' } },
   'remove-files': { atOnce: 2, queue: persistent },
