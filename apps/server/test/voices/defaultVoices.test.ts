@@ -10,6 +10,7 @@ import { startSpeech } from '../../src/speech/startSpeech';
 import { hear, orderOf, paragraph } from '../support/recordings';
 import { compareWithOriginal, runLengthsWhenStretched } from '../support/rewrittenModels';
 import { findPauses, loudnessDb, peakOf } from '../support/sound';
+import { expectSoundPair } from '../support/voiceProof';
 
 const settings = { ...parseSpeechSettings(process.env), SPEECH_PROCESSES: 2 };
 const log = pino({ level: 'warn' });
@@ -19,6 +20,8 @@ afterAll(() => Promise.all([speech.close(), library.close()]));
 
 const SENTENCE = 'We sat in the cabin and watched the harbour lights slide behind the headland.';
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
+
+it('the default voices are clearly female and male', () => expectSoundPair(speech, 'en'));
 
 describe.each(['en_US-ljspeech-medium', 'en_US-john-medium'])('%s', (voiceId) => {
   /** The model draws its timing at random, so lengths and levels are the mean of several readings. */

@@ -28,10 +28,10 @@ const nst = { licence: 'CC0', recordings: 'the NST Swedish recordings (Språkban
  */
 export const piperModels: PiperModel[] = [
   { key: 'en_US-ljspeech-medium', ...ljSpeech, speakers: [female('Linda', { rate: 0.92 })] },
-  { key: 'en_US-john-medium', ...libriVox, speakers: [male('John', { rate: 0.94 })] },
-  { key: 'en_GB-cori-high', ...libriVox, speakers: [female('Cori', { rate: 0.8 })] },
-  { key: 'en_US-kristin-medium', ...libriVox, speakers: [female('Kristin', { rate: 0.86 })] },
-  { key: 'en_US-norman-medium', ...libriVox, speakers: [male('Norman', { rate: 0.78 })] },
+  { key: 'en_US-john-medium', ...libriVox, speakers: [male('John', { rate: 0.88 })] },
+  { key: 'en_GB-cori-high', ...libriVox, speakers: [female('Cori', { rate: 0.78 })] },
+  { key: 'en_US-kristin-medium', ...libriVox, speakers: [female('Kristin', { rate: 0.79 })] },
+  { key: 'en_US-norman-medium', ...libriVox, speakers: [male('Norman', { rate: 0.75 })] },
   { key: 'en_GB-alba-medium', ...alba, base: 'hifi_tts_92', speakers: [female('Alba', { accent: 'Scottish' })] },
   { key: 'en_GB-jenny_dioco-medium', ...jenny, base: 'hifi_tts_92', speakers: [female('Jenny', { accent: 'Irish' })] },
   { key: 'en_US-kathleen-medium', ...rhasspy, base: 'hifi_tts_92', speakers: [female('Kathleen')] },

@@ -24,6 +24,15 @@ async function readStyle(path: string, symbolCount: number): Promise<Float32Arra
   return styles.slice((symbolCount - 1) * STYLE_SIZE, symbolCount * STYLE_SIZE);
 }
 
+/** The mean of the styles of one or more speakers, joined by "+". */
+async function blendStyles(folder: string, speakers: string, symbolCount: number): Promise<Float32Array> {
+  const paths = speakers.split('+').map((speaker) => join(folder, `voices/${speaker}.bin`));
+  const styles = await Promise.all(paths.map((path) => readStyle(path, symbolCount)));
+  return new Float32Array(STYLE_SIZE).map(
+    (_, index) => styles.reduce((sum, style) => sum + (style[index] ?? 0), 0) / styles.length,
+  );
+}
+
 export function kokoroInputs(ids: number[], style: Float32Array, rate: number): Tensors {
   return {
     input_ids: integerTensor(ids, [1, ids.length]),
@@ -48,6 +57,6 @@ export async function loadKokoro(folder: string): Promise<Engine> {
       return pieces.map((piece) => [0, ...Array.from(piece, (symbol) => vocab[symbol] ?? 0), 0]);
     },
     inputsFor: async (ids, { speaker, rate }) =>
-      kokoroInputs(ids, await readStyle(join(folder, `voices/${speaker}.bin`), ids.length - 2), rate),
+      kokoroInputs(ids, await blendStyles(folder, speaker, ids.length - 2), rate),
   });
 }
