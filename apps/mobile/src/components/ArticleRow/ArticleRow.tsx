@@ -86,6 +86,7 @@ export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPre
         </Pressable>
         {state === 'failed' && (
           <RowFailure
+            key={id}
             code={article.errorCode ?? 'SERVER_ERROR'}
             message={article.error ?? errorMessages.SERVER_ERROR}
             onRetry={() => retryArticle(id)}
