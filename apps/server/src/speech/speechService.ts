@@ -7,7 +7,7 @@ export interface RecordingOrder {
   /** Cores are shared fairly between accounts. */
   accountId: string;
   /** This much of the beginning goes ahead of the remainder of all other recordings. */
-  openingSec: number;
+  openingSec: (pace: number) => number;
   signal: AbortSignal;
 }
 

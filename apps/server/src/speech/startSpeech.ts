@@ -35,7 +35,7 @@ async function recordPreview(recorder: Recorder, { id, language }: CheckedVoice)
     voiceId: id,
     utterances: readSsml(ssml),
     accountId: 'previews',
-    openingSec: Infinity,
+    openingSec: () => Infinity,
     signal: new AbortController().signal,
   });
   const parts: Uint8Array[] = [];

@@ -18,7 +18,14 @@ export const paragraph = (text: string, bold: TextBlock['bold'] = []): TextBlock
 
 export function orderOf(voiceId: string, blocks: TextBlock[], changes: Partial<RecordingOrder> = {}): RecordingOrder {
   const utterances = readSsml(writeSsml({ title: '', blocks, language: 'en' }));
-  return { voiceId, utterances, accountId: 'ann', openingSec: 4, signal: new AbortController().signal, ...changes };
+  return {
+    voiceId,
+    utterances,
+    accountId: 'ann',
+    openingSec: () => 4,
+    signal: new AbortController().signal,
+    ...changes,
+  };
 }
 
 /** Takes a recording to its end and decodes it. */

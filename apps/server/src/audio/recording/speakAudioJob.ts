@@ -1,4 +1,4 @@
-import { minimumLeadSec, Refusal, SEGMENT_SEC } from '@earmark/contract';
+import { minimumLeadSec, Refusal, reloadIntervalSec, SEGMENT_SEC } from '@earmark/contract';
 import { readSsml } from '../../narration/readSsml';
 import { isGone } from '../../platform/accountChange';
 import type { AudioJob } from '../../platform/jobs/jobKinds';
@@ -16,8 +16,10 @@ const OPENING_MARGIN_SEC = 0.3;
 async function record(services: Services, speech: SpeechService, take: Take, signal: AbortSignal): Promise<void> {
   const { voiceId, userId: accountId, expectedSec } = take.audio;
   const utterances = readSsml(take.ssml);
-  const openingSegments = Math.ceil(minimumLeadSec(SEGMENT_SEC, take.listenerSpeed) / SEGMENT_SEC);
-  const openingSec = openingSegments * SEGMENT_SEC + OPENING_MARGIN_SEC;
+  const openingSec = (pace: number): number => {
+    const segments = Math.ceil(minimumLeadSec(reloadIntervalSec(pace), take.listenerSpeed) / SEGMENT_SEC);
+    return segments * SEGMENT_SEC + OPENING_MARGIN_SEC;
+  };
   const places = utterances.map(({ place }) => place);
 
   const growing = new GrowingAudio(services, take, new LengthForecast(places, expectedSec));

@@ -12,9 +12,14 @@ import { unlessAborted } from './unlessAborted';
 /** Enough to keep every core busy behind one long sentence. It is all the sound that a recording holds in memory. */
 const PHRASES_AHEAD_PER_PROCESS = 4;
 
+interface OpenRecording extends RecordingOrder {
+  /** When the quickest listener would reach the end of what has been spoken. */
+  reachedSec: number;
+}
+
 /** Turns orders into MP3, speaking only as far ahead as their reader takes it. */
 export class Recorder {
-  private readonly open = new Set<RecordingOrder>();
+  private readonly open = new Set<OpenRecording>();
 
   constructor(
     private readonly pool: SpeechPool,
@@ -25,7 +30,7 @@ export class Recorder {
   async *record(order: RecordingOrder): AsyncGenerator<RecordedStretch> {
     const ended = new AbortController();
     const end = (): void => ended.abort();
-    const ownOrder = { ...order, signal: ended.signal };
+    const ownOrder = { ...order, signal: ended.signal, reachedSec: Infinity };
     setMaxListeners(Infinity, ended.signal);
     order.signal.throwIfAborted();
     order.signal.addEventListener('abort', end);
@@ -42,23 +47,35 @@ export class Recorder {
     }
   }
 
-  private async *speakAndEncode(order: RecordingOrder): AsyncGenerator<RecordedStretch> {
-    const { voiceId, utterances, accountId, openingSec, signal } = order;
+  private async *speakAndEncode(order: OpenRecording): AsyncGenerator<RecordedStretch> {
+    const { voiceId, utterances, accountId, signal } = order;
     const voice = await unlessAborted(this.voices.open(voiceId), signal);
-    const startedSec = performance.now() / 1000;
+    const pace = (): number => this.pool.paceOf(voice.recipe.model) * this.shareOfCores(accountId);
+    const openingSec = order.openingSec(pace());
+    // A slow voice falls behind the clock. Starting level with it shares the cores, where starting now would wait.
+    const startedSec = Math.min(
+      performance.now() / 1000,
+      ...this.openOf(accountId).map(({ reachedSec }) => reachedSec),
+    );
     const phrases = planPhrases(utterances, openingSec);
     const spoken = lookAhead(phrases, this.pool.size * PHRASES_AHEAD_PER_PROCESS, signal, async (phrase) => {
       const request = { runs: phrase.runs, urgent: phrase.earliestSec < openingSec };
       const dueSec = startedSec + (request.urgent ? 0 : phrase.earliestSec / MAX_SPEED);
-      return { phrase, ...(await this.voices.speak(voice, request, { accountId, dueSec, signal })) };
+      const sound = await this.voices.speak(voice, request, { accountId, dueSec, signal });
+      order.reachedSec = dueSec;
+      return { phrase, ...sound };
     });
     for await (const stretch of tapePhrases(spoken, this.encoders)) {
-      yield { ...stretch, pace: this.pool.paceOf(voice.recipe.model) * this.shareOfCores(accountId) };
+      yield { ...stretch, pace: pace() };
     }
   }
 
   private shareOfCores(accountId: string): number {
     const accountIds = [...this.open].map((order) => order.accountId);
-    return 1 / new Set(accountIds).size / accountIds.filter((id) => id === accountId).length;
+    return 1 / new Set(accountIds).size / this.openOf(accountId).length;
+  }
+
+  private openOf(accountId: string): OpenRecording[] {
+    return [...this.open].filter((order) => order.accountId === accountId);
   }
 }
