@@ -5,6 +5,7 @@ const patience = { testTimeout: 180_000, hookTimeout: 180_000, expect: { poll: {
 
 export default defineConfig({
   test: {
+    globalSetup: 'test/support/buildServer.ts',
     projects: [
       {
         test: {

@@ -5,7 +5,6 @@ import { build } from 'esbuild';
 await rm('dist', { recursive: true, force: true });
 
 await build({
-  // Threads and child processes are looked for beside their callers, so every file lands in one folder.
   entryPoints: ['src/main.ts', 'src/voicesCommand.ts', 'src/**/*Thread.ts', 'src/**/*Process.ts'],
   entryNames: '[name]',
   outdir: 'dist',

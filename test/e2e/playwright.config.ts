@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 
 export default defineConfig({
-  globalSetup: './support/startLauncher.ts',
+  globalSetup: ['../support/buildServer.ts', './support/startLauncher.ts'],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Speech needs the other cores.

@@ -1,6 +1,6 @@
 import { Refusal } from '@earmark/contract';
 import { Piscina } from 'piscina';
-import { siblingProgram } from '../platform/siblingProgram';
+import { programPath } from '../platform/programs';
 import { fetchPage } from './fetching/fetchPage';
 import { createGuardedAgent } from './fetching/guardedAgent';
 import { READING_DEADLINE_MS, READING_HEAP_MB } from './limits';
@@ -25,12 +25,11 @@ export function createPageReader({
   readingDeadlineMs = READING_DEADLINE_MS,
 }: PageReaderOptions): PageReader {
   const dispatcher = createGuardedAgent(allowedAddresses);
-  const { path, execArgv } = siblingProgram(import.meta.url, 'readingThread');
   // One thread stays warm. Starting another costs as much as reading dozens of pages, so only a slow page causes it.
   const inTurn = takeTurns(SLOW_PAGE_MS);
   const threads = new Piscina<ReadingTask, ReadingOutcome>({
-    filename: path,
-    execArgv,
+    filename: programPath('readingThread'),
+    execArgv: [],
     minThreads: 1,
     maxThreads: 3,
     idleTimeout: 5000,

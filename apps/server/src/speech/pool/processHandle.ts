@@ -1,5 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { siblingProgram } from '../../platform/siblingProgram';
+import { programPath } from '../../platform/programs';
 import { MODELS_PER_PROCESS, type Command, type Reply, type SpeechRequest, type Spoken } from './messages';
 
 /**
@@ -39,9 +39,8 @@ export class ProcessHandle {
   private watchdog: NodeJS.Timeout | undefined;
 
   constructor(private readonly limits: ProcessLimits) {
-    const { path, execArgv } = siblingProgram(import.meta.url, 'speechProcess');
-    this.child = fork(path, {
-      execArgv,
+    this.child = fork(programPath('speechProcess'), {
+      execArgv: [],
       env: { GLIBC_TUNABLES, ...process.env },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

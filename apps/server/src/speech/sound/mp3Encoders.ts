@@ -1,5 +1,5 @@
 import { Piscina } from 'piscina';
-import { siblingProgram } from '../../platform/siblingProgram';
+import { programPath } from '../../platform/programs';
 
 /** One continuous encode. Await each call before the next, and always end it. */
 export interface Mp3Encode {
@@ -13,8 +13,13 @@ export class Mp3Encoders {
   private begun = 0;
 
   constructor(threadCount: number) {
-    const { path, execArgv } = siblingProgram(import.meta.url, 'mp3Thread');
-    const options = { filename: path, execArgv, minThreads: 1, maxThreads: 1, idleTimeout: Infinity };
+    const options = {
+      filename: programPath('mp3Thread'),
+      execArgv: [],
+      minThreads: 1,
+      maxThreads: 1,
+      idleTimeout: Infinity,
+    };
     this.threads = Array.from({ length: threadCount }, () => new Piscina(options));
   }
 
