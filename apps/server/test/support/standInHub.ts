@@ -18,7 +18,13 @@ function describeFile(path: string, content: string | Uint8Array) {
 
 /** A model hub on loopback and an empty models folder, for the current test. Files are named `owner/repository/path`. */
 export async function startStandInHub(files: Record<string, string | Uint8Array>) {
-  const faults = { down: false, silent: false, garbles: false, ignoresRange: false, breaksAfterBytes: Infinity };
+  const faults = {
+    down: false,
+    answersAfter: Promise.resolve(),
+    garbles: false,
+    ignoresRange: false,
+    breaksAfterBytes: Infinity,
+  };
   const downloads: { name: string; from: number }[] = [];
 
   function list(repository: string, url: URL, response: ServerResponse) {
@@ -43,8 +49,8 @@ export async function startStandInHub(files: Record<string, string | Uint8Array>
     response.write(body.subarray(0, faults.breaksAfterBytes), () => response.socket?.end());
   }
 
-  const server = createServer((request, response) => {
-    if (faults.silent) return;
+  const server = createServer(async (request, response) => {
+    await faults.answersAfter;
     if (faults.down) return response.writeHead(503).end();
     const url = new URL(request.url ?? '', `http://${request.headers.host}`);
     const repository = /^\/api\/models\/(.+)\/tree\/main$/.exec(url.pathname)?.[1];

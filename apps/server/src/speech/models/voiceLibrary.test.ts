@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startStandInHub } from '../../../test/support/standInHub';
-import { openVoiceLibrary, VoiceLibrary } from './voiceLibrary';
+import { LONGEST_WAIT_FOR_HUB_MS, openVoiceLibrary, VoiceLibrary } from './voiceLibrary';
 
 const JOHN = 'en_US-john-medium';
 const MODEL = `rhasspy/piper-voices/en/en_US/john/medium/${JOHN}.onnx`;
@@ -59,12 +60,21 @@ describe('the voices on offer', () => {
     expect(neural(await open()).includes('de_DE-thorsten-medium')).toBe(offered);
   });
 
-  it('are the basic ones when the hub never answers', async () => {
+  it("are a slow hub's on a first start", async () => {
     const { hub } = await setUp();
-    hub.faults.silent = true;
+    hub.faults.answersAfter = pause(LONGEST_WAIT_FOR_HUB_MS + 200);
     const library = await openVoiceLibrary(hub.settings, { warn: vi.fn() });
     library.close();
-    expect(library.list().map(({ engine }) => engine)).toEqual(Array(56).fill('espeak'));
+    expect(neural(library)).toEqual([JOHN]);
+  });
+
+  it('are the installed ones when the hub never answers', async () => {
+    const { hub, open } = await setUp(kokoroFiles);
+    await (await open()).recipe(JOHN);
+    hub.faults.answersAfter = new Promise(() => undefined);
+    const library = await openVoiceLibrary(hub.settings, { warn: vi.fn() });
+    library.close();
+    expect(neural(library)).toEqual([JOHN]);
   });
 
   it('grow when a hub that was down comes back', async () => {

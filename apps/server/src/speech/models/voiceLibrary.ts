@@ -12,7 +12,7 @@ export interface HubLog {
   warn(details: { err: unknown; repository: string }, message: string): void;
 }
 
-const LONGEST_WAIT_FOR_HUB_MS = 3000;
+export const LONGEST_WAIT_FOR_HUB_MS = 3000;
 const voicesById = new Map(catalogue.map((voice) => [voice.details.id, voice]));
 const sources = catalogue.flatMap((voice) => voice.source ?? []);
 
@@ -111,9 +111,14 @@ export class VoiceLibrary {
   }
 }
 
-/** A slow hub holds up the start only briefly: its voices are announced as a change when it answers. */
+/**
+ * A first start waits for the hub, or its first articles would be spoken by eSpeak.
+ * Later a slow hub holds up the start only briefly, and its voices are announced as a change when it answers.
+ */
 export async function openVoiceLibrary(settings: SpeechSettings, log: HubLog): Promise<VoiceLibrary> {
   const library = new VoiceLibrary(settings, log);
-  await Promise.race([library.consultHub(), pause(LONGEST_WAIT_FOR_HUB_MS, undefined, { ref: false })]);
+  const hasModels = library.list().some(({ engine }) => engine !== 'espeak');
+  const consulted = library.consultHub();
+  await (hasModels ? Promise.race([consulted, pause(LONGEST_WAIT_FOR_HUB_MS, undefined, { ref: false })]) : consulted);
   return library;
 }
