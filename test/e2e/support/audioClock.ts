@@ -12,7 +12,7 @@ export function readClock(page: Page) {
 }
 
 /** Seconds of audio that pass in one real second. */
-export function measureSpeed(page: Page, windowMs = 2000) {
+function measureSpeed(page: Page, windowMs = 2000) {
   return page.locator(ARTICLE_AUDIO).evaluate(async (audio: HTMLAudioElement, ms) => {
     const start = { audioSec: audio.currentTime, ms: performance.now() };
     await new Promise((resolve) => setTimeout(resolve, ms));

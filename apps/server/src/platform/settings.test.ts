@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { parseSettings } from './settings';
 
 const required = {
@@ -17,6 +17,11 @@ it('has safe defaults, and takes blank values as unset', () => {
     FETCH_ALLOW: [],
     TRUSTED_PROXIES: [],
   });
+});
+
+it('starts no more speech processes than its memory can hold', () => {
+  vi.spyOn(process, 'constrainedMemory').mockReturnValueOnce(2 ** 31);
+  expect(parseSettings(required).SPEECH_PROCESSES).toBe(1);
 });
 
 it('names every missing setting at once', () => {

@@ -1,4 +1,4 @@
-import { availableParallelism, homedir } from 'node:os';
+import { availableParallelism, homedir, totalmem } from 'node:os';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { allowedAddressSchema } from '../extraction/fetching/addressRules';
@@ -11,10 +11,18 @@ const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean)
 
 const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges');
 
+/** A speech process that holds a high-quality voice comes near this, and is replaced past it. */
+export const SPEECH_PROCESS_BYTES = 2 * 2 ** 30;
+
+function affordableProcesses(): number {
+  const memory = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  return Math.max(1, Math.min(availableParallelism(), Math.round(memory / SPEECH_PROCESS_BYTES)));
+}
+
 const speechSettingsSchema = z.object({
   MODEL_HUB_URL: z.union([z.literal('off'), baseUrl]).default('https://huggingface.co'),
   MODELS_DIR: z.string().default(join(homedir(), '.cache', 'earmark', 'models')),
-  SPEECH_PROCESSES: count.default(availableParallelism()),
+  SPEECH_PROCESSES: count.default(affordableProcesses),
 });
 
 const fieldsSchema = speechSettingsSchema.extend({

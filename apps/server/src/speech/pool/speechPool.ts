@@ -1,12 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { SPEECH_PROCESS_BYTES } from '../../platform/settings';
 import { FairQueue, type Claim } from './fairQueue';
 import type { SpeechRequest, Spoken } from './messages';
 import { ProcessHandle, ProcessLost, type ProcessLimits } from './processHandle';
 import { SpeedGauge } from './speedGauge';
 import { shortestSpokenSec } from './spokenLength';
 
-const DEFAULT_LIMITS: ProcessLimits = { silenceMs: 120_000, memoryBytes: 2 * 2 ** 30 };
+const DEFAULT_LIMITS: ProcessLimits = { silenceMs: 120_000, memoryBytes: SPEECH_PROCESS_BYTES };
 /** Past this, it is the text or the model that ends the processes. */
 const MOST_ATTEMPTS = 4;
 /** Keeps a process that cannot start from being started in a tight loop. */
