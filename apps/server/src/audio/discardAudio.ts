@@ -11,7 +11,7 @@ import { findAudio } from './audioRows';
 import { isComplete } from './audioView';
 import { makeCurrent } from './orderAudio';
 
-/** A worker that is still speaking it stops when it next finds the row gone. */
+/** A worker that is still speaking it stops on finding the row gone. */
 export async function discardAudio(
   change: AccountChange,
   audio: AudioRow,

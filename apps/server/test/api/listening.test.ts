@@ -1,6 +1,7 @@
 import { TITLE_BLOCK } from '@earmark/contract';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS } from '../../src/platform/time';
+import { SpeechPool } from '../../src/speech/pool/speechPool';
 import { decodeMp3, loudnessDb } from '../support/sound';
 import { fetchBytes, saveUntilPlayable, secondsUsed, startTestServer } from '../support/testServer';
 
@@ -124,6 +125,18 @@ describe('deleting an article', () => {
     expect(await secondsUsed(impatient)).toBeLessThan(reserved / 2);
     const next = await impatient.save(server.site.publish().url);
     await expect.poll(() => server.filesOf(impatient)).toEqual([`${next.audio.id}/1/whole.mp3`]);
+  });
+
+  it('stops a voice that has not made any sound yet', async () => {
+    const silence = vi.spyOn(SpeechPool.prototype, 'speak').mockReturnValue(new Promise(() => undefined));
+    const { id } = await listener.api.post('/articles', { url: server.site.publish().url });
+    await expect.poll(() => silence.mock.lastCall).toBeDefined();
+    const [, { signal }] = silence.mock.lastCall;
+    silence.mockRestore();
+
+    await listener.api.delete(`/articles/${id}`);
+
+    await expect.poll(() => signal.aborted).toBe(true);
   });
 
   it('refunds nothing of finished audio', async () => {

@@ -8,7 +8,7 @@ import { audioFolder, takeFolder } from '../audioPaths';
 import { failAudio } from '../discardAudio';
 import { GrowingAudio } from './growingAudio';
 import { LengthForecast } from './lengthForecast';
-import { beginTake, type Take } from './takes';
+import { beginTake, whileWanted, type Take } from './takes';
 
 /** Segments run a little over their length, and the encoder holds back a few frames. */
 const OPENING_MARGIN_SEC = 0.3;
@@ -23,9 +23,10 @@ async function record(services: Services, speech: SpeechService, take: Take, sig
   const places = utterances.map(({ place }) => place);
 
   const growing = new GrowingAudio(services, take, new LengthForecast(places, expectedSec));
-  for await (const stretch of speech.record({ voiceId, utterances, accountId, openingSec, signal })) {
-    await growing.add(stretch);
-  }
+  await whileWanted(services, take, async (unwanted) => {
+    const order = { voiceId, utterances, accountId, openingSec, signal: AbortSignal.any([signal, unwanted]) };
+    for await (const stretch of speech.record(order)) await growing.add(stretch);
+  });
   await growing.finish();
 }
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { ownArticle } from '../../articles/articleRows';
 import { settleQuota } from '../../billing/quota';
-import { changeAccount } from '../../platform/accountChange';
+import { changeAccount, isGone } from '../../platform/accountChange';
 import { firstOrNotFound } from '../../platform/database/database';
 import type { AudioJob } from '../../platform/jobs/jobKinds';
 import { articleTexts, audioParts, audios, type AudioPartRow, type AudioRow } from '../../platform/schema';
@@ -13,6 +13,8 @@ import { makeCurrent } from '../orderAudio';
 
 /** Lets requests that have just looked up a part finish reading it. */
 const PARTS_LINGER_SEC = 3;
+
+const WATCH_INTERVAL_MS = 500;
 
 export interface Take {
   audio: AudioRow;
@@ -39,6 +41,19 @@ export function beginTake(services: Services, { userId, audioId }: AudioJob): Pr
     );
     return { audio: { ...earlier, ...fresh }, ssml, listenerSpeed: user.defaultSpeed };
   });
+}
+
+/** Aborts the work once its take is deleted or replaced. A slow voice would otherwise learn that only at its next part. */
+export async function whileWanted(
+  { db }: Services,
+  { audio }: Take,
+  work: (unwanted: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const unwanted = new AbortController();
+  const watch = setInterval(() => {
+    findAudio(db, audio).catch((error: unknown) => isGone(error) && unwanted.abort(error));
+  }, WATCH_INTERVAL_MS);
+  await work(unwanted.signal).finally(() => clearInterval(watch));
 }
 
 /** Records a stored part and the audio's state after it. Refused as not found once the take is deleted or replaced. */
