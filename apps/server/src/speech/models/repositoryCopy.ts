@@ -27,6 +27,7 @@ export class RepositoryCopy {
   private listing: Listing = new Map();
   private hubCards = new Map<string, string>();
   private readonly checked = new Set<string>();
+  private readonly checking = new Map<string, Promise<boolean>>();
   /** Whole models by their path, and single voices by their source. */
   private readonly broken = new Set<string | ModelSource>();
   private readonly closing = new AbortController();
@@ -102,12 +103,17 @@ export class RepositoryCopy {
   private async check(path: string, onProgress?: ProgressListener): Promise<boolean> {
     const file = this.listing.get(path);
     if (!file || this.checked.has(path)) return false;
-    const fetched = await ensureDownloaded({
-      file,
-      path: this.locate(path),
-      signal: this.closing.signal,
-      onProgress: (receivedBytes) => onProgress?.({ path, receivedBytes, totalBytes: file.size }),
-    });
+    // Everyone who needs the file shares one download and one pass over its digest.
+    const checking =
+      this.checking.get(path) ??
+      ensureDownloaded({
+        file,
+        path: this.locate(path),
+        signal: this.closing.signal,
+        onProgress: (receivedBytes) => onProgress?.({ path, receivedBytes, totalBytes: file.size }),
+      }).finally(() => this.checking.delete(path));
+    this.checking.set(path, checking);
+    const fetched = await checking;
     this.checked.add(path);
     return fetched;
   }
