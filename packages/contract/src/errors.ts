@@ -43,6 +43,30 @@ export const errorMessages = {
 
 export type ErrorCode = keyof typeof errorMessages;
 
+const statuses: Partial<Record<ErrorCode, number>> = {
+  UNAUTHORIZED: 401,
+  SIGN_IN_FAILED: 401,
+  WRONG_CODE: 401,
+  PLAYLIST_FULL: 403,
+  QUOTA_EXCEEDED: 403,
+  VOICE_LOCKED: 403,
+  INVALID_SIGNATURE: 403,
+  NOT_FOUND: 404,
+  VOICE_UNAVAILABLE: 404,
+  AUDIO_NOT_READY: 409,
+  ALREADY_SUBSCRIBED: 409,
+  NOT_SUBSCRIBED: 409,
+  PAGE_TOO_LARGE: 413,
+  RATE_LIMITED: 429,
+  SERVER_ERROR: 500,
+  BILLING_UNAVAILABLE: 503,
+  MAIL_UNAVAILABLE: 503,
+};
+
+export function httpStatusOf(code: ErrorCode): number {
+  return statuses[code] ?? 400;
+}
+
 export const errorCodeSchema = z.enum(Object.keys(errorMessages) as ErrorCode[]);
 
 export const refusalSchema = z.object({ code: errorCodeSchema, message: z.string() });
