@@ -81,6 +81,24 @@ describe("the phones' projects", () => {
     expect(share.data).toEqual([{ $: { 'android:mimeType': 'text/*' } }]);
   });
 
+  test("forget an old share before Android's activity starts, and keep a new one", () => {
+    const activity = read('android/app/src/main/java/app/earmark/listen/MainActivity.kt');
+    expect(activity.match(/class MainActivity|fun on(Create|NewIntent)|setIntent|super\.onCreate/g)).toEqual([
+      'class MainActivity',
+      'fun onNewIntent',
+      'fun onCreate',
+      'setIntent',
+      'super.onCreate',
+    ]);
+
+    // No Kotlin is compiled here, so the library's source has to show that what the activity assigns exists.
+    const [, holder, field] = /(\w+)\.(\w+) = intent$/m.exec(activity);
+    const [, path] = new RegExp(`^import (.+\\.${holder})$`, 'm').exec(activity);
+    expect(read(`../../node_modules/expo-share-intent/android/src/main/java/${path.replaceAll('.', '/')}.kt`)).toMatch(
+      new RegExp(`^object ${holder}\\b[^]+^\\s+var ${field}: Intent`, 'm'),
+    );
+  });
+
   test('open on the return from checkout and from sign-in', async () => {
     const schemes = expect.arrayContaining(['earmark', 'app.earmark.listen']);
     expect(infoPlist().CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(schemes);
