@@ -5,11 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components';
 import { useIncomingShare } from './src/hooks/useIncomingShare';
+import { keepInSync } from './src/lifecycle';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { keepInSync } from './src/services/keepInSync';
-import { saveSharedText } from './src/services/saving';
-import { usePreferencesStore } from './src/stores/preferencesStore';
-import { useSignedIn } from './src/stores/sessionStore';
+import { saveSharedText } from './src/playlist/saving';
+import { usePreferencesStore, useSignedIn } from './src/stores';
 import { fontFiles, ThemeRoot } from './src/theme';
 
 export function App(): ReactNode {

@@ -5,12 +5,10 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { App } from './App';
+import { startApp } from './src/lifecycle';
 import { reportError } from './src/services/crashReports';
-import { sweepDownloadFolder } from './src/services/downloads';
-import { resumeInterruptedSaves } from './src/services/saving';
 
 preventAutoHideAsync().catch(reportError);
 maybeCompleteAuthSession();
-resumeInterruptedSaves();
-void sweepDownloadFolder();
+startApp();
 registerRootComponent(App);

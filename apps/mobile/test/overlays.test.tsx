@@ -3,7 +3,7 @@ import { AccessibilityInfo, Modal } from 'react-native';
 import { BottomSheet } from '../src/components/BottomSheet';
 import { Dialog } from '../src/components/Dialog';
 import { ToastHost } from '../src/components/ToastHost';
-import { ACTION_TOAST_MS, dismissToast, showToast } from '../src/stores/toasts';
+import { ACTION_TOAST_MS, dismissToast, showToast } from '../src/stores/toastStore';
 
 const onClose = jest.fn();
 const pass = (ms) => act(() => jest.advanceTimersByTime(ms));

@@ -1,3 +1,4 @@
 export * from './address';
 export * from './calls';
 export * from './failures';
+export { ANSWER_WITHIN_MS, connectApi } from './request';

@@ -1,7 +1,5 @@
 import { errorCodeSchema, Refusal, refusalSchema } from '@earmark/contract';
 import type { z } from 'zod';
-import { setOffline } from '../stores/connectionStore';
-import { dropToken, useSessionStore } from '../stores/sessionStore';
 import { apiAddress } from './address';
 import { Unreachable } from './failures';
 
@@ -23,6 +21,20 @@ interface Answer {
   status: number;
   ok: boolean;
   content: unknown;
+}
+
+interface ApiOwner {
+  token(): string | null;
+  onTokenRefused(): void;
+  /** After each call: whether it went without an answer from the server. */
+  onOffline(offline: boolean): void;
+}
+
+let owner: ApiOwner;
+
+/** Comes before the first call. */
+export function connectApi(to: ApiOwner): void {
+  owner = to;
 }
 
 function withQuery(path: string, query: RequestOptions['query'] = {}): string {
@@ -50,7 +62,7 @@ async function exchange(method: Method, path: string, token: string | null, opti
     return { status: response.status, ok: response.ok, content: text ? JSON.parse(text) : undefined };
   } catch (error) {
     if (signal?.aborted) throw error;
-    setOffline(true);
+    owner.onOffline(true);
     throw new Unreachable(error);
   } finally {
     clearTimeout(timer);
@@ -59,15 +71,15 @@ async function exchange(method: Method, path: string, token: string | null, opti
 
 /** Rejects with a Refusal when the server says no, and with Unreachable when it says nothing. */
 export async function send(method: Method, path: string, options: RequestOptions = {}): Promise<Answer> {
-  const { token } = useSessionStore.getState();
+  const token = owner.token();
   const answer = await exchange(method, path, token, options);
   const refusal = answer.ok ? undefined : anyRefusalSchema.safeParse(answer.content).data;
   const fromServer = answer.ok || refusal !== undefined;
-  setOffline(!fromServer);
+  owner.onOffline(!fromServer);
   if (!fromServer) throw new Unreachable();
   // An answer meant for an earlier session must not reach whoever is signed in now.
-  if (token !== useSessionStore.getState().token) throw new Refusal('UNAUTHORIZED');
-  if (answer.status === 401 && token) dropToken();
+  if (token !== owner.token()) throw new Refusal('UNAUTHORIZED');
+  if (answer.status === 401 && token) owner.onTokenRefused();
   if (refusal) throw new Refusal(refusal.code, { message: refusal.message });
   return answer;
 }

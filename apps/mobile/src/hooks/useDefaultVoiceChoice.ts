@@ -1,8 +1,8 @@
 import type { Voice } from '@earmark/contract';
 import { useState } from 'react';
 import { explainFailure } from '../api';
-import { showToast } from '../stores/toasts';
-import { chooseDefaultVoice } from '../stores/voicesStore';
+import { showToast } from '../stores';
+import { chooseDefaultVoice } from '../voices/voiceChoice';
 
 interface DefaultVoiceChoice {
   /** The voice on its way to the account. */

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { explainFailure } from '../api';
-import { useConnectionStore } from '../stores/connectionStore';
+import { onReconnect } from '../stores';
 
 export interface Loading {
   /** Why the last attempt failed, in a listener's words. */
@@ -21,9 +21,7 @@ export function useLoading(load: () => Promise<unknown>): Loading {
   useFocusEffect(
     useCallback(() => {
       retry();
-      return useConnectionStore.subscribe((now, before) => {
-        if (before.offline && !now.offline) retry();
-      });
+      return onReconnect(retry);
     }, [retry]),
   );
 

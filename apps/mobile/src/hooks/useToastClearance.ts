@@ -1,9 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { create } from 'zustand';
-
-/** Undefined when the screen in front has not asked for any. */
-export const useToastClearanceStore = create<{ claim?: { height: number } }>(() => ({}));
+import { useToastClearanceStore } from '../stores';
 
 /** Keeps toasts this far above the bottom safe area while the screen is in front, clear of its controls. */
 export function useToastClearance(height: number): void {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Navigation } from '../navigation/routes';
+import type { Navigation } from '../types/routes';
 
 /** Leaves a sheet for the Paywall, which would otherwise open beneath it. */
 export function useUpgrade(closeSheet: () => void): () => void {

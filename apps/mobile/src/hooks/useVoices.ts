@@ -1,6 +1,7 @@
 import type { Language, Voice } from '@earmark/contract';
 import { useShallow } from 'zustand/react/shallow';
-import { loadVoices, useVoicesStore } from '../stores/voicesStore';
+import { useVoicesStore } from '../stores';
+import { loadVoices } from '../voices/voiceChoice';
 import { useLoading, type Loading } from './useLoading';
 
 /** A language's voices. They are loaded afresh, since padlocks follow the plan and preview addresses expire. */

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ShareConfirmation, ToastHost, useFloatingPlayerRoom } from '../components';
-import { useToastClearanceStore } from '../hooks/useToastClearance';
 import { DefaultVoicesScreen } from '../screens/DefaultVoicesScreen';
 import { LicencesScreen } from '../screens/LicencesScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -12,10 +11,10 @@ import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PrivacyNoticeScreen } from '../screens/PrivacyNoticeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { useSignedIn } from '../stores/sessionStore';
+import { useSignedIn, useToastClearanceStore } from '../stores';
 import { useNavigationTheme } from '../theme';
+import type { Routes } from '../types/routes';
 import { linking } from './linking';
-import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { Routes } from './routes';
+import type { Routes } from '../types/routes';
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: [],

@@ -1,7 +1,7 @@
 import { api } from '../api';
-import { syncPlaylist } from '../services/playlistSync';
-import { usePlaybackStore } from '../stores/playbackStore';
-import { refreshSubscription } from '../stores/subscription';
+import { refreshSubscription } from '../billing/subscription';
+import { syncPlaylist } from '../playlist/playlistSync';
+import { usePlaybackStore } from '../stores';
 
 /** The list that came with the text, or with a download, may have grown since. */
 export async function refreshSpokenVoices(articleId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { MAX_SPEED } from '@earmark/contract';
 import type Hls from 'hls.js';
 import { reportError } from '../services/crashReports';
-import { hideMediaKeys, showMediaKeys } from './mediaKeys.web';
+import { hideMediaKeys, showMediaKeys } from './lockScreen.web';
 import type { SoundEvents, SoundPlayer, Track } from './soundPlayer';
 
 // The element's own 'timeupdate' is too rare for read-along, but it alone keeps coming in a hidden tab.

@@ -1,6 +1,6 @@
 import type { TimedAudio } from '@earmark/contract';
 import { api } from '../api';
-import { usePlaybackStore } from '../stores/playbackStore';
+import { usePlaybackStore } from '../stores';
 import { keepTrying } from './keepTrying';
 import { preparedSec } from './timeline';
 

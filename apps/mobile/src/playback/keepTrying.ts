@@ -1,5 +1,5 @@
 import { isRefusal, Unreachable } from '../api';
-import { useConnectionStore } from '../stores/connectionStore';
+import { useConnectionStore } from '../stores';
 
 const RETRY_MS = 2000;
 const MOST_REFUSALS = 3;

@@ -1,26 +1,35 @@
 import { AppState } from 'react-native';
-import { useConnectionStore } from '../stores/connectionStore';
-import { articleHidden, articleRemoved } from '../stores/events';
-import { nothingOpen, usePlaybackStore } from '../stores/playbackStore';
-import { findArticle, isPlayable, usePlaylistStore, type ListName } from '../stores/playlistStore';
-import { findResumePlace } from '../stores/positionsStore';
-import { usePreferencesStore } from '../stores/preferencesStore';
-import { useSessionStore } from '../stores/sessionStore';
+import { isPlayable } from '../playlist/articles';
+import { articleHidden, articleRemoved } from '../playlist/events';
+import { reportError } from '../services/crashReports';
+import {
+  findArticle,
+  nothingOpen,
+  onReconnect,
+  useConnectionStore,
+  usePlaybackStore,
+  usePlaylistStore,
+  usePreferencesStore,
+} from '../stores';
+import type { ListName } from '../types/routes';
 import { siteNameOf } from '../utils/siteName';
-import { ArticleFeed } from './articleFeed';
-import { Deck } from './deck';
+import { stopAll } from '../utils/stopAll';
+import { ArticleLoader } from './articleLoader';
+import { ArticlePlayer } from './articlePlayer';
+import { unpackArtwork } from './lockScreen';
 import { isAtEnd, keepPosition, rememberPosition } from './positionKeeper';
+import { findResumePlace, forgetPosition } from './positions';
 import { countDownToSleep } from './sleep';
 import type { TrackLabel } from './soundPlayer';
 
 const { getState, setState } = usePlaybackStore;
 
-let feed: ArticleFeed | undefined;
-const deck = new Deck({
+let loader: ArticleLoader | undefined;
+const player = new ArticlePlayer({
   label,
   onEnded: finishArticle,
-  onStalled: () => feed?.relieveStall({ reconnected: false }),
-  onBroken: () => feed?.refresh(),
+  onStalled: () => loader?.relieveStall({ reconnected: false }),
+  onBroken: () => loader?.refresh(),
 });
 
 function label(): TrackLabel | undefined {
@@ -38,7 +47,7 @@ function findNextId(articleId: string | null, list: ListName): string | undefine
 function finishArticle(): void {
   const { articleId, list, audio, sleep } = getState();
   setState({ positionSec: audio?.durationSec ?? 0, sounding: false });
-  deck.want(false);
+  player.want(false);
   rememberPosition();
   if (sleep?.until === 'articleEnd') return setState({ sleep: null });
   const nextId = findNextId(articleId, list);
@@ -49,18 +58,18 @@ function finishArticle(): void {
 export function openArticle(articleId: string, list: ListName): void {
   if (articleId === getState().articleId) return setState({ list });
   rememberPosition();
-  feed?.close();
-  deck.startAt(findResumePlace(articleId));
+  loader?.close();
+  player.startAt(findResumePlace(articleId));
   setState({ ...nothingOpen, articleId, list, wantsSound: true, sleep: getState().sleep });
-  deck.setSpeed(usePreferencesStore.getState().defaultSpeed);
-  feed = new ArticleFeed(articleId, deck);
-  feed.open();
+  player.setSpeed(usePreferencesStore.getState().defaultSpeed);
+  loader = new ArticleLoader(articleId, player);
+  loader.open();
 }
 
 function discardArticle(): void {
-  feed?.close();
-  feed = undefined;
-  deck.close();
+  loader?.close();
+  loader = undefined;
+  player.close();
   setState(nothingOpen);
 }
 
@@ -70,51 +79,53 @@ export function closeArticle(): void {
 }
 
 export function play(): void {
-  if (isAtEnd(getState())) deck.seek(0);
+  if (isAtEnd(getState())) player.seek(0);
   if (getState().problem) {
     setState({ problem: null });
-    feed?.refresh();
+    loader?.refresh();
   }
-  deck.want(true);
+  player.want(true);
 }
 
 export function pause(): void {
-  deck.want(false);
+  player.want(false);
 }
 
 /** Starts with what is prepared, at the risk of catching up. */
 export function playWithoutWaiting(): void {
-  deck.skipWait();
+  player.skipWait();
 }
 
 export function seekTo(positionSec: number): void {
-  deck.seek(positionSec);
+  player.seek(positionSec);
 }
 
 export function skipBy(seconds: number): void {
-  deck.seek(getState().positionSec + seconds);
+  player.seek(getState().positionSec + seconds);
 }
 
-usePlaybackStore.subscribe((now, before) => {
-  keepPosition(now, before);
-  if (countDownToSleep(now, before)) pause();
-});
-usePlaylistStore.subscribe(() => feed?.update());
-useConnectionStore.subscribe(({ offline }, before) => {
-  feed?.update();
-  if (before.offline && !offline) feed?.relieveStall({ reconnected: true });
-});
-usePreferencesStore.subscribe(({ defaultSpeed }) => deck.setSpeed(defaultSpeed));
-useSessionStore.subscribe(({ token }) => token ?? closeArticle());
-
-articleHidden.listen(({ articleId }) => articleId === getState().articleId && closeArticle());
-articleRemoved.listen(({ articleId, mergedInto }) => {
-  if (articleId !== getState().articleId) return;
-  if (mergedInto) openArticle(mergedInto, getState().list);
-  else discardArticle();
-});
-
-AppState.addEventListener('change', () => {
-  rememberPosition();
-  deck.settle();
-});
+/** Stopping it closes the open article. */
+export function startPlayback(): () => void {
+  unpackArtwork().catch(reportError);
+  const appState = AppState.addEventListener('change', () => {
+    rememberPosition();
+    player.settle();
+  });
+  return stopAll(
+    closeArticle,
+    () => appState.remove(),
+    usePlaybackStore.subscribe(keepPosition),
+    usePlaybackStore.subscribe((now, before) => countDownToSleep(now, before) && pause()),
+    usePlaylistStore.subscribe(() => loader?.update()),
+    useConnectionStore.subscribe(() => loader?.update()),
+    onReconnect(() => loader?.relieveStall({ reconnected: true })),
+    usePreferencesStore.subscribe(({ defaultSpeed }) => player.setSpeed(defaultSpeed)),
+    articleHidden.listen(({ articleId }) => articleId === getState().articleId && closeArticle()),
+    articleRemoved.listen(({ articleId, mergedInto }) => {
+      forgetPosition(articleId);
+      if (articleId !== getState().articleId) return;
+      if (mergedInto) openArticle(mergedInto, getState().list);
+      else discardArticle();
+    }),
+  );
+}

@@ -1,7 +1,6 @@
 import { Asset } from 'expo-asset';
 import type { AudioLockScreenOptions, AudioMetadata } from 'expo-audio';
 import artwork from '../../assets/lock-screen.png';
-import { reportError } from '../services/crashReports';
 import { SKIP_SEC, type TrackLabel } from './soundPlayer';
 
 export const lockScreenOptions: AudioLockScreenOptions = {
@@ -16,12 +15,10 @@ export const lockScreenOptions: AudioLockScreenOptions = {
 let artworkUrl: string | undefined;
 
 // In an Android release a bundled image is only a resource name. Asked for by that name, it is unpacked to a file.
-async function unpackArtwork(): Promise<void> {
+export async function unpackArtwork(): Promise<void> {
   const { localUri } = await Asset.fromURI(Asset.fromModule(artwork).uri).downloadAsync();
   artworkUrl = localUri ?? undefined;
 }
-
-unpackArtwork().catch(reportError);
 
 export function toMetadata({ title, site }: TrackLabel): AudioMetadata {
   return { title, artist: site, artworkUrl };

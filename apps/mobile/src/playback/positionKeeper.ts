@@ -1,6 +1,5 @@
-import { usePlaybackStore, type Playback } from '../stores/playbackStore';
-import { FINISHED_PERCENT, savePosition } from '../stores/positionsStore';
-import { usePreferencesStore } from '../stores/preferencesStore';
+import { FINISHED_PERCENT, usePlaybackStore, usePreferencesStore, type Playback } from '../stores';
+import { savePosition } from './positions';
 import { lengthSec, placeIn } from './timeline';
 
 const SAVE_EVERY_SEC = 3;

@@ -1,18 +1,8 @@
 import { errorMessages, type Voice } from '@earmark/contract';
-import { create } from 'zustand';
 import { NEEDS_CONNECTION } from '../api';
-import { isOffline } from '../stores/connectionStore';
-import { usePlaybackStore } from '../stores/playbackStore';
-import { showToast } from '../stores/toasts';
+import { isOffline, showToast, usePlaybackStore, usePreviewStore } from '../stores';
 import { createSoundPlayer } from './createSoundPlayer';
 import { pause, play } from './listening';
-
-interface Preview {
-  voiceId: string | null;
-  started: boolean;
-}
-
-export const usePreviewStore = create<Preview>(() => ({ voiceId: null, started: false }));
 
 let interruptedArticleId: string | null = null;
 
@@ -45,4 +35,6 @@ export function stopPreview(): void {
   interruptedArticleId = null;
 }
 
-usePlaybackStore.subscribe((now, before) => now.wantsSound && !before.wantsSound && stopPreview());
+export function endPreviewsOnPlay(): () => void {
+  return usePlaybackStore.subscribe((now, before) => now.wantsSound && !before.wantsSound && stopPreview());
+}

@@ -1,4 +1,4 @@
-import { usePlaybackStore, type Playback } from '../stores/playbackStore';
+import { usePlaybackStore, type Playback } from '../stores';
 
 const MINUTE_MS = 60_000;
 

@@ -1,6 +1,5 @@
 import { headStartSec, type Audio, type TimedAudio, type TimedSentence } from '@earmark/contract';
-import type { Playback } from '../stores/playbackStore';
-import type { Place } from '../stores/positionsStore';
+import type { Place, Playback } from '../stores';
 import { countLeading } from '../utils/countLeading';
 
 // A player lands a hair before the second it was sent to.

@@ -19,3 +19,7 @@ export function isOffline(): boolean {
 export function setOffline(offline: boolean): void {
   if (offline !== isOffline()) useConnectionStore.setState({ offline });
 }
+
+export function onReconnect(listener: () => void): () => void {
+  return useConnectionStore.subscribe(({ offline }, before) => before.offline && !offline && listener());
+}

@@ -34,11 +34,3 @@ export function useDownload(articleId: string): LocalDownload | undefined {
 export function useDownloadProgress(articleId: string): number | undefined {
   return useDownloadProgressStore((progress) => progress[articleId]);
 }
-
-export function useDownloadCount(): number {
-  return useDownloadsStore((downloads) => Object.keys(downloads).length);
-}
-
-export function useDownloadedBytes(): number {
-  return useDownloadsStore((downloads) => Object.values(downloads).reduce((sum, { bytes }) => sum + bytes, 0));
-}

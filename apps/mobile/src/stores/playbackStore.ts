@@ -1,6 +1,6 @@
 import { MAX_SPEED, type TextBlock, type TimedAudio } from '@earmark/contract';
 import { create } from 'zustand';
-import type { ListName } from './playlistStore';
+import type { ListName } from '../types/routes';
 
 /** Minutes count listening time, so they stand still during a pause. */
 export type SleepPlan = { until: 'articleEnd' } | { until: 'timeUp'; minutes: number; leftMs: number };

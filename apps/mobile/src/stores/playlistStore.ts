@@ -1,57 +1,26 @@
 import type { Article } from '@earmark/contract';
 import { create } from 'zustand';
-import { isOffline } from './connectionStore';
-import { findDownload, useDownloadsStore } from './downloadsStore';
-import { accountCleared, articleRemoved } from './events';
-
-export type ListName = 'all' | 'favourites';
+import type { ListName } from '../types/routes';
 
 /** What the listener did to an article, shown before the server has agreed. */
-interface Edit {
+export interface Edit {
   favourite?: boolean;
   hidden?: boolean;
 }
 
-interface Sources {
+export interface Playlist extends Record<ListName, Article[]> {
   received: ReadonlyMap<string, Article>;
   edits: ReadonlyMap<string, Edit>;
-}
-
-type Lists = Record<ListName, Article[]>;
-
-interface Playlist extends Sources, Lists {
   /** Where the next sync continues; undefined until the first page has arrived. */
-  cursor: string | undefined;
+  cursor?: string;
   /** Why the server turned down the last sync, if it did. */
-  failure: string | undefined;
+  failure?: string;
 }
 
-function newestFirst(first: Article, second: Article): number {
-  return Number(first.savedAt < second.savedAt) - Number(first.savedAt > second.savedAt);
-}
+export const emptyPlaylist: Playlist = { received: new Map(), edits: new Map(), all: [], favourites: [] };
 
-function arrange({ received, edits }: Sources): Sources & Lists {
-  const all = [...received.values()]
-    .filter(({ id }) => !edits.get(id)?.hidden)
-    .map((article) => {
-      const favourite = edits.get(article.id)?.favourite;
-      return favourite === undefined ? article : { ...article, favourite };
-    })
-    .sort(newestFirst);
-  return { received, edits, all, favourites: all.filter((article) => article.favourite) };
-}
-
-function startWith(articles: Article[]): Playlist {
-  const received = new Map(articles.map((article) => [article.id, article]));
-  return { ...arrange({ received, edits: new Map() }), cursor: undefined, failure: undefined };
-}
-
-/** Held in memory only. Until the server answers, it lists the downloads. */
-export const usePlaylistStore = create<Playlist>(() =>
-  startWith(Object.values(useDownloadsStore.getState()).map(({ article }) => article)),
-);
-
-accountCleared.listen(() => usePlaylistStore.setState(startWith([])));
+/** Held in memory only. */
+export const usePlaylistStore = create(() => emptyPlaylist);
 
 export function findArticle(articleId: string): Article | undefined {
   return usePlaylistStore.getState().all.find(({ id }) => id === articleId);
@@ -59,39 +28,4 @@ export function findArticle(articleId: string): Article | undefined {
 
 export function useArticle(articleId: string): Article | undefined {
   return usePlaylistStore(({ all }) => all.find(({ id }) => id === articleId));
-}
-
-export function isProcessing({ state }: Article): boolean {
-  return state !== 'ready' && state !== 'failed';
-}
-
-/** Whether sound can start at this moment, from a download or from the server. */
-export function isPlayable({ id, audio }: Article): boolean {
-  return findDownload(id) !== undefined || (!isOffline() && Boolean(audio?.complete || audio?.streamUrl));
-}
-
-/** Takes articles from any answer of the server. A slow answer never replaces a newer one. */
-export function receiveArticles(articles: Article[]): void {
-  if (articles.length === 0) return;
-  const playlist = usePlaylistStore.getState();
-  const received = new Map(playlist.received);
-  for (const article of articles) {
-    if (article.deletedAt) received.delete(article.id);
-    else if (article.updatedAt >= (received.get(article.id)?.updatedAt ?? '')) received.set(article.id, article);
-  }
-  usePlaylistStore.setState(arrange({ ...playlist, received }));
-  for (const { id, deletedAt, mergedInto } of articles) {
-    if (deletedAt) articleRemoved.emit({ articleId: id, mergedInto });
-  }
-}
-
-/** For an article that the server no longer has. */
-export function dropArticle(article: Article): void {
-  receiveArticles([{ ...article, deletedAt: new Date().toISOString() }]);
-}
-
-export function editArticle(articleId: string, edit: Edit): void {
-  usePlaylistStore.setState(({ received, edits }) =>
-    arrange({ received, edits: new Map(edits).set(articleId, { ...edits.get(articleId), ...edit }) }),
-  );
 }

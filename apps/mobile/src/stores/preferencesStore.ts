@@ -1,13 +1,12 @@
-import { NORMAL_SPEED, preferencesSchema, type Preferences } from '@earmark/contract';
+import { NORMAL_SPEED, type Preferences } from '@earmark/contract';
 import { createDeviceStore } from './createDeviceStore';
-import { accountCleared } from './events';
 
 interface StoredPreferences extends Preferences {
   /** Changes that the account has not received yet. */
   unsent: Partial<Preferences>;
 }
 
-const accountDefaults = { defaultSpeed: NORMAL_SPEED, autoDownloadWifi: false, unsent: {} };
+export const accountDefaults = { defaultSpeed: NORMAL_SPEED, autoDownloadWifi: false, unsent: {} };
 
 export const usePreferencesStore = createDeviceStore<StoredPreferences>('preferences', {
   theme: 'system',
@@ -18,11 +17,3 @@ export const usePreferencesStore = createDeviceStore<StoredPreferences>('prefere
 export function changePreferences(change: Partial<Preferences>): void {
   usePreferencesStore.setState(({ unsent }) => ({ ...change, unsent: { ...unsent, ...change } }));
 }
-
-/** Takes the account's values, except where this device has newer ones. */
-export function adoptPreferences(fromAccount: Preferences): void {
-  usePreferencesStore.setState(({ unsent }) => ({ ...preferencesSchema.parse(fromAccount), ...unsent }));
-}
-
-// The theme stays, so that signing out at night does not light up the screen.
-accountCleared.listen(() => usePreferencesStore.setState(accountDefaults));

@@ -1,9 +1,7 @@
 import type { Account } from '@earmark/contract';
 import { create } from 'zustand';
-import { readToken, writeToken } from '../services/tokenVault';
+import { readToken } from '../services/tokenVault';
 import { createDeviceStore } from './createDeviceStore';
-import { accountCleared } from './events';
-import { adoptPreferences } from './preferencesStore';
 
 /** Whose data is on this device. It outlasts an expired session, so that signing in again loses nothing. */
 export const useAccountStore = createDeviceStore<{ account: Account | null }>('account', { account: null });
@@ -13,10 +11,6 @@ export const useSessionStore = create<{ token: string | null }>(() => ({
   token: useAccountStore.getState().account ? readToken() : null,
 }));
 
-export function useAccount(): Account | null {
-  return useAccountStore((state) => state.account);
-}
-
 export function useSignedIn(): boolean {
   return useSessionStore((session) => session.token !== null);
 }
@@ -25,26 +19,6 @@ export function isSignedIn(): boolean {
   return useSessionStore.getState().token !== null;
 }
 
-export function setAccount(account: Account): void {
+export function setAccount(account: Account | null): void {
   useAccountStore.setState({ account });
-}
-
-export function beginSession(token: string, account: Account): void {
-  const previous = useAccountStore.getState().account;
-  if (previous && previous.id !== account.id) accountCleared.emit();
-  setAccount(account);
-  adoptPreferences(account);
-  writeToken(token);
-  useSessionStore.setState({ token });
-}
-
-export function dropToken(): void {
-  writeToken(null);
-  useSessionStore.setState({ token: null });
-}
-
-export function forgetAccount(): void {
-  dropToken();
-  accountCleared.emit();
-  useAccountStore.setState({ account: null });
 }

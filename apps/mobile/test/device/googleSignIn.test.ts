@@ -28,7 +28,7 @@ describe('signing in with Google on a phone', () => {
     server.routes['POST /token'] = () => answer({ access_token: 'access', id_token: 'signed by Google' });
     browserReturns(({ state }) => `code=one-time&state=${state}`);
     app = await restart();
-    ({ signInWithGoogle } = require('../../src/services/googleSignIn'));
+    ({ signInWithGoogle } = require('../../src/account/googleSignIn'));
   });
 
   it('exchanges a code with PKCE, and the ID token for a session', async () => {

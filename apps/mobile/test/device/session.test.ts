@@ -42,7 +42,7 @@ describe('the token', () => {
 describe('after a 401', () => {
   beforeEach(async () => {
     const list = server.routes['GET /articles'];
-    server.routes['GET /articles'] = () => refusal('UNAUTHORIZED', 401);
+    server.routes['GET /articles'] = () => refusal('UNAUTHORIZED');
     await expect(app.api.listArticles()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
     server.routes['GET /articles'] = list;
     app = await restart();

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { errorMessages, tierLimits } from '@earmark/contract';
+import { errorMessages, findWebAddress, httpStatusOf, tierLimits } from '@earmark/contract';
 
 export const ORIGIN = 'https://earmark.test';
 export const SOUND = ['first half of the sound, ', 'and second half of it too'];
 
 const PAGE_SIZE = 50;
+const SIGNED_IN_ONLY = /^\/(account|articles|audio|billing|entitlement|usage|voices)/;
 let clock = Date.parse('2026-03-01T08:00:00Z');
 const now = () => new Date((clock += 1000)).toISOString();
 
@@ -40,9 +41,9 @@ export const answer = (content, status = 200) => ({
   json: async () => content,
 });
 
-export const refusal = (code, status = 400) => answer({ code, message: errorMessages[code] }, status);
+export const refusal = (code) => answer({ code, message: errorMessages[code] }, httpStatusOf(code));
 
-/** Answers the app's calls in place of `fetch`. The browser tests run the same flows against the real server. */
+/** Answers the app's calls in place of `fetch`. The cases in test/support/apiCases.ts hold it to the real server. */
 export function startFakeServer() {
   const articles = new Map();
   const live = () => [...articles.values()].filter(({ deletedAt }) => !deletedAt);
@@ -77,14 +78,16 @@ export function startFakeServer() {
     return { articles: live().reverse().slice(Number(from), to), cursor: more ? `${began}|${to}` : began, more };
   }
 
-  function save({ url, source }) {
+  function save({ url: text, source }) {
+    const url = findWebAddress(text);
+    if (!url) return refusal('INVALID_URL');
     const known = live().find((article) => article.url === url);
     if (known) return answer(change(known.id, { savedAt: now() }));
-    if (live().length >= server.playlistLimit) return refusal('PLAYLIST_FULL', 402);
+    if (live().length >= server.playlistLimit) return refusal('PLAYLIST_FULL');
     return answer(add(url, { url, source, state: 'queued', siteName: null, estMinutes: 0, audio: null }), 201);
   }
 
-  const ifLive = (act) => (call) => (live().some(({ id }) => id === call.id) ? act(call) : refusal('NOT_FOUND', 404));
+  const ifLive = (act) => (call) => (live().some(({ id }) => id === call.id) ? act(call) : refusal('NOT_FOUND'));
   const blocks = [{ kind: 'paragraph', text: 'The tide came in.', bold: [] }];
   const sentences = [{ block: 0, from: 0, to: 17, startSec: 0, endSec: 180 }];
 
@@ -104,7 +107,10 @@ export function startFakeServer() {
       answer(change(id, { state: 'queued', error: null, errorCode: null })),
     ),
     'DELETE /articles/:id': ifLive(({ id }) => server.remove(id) && answer('', 204)),
-    'GET /audio/:id': ({ id }) => answer({ ...live().find(({ audio }) => audio?.id === id).audio, sentences }),
+    'GET /audio/:id': ({ id }) => {
+      const article = live().find(({ audio }) => audio?.id === id);
+      return article ? answer({ ...article.audio, sentences }) : refusal('NOT_FOUND');
+    },
     'GET /file': () => ({ ok: true, body: SOUND }),
     'GET /voices': () => answer({ voices: [] }),
     'GET /usage': () =>
@@ -152,7 +158,7 @@ export function startFakeServer() {
     const call = { route, id, query, headers, signal, body: body?.startsWith('{') ? JSON.parse(body) : body };
     server.log.push(call);
     if (server.reach === 'silent') await aborted(signal);
-    if (route.includes('/articles') && !headers.Authorization) return refusal('UNAUTHORIZED', 401);
+    if (SIGNED_IN_ONLY.test(pathname) && !headers.Authorization) return refusal('UNAUTHORIZED');
     return routes[route](call);
   }
 

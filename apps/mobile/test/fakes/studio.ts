@@ -72,7 +72,7 @@ export function openStudio(server) {
     'PUT /account/voice': ({ body }) => (chosenId = body.voiceId) && answer(server.account),
     'GET /articles/:id': ({ id }) => {
       const spokenVoiceIds = audiosOf(id).map(({ voiceId }) => voiceId);
-      return articleOf(id) ? answer({ ...articleOf(id), text: '', blocks, spokenVoiceIds }) : refusal('NOT_FOUND', 404);
+      return articleOf(id) ? answer({ ...articleOf(id), text: '', blocks, spokenVoiceIds }) : refusal('NOT_FOUND');
     },
     'POST /articles/:id/audio': ({ id, body: { voiceId } }) =>
       answer(publish(audiosOf(id).find((audio) => audio.voiceId === voiceId) ?? newAudio(id, voiceId)).audio),
@@ -82,7 +82,7 @@ export function openStudio(server) {
         await new Promise((release) => heldAnswers.push(release));
       }
       const audio = audios.get(id);
-      if (!audio) return refusal('NOT_FOUND', 404);
+      if (!audio) return refusal('NOT_FOUND');
       return answer({ ...view(audio), sentences: timings(audio).slice(Number(query.get('sentencesFrom'))) });
     },
   });

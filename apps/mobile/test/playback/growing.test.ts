@@ -1,5 +1,5 @@
 import { pass, server } from '../support/launch';
-import { app, holdUp, listenTo, playback, player, studio } from './listen';
+import { app, notice, listenTo, playback, player, studio } from './listen';
 
 async function speak(article, sentences?) {
   studio.speak(article, sentences);
@@ -10,11 +10,11 @@ describe('an article that is still being spoken', () => {
   it('starts by itself once its opening exists', async () => {
     const article = server.add('Tides', { state: 'extracting', audio: null });
     await listenTo(article);
-    expect(holdUp().message).toBe('Reading the page…');
+    expect(notice().message).toBe('Reading the page…');
     studio.speak(article, 1);
     await pass(200);
     expect(player).toMatchObject({ playing: true, track: { growing: true, startSec: 0 } });
-    expect(holdUp()).toBeUndefined();
+    expect(notice()).toBeUndefined();
   });
 
   it('stays silent if the listener paused while it was being prepared', async () => {
@@ -58,11 +58,11 @@ describe('an article that is still being spoken', () => {
     const article = studio.add('Tides', { spoken: 5 });
     await listenTo(article);
     expect(player.speed).toBe(2);
-    expect(holdUp().message).toBe('Playing at 2.00x until the audio is complete, then 2.50x');
+    expect(notice().message).toBe('Playing at 2.00x until the audio is complete, then 2.50x');
     await speak(article);
     player.elapse(5);
     expect(player.speed).toBe(2.5);
-    expect(holdUp()).toBeUndefined();
+    expect(notice()).toBeUndefined();
   });
 
   it('continues at the same sentence after the server has had to start again', async () => {
@@ -87,7 +87,7 @@ describe('a voice that is made more slowly than it is heard', () => {
   });
 
   it('announces one wait, and then never catches up', async () => {
-    expect(holdUp()).toEqual({
+    expect(notice()).toEqual({
       message: 'Starts in about 2 min, so that it plays without stopping',
       remedy: 'playNow',
     });
@@ -113,7 +113,7 @@ describe('a voice that is made more slowly than it is heard', () => {
     player.report('waiting');
     player.report();
     expect([player.playing, playback().wantsSound]).toEqual([false, true]);
-    expect(holdUp().message).toMatch(/^Continues in about/);
+    expect(notice().message).toMatch(/^Continues in about/);
   });
 
   it('stutters rather than falling silent where silence would suspend the app', () => {

@@ -13,23 +13,23 @@ const modules = [
   'sleep',
   'changeVoice',
   'previews',
-  'holdUp',
+  'playbackNotice',
+  'positions',
   '../stores/playbackStore',
-  '../stores/positionsStore',
 ];
 
-function addPlayback(launched) {
+async function addPlayback(launch) {
   mockSound.players.length = 0;
-  app = Object.assign(launched, ...modules.map((name) => require(`../../src/playback/${name}`)));
+  app = Object.assign(await launch(), ...modules.map((name) => require(`../../src/playback/${name}`)));
   [player] = mockSound.players;
 }
 
 beforeEach(async () => {
   studio = openStudio(server);
-  addPlayback(await launchSignedIn());
+  await addPlayback(launchSignedIn);
 });
 
-export const killAndRestart = async () => addPlayback(await restart());
+export const killAndRestart = () => addPlayback(restart);
 
 export const playback = () => app.usePlaybackStore.getState();
 
@@ -41,8 +41,8 @@ export async function listenTo({ id }, list = 'all') {
 }
 
 /** What the Player tells the listener. */
-export function holdUp() {
+export function notice() {
   const article = app.findArticle(playback().articleId);
   const speed = app.usePreferencesStore.getState().defaultSpeed;
-  return app.findHoldUp(playback(), { article, speed, cutOff: app.isOffline() });
+  return app.findNotice(playback(), { article, speed, cutOff: app.isOffline() });
 }

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { syncPlaylist } from '../../src/services/playlistSync';
+import { syncPlaylist } from '../../src/playlist/playlistSync';
 import { refusal } from '../fakes/server';
 import { players } from '../fakes/soundPlayer';
 import { server } from '../support/launch';
-import { openPlayer, player, press, playlistRenders, settle, studio } from './openPlayer';
+import { openPlayer, player, playlistRenders, press, settle, studio } from './openPlayer';
 
 const hidden = { includeHiddenElements: true };
 
@@ -126,7 +126,7 @@ describe('the voice sheet', () => {
   });
 
   it('offers an upgrade when the minutes run out, and keeps playing', async () => {
-    server.routes['POST /articles/:id/audio'] = () => refusal('QUOTA_EXCEEDED', 402);
+    server.routes['POST /articles/:id/audio'] = () => refusal('QUOTA_EXCEEDED');
     await press(/^John/, 'radio');
     await press('Switch to John');
     expect(screen.getByText('Not enough listening minutes left this month')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { pass, server } from '../support/launch';
-import { app, holdUp, listenTo, playback, player, studio } from './listen';
+import { app, notice, listenTo, playback, player, studio } from './listen';
 
 let article;
 beforeEach(async () => {
@@ -24,7 +24,7 @@ it('replaces an expired address and resumes at the same place and speed', async 
 it('resumes when a dropped connection returns, with no timer running', async () => {
   await app.joinNetwork('none');
   await fail();
-  expect(holdUp().message).toBe('No connection. Continues from here when it returns');
+  expect(notice().message).toBe('No connection. Continues from here when it returns');
   await app.joinNetwork('cellular');
   expect(player).toMatchObject({ playing: true, positionSec: 42 });
 });
@@ -66,7 +66,7 @@ it('gives up after three failures at one place, and tries again when asked', asy
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   for (let attempt = 0; attempt < 3; attempt += 1) await fail();
   expect(player.playing).toBe(false);
-  expect(holdUp()).toEqual({ message: "Couldn't play this audio", remedy: 'retry' });
+  expect(notice()).toEqual({ message: "Couldn't play this audio", remedy: 'retry' });
   expect(warn).toHaveBeenCalledWith(new Error('Source error'));
   app.play();
   await pass();
@@ -86,7 +86,7 @@ it('says that an article which is not downloaded needs a connection, and starts 
   await app.syncNow();
   await app.joinNetwork('none');
   await listenTo(other);
-  expect(holdUp().message).toBe('Needs connection');
+  expect(notice().message).toBe('Needs connection');
   server.reach = 'answers';
   await pass(2000);
   expect(playback().blocks).toHaveLength(60);

@@ -1,6 +1,6 @@
 import { players } from '../fakes/soundPlayer';
 import { pass } from '../support/launch';
-import { app, holdUp, listenTo, playback, player, studio } from './listen';
+import { app, notice, listenTo, playback, player, studio } from './listen';
 
 let article;
 beforeEach(async () => {
@@ -27,10 +27,10 @@ describe('a change of voice', () => {
     await changeTo('john');
     await speak(5);
     expect(heard()).toEqual(['linda', 55, true]);
-    expect(holdUp().message).toBe('The new voice takes over when it reaches this sentence');
+    expect(notice().message).toBe('The new voice takes over when it reaches this sentence');
     await speak(7);
     expect(heard()).toEqual(['john', 60, true]);
-    expect(holdUp()).toBeUndefined();
+    expect(notice()).toBeUndefined();
   });
 
   it('is immediate for a voice whose audio exists, and the abandoned voice stays away', async () => {
@@ -55,7 +55,7 @@ describe('a change of voice', () => {
     await pass();
     expect(heard()).toEqual(['linda', 55, true]);
     expect(app.toast().message).toBe("This voice isn't available right now");
-    expect(holdUp()).toBeUndefined();
+    expect(notice()).toBeUndefined();
   });
 
   it('finds the remembered sentence when the voice was changed on another device', async () => {

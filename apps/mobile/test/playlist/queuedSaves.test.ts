@@ -88,7 +88,7 @@ describe('a save', () => {
   it('that meets an expired session is sent after signing in again', async () => {
     const app = await launchSignedIn();
     const save = server.routes['POST /articles'];
-    server.routes['POST /articles'] = () => refusal('UNAUTHORIZED', 401);
+    server.routes['POST /articles'] = () => refusal('UNAUTHORIZED');
     expect(await app.saveAddress(first, 'share')).toEqual({ kind: 'signedOut' });
 
     server.routes['POST /articles'] = save;

@@ -6,12 +6,12 @@ import { Platform, RefreshControl } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../../App';
+import { beginSession, forgetAccount } from '../../src/account/session';
 import { ArticleList } from '../../src/components';
+import { savePosition } from '../../src/playback/positions';
 import { setOffline } from '../../src/stores/connectionStore';
-import { savePosition } from '../../src/stores/positionsStore';
-import { beginSession, forgetAccount } from '../../src/stores/sessionStore';
 import { dismissShare } from '../../src/stores/shareStore';
-import { dismissToast } from '../../src/stores/toasts';
+import { dismissToast } from '../../src/stores/toastStore';
 import { refusal } from '../fakes/server';
 import { shareSheet } from '../fakes/shareIntent';
 import { pass, server } from '../support/launch';
@@ -111,7 +111,7 @@ describe('the Playlist screen', () => {
 
   it('says why it could not load, and tries again', async () => {
     const list = server.routes['GET /articles'];
-    server.routes['GET /articles'] = () => refusal('SERVER_ERROR', 500);
+    server.routes['GET /articles'] = () => refusal('SERVER_ERROR');
     await openApp();
     expect(screen.getByText("Couldn't load your playlist")).toBeOnTheScreen();
 

@@ -160,7 +160,7 @@ describe('a star', () => {
   it('changes back, with the reason, when the server refuses', async () => {
     const { id } = server.add('Tides');
     const app = await launchSignedIn();
-    server.routes['PATCH /articles/:id'] = () => refusal('RATE_LIMITED', 429);
+    server.routes['PATCH /articles/:id'] = () => refusal('RATE_LIMITED');
 
     await app.toggleFavourite(id);
 

@@ -1,7 +1,8 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { beginSession, forgetAccount } from '../../src/account/session';
 import { billing } from '../../src/billing/billing';
-import { beginSession, forgetAccount } from '../../src/stores/sessionStore';
-import { changePlan, refreshSubscription, useSubscription } from '../../src/stores/subscription';
+import { changePlan, refreshSubscription } from '../../src/billing/subscription';
+import { useSubscriptionStore } from '../../src/stores/subscriptionStore';
 import { answer } from '../fakes/server';
 import { pass, server } from '../support/launch';
 
@@ -9,7 +10,7 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () =>
 jest.mock('expo-linking', () => ({ createURL: (path) => `earmark://${path}` }));
 
 const CHECKOUT = 'https://pay.example/checkout';
-const tier = () => useSubscription.getState().entitlement?.tier;
+const tier = () => useSubscriptionStore.getState().entitlement?.tier;
 
 beforeEach(() => {
   beginSession('token', server.account);

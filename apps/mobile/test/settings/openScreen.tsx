@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { beginSession, forgetAccount } from '../../src/account/session';
 import { ToastHost } from '../../src/components';
 import { DefaultVoicesScreen } from '../../src/screens/DefaultVoicesScreen';
 import { LicencesScreen } from '../../src/screens/LicencesScreen';
@@ -8,8 +9,7 @@ import { PaywallScreen } from '../../src/screens/PaywallScreen';
 import { PrivacyNoticeScreen } from '../../src/screens/PrivacyNoticeScreen';
 import { SettingsScreen } from '../../src/screens/SettingsScreen';
 import { setOffline } from '../../src/stores/connectionStore';
-import { beginSession, forgetAccount } from '../../src/stores/sessionStore';
-import { dismissToast } from '../../src/stores/toasts';
+import { dismissToast } from '../../src/stores/toastStore';
 import { answer } from '../fakes/server';
 import { pass, server } from '../support/launch';
 

@@ -1,8 +1,8 @@
 import { languages } from '@earmark/contract';
 import { screen } from '@testing-library/react-native';
 import { billing } from '../../../../dev/app/memoryBilling';
+import { refreshSubscription } from '../../src/billing/subscription';
 import { voicePromise } from '../../src/screens/PaywallScreen/voicePromise';
-import { refreshSubscription } from '../../src/stores/subscription';
 import { answer } from '../fakes/server';
 import { server } from '../support/launch';
 import { openScreen, press, voice } from './openScreen';

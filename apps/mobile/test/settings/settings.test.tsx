@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { downloadArticle } from '../../src/downloads/downloads';
+import { syncPlaylist } from '../../src/playlist/playlistSync';
 import { formatSize } from '../../src/screens/SettingsScreen/formatSize';
-import { downloadArticle } from '../../src/services/articleActions';
-import { syncPlaylist } from '../../src/services/playlistSync';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import { isSignedIn } from '../../src/stores/sessionStore';
 import { server, storedFiles } from '../support/launch';

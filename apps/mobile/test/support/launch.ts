@@ -11,6 +11,9 @@ for (const name of ['expo', 'zod', '@earmark/contract', '../../src/services/cras
   jest.doMock(name, () => loaded);
 }
 
+// For suites that import the app's modules, and never restart it.
+beforeAll(() => require('../../src/lifecycle').startApp());
+
 beforeEach(() => {
   jest.useFakeTimers();
   for (const held of [rows, secrets, disk.files, disk.folders]) held.clear();
@@ -23,15 +26,16 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 export const storedFiles = () => [...disk.files.keys()].map((uri) => uri.split('/').at(-1));
 
 const modules = [
-  'api',
-  ...['connection', 'downloads', 'playlist', 'preferences', 'queuedSaves', 'session', 'share'].map(
+  ...['lifecycle', 'api', 'account/session', 'downloads/downloads'],
+  ...['connection', 'downloads', 'playlist', 'preferences', 'queuedSaves', 'session', 'share', 'toast'].map(
     (name) => `stores/${name}Store`,
   ),
-  ...['stores/events', 'stores/toasts'],
-  ...['account', 'articleActions', 'deleting', 'downloads', 'keepInSync', 'saving'].map((name) => `services/${name}`),
+  ...['articleActions', 'articles', 'deleting', 'events', 'polling', 'saveQueue', 'saving'].map(
+    (name) => `playlist/${name}`,
+  ),
 ];
 
-/** Starts the app's stores and services afresh, as after a kill, on whatever the device has kept. */
+/** Starts the app afresh without its screens, as after a kill, on whatever the device has kept. */
 export async function restart() {
   jest.clearAllTimers();
   jest.resetModules();
@@ -39,8 +43,7 @@ export async function restart() {
   const netInfo = require('@react-native-community/netinfo');
   const { AppState } = require('react-native');
 
-  app.resumeInterruptedSaves();
-  await app.sweepDownloadFolder();
+  app.startApp();
   let stopSync = app.isSignedIn() ? app.keepInSync() : undefined;
   app.useSessionStore.subscribe(({ token }) => (stopSync = token ? app.keepInSync() : stopSync?.()));
   await pass();
@@ -48,7 +51,7 @@ export async function restart() {
   return Object.assign(app, {
     titles: (list = 'all') => app.usePlaylistStore.getState()[list].map(({ title }) => title),
     queue: () => app.useQueuedSavesStore.getState().saves,
-    toast: () => app.useToasts.getState().toast,
+    toast: () => app.useToastStore.getState().toast,
     async signIn() {
       const { token, account } = await app.api.signInWithGoogle('id token');
       app.beginSession(token, account);

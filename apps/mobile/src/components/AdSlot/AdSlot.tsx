@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { BannerProps } from '../../ads/adInterface';
 import { adProvider } from '../../ads/adProvider';
-import { useSubscription } from '../../stores/subscription';
+import { useSubscriptionStore } from '../../stores';
 
 export function AdSlot(props: BannerProps): ReactNode {
-  const showsAds = useSubscription(({ entitlement }) => entitlement?.ads);
+  const showsAds = useSubscriptionStore(({ entitlement }) => entitlement?.ads);
   return showsAds && adProvider ? <adProvider.Banner {...props} /> : null;
 }

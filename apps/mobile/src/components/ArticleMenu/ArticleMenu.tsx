@@ -1,10 +1,10 @@
 import type { Article } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { downloadArticle, toggleFavourite } from '../../services/articleActions';
-import { deleteWithUndo } from '../../services/deleting';
-import { removeDownloads } from '../../services/downloads';
-import { useDownload } from '../../stores/downloadsStore';
+import { downloadArticle, removeDownloads } from '../../downloads/downloads';
+import { toggleFavourite } from '../../playlist/articleActions';
+import { deleteWithUndo } from '../../playlist/deleting';
+import { useDownload } from '../../stores';
 import { siteNameOf } from '../../utils/siteName';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';

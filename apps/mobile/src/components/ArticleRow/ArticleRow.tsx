@@ -1,11 +1,9 @@
 import { errorMessages, type Article } from '@earmark/contract';
 import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { retryArticle, toggleFavourite } from '../../services/articleActions';
-import { deleteWithUndo } from '../../services/deleting';
-import { useOffline } from '../../stores/connectionStore';
-import { useDownload, useDownloadProgress } from '../../stores/downloadsStore';
-import { FINISHED_PERCENT, useHeardPercent } from '../../stores/positionsStore';
+import { retryArticle, toggleFavourite } from '../../playlist/articleActions';
+import { deleteWithUndo } from '../../playlist/deleting';
+import { FINISHED_PERCENT, useDownload, useDownloadProgress, useHeardPercent, useOffline } from '../../stores';
 import { siteNameOf } from '../../utils/siteName';
 import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';

@@ -1,7 +1,7 @@
 import type { Article } from '@earmark/contract';
 import type { ComponentProps } from 'react';
 import { NEEDS_CONNECTION } from '../../api';
-import { FINISHED_PERCENT } from '../../stores/positionsStore';
+import { FINISHED_PERCENT } from '../../stores';
 import type { Badge } from '../Badge';
 
 type BadgeProps = ComponentProps<typeof Badge>;

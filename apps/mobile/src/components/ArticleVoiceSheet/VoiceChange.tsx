@@ -2,9 +2,9 @@ import { Refusal, type Article, type Language, type Voice } from '@earmark/contr
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { explainFailure, reportUnexpected } from '../../api';
+import { refreshSubscription } from '../../billing/subscription';
 import { changeVoice, refreshSpokenVoices } from '../../playback/changeVoice';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { refreshSubscription, useSubscription } from '../../stores/subscription';
+import { usePlaybackStore, useSubscriptionStore } from '../../stores';
 import { upgradeCanHelp } from '../../utils/remedies';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -26,7 +26,7 @@ interface Proposal {
 }
 
 function useCost({ estMinutes }: Article): string {
-  const { entitlement, usage } = useSubscription();
+  const { entitlement, usage } = useSubscriptionStore();
   useEffect(() => void refreshSubscription(), []);
   if (!entitlement?.monthlyMinutes || !usage) return `about ${estMinutes} min`;
   const left = Math.max(0, Math.floor(entitlement.monthlyMinutes - usage.secondsSynthesized / 60));

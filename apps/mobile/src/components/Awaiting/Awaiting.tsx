@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Loading } from '../../hooks/useLoading';
-import { useOffline } from '../../stores/connectionStore';
+import { useOffline } from '../../stores';
 import { spacing } from '../../theme';
 import { Notice } from '../Notice';
 import { Spinner } from '../Spinner';

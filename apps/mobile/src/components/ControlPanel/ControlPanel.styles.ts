@@ -8,7 +8,7 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.paperRaised,
     boxShadow: shadows.panel,
   },
-  transport: {
+  playButtons: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { skipBy } from '../../playback/listening';
 import { SKIP_SEC } from '../../playback/soundPlayer';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { usePreferencesStore } from '../../stores/preferencesStore';
+import { usePlaybackStore, usePreferencesStore } from '../../stores';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -45,7 +44,7 @@ export function ControlPanel({ article, textShown, onToggleText }: ControlPanelP
       style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       <Scrubber />
-      <View style={styles.transport}>
+      <View style={styles.playButtons}>
         <IconButton {...skip} icon="back15" label={`Back ${SKIP_SEC} seconds`} onPress={() => skipBy(-SKIP_SEC)} />
         <PlayButton size={56} />
         <IconButton {...skip} icon="forward15" label={`Forward ${SKIP_SEC} seconds`} onPress={() => skipBy(SKIP_SEC)} />

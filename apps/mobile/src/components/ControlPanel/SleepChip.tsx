@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { sleepMinutesOf } from '../../playback/sleep';
-import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePlaybackStore } from '../../stores';
 import { Chip } from '../Chip';
 import { SleepSheet } from '../SleepSheet';
 

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { downloadArticle } from '../../services/articleActions';
-import { removeDownloads } from '../../services/downloads';
-import { useDownload, useDownloadProgress } from '../../stores/downloadsStore';
-import { useArticle } from '../../stores/playlistStore';
+import { downloadArticle, removeDownloads } from '../../downloads/downloads';
+import { useArticle, useDownload, useDownloadProgress } from '../../stores';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { ProgressCircle } from '../ProgressCircle';

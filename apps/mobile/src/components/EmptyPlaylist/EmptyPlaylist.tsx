@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { syncPlaylist } from '../../services/playlistSync';
-import { useOffline } from '../../stores/connectionStore';
-import { usePlaylistStore, type ListName } from '../../stores/playlistStore';
+import { syncPlaylist } from '../../playlist/playlistSync';
+import { useOffline, usePlaylistStore } from '../../stores';
+import type { ListName } from '../../types/routes';
 import { GenderChoice } from '../GenderChoice';
 import { Notice } from '../Notice';
 import { Spinner } from '../Spinner';

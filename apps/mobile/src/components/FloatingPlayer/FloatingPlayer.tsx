@@ -2,13 +2,11 @@ import type { Article } from '@earmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useHoldUp } from '../../hooks/useHoldUp';
-import type { Navigation } from '../../navigation/routes';
+import { usePlaybackNotice } from '../../hooks/usePlaybackNotice';
 import { closeArticle } from '../../playback/listening';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { useArticle } from '../../stores/playlistStore';
-import { useHeardPercent } from '../../stores/positionsStore';
+import { useArticle, useHeardPercent, usePlaybackStore } from '../../stores';
 import { spacing, TOUCH_SIZE } from '../../theme';
+import type { Navigation } from '../../types/routes';
 import { siteNameOf } from '../../utils/siteName';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -40,7 +38,7 @@ function Card({ article, bottom }: { article: Article; bottom: number }): ReactN
   const navigation = useNavigation<Navigation>();
   const list = usePlaybackStore((playback) => playback.list);
   const heardPercent = useHeardPercent(article.id);
-  const holdUp = useHoldUp(article);
+  const notice = usePlaybackNotice(article);
   const site = siteNameOf(article);
   return (
     <View style={[styles.card, { bottom }]}>
@@ -55,8 +53,8 @@ function Card({ article, bottom }: { article: Article; bottom: number }): ReactN
           <AppText variant="rowTitle" language={article.language} {...oneLine}>
             {article.title}
           </AppText>
-          <AppText variant="supporting" color={holdUp ? 'caution' : 'inkSoft'} {...oneLine}>
-            {holdUp?.message ?? site}
+          <AppText variant="supporting" color={notice ? 'caution' : 'inkSoft'} {...oneLine}>
+            {notice?.message ?? site}
           </AppText>
         </View>
       </Pressable>

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useDefaultVoiceChoice } from '../../hooks/useDefaultVoiceChoice';
 import { useVoices } from '../../hooks/useVoices';
 import { stopPreview } from '../../playback/previews';
-import { genderNames } from '../../utils/voiceWords';
+import { genderNames } from '../../voices/voiceWords';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PreviewButton } from '../PreviewButton';

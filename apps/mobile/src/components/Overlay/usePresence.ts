@@ -1,6 +1,6 @@
 import { useEffect, useId, useState } from 'react';
 import { Easing, type SharedValue, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
-import { joinOverlayLine, useOverlays } from '../../stores/overlays';
+import { joinOverlayLine, useOverlayStore } from '../../stores';
 
 export interface Presence {
   /** True from an overlay's turn until it has finished leaving. */
@@ -16,7 +16,7 @@ export function usePresence(visible: boolean): Presence {
   const id = useId();
   const duration = useReducedMotion() ? 0 : TRANSITION_MS;
   const progress = useSharedValue(0);
-  const shown = useOverlays(({ line }) => line[0] === id);
+  const shown = useOverlayStore(({ line }) => line[0] === id);
   const [inLine, setInLine] = useState(visible);
   if (visible && !inLine) setInLine(true);
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { pause, play } from '../../playback/listening';
-import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePlaybackStore } from '../../stores';
 import { IconButton } from '../IconButton';
 
 // Every seek is a short wait, which should not flash a spinner.

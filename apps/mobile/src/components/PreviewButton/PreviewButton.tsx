@@ -1,6 +1,7 @@
 import type { Voice } from '@earmark/contract';
 import type { ReactNode } from 'react';
-import { startPreview, stopPreview, usePreviewStore } from '../../playback/previews';
+import { startPreview, stopPreview } from '../../playback/previews';
+import { usePreviewStore } from '../../stores';
 import { IconButton } from '../IconButton';
 
 export function PreviewButton({ voice }: { voice: Voice }): ReactNode {

@@ -1,9 +1,9 @@
 import { siteOf } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { retryQueuedSave } from '../../services/saving';
-import { useOffline } from '../../stores/connectionStore';
-import { unqueueSave, type QueuedSave } from '../../stores/queuedSavesStore';
+import { unqueueSave } from '../../playlist/saveQueue';
+import { retryQueuedSave } from '../../playlist/saving';
+import { useOffline, type QueuedSave } from '../../stores';
 import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { RowFailure } from '../RowFailure';

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { play, seekTo } from '../../playback/listening';
 import { spokenSentenceOf } from '../../playback/timeline';
-import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePlaybackStore } from '../../stores';
 import { isRightToLeft, textStyle } from '../../theme';
 import { AppText } from '../AppText';
 import { sentencesIn, toStretches, type Passage } from './passages';

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { AppState, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spokenSentenceOf } from '../../playback/timeline';
-import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePlaybackStore } from '../../stores';
 import { Button } from '../Button';
 import { Follower } from './follower';
 import { PassageText } from './PassageText';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTransition, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
-import type { Navigation } from '../../navigation/routes';
+import type { Navigation } from '../../types/routes';
 import { retryCanHelp, upgradeCanHelp } from '../../utils/remedies';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

@@ -1,8 +1,8 @@
 import { siteOf } from '@earmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import type { Navigation } from '../../navigation/routes';
-import { dismissShare, useShareStore, type Share } from '../../stores/shareStore';
+import { dismissShare, useShareStore, type Share } from '../../stores';
+import type { Navigation } from '../../types/routes';
 import { MAKE_ROOM } from '../../utils/remedies';
 import type { ButtonProps } from '../Button';
 import { Dialog } from '../Dialog';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { planSleep, sleepChoiceOf, type SleepChoice } from '../../playback/sleep';
-import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePlaybackStore } from '../../stores';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Icon } from '../Icon';

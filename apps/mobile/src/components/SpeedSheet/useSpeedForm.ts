@@ -1,6 +1,6 @@
 import { clampSpeed, MAX_SPEED, MIN_SPEED, parseSpeed, readTypedSpeed } from '@earmark/contract';
 import { useFormik } from 'formik';
-import { changePreferences, usePreferencesStore } from '../../stores/preferencesStore';
+import { changePreferences, usePreferencesStore } from '../../stores';
 
 const NOT_A_SPEED = `Enter a number from ${MIN_SPEED.toFixed(2)} to ${MAX_SPEED.toFixed(2)}, such as 1.25`;
 

@@ -1,8 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlays } from '../../stores/overlays';
-import { dismissToast, type Toast, useToasts } from '../../stores/toasts';
+import { dismissToast, useOverlayStore, useToastStore, type Toast } from '../../stores';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { useStyles } from './ToastHost.styles';
@@ -51,8 +50,8 @@ function ToastCard({ message, action, expiresAt }: Toast): ReactNode {
 export function ToastHost({ bottom = 0, inOverlay = false }: ToastHostProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToasts((state) => state.toast);
-  const covered = useOverlays(({ line }) => !inOverlay && line.length > 0);
+  const toast = useToastStore((state) => state.toast);
+  const covered = useOverlayStore(({ line }) => !inOverlay && line.length > 0);
   const place = inOverlay ? { top: spacing.lg } : { bottom: insets.bottom + bottom + spacing.lg };
   return (
     <View aria-live={live} style={[styles.host, place]}>

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useVoices } from '../../hooks/useVoices';
 import { stopPreview } from '../../playback/previews';
-import { genderNames } from '../../utils/voiceWords';
+import { genderNames } from '../../voices/voiceWords';
 import { Awaiting } from '../Awaiting';
 import { Chip } from '../Chip';
 import { useStyles } from './VoiceList.styles';

@@ -1,7 +1,7 @@
 import type { Voice } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { voiceTraits } from '../../utils/voiceWords';
+import { voiceTraits } from '../../voices/voiceWords';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PreviewButton } from '../PreviewButton';

@@ -3,7 +3,8 @@ import { useLocales } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
 import { AppText, Awaiting, DefaultVoiceSheet, OptionRow, RowGroup, ScrollingScreen } from '../../components';
 import { useLoading } from '../../hooks/useLoading';
-import { loadVoices, useVoicesStore } from '../../stores/voicesStore';
+import { useVoicesStore } from '../../stores';
+import { loadVoices } from '../../voices/voiceChoice';
 
 export function DefaultVoicesScreen(): ReactNode {
   const voices = useVoicesStore((state) => state.voices);

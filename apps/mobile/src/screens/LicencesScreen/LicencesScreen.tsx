@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Awaiting, OptionRow, RowGroup, ScrollingScreen } from '../../components';
 import { useLoading } from '../../hooks/useLoading';
-import { loadVoices, useVoicesStore } from '../../stores/voicesStore';
-import { type Credit, fontCredits, libraryCredits, speechCredits, voiceCredits } from './credits';
+import { useVoicesStore } from '../../stores';
+import { loadVoices } from '../../voices/voiceChoice';
+import { fontCredits, libraryCredits, speechCredits, voiceCredits, type Credit } from './credits';
 import { SupertonicTerms } from './SupertonicTerms';
 
 function rowOf({ work, by, licence }: Credit): ReactNode {

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
+import { loadSubscription } from '../../billing/subscription';
 import { Awaiting, ScrollingScreen } from '../../components';
 import { useLoading } from '../../hooks/useLoading';
-import { loadSubscription, useSubscription } from '../../stores/subscription';
-import { loadVoices } from '../../stores/voicesStore';
+import { useSubscriptionStore } from '../../stores';
+import { loadVoices } from '../../voices/voiceChoice';
 import { PlanOffers } from './PlanOffers';
 import { PlanSummary } from './PlanSummary';
 
 export function PaywallScreen(): ReactNode {
-  const { entitlement, usage } = useSubscription();
+  const { entitlement, usage } = useSubscriptionStore();
   const loading = useLoading(loadSubscription);
   useLoading(loadVoices);
 

@@ -2,11 +2,9 @@ import { type Entitlement, errorMessages, type PaidTier, paidTiers, TRIAL_DAYS }
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { explainFailure } from '../../api';
-import { AppText, Button, type ButtonProps, Icon } from '../../components';
-import { useOffline } from '../../stores/connectionStore';
-import { changePlan, type PlanErrand, refreshSubscription } from '../../stores/subscription';
-import { showToast } from '../../stores/toasts';
-import { useVoicesStore } from '../../stores/voicesStore';
+import { changePlan, refreshSubscription, type PlanErrand } from '../../billing/subscription';
+import { AppText, Button, Icon, type ButtonProps } from '../../components';
+import { showToast, useOffline, useVoicesStore } from '../../stores';
 import { useStyles } from './PaywallScreen.styles';
 import { TierCard } from './TierCard';
 import { voicePromise } from './voicePromise';

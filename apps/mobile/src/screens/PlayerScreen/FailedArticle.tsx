@@ -2,7 +2,7 @@ import { errorMessages, type Article } from '@earmark/contract';
 import { useTransition, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Notice } from '../../components';
-import { retryArticle } from '../../services/articleActions';
+import { retryArticle } from '../../playlist/articleActions';
 import { retryCanHelp, upgradeCanHelp } from '../../utils/remedies';
 import { styles } from './PlayerScreen.styles';
 

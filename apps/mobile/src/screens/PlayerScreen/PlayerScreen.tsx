@@ -5,17 +5,16 @@ import {
   Awaiting,
   ControlPanel,
   DownloadButton,
-  HoldUpNote,
   IconButton,
+  PlaybackBanner,
   ReadAlong,
   Screen,
   ScreenHeader,
 } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
 import { play } from '../../playback/listening';
-import { toggleFavourite } from '../../services/articleActions';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { useArticle } from '../../stores/playlistStore';
+import { toggleFavourite } from '../../playlist/articleActions';
+import { useArticle, usePlaybackStore } from '../../stores';
+import type { ScreenProps } from '../../types/routes';
 import { siteNameOf } from '../../utils/siteName';
 import { FailedArticle } from './FailedArticle';
 import { useRoutedArticle } from './useRoutedArticle';
@@ -40,7 +39,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
     return (
       <>
         {textShown ? renderText(article) : <ArticleCover article={article} />}
-        <HoldUpNote article={article} />
+        <PlaybackBanner article={article} />
         <ControlPanel article={article} textShown={textShown} onToggleText={() => setTextShown(!textShown)} />
       </>
     );

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
 import { closeArticle, openArticle } from '../../playback/listening';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { findArticle } from '../../stores/playlistStore';
+import { findArticle, usePlaybackStore } from '../../stores';
+import type { ScreenProps } from '../../types/routes';
 
 // Left open, it would start to speak by itself after a later Retry.
 function closeIfFailed(): void {

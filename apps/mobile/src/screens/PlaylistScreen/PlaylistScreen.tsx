@@ -14,11 +14,10 @@ import {
   useFloatingPlayerRoom,
 } from '../../components';
 import { useToastClearance } from '../../hooks/useToastClearance';
-import type { ScreenProps } from '../../navigation/routes';
-import { useOffline } from '../../stores/connectionStore';
-import { addressSaved } from '../../stores/events';
-import type { ListName } from '../../stores/playlistStore';
+import { addressSaved } from '../../playlist/events';
+import { useOffline } from '../../stores';
 import { spacing } from '../../theme';
+import type { ListName, ScreenProps } from '../../types/routes';
 import { useStyles } from './PlaylistScreen.styles';
 import { useArticleCount } from './useArticleCount';
 

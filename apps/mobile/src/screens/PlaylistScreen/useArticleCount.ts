@@ -1,13 +1,11 @@
-import { useOffline } from '../../stores/connectionStore';
-import { usePlaylistStore } from '../../stores/playlistStore';
-import { useSubscription } from '../../stores/subscription';
+import { useOffline, usePlaylistStore, useSubscriptionStore } from '../../stores';
 import { counted } from '../../utils/counted';
 
 /** The line under the title, such as "3 of 20 articles". */
 export function useArticleCount(): string {
   const count = usePlaylistStore(({ all }) => all.length);
   const loaded = usePlaylistStore(({ cursor }) => cursor !== undefined);
-  const limit = useSubscription(({ entitlement }) => entitlement?.playlistLimit);
+  const limit = useSubscriptionStore(({ entitlement }) => entitlement?.playlistLimit);
   const offline = useOffline();
 
   if (!loaded) return offline ? `${count} downloaded` : 'Updating…';

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
+import { deleteAccount, signOut } from '../../account/session';
 import { OptionRow, RowGroup } from '../../components';
-import { deleteAccount, signOut } from '../../services/account';
-import { useAccount } from '../../stores/sessionStore';
-import { useSubscription } from '../../stores/subscription';
+import { useAccountStore, useSubscriptionStore } from '../../stores';
 import { AskFirstRow } from './AskFirstRow';
 
 const DELETION = "Your playlist, audio and settings will be erased from every device. This can't be undone.";
 
 export function AccountRows(): ReactNode {
-  const account = useAccount();
-  const status = useSubscription(({ entitlement }) => entitlement?.status ?? 'none');
+  const { account } = useAccountStore();
+  const status = useSubscriptionStore(({ entitlement }) => entitlement?.status ?? 'none');
   const renews = status !== 'none' && status !== 'cancelled';
   return (
     <RowGroup title="Account">

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { explainFailure } from '../../api';
-import { Dialog, type IconName, OptionRow } from '../../components';
-import { showToast } from '../../stores/toasts';
+import { Dialog, OptionRow, type IconName } from '../../components';
+import { showToast } from '../../stores';
 
 interface AskFirstRowProps {
   icon: IconName;

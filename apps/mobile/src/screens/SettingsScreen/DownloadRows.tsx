@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { OptionRow, RowGroup } from '../../components';
-import { clearDownloads } from '../../services/downloads';
-import { useDownloadCount, useDownloadedBytes } from '../../stores/downloadsStore';
-import { changePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { showToast } from '../../stores/toasts';
+import { clearDownloads } from '../../downloads/downloads';
+import { changePreferences, showToast, useDownloadsStore, usePreferencesStore } from '../../stores';
 import { counted } from '../../utils/counted';
 import { AskFirstRow } from './AskFirstRow';
 import { formatSize } from './formatSize';
@@ -15,8 +13,8 @@ async function clear(): Promise<void> {
 
 export function DownloadRows(): ReactNode {
   const automatic = usePreferencesStore((preferences) => preferences.autoDownloadWifi);
-  const count = useDownloadCount();
-  const bytes = useDownloadedBytes();
+  const count = useDownloadsStore((downloads) => Object.keys(downloads).length);
+  const bytes = useDownloadsStore((downloads) => Object.values(downloads).reduce((sum, one) => sum + one.bytes, 0));
   return (
     <RowGroup title="Downloads">
       <OptionRow

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { type ReactNode, useState } from 'react';
 import { planName } from '../../billing/planWording';
+import { loadSubscription } from '../../billing/subscription';
 import { OptionRow, RowGroup, ScrollingScreen, SpeedSheet } from '../../components';
 import { useLoading } from '../../hooks/useLoading';
-import type { Navigation } from '../../navigation/routes';
-import { usePreferencesStore } from '../../stores/preferencesStore';
-import { loadSubscription, useSubscription } from '../../stores/subscription';
+import { usePreferencesStore, useSubscriptionStore } from '../../stores';
+import type { Navigation } from '../../types/routes';
 import { AccountRows } from './AccountRows';
 import { DownloadRows } from './DownloadRows';
 import { ThemeChooser } from './ThemeChooser';
@@ -15,7 +15,7 @@ import { ThemeChooser } from './ThemeChooser';
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const speed = usePreferencesStore((preferences) => preferences.defaultSpeed);
-  const plan = useSubscription(({ entitlement }) => (entitlement ? planName(entitlement) : undefined));
+  const plan = useSubscriptionStore(({ entitlement }) => (entitlement ? planName(entitlement) : undefined));
   const [choosingSpeed, setChoosingSpeed] = useState(false);
   useLoading(loadSubscription);
 

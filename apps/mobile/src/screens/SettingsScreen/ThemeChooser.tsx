@@ -2,7 +2,7 @@ import { type ThemeChoice, themeChoiceSchema } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../components';
-import { changePreferences, usePreferencesStore } from '../../stores/preferencesStore';
+import { changePreferences, usePreferencesStore } from '../../stores';
 import { useStyles } from './ThemeChooser.styles';
 import { ThemePreview } from './ThemePreview';
 

@@ -2,11 +2,11 @@ import { errorMessages } from '@earmark/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { discoverGoogle, signInWithGoogle } from '../../account/googleSignIn';
 import { reportUnexpected, Unreachable } from '../../api';
 import { AppText, Button, Illustration, Screen, Wordmark } from '../../components';
 import { useToastClearance } from '../../hooks/useToastClearance';
-import { discoverGoogle, signInWithGoogle } from '../../services/googleSignIn';
-import { showToast } from '../../stores/toasts';
+import { showToast } from '../../stores';
 import { styles } from './SignInScreen.styles';
 
 export function SignInScreen(): ReactNode {

@@ -1,1 +1,0 @@
-export { HoldUpNote } from './HoldUpNote';

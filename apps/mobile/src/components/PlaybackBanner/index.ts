@@ -1,0 +1,1 @@
+export { PlaybackBanner } from './PlaybackBanner';

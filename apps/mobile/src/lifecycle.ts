@@ -1,0 +1,67 @@
+import { keepCatchingUp } from './account/catchUp';
+import { sendPreferencesWhenSettled } from './account/preferences';
+import { dropToken } from './account/session';
+import { connectApi } from './api';
+import { downloadOnWifi } from './downloads/autoDownload';
+import { forgetDownloads, startDownloads, sweepDownloadFolder } from './downloads/downloads';
+import { startPlayback } from './playback/listening';
+import { endPreviewsOnPlay } from './playback/previews';
+import { withdrawUndo } from './playlist/deleting';
+import { resetPlaylist } from './playlist/playlistSync';
+import { pollPlaylist } from './playlist/polling';
+import { forgetQueuedSaves, resumeInterruptedSaves } from './playlist/saveQueue';
+import {
+  accountDefaults,
+  dismissToast,
+  isSignedIn,
+  setOffline,
+  unknownPlan,
+  useAccountStore,
+  usePositionsStore,
+  usePreferencesStore,
+  useSessionStore,
+  useSubscriptionStore,
+  useVoicesStore,
+} from './stores';
+import { stopAll } from './utils/stopAll';
+
+/** Runs while someone is signed in, even when Android has closed the screens and the sound goes on. */
+function startSubjects(): () => void {
+  return stopAll(startDownloads(), startPlayback(), endPreviewsOnPlay());
+}
+
+/** Runs while someone is signed in and the screens are mounted. */
+export function keepInSync(): () => void {
+  return stopAll(pollPlaylist(), downloadOnWifi(), sendPreferencesWhenSettled(), keepCatchingUp());
+}
+
+/** For signing out, or someone else signing in. A session that only expired clears nothing. */
+function clearSubjects(): void {
+  forgetDownloads();
+  resetPlaylist();
+  forgetQueuedSaves();
+  withdrawUndo();
+  dismissToast();
+  usePositionsStore.setState({}, true);
+  useSubscriptionStore.setState(unknownPlan);
+  useVoicesStore.setState({ voices: [] });
+  // The theme stays, so that signing out at night does not light up the screen.
+  usePreferencesStore.setState(accountDefaults);
+}
+
+/** Call once, before the first screen. */
+export function startApp(): void {
+  connectApi({ token: () => useSessionStore.getState().token, onTokenRefused: dropToken, onOffline: setOffline });
+  resetPlaylist();
+  resumeInterruptedSaves();
+  void sweepDownloadFolder();
+
+  let stopSubjects = isSignedIn() ? startSubjects() : undefined;
+  useSessionStore.subscribe(({ token }) => {
+    stopSubjects?.();
+    stopSubjects = token ? startSubjects() : undefined;
+  });
+  useAccountStore.subscribe(({ account }, before) => {
+    if (before.account && before.account.id !== account?.id) clearSubjects();
+  });
+}

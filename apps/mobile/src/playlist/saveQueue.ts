@@ -1,0 +1,33 @@
+import { useQueuedSavesStore, type QueuedSave, type SaveRefusal } from '../stores';
+
+function changeSaves(change: (saves: QueuedSave[]) => QueuedSave[]): void {
+  useQueuedSavesStore.setState(({ saves }) => ({ saves: change(saves) }));
+}
+
+export function queueSave(save: QueuedSave): void {
+  changeSaves((saves) => [...saves.filter(({ url }) => url !== save.url), save]);
+}
+
+export function holdSave(url: string, refusal?: SaveRefusal): void {
+  changeSaves((saves) => saves.map((save) => (save.url === url ? { ...save, standing: 'held', refusal } : save)));
+}
+
+export function unqueueSave(url: string): void {
+  changeSaves((saves) => saves.filter((save) => save.url !== url));
+}
+
+export function nextToSend(): QueuedSave | undefined {
+  return useQueuedSavesStore.getState().saves.find(({ standing, refusal }) => standing !== 'new' && !refusal);
+}
+
+/** For the app's start: a first attempt that is still open was cut short. */
+export function resumeInterruptedSaves(): void {
+  for (const { url, standing } of useQueuedSavesStore.getState().saves) {
+    if (standing === 'new') holdSave(url);
+  }
+}
+
+/** What was shared while nobody was signed in stays for whoever signs in next. */
+export function forgetQueuedSaves(): void {
+  changeSaves((saves) => saves.filter(({ standing }) => standing === 'unclaimed'));
+}
