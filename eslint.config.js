@@ -9,6 +9,26 @@ import tseslint from 'typescript-eslint';
 const tests = ['**/test/**', '**/*.test.{ts,tsx}', 'vitest.config.ts'];
 const colour = String.raw`/#[0-9a-f]{3,8}\b|\b(rgb|hsl)a?\(|^(white|black|gr[ae]y|red|green|blue|orange|yellow)$/i`;
 
+/**
+ * Lets each folder or file of `root` import only the layers listed after its own.
+ * The members of a nested list share a layer, and may not import each other.
+ */
+function layered(root, layers) {
+  const zones = layers.flatMap((layer, index) =>
+    [layer].flat().map((name) => ({
+      target: `${root}/${name}`,
+      from: root,
+      except: [name, ...layers.slice(index + 1).flat()],
+      message: `${name} imports only the layers listed after it in eslint.config.js.`,
+    })),
+  );
+  return {
+    files: [`${root}/**/*.{ts,tsx}`],
+    ignores: tests,
+    rules: { 'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
+  };
+}
+
 export default defineConfig(
   globalIgnores(['**/{dist,.data,.expo,.output,.wxt,test-results}/', 'apps/mobile/{android,ios}/']),
   js.configs.recommended,
@@ -47,6 +67,18 @@ export default defineConfig(
       ],
     },
   },
+  layered('apps/mobile/src', [
+    ['lifecycle.ts', 'navigation'],
+    'screens',
+    'components',
+    'hooks',
+    ['account', 'playback'],
+    'downloads',
+    ['playlist', 'voices', 'billing', 'ads'],
+    ['api', 'stores'],
+    ['services', 'theme'],
+    ['utils', 'types'],
+  ]),
   { files: ['apps/mobile/**/*.{ts,tsx}', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['apps/mobile/{App.tsx,src/**/*.{ts,tsx}}', 'dev/app/**'],
