@@ -79,6 +79,17 @@ export default defineConfig(
     ['services', 'theme'],
     ['utils', 'types'],
   ]),
+  layered('apps/server/src', [
+    'preparation',
+    'articles',
+    'audio',
+    'accounts',
+    'voices',
+    'billing',
+    ['http', 'extraction', 'speech'],
+    'narration',
+    'platform',
+  ]),
   { files: ['apps/mobile/**/*.{ts,tsx}', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['apps/mobile/{App.tsx,src/**/*.{ts,tsx}}', 'dev/app/**'],

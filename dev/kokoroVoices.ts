@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { extract } from 'tar';
 import type { SpeechSettings } from '../apps/server/src/platform/settings';
-import { kokoroRepository } from '../apps/server/src/speech/catalogue/kokoroVoices';
+import { kokoroRepository } from '../apps/server/src/speech/engines/kokoro/kokoroVoices';
 import { listRepository } from '../apps/server/src/speech/models/hub';
 
 const VERSION = '1.2.1';

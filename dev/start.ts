@@ -29,7 +29,7 @@ async function launch(options: LaunchOptions, signal: AbortSignal): Promise<Runn
   ]);
 
   const parts = options.phone ? { webBuild, accessCode: newAccessCode() } : { webBuild, mail: mailCatcher.caught };
-  const server = await startServer(settings, { extend: (api, services) => mountLocalRoutes(api, services, parts) });
+  const server = await startServer(settings, { extend: (api, platform) => mountLocalRoutes(api, platform, parts) });
   console.log(welcome({ options, settings, voices, accessCode: parts.accessCode }));
   return server;
 }

@@ -2,7 +2,7 @@ import formBody from '@fastify/formbody';
 import fastifyStatic from '@fastify/static';
 import { z } from 'zod';
 import type { Api } from '../../apps/server/src/http/api';
-import type { Services } from '../../apps/server/src/platform/services';
+import type { Platform } from '../../apps/server/src/platform/platform';
 import { sampleRoutes } from '../samples/samples';
 import { checkoutProvider } from '../standIns/checkoutProvider';
 import { onlyFromOwnPages } from '../standIns/guards';
@@ -26,7 +26,7 @@ const pageHeaders = {
 };
 
 /** Everything that the launcher serves beside the API. */
-export async function mountLocalRoutes(root: Api, services: Services, parts: LocalParts): Promise<void> {
+export async function mountLocalRoutes(root: Api, platform: Platform, parts: LocalParts): Promise<void> {
   await root.register(async (api: Api) => {
     api.addHook('onRoute', (route) => {
       route.schema = { ...route.schema, hide: true };
@@ -37,18 +37,18 @@ export async function mountLocalRoutes(root: Api, services: Services, parts: Loc
     });
     api.get('/dev/page.css', (_, reply) => reply.type('text/css').send(pageCss));
     sampleRoutes(api);
-    await api.register((guarded: Api) => standInRoutes(guarded, services, parts));
+    await api.register((guarded: Api) => standInRoutes(guarded, platform, parts));
     if (parts.webBuild) await webAppRoutes(api, parts.webBuild);
   });
 }
 
-async function standInRoutes(api: Api, services: Services, { accessCode, mail }: LocalParts): Promise<void> {
-  const publicUrl = services.settings.PUBLIC_URL;
+async function standInRoutes(api: Api, platform: Platform, { accessCode, mail }: LocalParts): Promise<void> {
+  const publicUrl = platform.settings.PUBLIC_URL;
   api.addHook('onRequest', onlyFromOwnPages(publicUrl));
   await api.register(formBody);
   await openIdProvider(api, { publicUrl, accessCode });
-  checkoutProvider(api, services);
-  testLogin(api, services);
+  checkoutProvider(api, platform);
+  testLogin(api, platform);
   if (mail) {
     const schema = { querystring: z.object({ to: z.string() }) };
     api.get('/dev/mail', { schema }, ({ query }) => mail.filter(({ to }) => to === query.to));

@@ -5,7 +5,7 @@ import { readProviderMessage, signProviderMessage } from '../../apps/server/src/
 import type { Api } from '../../apps/server/src/http/api';
 import { firstOrNotFound } from '../../apps/server/src/platform/database/database';
 import { subscriptions } from '../../apps/server/src/platform/schema';
-import type { Services } from '../../apps/server/src/platform/services';
+import type { Platform } from '../../apps/server/src/platform/platform';
 import { MINUTE_MS, shifted } from '../../apps/server/src/platform/time';
 import { CHECKOUT_PATH, MANAGE_PATH } from './addresses';
 import { checkoutPage, manageChoices, managePage } from './checkoutPages';
@@ -17,7 +17,7 @@ const querystring = z.object({ token: z.string() });
 const body = z.object({ choice: z.string() });
 
 /** It keeps no records of its own and reads the server's, but changes them only by signed events, as a provider must. */
-export function checkoutProvider(api: Api, { db, settings, clock, log }: Services): void {
+export function checkoutProvider(api: Api, { db, settings, clock, log }: Platform): void {
   const secret = settings.BILLING_SECRET ?? '';
   const readTicket = (token: string): Promise<ProviderTicket> => readProviderMessage(secret, 'earmark-provider', token);
 

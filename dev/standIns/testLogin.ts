@@ -7,7 +7,7 @@ import { applySubscriptionEvent } from '../../apps/server/src/billing/subscripti
 import type { Api } from '../../apps/server/src/http/api';
 import { type AccountChange, changeAccount } from '../../apps/server/src/platform/accountChange';
 import { subscriptions, usage } from '../../apps/server/src/platform/schema';
-import type { Services } from '../../apps/server/src/platform/services';
+import type { Platform } from '../../apps/server/src/platform/platform';
 import { onlyFromThisComputer } from './guards';
 import { subjectFor } from './openIdProvider';
 import { subscribe, toEvent } from './subscriptionChanges';
@@ -18,18 +18,18 @@ const loginSchema = codeRequestSchema.extend({
 });
 
 /** Signs scripts and tests in without a browser. An address has the same account here as on the sign-in page. */
-export function testLogin(api: Api, services: Services): void {
+export function testLogin(api: Api, platform: Platform): void {
   api.post(
     '/dev/session',
     { onRequest: onlyFromThisComputer, config: { rateLimit: false }, schema: { body: loginSchema } },
     async ({ body }) => {
       const { email } = body;
-      const { token, account } = await signIn(services.db, {
+      const { token, account } = await signIn(platform.db, {
         googleSub: subjectFor(email),
         email,
         emailVerified: true,
       });
-      await changeAccount(services, account.id, (change) => arrange(change, body));
+      await changeAccount(platform, account.id, (change) => arrange(change, body));
       return { token };
     },
   );

@@ -4,7 +4,7 @@ import { startServer } from './server';
 
 try {
   const server = await startServer(parseSettings(process.env));
-  const { log, settings } = server.services;
+  const { log, settings } = server.platform;
   const stopRequest = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   log.info({ role: settings.ROLE }, 'started');
 

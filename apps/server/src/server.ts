@@ -1,7 +1,6 @@
 import type { Logger } from 'pino';
-import { createPageReader } from './extraction/pageReader';
+import { buildApi } from './buildApi';
 import type { Api } from './http/api';
-import { buildApi } from './http/buildApi';
 import { openEmbedded } from './platform/database/embedded';
 import { openPostgres } from './platform/database/postgres';
 import { createDiskStore } from './platform/files/diskStore';
@@ -9,8 +8,9 @@ import type { FileStore } from './platform/files/fileStore';
 import { openJobQueue } from './platform/jobs/jobQueue';
 import { createLog } from './platform/log';
 import { createSmtpMailer } from './platform/mail';
-import type { Services } from './platform/services';
+import type { Platform } from './platform/platform';
 import type { Settings } from './platform/settings';
+import { createPageReader } from './preparation/reading/pageReader';
 import { startSpeech } from './speech/startSpeech';
 import { startWorker } from './worker';
 
@@ -19,13 +19,13 @@ const REQUEST_DRAIN_MS = 2000;
 
 export interface ServerOptions {
   /** Adds routes before the server listens. */
-  extend?: (api: Api, services: Services) => Promise<void> | void;
+  extend?: (api: Api, platform: Platform) => Promise<void> | void;
   clock?: () => Date;
   log?: Logger;
 }
 
 export interface RunningServer {
-  services: Services;
+  platform: Platform;
   close(): Promise<void>;
 }
 
@@ -67,16 +67,16 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     };
     const jobs = keep(await openJobQueue(queueConnection, log));
     const files = await openFiles(settings);
-    const services = { settings, db, jobs, files, mailer: createSmtpMailer(settings), log, clock };
+    const platform = { settings, db, jobs, files, mailer: createSmtpMailer(settings), log, clock };
 
-    if (workerParts) await startWorker(services, workerParts.reader, workerParts.speech);
+    if (workerParts) await startWorker(platform, workerParts.reader, workerParts.speech);
     if (ROLE !== 'worker') {
-      const api = await buildApi(services);
+      const api = await buildApi(platform);
       keep({ close: () => drain(api) });
-      await extend?.(api, services);
+      await extend?.(api, platform);
       await api.listen({ host: settings.HOST, port: settings.PORT });
     }
-    return { services, close };
+    return { platform, close };
   } catch (error) {
     await close();
     throw error;

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { accountFolder } from '../audio/audioPaths';
 import type { AccountChange } from '../platform/accountChange';
+import type { Platform } from '../platform/platform';
 import { sessions, users } from '../platform/schema';
-import type { Services } from '../platform/services';
+
+export const accountFolder = (userId: string): string => `audio/${userId}`;
 
 /** Shuts the account at once, and leaves the slow part to a job. */
 export async function startAccountDeletion({ tx, jobs, user, now }: AccountChange): Promise<void> {
@@ -11,7 +12,7 @@ export async function startAccountDeletion({ tx, jobs, user, now }: AccountChang
   await jobs.send(tx, 'erase-account', { userId: user.id });
 }
 
-export async function eraseAccount({ db, files }: Services, userId: string): Promise<void> {
+export async function eraseAccount({ db, files }: Platform, userId: string): Promise<void> {
   // Every other row of the account goes with this one.
   await db.delete(users).where(eq(users.id, userId));
   await files.removeFolder(accountFolder(userId));

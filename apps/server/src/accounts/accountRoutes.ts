@@ -1,15 +1,15 @@
 import { accountSchema, preferencesSchema, voiceChoiceSchema } from '@earmark/contract';
 import { noContent, type Api } from '../http/api';
-import { bearerToken } from '../http/authentication';
 import { changeAccount } from '../platform/accountChange';
-import type { Services } from '../platform/services';
+import type { Platform } from '../platform/platform';
 import { chooseVoice } from '../voices/voiceChoice';
 import { startAccountDeletion } from './accountDeletion';
 import { toAccount } from './accountView';
+import { bearerToken } from './authentication';
 import { savePreferences } from './preferences';
 import { closeSession } from './sessions';
 
-export function accountRoutes(api: Api, services: Services): void {
+export function accountRoutes(api: Api, platform: Platform): void {
   const response = { 200: accountSchema };
 
   api.get('/account', { schema: { summary: 'The signed-in account', response } }, ({ user }) => toAccount(user));
@@ -18,21 +18,21 @@ export function accountRoutes(api: Api, services: Services): void {
     '/account',
     { schema: { summary: 'Change preferences', body: preferencesSchema.partial(), response } },
     async ({ user, body }) =>
-      toAccount(await changeAccount(services, user.id, (change) => savePreferences(change, body))),
+      toAccount(await changeAccount(platform, user.id, (change) => savePreferences(change, body))),
   );
 
   api.put(
     '/account/voice',
     { schema: { summary: "Choose a language's default voice", body: voiceChoiceSchema, response } },
     async ({ user, body }) =>
-      toAccount(await changeAccount(services, user.id, (change) => chooseVoice(change, body.voiceId))),
+      toAccount(await changeAccount(platform, user.id, (change) => chooseVoice(change, body.voiceId))),
   );
 
   api.delete(
     '/account',
     { schema: { summary: 'Delete the account', response: { 202: noContent } } },
     async ({ user }, reply) => {
-      await changeAccount(services, user.id, startAccountDeletion);
+      await changeAccount(platform, user.id, startAccountDeletion);
       return reply.code(202).send();
     },
   );
@@ -41,7 +41,7 @@ export function accountRoutes(api: Api, services: Services): void {
     '/auth/session',
     { schema: { summary: 'Sign out', response: { 204: noContent } } },
     async (request, reply) => {
-      await closeSession(services.db, bearerToken(request));
+      await closeSession(platform.db, bearerToken(request));
       return reply.code(204).send();
     },
   );

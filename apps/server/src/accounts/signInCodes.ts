@@ -5,8 +5,8 @@ import { changeAccount } from '../platform/accountChange';
 import type { Database } from '../platform/database/database';
 import { equalInConstantTime, keyedDigest } from '../platform/digests';
 import type { Mailer } from '../platform/mail';
+import type { Platform } from '../platform/platform';
 import { signInCodes, users } from '../platform/schema';
-import type { Services } from '../platform/services';
 import { HOUR_MS, MINUTE_MS, shifted } from '../platform/time';
 import { openSession } from './sessions';
 
@@ -24,21 +24,21 @@ async function findVerifiedOwner(db: Database, email: string): Promise<string | 
 }
 
 // Keyed, because a plain hash of a few digits is undone by trying them all.
-function hashCode({ settings }: Services, userId: string, code: string): string {
+function hashCode({ settings }: Platform, userId: string, code: string): string {
   return keyedDigest(settings.SIGNING_SECRET, `code ${userId} ${code}`);
 }
 
 /** Does nothing for an unknown address or one over its hourly limit, and never says which. */
-export async function mailSignInCode(services: Services, mailer: Mailer, email: string): Promise<void> {
-  const userId = await findVerifiedOwner(services.db, email);
+export async function mailSignInCode(platform: Platform, mailer: Mailer, email: string): Promise<void> {
+  const userId = await findVerifiedOwner(platform.db, email);
   if (!userId) return;
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
-  const issued = await changeAccount(services, userId, async ({ tx, now }) => {
+  const issued = await changeAccount(platform, userId, async ({ tx, now }) => {
     const recent = and(eq(signInCodes.userId, userId), gt(signInCodes.createdAt, shifted(now, -HOUR_MS)));
     if ((await tx.$count(signInCodes, recent)) >= CODES_PER_HOUR) return false;
     await tx.update(signInCodes).set({ triesLeft: 0 }).where(recent);
-    const codeHash = hashCode(services, userId, code);
+    const codeHash = hashCode(platform, userId, code);
     await tx.insert(signInCodes).values({ userId, codeHash, triesLeft: TRIES_PER_CODE, createdAt: now });
     return true;
   });
@@ -55,13 +55,13 @@ export async function mailSignInCode(services: Services, mailer: Mailer, email: 
   });
 }
 
-export async function redeemSignInCode(services: Services, email: string, typed: string): Promise<Session> {
-  const userId = await findVerifiedOwner(services.db, email);
+export async function redeemSignInCode(platform: Platform, email: string, typed: string): Promise<Session> {
+  const userId = await findVerifiedOwner(platform.db, email);
   if (!userId) throw new Refusal('WRONG_CODE');
 
-  const typedHash = hashCode(services, userId, typed.normalize('NFKC').replace(/\D/g, ''));
+  const typedHash = hashCode(platform, userId, typed.normalize('NFKC').replace(/\D/g, ''));
   // A wrong try must be committed, so the refusal is thrown after the transaction.
-  const session = await changeAccount(services, userId, async ({ tx, user, now }) => {
+  const session = await changeAccount(platform, userId, async ({ tx, user, now }) => {
     const fresh = gt(signInCodes.createdAt, shifted(now, -SIGN_IN_CODE_MINUTES * MINUTE_MS));
     const [code] = await tx
       .select()

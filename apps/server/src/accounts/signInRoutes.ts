@@ -1,12 +1,12 @@
 import { codeRequestSchema, codeSignInSchema, googleSignInSchema, Refusal, sessionSchema } from '@earmark/contract';
 import { noContent, type Api } from '../http/api';
-import type { Services } from '../platform/services';
+import type { Platform } from '../platform/platform';
 import { createGoogleVerifier } from './googleIdentity';
 import { signIn } from './signIn';
 import { mailSignInCode, redeemSignInCode } from './signInCodes';
 
-export function signInRoutes(api: Api, services: Services): void {
-  const { db, settings, mailer, log, clock } = services;
+export function signInRoutes(api: Api, platform: Platform): void {
+  const { db, settings, mailer, log, clock } = platform;
   const verifyGoogleToken = createGoogleVerifier(settings);
   const config = { rateLimit: { max: Math.ceil(settings.REQUESTS_PER_MINUTE / 20) } };
 
@@ -29,7 +29,7 @@ export function signInRoutes(api: Api, services: Services): void {
       if (!mailer) throw new Refusal('MAIL_UNAVAILABLE');
       // Answering first keeps even the timing from telling whether the account exists.
       await reply.code(202).send();
-      await mailSignInCode(services, mailer, body.email).catch((err: unknown) =>
+      await mailSignInCode(platform, mailer, body.email).catch((err: unknown) =>
         log.error({ err }, 'sign-in code not sent'),
       );
     },
@@ -41,6 +41,6 @@ export function signInRoutes(api: Api, services: Services): void {
       config,
       schema: { summary: 'Sign in with an e-mailed code', body: codeSignInSchema, response: { 200: sessionSchema } },
     },
-    ({ body }) => redeemSignInCode(services, body.email, body.code),
+    ({ body }) => redeemSignInCode(platform, body.email, body.code),
   );
 }

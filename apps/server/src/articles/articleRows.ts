@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AccountChange } from '../platform/accountChange';
-import { firstOrNotFound } from '../platform/database/database';
-import { articles, users, type ArticleRow } from '../platform/schema';
+import { firstOrNotFound, type Database } from '../platform/database/database';
+import { articles, articleTexts, users, type ArticleRow } from '../platform/schema';
 
 export function inPlaylistOf(userId: string): SQL | undefined {
   return and(eq(articles.userId, userId), isNull(articles.deletedAt));
@@ -14,6 +14,11 @@ export async function ownArticle({ tx, user }: AccountChange, articleId: string)
       .from(articles)
       .where(and(inPlaylistOf(user.id), eq(articles.id, articleId))),
   );
+}
+
+/** Refused as not found for a deleted article. */
+export async function loadText(db: Database, articleId: string): Promise<typeof articleTexts.$inferSelect> {
+  return firstOrNotFound(await db.select().from(articleTexts).where(eq(articleTexts.articleId, articleId)));
 }
 
 export async function nextRevision({ tx, user }: AccountChange): Promise<number> {

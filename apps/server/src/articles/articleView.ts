@@ -2,14 +2,15 @@ import { errorMessages, estimateMinutes, type Article, type ArticleWithText, typ
 import { and, eq } from 'drizzle-orm';
 import { toAudio } from '../audio/audioView';
 import { firstOrNotFound } from '../platform/database/database';
-import { articles, articleTexts, audios, type ArticleRow, type AudioRow } from '../platform/schema';
-import type { Services } from '../platform/services';
+import type { Platform } from '../platform/platform';
+import { articles, audios, type ArticleRow, type AudioRow } from '../platform/schema';
+import { loadText } from './articleRows';
 
 export function textOf(blocks: TextBlock[]): string {
   return blocks.map(({ text }) => text).join('\n\n');
 }
 
-export function toArticle(services: Services, row: ArticleRow, audio?: AudioRow | null): Article {
+export function toArticle(platform: Platform, row: ArticleRow, audio?: AudioRow | null): Article {
   const { audioId, revision, savedRevision, ...fields } = row;
   return {
     ...fields,
@@ -19,38 +20,35 @@ export function toArticle(services: Services, row: ArticleRow, audio?: AudioRow 
     updatedAt: row.updatedAt.toISOString(),
     savedAt: row.savedAt.toISOString(),
     deletedAt: row.deletedAt?.toISOString() ?? null,
-    audio: audio ? toAudio(services, audio) : null,
+    audio: audio ? toAudio(platform, audio) : null,
   };
 }
 
-export async function withAudio(services: Services, row: ArticleRow): Promise<Article> {
-  const [audio] = row.audioId ? await services.db.select().from(audios).where(eq(audios.id, row.audioId)) : [];
-  return toArticle(services, row, audio);
+export async function withAudio(platform: Platform, row: ArticleRow): Promise<Article> {
+  const [audio] = row.audioId ? await platform.db.select().from(audios).where(eq(audios.id, row.audioId)) : [];
+  return toArticle(platform, row, audio);
 }
 
 /** The id of a merged duplicate leads to the item that stayed, so a client that polls it is not left with a 404. */
 export async function loadArticleWithText(
-  services: Services,
+  platform: Platform,
   userId: string,
   articleId: string,
 ): Promise<ArticleWithText> {
-  const { db } = services;
+  const { db } = platform;
   const row = firstOrNotFound(
     await db
       .select()
       .from(articles)
       .where(and(eq(articles.userId, userId), eq(articles.id, articleId))),
   );
-  if (row.mergedInto) return loadArticleWithText(services, userId, row.mergedInto);
+  if (row.mergedInto) return loadArticleWithText(platform, userId, row.mergedInto);
 
-  // A deleted article has no text row.
-  const { blocks } = firstOrNotFound(
-    await db.select({ blocks: articleTexts.blocks }).from(articleTexts).where(eq(articleTexts.articleId, articleId)),
-  );
+  const { blocks } = await loadText(db, articleId);
   const spoken = await db.select().from(audios).where(eq(audios.articleId, articleId));
   const current = spoken.find(({ id }) => id === row.audioId);
   return {
-    ...toArticle(services, row, current),
+    ...toArticle(platform, row, current),
     text: textOf(blocks),
     blocks,
     spokenVoiceIds: spoken.map(({ voiceId }) => voiceId),

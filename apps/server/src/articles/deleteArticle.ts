@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { discardAudio } from '../audio/discardAudio';
 import { wholeSeconds } from '../audio/audioView';
+import { discardAudio } from '../audio/discardAudio';
 import type { AccountChange } from '../platform/accountChange';
 import { articleAddresses, articleTexts, audios } from '../platform/schema';
 import { updateArticle } from './articleRows';
@@ -13,6 +13,6 @@ export async function deleteArticle(change: AccountChange, articleId: string, me
   await tx.delete(articleTexts).where(eq(articleTexts.articleId, articleId));
   await tx.delete(articleAddresses).where(eq(articleAddresses.articleId, articleId));
   for (const audio of await tx.select().from(audios).where(eq(audios.articleId, articleId))) {
-    await discardAudio(change, audio, { owedSec: wholeSeconds(audio) });
+    await discardAudio(change, audio, wholeSeconds(audio));
   }
 }

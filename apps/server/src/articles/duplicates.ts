@@ -1,13 +1,11 @@
 import { and, between, eq, inArray, ne, or } from 'drizzle-orm';
-import type { ReadPage } from '../extraction/pageReading';
+import type { ReadPage } from '../extraction/readPage';
 import type { AccountChange } from '../platform/accountChange';
 import { articleAddresses, articles, articleTexts, type ArticleRow } from '../platform/schema';
 import { addressKey, plainAddress } from './addresses';
-import { inPlaylistOf, updateArticle } from './articleRows';
+import { inPlaylistOf } from './articleRows';
 import { textOf } from './articleView';
-import { deleteArticle } from './deleteArticle';
 import { isSubstantiallySame } from './sameText';
-import { saveAgain } from './saveArticle';
 
 /**
  * Finds the saved item that a freshly read page repeats.
@@ -39,15 +37,4 @@ export async function findOriginal(
     .innerJoin(articleTexts, eq(articleTexts.articleId, articles.id))
     .where(and(inPlaylistOf(user.id), ne(articles.id, article.id), sharesAddress, similarLength));
   return candidates.find(({ blocks }) => isSubstantiallySame(textOf(blocks), textOf(page.blocks)))?.id;
-}
-
-/** The original learns the duplicate's address, so the next save of it matches at once. */
-export async function mergeInto(change: AccountChange, duplicate: ArticleRow, originalId: string): Promise<void> {
-  await change.tx
-    .update(articleAddresses)
-    .set({ articleId: originalId })
-    .where(eq(articleAddresses.articleId, duplicate.id));
-  await deleteArticle(change, duplicate.id, originalId);
-  if (duplicate.favourite) await updateArticle(change, originalId, { favourite: true });
-  await saveAgain(change, originalId);
 }

@@ -1,8 +1,8 @@
 import type { ArticleChanges } from '@earmark/contract';
 import { and, asc, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Platform } from '../platform/platform';
 import { articles, audios, type ArticleRow, type UserRow } from '../platform/schema';
-import type { Services } from '../platform/services';
 import { inPlaylistOf } from './articleRows';
 import { toArticle } from './articleView';
 
@@ -19,8 +19,8 @@ interface Page {
   last: ArticleRow | undefined;
 }
 
-async function readPage(services: Services, where: SQL | undefined, order: SQL, size: number): Promise<Page> {
-  const found = await services.db
+async function readPage(platform: Platform, where: SQL | undefined, order: SQL, size: number): Promise<Page> {
+  const found = await platform.db
     .select({ article: articles, audio: audios })
     .from(articles)
     .leftJoin(audios, eq(audios.id, articles.audioId))
@@ -29,7 +29,7 @@ async function readPage(services: Services, where: SQL | undefined, order: SQL, 
     .limit(size + 1);
   const rows = found.slice(0, size);
   return {
-    articles: rows.map(({ article, audio }) => toArticle(services, article, audio)),
+    articles: rows.map(({ article, audio }) => toArticle(platform, article, audio)),
     more: found.length > size,
     last: rows.at(-1)?.article,
   };
@@ -37,7 +37,7 @@ async function readPage(services: Services, where: SQL | undefined, order: SQL, 
 
 /** Whatever changes while the pages are fetched comes with the first sync after them. */
 async function listPlaylist(
-  services: Services,
+  platform: Platform,
   userId: string,
   begunAt: number,
   savedBefore?: number,
@@ -47,22 +47,22 @@ async function listPlaylist(
     savedBefore === undefined ? undefined : lt(articles.savedRevision, savedBefore),
   );
   const size = savedBefore === undefined ? FIRST_PAGE_SIZE : PAGE_SIZE;
-  const { last, ...page } = await readPage(services, where, desc(articles.savedRevision), size);
+  const { last, ...page } = await readPage(platform, where, desc(articles.savedRevision), size);
   return { ...page, cursor: page.more && last ? `${begunAt}-${last.savedRevision}` : String(begunAt) };
 }
 
-async function listChanges(services: Services, user: UserRow, revision: number): Promise<ArticleChanges> {
+async function listChanges(platform: Platform, user: UserRow, revision: number): Promise<ArticleChanges> {
   // Most polls find nothing new, and the session's own query has already shown that.
   if (revision >= user.revision) return { articles: [], more: false, cursor: String(user.revision) };
   const where = and(eq(articles.userId, user.id), gt(articles.revision, revision));
-  const { last, ...page } = await readPage(services, where, asc(articles.revision), PAGE_SIZE);
+  const { last, ...page } = await readPage(platform, where, asc(articles.revision), PAGE_SIZE);
   return { ...page, cursor: String(last?.revision ?? revision) };
 }
 
-export function syncPlaylist(services: Services, user: UserRow, cursor?: string): Promise<ArticleChanges> {
-  if (!cursor) return listPlaylist(services, user.id, user.revision);
+export function syncPlaylist(platform: Platform, user: UserRow, cursor?: string): Promise<ArticleChanges> {
+  if (!cursor) return listPlaylist(platform, user.id, user.revision);
   const [revision = 0, savedBefore] = cursor.split('-').map(Number);
   return savedBefore === undefined
-    ? listChanges(services, user, revision)
-    : listPlaylist(services, user.id, revision, savedBefore);
+    ? listChanges(platform, user, revision)
+    : listPlaylist(platform, user.id, revision, savedBefore);
 }

@@ -1,10 +1,10 @@
+import { accountFolder } from '../accounts/accountDeletion';
 import type { AudioRow } from '../platform/schema';
 
 type AudioIds = Pick<AudioRow, 'userId' | 'id'>;
 type TakeIds = Pick<AudioRow, 'userId' | 'id' | 'take'>;
 
 // The folders nest, so an account, an audio or one attempt at it is removed with a single call.
-export const accountFolder = (userId: string): string => `audio/${userId}`;
 export const audioFolder = (audio: AudioIds): string => `${accountFolder(audio.userId)}/${audio.id}`;
 export const takeFolder = (audio: TakeIds): string => `${audioFolder(audio)}/${audio.take}`;
 export const wholeFile = (audio: TakeIds): string => `${takeFolder(audio)}/whole.mp3`;

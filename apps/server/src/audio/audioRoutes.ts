@@ -1,27 +1,11 @@
-import { audioQuerySchema, audioSchema, MAX_WAIT_SEC, timedAudioSchema, voiceChoiceSchema } from '@earmark/contract';
+import { audioQuerySchema, MAX_WAIT_SEC, timedAudioSchema } from '@earmark/contract';
 import { idParams as params, type Api } from '../http/api';
-import { changeAccount } from '../platform/accountChange';
+import type { Platform } from '../platform/platform';
 import { pollUntil } from '../platform/pollUntil';
-import type { Services } from '../platform/services';
 import { findAudio, loadSentences } from './audioRows';
 import { isComplete, toAudio, wholeSeconds } from './audioView';
-import { changeVoice } from './orderAudio';
 
-export function audioRoutes(api: Api, services: Services): void {
-  api.post(
-    '/articles/:id/audio',
-    {
-      schema: {
-        summary: 'Speak an article in a voice; free if that audio exists',
-        params,
-        body: voiceChoiceSchema,
-        response: { 200: audioSchema },
-      },
-    },
-    async ({ user, params: { id }, body }) =>
-      toAudio(services, await changeAccount(services, user.id, (change) => changeVoice(change, id, body.voiceId))),
-  );
-
+export function audioRoutes(api: Api, platform: Platform): void {
   api.get(
     '/audio/:id',
     {
@@ -34,11 +18,11 @@ export function audioRoutes(api: Api, services: Services): void {
     },
     async ({ user, params: { id }, query: { beyondSec, sentencesFrom } }) => {
       const audio = await pollUntil(
-        () => findAudio(services.db, { id, userId: user.id }),
+        () => findAudio(platform.db, { id, userId: user.id }),
         (row) => beyondSec === undefined || isComplete(row) || (row.playable && wholeSeconds(row) > beyondSec),
         MAX_WAIT_SEC,
       );
-      return { ...toAudio(services, audio), sentences: await loadSentences(services.db, audio, sentencesFrom) };
+      return { ...toAudio(platform, audio), sentences: await loadSentences(platform.db, audio, sentencesFrom) };
     },
   );
 }

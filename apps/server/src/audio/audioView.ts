@@ -1,7 +1,7 @@
 import type { Audio } from '@earmark/contract';
 import { signedAddress, signPath } from '../http/signedAddresses';
+import type { Platform } from '../platform/platform';
 import type { AudioRow } from '../platform/schema';
-import type { Services } from '../platform/services';
 
 export const fileRoute = (audioId: string): string => `/audio/${audioId}/file`;
 export const streamRoute = (audioId: string, take: number | string): string => `/audio/${audioId}/stream/${take}`;
@@ -16,12 +16,12 @@ export function wholeSeconds(audio: Pick<AudioRow, 'storagePath' | 'durationSec'
 }
 
 // The signature is a folder, so that the playlist's relative segment names inherit it.
-function streamAddress(services: Services, { id, take }: AudioRow): string {
+function streamAddress(platform: Platform, { id, take }: AudioRow): string {
   const route = streamRoute(id, take);
-  return `${services.settings.PUBLIC_URL}${route}/${signPath(services, route)}/index.m3u8`;
+  return `${platform.settings.PUBLIC_URL}${route}/${signPath(platform, route)}/index.m3u8`;
 }
 
-export function toAudio(services: Services, row: AudioRow): Audio {
+export function toAudio(platform: Platform, row: AudioRow): Audio {
   const { id, articleId, voiceId, bytes, take } = row;
   const complete = isComplete(row);
   return {
@@ -31,8 +31,8 @@ export function toAudio(services: Services, row: AudioRow): Audio {
     complete,
     durationSec: wholeSeconds(row),
     bytes,
-    streamUrl: row.playable ? streamAddress(services, row) : null,
-    fileUrl: complete ? signedAddress(services, fileRoute(id)) : null,
+    streamUrl: row.playable ? streamAddress(platform, row) : null,
+    fileUrl: complete ? signedAddress(platform, fileRoute(id)) : null,
     expectedSec: complete ? wholeSeconds(row) : Math.ceil(row.expectedSec),
     pace: complete ? null : row.pace,
     // The first take is not a fresh start, so it looks the same before and after a worker begins it.

@@ -1,11 +1,11 @@
 import { Refusal } from '@earmark/contract';
 import { z } from 'zod';
+import { authenticate } from '../accounts/authentication';
 import { idParams, type Api } from '../http/api';
-import { authenticate } from '../http/authentication';
 import { sendMp3 } from '../http/sendMp3';
 import { checkSignature } from '../http/signedAddresses';
+import type { Platform } from '../platform/platform';
 import type { AudioRow } from '../platform/schema';
-import type { Services } from '../platform/services';
 import { findAudio } from './audioRows';
 import { fileRoute, streamRoute } from './audioView';
 import { writePlaylist } from './stream/hls';
@@ -15,8 +15,8 @@ const counter = z.coerce.number().int().min(0).max(1e6);
 const streamParams = idParams.extend({ take: counter, signature: z.string() });
 
 /** What players fetch. */
-export function mediaRoutes(api: Api, services: Services): void {
-  const { db, files, settings } = services;
+export function mediaRoutes(api: Api, platform: Platform): void {
+  const { db, files, settings } = platform;
   // These are limited by network address, which many listeners can share, and players fetch in bursts.
   const config = { rateLimit: { max: settings.REQUESTS_PER_MINUTE * 10 } };
 
@@ -34,8 +34,8 @@ export function mediaRoutes(api: Api, services: Services): void {
     async (request, reply) => {
       const { id } = request.params;
       const { signature } = request.query;
-      if (signature) checkSignature(services, fileRoute(id), signature);
-      const userId = signature ? undefined : (await authenticate(services, request)).id;
+      if (signature) checkSignature(platform, fileRoute(id), signature);
+      const userId = signature ? undefined : (await authenticate(platform, request)).id;
 
       const { storagePath, bytes } = await findAudio(db, { id, userId });
       if (!storagePath) throw new Refusal('AUDIO_NOT_READY');
@@ -44,7 +44,7 @@ export function mediaRoutes(api: Api, services: Services): void {
   );
 
   function findStream({ id, take, signature }: z.infer<typeof streamParams>): Promise<AudioRow> {
-    checkSignature(services, streamRoute(id, take), signature);
+    checkSignature(platform, streamRoute(id, take), signature);
     return findAudio(db, { id, take });
   }
   const stream = `${streamRoute(':id', ':take')}/:signature`;
@@ -65,6 +65,6 @@ export function mediaRoutes(api: Api, services: Services): void {
       logLevel: 'warn',
       schema: { summary: 'One segment of the stream', params: streamParams.extend({ segment: counter }) },
     },
-    async ({ params }, reply) => sendMp3(reply, await readSegment(services, await findStream(params), params.segment)),
+    async ({ params }, reply) => sendMp3(reply, await readSegment(platform, await findStream(params), params.segment)),
   );
 }

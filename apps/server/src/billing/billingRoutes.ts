@@ -9,15 +9,15 @@ import {
 import { z } from 'zod';
 import { noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
-import type { Services } from '../platform/services';
+import type { Platform } from '../platform/platform';
 import { loadPlan } from './plan';
 import { readProviderMessage } from './providerMessages';
 import { checkoutPage, managePage } from './providerPages';
 import { secondsUsed } from './quota';
 import { applySubscriptionEvent } from './subscriptionEvents';
 
-export function billingRoutes(api: Api, services: Services): void {
-  const { db, settings, clock } = services;
+export function billingRoutes(api: Api, platform: Platform): void {
+  const { db, settings, clock } = platform;
 
   api.get(
     '/entitlement',
@@ -60,7 +60,7 @@ export function billingRoutes(api: Api, services: Services): void {
         response: { 200: providerPageSchema },
       },
     },
-    async ({ user, body }) => ({ url: await checkoutPage(services, { ...body, userId: user.id }) }),
+    async ({ user, body }) => ({ url: await checkoutPage(platform, { ...body, userId: user.id }) }),
   );
 
   api.post(
@@ -72,21 +72,21 @@ export function billingRoutes(api: Api, services: Services): void {
         response: { 200: providerPageSchema },
       },
     },
-    async ({ user, body }) => ({ url: await managePage(services, { ...body, userId: user.id }) }),
+    async ({ user, body }) => ({ url: await managePage(platform, { ...body, userId: user.id }) }),
   );
 }
 
-export function providerRoutes(api: Api, services: Services): void {
+export function providerRoutes(api: Api, platform: Platform): void {
   const body = z.object({ token: z.string().describe('A subscription event, signed as a JWT') });
 
   api.post(
     '/billing/events',
     { schema: { summary: 'An event from the checkout provider', body, response: { 204: noContent } } },
     async (request, reply) => {
-      const secret = services.settings.BILLING_SECRET;
+      const secret = platform.settings.BILLING_SECRET;
       if (!secret) throw new Refusal('BILLING_UNAVAILABLE');
       const event = await readProviderMessage(secret, 'earmark-server', request.body.token);
-      await changeAccount(services, event.userId, (change) => applySubscriptionEvent(change, event));
+      await changeAccount(platform, event.userId, (change) => applySubscriptionEvent(change, event));
       return reply.code(204).send();
     },
   );

@@ -1,5 +1,5 @@
 import { Refusal, TRIAL_DAYS, type PaidTier, type ProviderTicket } from '@earmark/contract';
-import type { Services } from '../platform/services';
+import type { Platform } from '../platform/platform';
 import type { Settings } from '../platform/settings';
 import { loadPlan } from './plan';
 import { signProviderMessage } from './providerMessages';
@@ -21,7 +21,7 @@ async function withTicket(settings: Settings, page: string | undefined, ticket: 
 }
 
 export async function checkoutPage(
-  { db, settings, clock }: Services,
+  { db, settings, clock }: Platform,
   order: ProviderTicket & { tier: PaidTier },
 ): Promise<string> {
   const plan = await loadPlan(db, order.userId, clock());
@@ -29,7 +29,7 @@ export async function checkoutPage(
   return withTicket(settings, settings.CHECKOUT_URL, { ...order, trialDays: plan.trialAvailable ? TRIAL_DAYS : 0 });
 }
 
-export async function managePage({ db, settings, clock }: Services, ticket: ProviderTicket): Promise<string> {
+export async function managePage({ db, settings, clock }: Platform, ticket: ProviderTicket): Promise<string> {
   const plan = await loadPlan(db, ticket.userId, clock());
   // A lapsed subscriber may still need to mend a card or cancel.
   if (plan.tier === 'free' && plan.trialAvailable) throw new Refusal('NOT_SUBSCRIBED');

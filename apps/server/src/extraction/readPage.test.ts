@@ -1,6 +1,7 @@
 import { MAX_PAGE_BYTES } from '@earmark/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { writeSsml } from '../narration/writeSsml';
 import { countWords } from './countWords';
 import { MAX_ELEMENTS, MAX_NESTING, MAX_TEXT_LENGTH, MAX_WORDS } from './limits';
 import { readPage } from './readPage';
@@ -25,11 +26,9 @@ describe('decoding', () => {
   });
 
   it('keeps text that looks like markup as text', () => {
-    const { blocks, ssml } = read(
-      page(paragraphs(['Pike &amp; Reed typed &lt;break time="9s"/&gt; by mistake.', ...story])),
-    );
-    expect(blocks[0].text).toBe('Pike & Reed typed <break time="9s"/> by mistake.');
-    expect(ssml).not.toContain('<break time="9s"');
+    const article = read(page(paragraphs(['Pike &amp; Reed typed &lt;break time="9s"/&gt; by mistake.', ...story])));
+    expect(article.blocks[0].text).toBe('Pike & Reed typed <break time="9s"/> by mistake.');
+    expect(writeSsml(article)).not.toContain('<break time="9s"');
   });
 });
 

@@ -1,14 +1,19 @@
-import { MAX_PAGE_BYTES, Refusal } from '@earmark/contract';
+import { MAX_PAGE_BYTES, Refusal, type Language } from '@earmark/contract';
 import { decodeBuffer } from 'encoding-sniffer';
-import { writeSsml } from '../narration/writeSsml';
-import { extractArticle } from './article/extractArticle';
+import { extractArticle, type ExtractedArticle } from './article/extractArticle';
 import { countWords } from './countWords';
 import { detectLanguage } from './detectLanguage';
 import type { FetchedPage } from './fetching/fetchPage';
 import { MAX_WORDS, MIN_WORDS } from './limits';
-import type { ReadPage } from './pageReading';
 
 export type RawPage = FetchedPage | { url: string; html: string };
+
+export interface ReadPage extends ExtractedArticle {
+  /** Where redirects ended. */
+  finalUrl: string;
+  language: Language;
+  wordCount: number;
+}
 
 export function decodePage({ bytes, charset }: Omit<FetchedPage, 'url'>): string {
   return decodeBuffer(Buffer.from(bytes), {
@@ -18,7 +23,7 @@ export function decodePage({ bytes, charset }: Omit<FetchedPage, 'url'>): string
   });
 }
 
-/** Turns a page into an article that is ready to be spoken, or throws the Refusal that says why not. */
+/** Turns a page into its article's text, or throws the Refusal that says why not. */
 export function readPage(page: RawPage): ReadPage {
   if ('html' in page && Buffer.byteLength(page.html) > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
   const html = 'html' in page ? page.html : decodePage(page);
@@ -26,8 +31,7 @@ export function readPage(page: RawPage): ReadPage {
   if (isMislabelledFile) throw new Refusal('UNREADABLE_PAGE');
 
   const article = extractArticle(html, page.url);
-  const { title, blocks } = article;
-  const text = blocks.map((block) => block.text).join(' ');
+  const text = article.blocks.map((block) => block.text).join(' ');
 
   const wordCount = countWords(text, MAX_WORDS);
   if (wordCount < MIN_WORDS) throw new Refusal('UNREADABLE_PAGE');
@@ -36,5 +40,5 @@ export function readPage(page: RawPage): ReadPage {
   const language = detectLanguage(text);
   if (!language) throw new Refusal('UNSUPPORTED_LANGUAGE');
 
-  return { ...article, finalUrl: page.url, language, wordCount, ssml: writeSsml({ title, blocks, language }) };
+  return { ...article, finalUrl: page.url, language, wordCount };
 }

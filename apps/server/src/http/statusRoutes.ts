@@ -1,10 +1,10 @@
 import { errorMessages, refusalSchema } from '@earmark/contract';
 import { z } from 'zod';
+import type { Platform } from '../platform/platform';
 import { voices } from '../platform/schema';
-import type { Services } from '../platform/services';
 import type { Api } from './api';
 
-export function statusRoutes(api: Api, { db }: Services): void {
+export function statusRoutes(api: Api, { db }: Platform): void {
   const response = { 200: z.object({ status: z.literal('ok') }), 503: refusalSchema };
 
   api.get(

@@ -2,8 +2,8 @@ import { Refusal } from '@earmark/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 import { firstOrNotFound, type Database } from './database/database';
 import type { JobQueue } from './jobs/jobQueue';
+import type { Platform } from './platform';
 import { users, type UserRow } from './schema';
-import type { Services } from './services';
 
 export interface AccountChange {
   tx: Database;
@@ -17,7 +17,7 @@ export interface AccountChange {
  * The playlist limit, the quota, duplicates and the sync cursor all rest on this.
  */
 export function changeAccount<Result>(
-  { db, jobs, clock }: Services,
+  { db, jobs, clock }: Platform,
   userId: string,
   apply: (change: AccountChange) => Promise<Result>,
 ): Promise<Result> {

@@ -1,7 +1,7 @@
 import { availableParallelism, homedir, totalmem } from 'node:os';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { allowedAddressSchema } from '../extraction/fetching/addressRules';
+import { allowedAddressSchema } from './addressRules';
 
 const webUrl = z.url({ protocol: /^https?$/ });
 const baseUrl = webUrl.transform((url) => url.replace(/\/+$/, ''));

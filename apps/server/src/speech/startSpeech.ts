@@ -44,13 +44,8 @@ async function recordPreview(recorder: Recorder, { id, language }: CheckedVoice)
 }
 
 /** Resolves once every process can speak with the default English voices at once. */
-export async function startSpeech({
-  settings,
-  log,
-}: {
-  settings: SpeechSettings;
-  log: Logger;
-}): Promise<SpeechService> {
+export async function startSpeech(options: { settings: SpeechSettings; log: Logger }): Promise<SpeechService> {
+  const { settings, log } = options;
   const library = await openVoiceLibrary(settings, log);
   const pool = new SpeechPool(settings.SPEECH_PROCESSES, log);
   const encoders = new Mp3Encoders(Math.ceil(pool.size / PROCESSES_PER_ENCODER));

@@ -1,9 +1,9 @@
 import { Refusal } from '@earmark/contract';
 import { eq } from 'drizzle-orm';
 import { firstOrNotFound } from '../platform/database/database';
+import type { Platform } from '../platform/platform';
 import { pollUntil } from '../platform/pollUntil';
 import { voices } from '../platform/schema';
-import type { Services } from '../platform/services';
 import { unlessAborted } from '../speech/recording/unlessAborted';
 import type { SpeechService } from '../speech/speechService';
 
@@ -11,7 +11,7 @@ import type { SpeechService } from '../speech/speechService';
 const PREVIEW_WAIT_SEC = 55;
 
 /** A voice's sample. A worker speaks it when it is first asked for, and it is kept for everyone. */
-export async function loadPreview({ db, jobs }: Services, voiceId: string): Promise<Uint8Array> {
+export async function loadPreview({ db, jobs }: Platform, voiceId: string): Promise<Uint8Array> {
   const read = async (): Promise<Uint8Array | null> =>
     firstOrNotFound(await db.select({ preview: voices.preview }).from(voices).where(eq(voices.id, voiceId))).preview;
 
@@ -24,7 +24,7 @@ export async function loadPreview({ db, jobs }: Services, voiceId: string): Prom
 }
 
 export async function speakPreview(
-  { db }: Services,
+  { db }: Platform,
   speech: SpeechService,
   voiceId: string,
   signal: AbortSignal,

@@ -4,14 +4,14 @@ import { loadPlan } from '../billing/plan';
 import type { Api } from '../http/api';
 import { sendMp3 } from '../http/sendMp3';
 import { checkSignature, signedAddress } from '../http/signedAddresses';
-import type { Services } from '../platform/services';
+import type { Platform } from '../platform/platform';
 import { offeredVoices } from './offeredVoices';
 import { loadPreview } from './previews';
 import { defaultVoice, isLocked } from './voiceChoice';
 
 const previewPath = (voiceId: string): string => `/voices/${voiceId}/preview.mp3`;
 
-export function voiceRoutes(api: Api, services: Services): void {
+export function voiceRoutes(api: Api, platform: Platform): void {
   const querystring = z.object({
     language: z.string().optional().describe('A BCP-47 tag; omit it for every language'),
   });
@@ -21,10 +21,10 @@ export function voiceRoutes(api: Api, services: Services): void {
     { schema: { summary: 'The voices that this server can speak', querystring, response: { 200: voiceListSchema } } },
     async ({ user, query }) => {
       const offered = await offeredVoices(
-        services.db,
+        platform.db,
         query.language ? (toLanguage(query.language) ?? 'und') : undefined,
       );
-      const { limits } = await loadPlan(services.db, user.id, services.clock());
+      const { limits } = await loadPlan(platform.db, user.id, platform.clock());
       const languages = new Set(offered.map(({ language }) => language));
       const chosen = [...languages].map((language) => defaultVoice(offered, language, user, limits));
       return {
@@ -32,14 +32,14 @@ export function voiceRoutes(api: Api, services: Services): void {
           ...voice,
           locked: isLocked(voice, limits),
           chosen: chosen.includes(voice),
-          previewUrl: signedAddress(services, previewPath(voice.id)),
+          previewUrl: signedAddress(platform, previewPath(voice.id)),
         })),
       };
     },
   );
 }
 
-export function previewRoutes(api: Api, services: Services): void {
+export function previewRoutes(api: Api, platform: Platform): void {
   api.get(
     previewPath(':voiceId'),
     {
@@ -50,8 +50,8 @@ export function previewRoutes(api: Api, services: Services): void {
       },
     },
     async ({ params, query }, reply) => {
-      checkSignature(services, previewPath(params.voiceId), query.signature);
-      return sendMp3(reply, await loadPreview(services, params.voiceId));
+      checkSignature(platform, previewPath(params.voiceId), query.signature);
+      return sendMp3(reply, await loadPreview(platform, params.voiceId));
     },
   );
 }

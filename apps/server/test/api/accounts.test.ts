@@ -34,7 +34,7 @@ async function signInWithGoogle(claims = {}, key = google.privateKey) {
 async function dumpDatabase() {
   const tables = Object.values(schema).filter((table) => is(table, PgTable));
   return JSON.stringify(
-    await Promise.all(tables.map(async (table) => (await server.services.db.execute(sql`table ${table}`)).rows)),
+    await Promise.all(tables.map(async (table) => (await server.platform.db.execute(sql`table ${table}`)).rows)),
   );
 }
 

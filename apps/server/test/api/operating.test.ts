@@ -52,7 +52,7 @@ describe('when storage fails', () => {
   it.each(['parts', 'whole'])(
     'on writing the %s, the article fails with its cause at no cost, and Retry works',
     async (broken) => {
-      const { files } = server.services;
+      const { files } = server.platform;
       const { write } = files;
       const failing = vi.spyOn(files, 'write').mockImplementation(async (path, content) => {
         await write(path, content);
@@ -73,7 +73,7 @@ describe('when storage fails', () => {
   );
 
   it('because the article was deleted as its file was written, nothing is left behind', async () => {
-    const { files } = server.services;
+    const { files } = server.platform;
     const { write } = files;
     const listener = await server.listener();
     const { id } = await listener.api.post('/articles', { url: server.site.publish().url });
@@ -92,7 +92,7 @@ describe('when storage fails', () => {
   it('on a deletion, the files go once it works again', async () => {
     const listener = await server.listener();
     const { id } = await listener.save(server.site.publish().url);
-    const failing = vi.spyOn(server.services.files, 'removeFolder').mockRejectedValue(new Error('Storage is down'));
+    const failing = vi.spyOn(server.platform.files, 'removeFolder').mockRejectedValue(new Error('Storage is down'));
     await listener.api.delete(`/articles/${id}`);
     await expect.poll(() => failing.mock.calls.flat()).toContainEqual(expect.not.stringContaining('parts'));
     failing.mockRestore();
@@ -105,7 +105,7 @@ it.each([
   ['reading', 'speak-audio'],
   ['speaking', 'remove-files'],
 ])('gives up with a cause, at no cost, when %s breaks on every try', async (_, brokenJob) => {
-  const { jobs } = server.services;
+  const { jobs } = server.platform;
   const { send } = jobs;
   const breaking = vi.spyOn(jobs, 'send').mockImplementation((db, name, data, options) => {
     const isLastStep = name === brokenJob && (name === 'speak-audio' || data.folder.endsWith('parts'));
@@ -121,7 +121,7 @@ it.each([
 });
 
 it('logs JSON with no token, signature, address, e-mail or article text', async () => {
-  const { db, log } = server.services;
+  const { db, log } = server.platform;
   const listener = await server.listener();
   const { audio, url, title } = await listener.save(server.site.publish().url);
   await Promise.all([fetchBytes(audio.fileUrl), fetchBytes(audio.streamUrl), fetch(`${audio.streamUrl}/unknown`)]);

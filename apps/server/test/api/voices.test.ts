@@ -6,7 +6,7 @@ import { decodeMp3 } from '../support/sound';
 import { fetchBytes, secondsUsed, startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
-const { db } = server.services;
+const { db } = server.platform;
 const offered = await offeredVoices(db);
 const [female, male] = ['female', 'male'].map((gender) =>
   offered.find((voice) => voice.language === 'en' && voice.gender === gender),

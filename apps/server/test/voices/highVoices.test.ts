@@ -3,7 +3,7 @@ import { pino } from 'pino';
 import { afterAll, describe, expect, it } from 'vitest';
 import { supplyKokoroVoices } from '../../../../dev/kokoroVoices';
 import { parseSpeechSettings } from '../../src/platform/settings';
-import { kokoroInputs, kokoroRewriting } from '../../src/speech/engines/kokoroEngine';
+import { kokoroInputs, kokoroRewriting } from '../../src/speech/engines/kokoro/kokoroEngine';
 import { piperInputs, piperRewriting } from '../../src/speech/engines/piper/piperEngine';
 import { openVoiceLibrary } from '../../src/speech/models/voiceLibrary';
 import { compareWithOriginal, runLengthsWhenStretched } from '../support/rewrittenModels';

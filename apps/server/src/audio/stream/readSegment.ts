@@ -2,14 +2,14 @@ import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@earmark/contract';
 import { and, desc, lte } from 'drizzle-orm';
 import { firstOrNotFound } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
 import { audioParts, type AudioRow } from '../../platform/schema';
-import type { Services } from '../../platform/services';
 import { partFile } from '../audioPaths';
 import { isPartOf } from '../audioRows';
 import { timestampTag } from './hls';
 
 /** A segment is a range of a part while the audio grows, and the same bytes of the finished file afterwards. */
-export async function readSegment({ db, files }: Services, audio: AudioRow, index: number): Promise<Buffer> {
+export async function readSegment({ db, files }: Platform, audio: AudioRow, index: number): Promise<Buffer> {
   const part = firstOrNotFound(
     await db
       .select()

@@ -154,7 +154,7 @@ describe('the whole article is found', () => {
         `<div class="copy">${parts[0]}</div><div><div class="copy">${parts[1]}</div>${advert}</div><div class="copy">${parts[2]}</div>`,
       ),
     ],
-    ['in a wrapper named like furniture', bare(`<div class="sidebar-layout share-enabled">${parts.join('')}</div>`)],
+    ['in a wrapper named like clutter', bare(`<div class="sidebar-layout share-enabled">${parts.join('')}</div>`)],
     ['inside a form', bare(`<form><input name="q">${parts.join('')}</form>`)],
     ['in a layout table', bare(`<table><tr><td><a href="/">Home</a><td><font>${whole.join('<br><br>')}</table>`)],
     ['after a link left open', bare(`<p><a href="/">Home${parts.join('')}`)],

@@ -1,25 +1,29 @@
 import type { Outline } from '../page/outline';
 import { ancestry, holds, type Passage, type Region } from '../page/passage';
-import { withoutAppendix, withoutTrimmings } from './edges';
-import { findFurniture, isFoldedText } from './furniture';
-import { totalSize } from './prose';
 import {
   BELOW_HEADLINE,
   isText,
   listAmong,
   OPEN_PAGE,
-  reach,
+  furthestText,
   WITHIN_ARTICLE,
   type Costs,
   type Surroundings,
-} from './reach';
+} from './adjoiningText';
+import { introducesLink, isClutterLine } from './clutterLines';
+import { findClutterRegions, isFoldedText } from './clutterRegions';
+import { withoutAppendix, withoutTrimmings } from './edges';
+import { totalSize } from './prose';
 import { findSpine, textTags } from './spine';
-import { introducesLink, isStray } from './strays';
 
 const MAX_SIZE_ABOVE_HEADLINE = 250;
 
-/** Every region inside furniture, except furniture that holds part of the spine or is named like one that does. */
-function droppedRegions(regions: Region[], spine: Passage[], isFurniture: (region: Region) => boolean): Set<Region> {
+/** Every region inside clutter, except clutter that holds part of the spine or is named like one that does. */
+function droppedRegions(
+  regions: Region[],
+  spine: Passage[],
+  isClutterRegion: (region: Region) => boolean,
+): Set<Region> {
   const bearing = new Set(spine.map(({ region }) => region));
   for (const { parent } of bearing) if (parent) bearing.add(parent);
   const bearingNames = new Set([...bearing].map(({ names }) => names).filter(Boolean));
@@ -29,7 +33,7 @@ function droppedRegions(regions: Region[], spine: Passage[], isFurniture: (regio
   const dropped = new Set<Region>();
   for (const region of regions) {
     const inDropped = region.parent && dropped.has(region.parent);
-    if (inDropped || (isFurniture(region) && !isExcused(region))) dropped.add(region);
+    if (inDropped || (isClutterRegion(region) && !isExcused(region))) dropped.add(region);
   }
   return dropped;
 }
@@ -43,7 +47,7 @@ function headlineAbove(strand: Passage[], headlines: Passage[]): Passage | undef
 
 /** What belongs to the article among the lines above its spine: a standfirst or a list, but no dates or names. */
 function openingAmong(above: Passage[], costs: Costs, surroundings: Surroundings): Passage[] {
-  const start = reach(above.toReversed(), costs, surroundings)?.index ?? Infinity;
+  const start = furthestText(above.toReversed(), costs, surroundings)?.index ?? Infinity;
   const listStart = (costs === BELOW_HEADLINE ? listAmong(above, surroundings) : undefined)?.index ?? Infinity;
   const isLabel = (line: Passage): boolean =>
     !holds(surroundings.container, line) && line.kind === 'paragraph' && !isText(line);
@@ -53,8 +57,8 @@ function openingAmong(above: Passage[], costs: Costs, surroundings: Surroundings
 /** The passages that make up a page's article: its spine, what lies between, and the prose that adjoins it. */
 export function findBody(outline: Outline, headlines: Passage[]): Passage[] {
   const { passages, regions } = outline;
-  const furniture = findFurniture(outline);
-  const strand = findSpine(outline, furniture, headlines[0]).filter((passage) => !isStray(passage));
+  const clutter = findClutterRegions(outline);
+  const strand = findSpine(outline, clutter, headlines[0]).filter((passage) => !isClutterLine(passage));
   const headline = headlineAbove(strand, headlines);
   const spine = strand.filter(({ index }) => index > (headline?.index ?? -1));
   const [first, last] = [spine[0], spine.at(-1)];
@@ -66,20 +70,20 @@ export function findBody(outline: Outline, headlines: Passage[]): Passage[] {
   const fence = around.find(({ tag, parent }) => tag === 'main' || tag === 'article' || !parent) as Region;
 
   const unfolds = (region: Region): boolean => region.parent === container && isFoldedText(region, passages);
-  const dropped = droppedRegions(regions, spine, (region) => furniture.has(region) && !unfolds(region));
+  const dropped = droppedRegions(regions, spine, (region) => clutter.has(region) && !unfolds(region));
   const surroundings: Surroundings = {
     container,
     model: (spine[spine.length >> 1] ?? first).region,
-    isClutter: (passage) => dropped.has(passage.region) || isStray(passage),
+    isClutter: (passage) => dropped.has(passage.region) || isClutterLine(passage),
   };
   const costs = fence.tag === 'article' ? WITHIN_ARTICLE : OPEN_PAGE;
   const above = passages.slice(headline ? headline.index + 1 : fence.from, first.index);
-  const end = reach(passages.slice(last.index + 1, fence.to), costs, surroundings) ?? last;
+  const end = furthestText(passages.slice(last.index + 1, fence.to), costs, surroundings) ?? last;
   const span = openingAmong(above, headline ? BELOW_HEADLINE : costs, surroundings)
     .concat(passages.slice(first.index, end.index + 1))
     .filter(({ region }) => !dropped.has(region));
 
   const isSpoken = (passage: Passage): boolean =>
-    !isStray(passage) && !introducesLink(passage, passages[passage.index + 1]);
+    !isClutterLine(passage) && !introducesLink(passage, passages[passage.index + 1]);
   return withoutTrimmings(withoutAppendix(span, spine).filter(isSpoken));
 }

@@ -1,7 +1,7 @@
 import { parsePage } from '../page/dom';
 import { outlinePage } from '../page/outline';
 import type { Passage } from '../page/passage';
-import { isStray } from './strays';
+import { isClutterLine } from './clutterLines';
 
 /** Reads a schema.org `articleBody`, which sites fill with plain text, HTML or escaped HTML. */
 export function readEmbeddedBody(articleBody: string, url: string): Passage[] {
@@ -11,6 +11,6 @@ export function readEmbeddedBody(articleBody: string, url: string): Passage[] {
   const isMarkup = /<\/(p|div|a|b|i|em|strong)>|<br\b/i.test(source);
   const html = isMarkup ? source : source.replaceAll('<', '&lt;').replace(/[\r\n]+/g, '<p>');
   return outlinePage(parsePage(html), url).passages.filter(
-    (passage) => passage.region.tag !== 'figcaption' && !isStray(passage),
+    (passage) => passage.region.tag !== 'figcaption' && !isClutterLine(passage),
   );
 }

@@ -4,7 +4,6 @@ import { readMetadata } from '../page/metadata';
 import { outlinePage } from '../page/outline';
 import type { Passage } from '../page/passage';
 import { sizeOf } from '../page/text';
-import type { ReadPage } from '../pageReading';
 import { findBody } from './body';
 import { isBotCheck } from './botCheck';
 import { readEmbeddedBody } from './embeddedBody';
@@ -13,7 +12,14 @@ import { isStandfirst, totalSize } from './prose';
 import { withoutCopies, withoutPullQuotes, withoutTitle } from './repeats';
 import { findTitle } from './title';
 
-type Article = Pick<ReadPage, 'title' | 'siteName' | 'canonicalLink' | 'blocks'>;
+export interface ExtractedArticle {
+  title: string;
+  siteName: string | null;
+  /** The page's own canonical link, which is a claim and not to be trusted alone. */
+  canonicalLink: string | null;
+  /** The body without the title. */
+  blocks: TextBlock[];
+}
 
 function toBlock(passage: Passage): TextBlock {
   const { kind, text, bold } = passage;
@@ -21,7 +27,7 @@ function toBlock(passage: Passage): TextBlock {
 }
 
 /** Finds the article in a page. Throws a Refusal for a paywall, a bot check or a page past the limits. */
-export function extractArticle(html: string, url: string): Article {
+export function extractArticle(html: string, url: string): ExtractedArticle {
   const page = parsePage(html);
   const metadata = readMetadata(page, url);
   const { siteName, canonicalLink, articleBody } = metadata;

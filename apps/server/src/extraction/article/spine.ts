@@ -1,7 +1,7 @@
 import { namedAny, tags } from '../page/dom';
 import type { Outline } from '../page/outline';
 import { ancestry, holds, type Passage, type Region } from '../page/passage';
-import { consentNames, isCommentThread } from './furniture';
+import { consentNames, isCommentThread } from './clutterRegions';
 import { proseIn, totalSize } from './prose';
 
 /** Passages that sit in the same kinds of wrappers, as an article's paragraphs do even when adverts split them up. */
@@ -22,7 +22,7 @@ const TRUST = {
   most: 2,
   namedAsBody: 1.5,
   otherStory: 0.25,
-  furniture: 0.25,
+  clutter: 0.25,
   hiddenOrComments: 0.04,
   aboveHeadline: 0.3,
 };
@@ -34,13 +34,13 @@ const GAP_COST = 0.1;
 const newStrand = (trust: number): Strand => ({ trust, weight: 0, passages: [], branches: new Map() });
 
 /** Makes the judge of how far a region's markup speaks for or against its holding the article. */
-function trustJudge({ passages }: Outline, furniture: Set<Region>, headline?: Passage): (region: Region) => number {
+function trustJudge({ passages }: Outline, clutter: Set<Region>, headline?: Passage): (region: Region) => number {
   const story = headline && ancestry(headline.region).findLast(({ tag }) => tag === 'article');
   return (region) => {
     const { tag, names, from, to } = region;
-    if (furniture.has(region) && !pageTags.has(tag) && !(headline && holds(region, headline))) {
+    if (clutter.has(region) && !pageTags.has(tag) && !(headline && holds(region, headline))) {
       if (tag === 'footer' || consentNames.test(names)) return 0;
-      return region.hidden || isCommentThread(region, passages) ? TRUST.hiddenOrComments : TRUST.furniture;
+      return region.hidden || isCommentThread(region, passages) ? TRUST.hiddenOrComments : TRUST.clutter;
     }
     if (tag === 'article' && story && (from >= story.to || to <= story.from)) return TRUST.otherStory;
     return bodyNames.test(names) ? TRUST.namedAsBody : 1;
@@ -80,9 +80,9 @@ function densestStretch(strand: Passage[], passages: Passage[]): Passage[] {
 }
 
 /** The article's ordinary paragraphs: the strand with the most prose, allowing for where it sits. */
-export function findSpine(outline: Outline, furniture: Set<Region>, headline?: Passage): Passage[] {
+export function findSpine(outline: Outline, clutter: Set<Region>, headline?: Passage): Passage[] {
   const { regions, passages } = outline;
-  const strands = sortIntoStrands(regions, trustJudge(outline, furniture, headline));
+  const strands = sortIntoStrands(regions, trustJudge(outline, clutter, headline));
   let leader = newStrand(1);
   for (const passage of passages) {
     const strand = strands.get(passage.region);

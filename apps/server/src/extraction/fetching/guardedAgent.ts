@@ -2,7 +2,7 @@ import { lookup } from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
 import { Refusal } from '@earmark/contract';
 import { Agent, Pool } from 'undici';
-import { mayConnect } from './addressRules';
+import { mayConnect } from '../../platform/addressRules';
 
 /** Hands the socket only addresses that pass, so a name cannot resolve differently between check and use. */
 function guardedLookup(passes: (ip: string) => boolean): LookupFunction {

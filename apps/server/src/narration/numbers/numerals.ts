@@ -1,7 +1,7 @@
 import type { Language } from '@earmark/contract';
 import { remember } from '../remember';
-import { signWords } from './signWords';
 import { pluralForm } from './cldrSpelling';
+import { signWords } from './signWords';
 import { spellDigits, spellNumber, spellWhole, wordGap } from './spellNumber';
 
 /** Marks that group thousands. Any other comma or point in a number is a decimal mark, as writers use both. */

@@ -1,8 +1,8 @@
 import { languages, voiceChoiceSchema, voiceDetailsSchema } from '@earmark/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { espeakVoices } from '../engines/espeak/espeakVoices';
 import { catalogue } from './catalogue';
-import { espeakVoices } from './espeakVoices';
 import { offerVoices } from './offer';
 
 const neural = catalogue.filter(({ kind }) => kind !== 'espeak');
@@ -15,7 +15,7 @@ function standardPair(language: string, missing: RegExp) {
 }
 
 describe('the catalogue', () => {
-  it('has more than 240 neural voices, with both genders in every language', () => {
+  it('lists more than 240 neural voices, which leave no language to eSpeak if every model can be had', () => {
     const offered = offerVoices(catalogue);
     expect(offered.length).toBeGreaterThan(240);
     expect(offered.filter(({ engine }) => engine === 'espeak')).toEqual([]);

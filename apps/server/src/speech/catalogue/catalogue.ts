@@ -1,9 +1,9 @@
-import type { CatalogueVoice } from './catalogueVoice';
-import { espeakVoices } from './espeakVoices';
-import { kokoroVoices } from './kokoroVoices';
-import { piperModels } from './piperModels';
-import { piperVoices } from './piperVoices';
-import { supertonicVoices } from './supertonicVoices';
+import type { CatalogueVoice } from '../engines/catalogueVoice';
+import { espeakVoices } from '../engines/espeak/espeakVoices';
+import { kokoroVoices } from '../engines/kokoro/kokoroVoices';
+import { piperModels } from '../engines/piper/piperModels';
+import { piperVoices } from '../engines/piper/piperVoices';
+import { supertonicVoices } from '../engines/supertonic/supertonicVoices';
 
 /** Every voice that Earmark knows, the most natural first. */
 export const catalogue: CatalogueVoice[] = [

@@ -1,5 +1,5 @@
 import type { VoiceDetails } from '@earmark/contract';
-import { voiceKinds, type CatalogueVoice } from './catalogueVoice';
+import { voiceKinds, type CatalogueVoice } from '../engines/catalogueVoice';
 
 /** The voices to offer: a standard one for each language and gender, then the other neural ones as premium. */
 export function offerVoices(obtainable: CatalogueVoice[]): VoiceDetails[] {

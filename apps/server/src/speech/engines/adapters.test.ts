@@ -2,9 +2,9 @@ import { describe, expect, it, vi } from 'vitest';
 import { startStandInHub } from '../../../test/support/standInHub';
 import { tinyOnnx } from '../../../test/support/tinyOnnx';
 import { VoiceLibrary } from '../models/voiceLibrary';
-import { kokoroSounds } from '../phonemes/kokoro/kokoroSounds';
-import { supertonicIds } from '../phonemes/supertonicIds';
+import { kokoroSounds } from './kokoro/kokoroSounds';
 import { loadEngine } from './loadEngine';
+import { supertonicIds } from './supertonic/supertonicIds';
 
 async function loadVoice(voiceId: string, repository = '', files: Record<string, string | Uint8Array> = {}) {
   const hub = await startStandInHub(

@@ -6,10 +6,10 @@ export async function loadEngine({ engine, model }: VoiceRecipe): Promise<Engine
     case 'piper':
       return (await import('./piper/piperEngine')).loadPiper(model);
     case 'kokoro':
-      return (await import('./kokoroEngine')).loadKokoro(model);
+      return (await import('./kokoro/kokoroEngine')).loadKokoro(model);
     case 'supertonic':
-      return (await import('./supertonicEngine')).loadSupertonic(model);
+      return (await import('./supertonic/supertonicEngine')).loadSupertonic(model);
     case 'espeak':
-      return (await import('./espeakEngine')).loadEspeakEngine();
+      return (await import('./espeak/espeakEngine')).loadEspeakEngine();
   }
 }

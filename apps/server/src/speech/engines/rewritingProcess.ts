@@ -1,8 +1,8 @@
 import { writeCopy } from './graph/writeCopy';
-import { kokoroRewriting } from './kokoroEngine';
+import { kokoroRewriting } from './kokoro/kokoroEngine';
+import { rewriteKokoro } from './kokoro/rewriteKokoro';
 import { piperRewriting } from './piper/piperEngine';
 import { rewritePiper } from './piper/rewritePiper';
-import { rewriteKokoro } from './rewriteKokoro';
 
 const [engine, path = ''] = process.argv.slice(2);
 

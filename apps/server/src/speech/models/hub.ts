@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Repository } from '../catalogue/catalogueVoice';
+import type { Repository } from '../engines/catalogueVoice';
 
 export interface HubFile {
   url: string;

@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { SpeechSettings } from '../../platform/settings';
-import type { ModelSource, Repository } from '../catalogue/catalogueVoice';
 import { isTrainedFrom } from '../catalogue/modelCard';
+import type { ModelSource, Repository } from '../engines/catalogueVoice';
 import { ensureDownloaded } from './download';
 import { listRepository, readHubText, type Listing } from './hub';
 

@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal, type VoiceDetails } from '@earmark/contract';
 import type { SpeechSettings } from '../../platform/settings';
 import { catalogue } from '../catalogue/catalogue';
-import type { CatalogueVoice, ModelSource, Repository } from '../catalogue/catalogueVoice';
 import { offerVoices } from '../catalogue/offer';
+import type { CatalogueVoice, ModelSource, Repository } from '../engines/catalogueVoice';
 import type { VoiceRecipe } from '../engines/engine';
 import { RepositoryCopy, type Fault, type ProgressListener } from './repositoryCopy';
 

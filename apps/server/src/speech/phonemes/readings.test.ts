@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { kokoroSounds } from '../engines/kokoro/kokoroSounds';
 import { readChinese } from './chinese';
 import { readJapanese } from './japanese';
-import { kokoroSounds } from './kokoro/kokoroSounds';
 
 describe('Chinese', () => {
   it.each([

@@ -2,15 +2,15 @@ import { constants, getPriority, setPriority } from 'node:os';
 import { loadEngine } from '../engines/loadEngine';
 import { takeTurn } from '../engines/turns';
 import { speakRuns } from '../sound/speakRuns';
-import { EngineShelf } from './engineShelf';
+import { LoadedEngines } from './loadedEngines';
 import type { Command, Outcome, Reply, SpeechRequest } from './messages';
 
-const shelf = new EngineShelf(loadEngine);
+const engines = new LoadedEngines(loadEngine);
 const cancellers = new Map<number, AbortController>();
 
 async function speak({ recipe, runs, urgent }: SpeechRequest, signal: AbortSignal): Promise<Outcome> {
   try {
-    const { result, busySec } = await shelf.use(recipe, (engine) =>
+    const { result, busySec } = await engines.use(recipe, (engine) =>
       takeTurn({ urgent, signal }, () => speakRuns(engine, runs, recipe)),
     );
     return { spoken: { ...result, busySec } };
@@ -24,14 +24,14 @@ async function answer(id: number, request: SpeechRequest): Promise<void> {
   cancellers.set(id, canceller);
   const outcome = await speak(request, canceller.signal);
   cancellers.delete(id);
-  const reply: Reply = { id, outcome, loadedModels: shelf.models, memoryBytes: process.memoryUsage.rss() };
+  const reply: Reply = { id, outcome, loadedModels: engines.models, memoryBytes: process.memoryUsage.rss() };
   process.send?.(reply, (parentGone: Error | null) => parentGone && process.exit());
 }
 
 process.on('message', (command: Command) => {
   if (command.type === 'speak') void answer(command.id, command.request);
   else if (command.type === 'cancel') cancellers.get(command.id)?.abort();
-  else void shelf.unload(command.model);
+  else void engines.unload(command.model);
 });
 
 // Ctrl-C and service managers signal the whole group. The server drains first, and this process ends with it.

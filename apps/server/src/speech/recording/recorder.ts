@@ -4,9 +4,9 @@ import type { SpeechPool } from '../pool/speechPool';
 import type { Mp3Encoders } from '../sound/mp3Encoders';
 import type { RecordedStretch, RecordingOrder } from '../speechService';
 import type { CheckedVoices } from './checkedVoices';
+import { encodePhrases } from './encodePhrases';
 import { lookAhead } from './lookAhead';
 import { planPhrases } from './phrases';
-import { tapePhrases } from './tape';
 import { unlessAborted } from './unlessAborted';
 
 /** Enough to keep every core busy behind one long sentence. It is all the sound that a recording holds in memory. */
@@ -65,7 +65,7 @@ export class Recorder {
       order.reachedSec = dueSec;
       return { phrase, ...sound };
     });
-    for await (const stretch of tapePhrases(spoken, this.encoders)) {
+    for await (const stretch of encodePhrases(spoken, this.encoders)) {
       yield { ...stretch, pace: pace() };
     }
   }

@@ -51,18 +51,18 @@ function pointwise(graph: Graph, rows: string, { inputs, outputs, weight, bias }
 /** Each input row, with its neighbours, gives the next `stride` output rows in one product. */
 function upsampling(graph: Graph, rows: string, convolution: Convolution): string {
   const { inputs, outputs, taps, stride, padding, weight, bias } = convolution;
-  const reach = taps / stride;
-  const starts = steps(graph, graph.add('Add', [lengthOf(graph, rows), scalar(graph, reach - 1)]), 1);
+  const span = taps / stride;
+  const starts = steps(graph, graph.add('Add', [lengthOf(graph, rows), scalar(graph, span - 1)]), 1);
   const neighbours = graph.add('Gather', [
-    padRows(graph, rows, inputs, reach - 1, reach - 1),
-    graph.add('Add', [starts, graph.integers(count(reach))]),
+    padRows(graph, rows, inputs, span - 1, span - 1),
+    graph.add('Add', [starts, graph.integers(count(span))]),
   ]);
-  const weights = tabulate([reach, inputs, stride * outputs], (neighbour, input, column) =>
-    weight(input, column % outputs, (reach - 1 - neighbour) * stride + Math.floor(column / outputs)),
+  const weights = tabulate([span, inputs, stride * outputs], (neighbour, input, column) =>
+    weight(input, column % outputs, (span - 1 - neighbour) * stride + Math.floor(column / outputs)),
   );
   const product = graph.add('Gemm', [
-    graph.reshape(neighbours, [-1, reach * inputs]),
-    graph.floats(weights, [reach * inputs, stride * outputs]),
+    graph.reshape(neighbours, [-1, span * inputs]),
+    graph.floats(weights, [span * inputs, stride * outputs]),
     graph.floats(count(stride).flatMap(() => bias)),
   ]);
   return graph.add('Slice', [

@@ -9,7 +9,7 @@ import { floatTensor } from '../onnxSession';
 import { cutAt } from './edits';
 import { speedUpConvolutions } from './fastConvolutions';
 import { Graph } from './graph';
-import { reachOf } from './reach';
+import { marginOf } from './receptiveField';
 import { openRewritten } from './rewrittenModel';
 import { SAMPLES, type Stage } from './stages';
 import { writeCopy } from './writeCopy';
@@ -48,11 +48,11 @@ async function writeModel({ taps = 5, dilation = 1, stride = 1, channels = CHANN
 
 function rewrite(graph: Graph): Stage[] {
   const nodes = graph.nodesFor(['after'], ['before']);
-  const reach = reachOf(graph, nodes);
+  const margin = marginOf(graph, nodes);
   speedUpConvolutions(graph, nodes);
   return [
     { outputs: [cutAt(graph, 'before')] },
-    { outputs: [cutAt(graph, 'after')], reach },
+    { outputs: [cutAt(graph, 'after')], margin },
     { outputs: [graph.name('y', SAMPLES)] },
   ];
 }

@@ -9,8 +9,8 @@ interface OpenStage extends Stage {
   session: Session;
 }
 
-/** Each window is read with `reach` more at both sides, which makes the result the same as that of one run. */
-async function runInWindows(session: Session, reach: number, inputs: Tensors): Promise<Tensors> {
+/** Each window is read with `margin` more at both sides, which makes the result the same as that of one run. */
+async function runInWindows(session: Session, margin: number, inputs: Tensors): Promise<Tensors> {
   const [inputName = '', outputName = ''] = [...session.inputNames, ...session.outputNames];
   const signal = floatOutput(inputs, inputName);
   const [, length = 0, channels = 0] = inputs[inputName]?.dims ?? [];
@@ -18,7 +18,7 @@ async function runInWindows(session: Session, reach: number, inputs: Tensors): P
   let joined: Tensors | undefined;
   for (let from = 0; from < length; from += size) {
     const to = Math.min(length, from + size);
-    const [first, last] = [Math.max(0, from - reach), Math.min(length, to + reach)];
+    const [first, last] = [Math.max(0, from - margin), Math.min(length, to + margin)];
     const window = floatTensor(signal.subarray(first * channels, last * channels), [1, last - first, channels]);
     const outputs = await session.run({ [inputName]: window });
     const values = floatOutput(outputs, outputName);
@@ -51,8 +51,8 @@ export async function openStages(folder: string, stages: Stage[]): Promise<Sessi
     outputNames,
     async run(inputs) {
       let held = inputs;
-      for (const [index, { session, reach }] of open.entries()) {
-        const outputs = await (reach === undefined ? session.run(held) : runInWindows(session, reach, held));
+      for (const [index, { session, margin }] of open.entries()) {
+        const outputs = await (margin === undefined ? session.run(held) : runInWindows(session, margin, held));
         held = pick({ ...held, ...outputs }, [...inputsOf(open.slice(index + 1)), ...outputNames]);
       }
       return held;

@@ -3,7 +3,7 @@ export interface Stage {
   /** What it computes for later stages or for the caller. Between stages, signals are [1, time, channels]. */
   outputs: string[];
   /** Set when it can work through its one input in windows: how far to each side a moment has any effect. */
-  reach?: number;
+  margin?: number;
 }
 
 /** The output of a rewritten model. */

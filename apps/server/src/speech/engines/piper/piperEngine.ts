@@ -1,11 +1,11 @@
-import { readPiperConfig } from '../../phonemes/piperConfig';
-import { piperIds } from '../../phonemes/piperIds';
 import type { Engine } from '../engine';
 import { openRewritten, type Rewriting } from '../graph/rewrittenModel';
 import { STRETCHES } from '../graph/stages';
 import { floatTensor, integerTensor, type Tensors } from '../onnxSession';
 import { pacedEngine } from '../pacedEngine';
 import { rewriteApart } from '../rewriteApart';
+import { readPiperConfig } from './piperConfig';
+import { piperIds } from './piperIds';
 
 /** "Hello" in the ids that most models share. Any ids would do. */
 const TRIAL_IDS = [1, 0, 20, 0, 59, 0, 24, 0, 27, 0, 2];

@@ -1,7 +1,7 @@
 import { cutAt, exposeDurations } from '../graph/edits';
 import { speedUpConvolutions, swapAxes } from '../graph/fastConvolutions';
 import { expected, inputOf, outputOf, type Graph, type GraphNode } from '../graph/graph';
-import { reachOf } from '../graph/reach';
+import { marginOf } from '../graph/receptiveField';
 import { SAMPLES, type Stage } from '../graph/stages';
 
 /** Masks only hide the padding in a batch, and we speak one utterance at a time. Adding zeros is left from training. */
@@ -30,7 +30,7 @@ export function rewritePiper(graph: Graph): Stage[] {
   const decoderStarts = upsamplings.map((node) => inputOf(node));
   const decoderEnds = [...decoderStarts.slice(1), samples];
   const decoderParts = decoderEnds.map((end, index) => graph.nodesFor([end], decoderStarts.slice(0, index + 1)));
-  const reaches = decoderParts.map((part) => reachOf(graph, part));
+  const margins = decoderParts.map((part) => marginOf(graph, part));
 
   const durations = exposeDurations(graph, nodes, 'Ceil');
   dropIdleArithmetic(graph, nodes);
@@ -40,7 +40,7 @@ export function rewritePiper(graph: Graph): Stage[] {
     { outputs: [cutAt(graph, expected(decoderStarts[0], 'upsampling'))] },
     ...decoderEnds.map((end, index) => ({
       outputs: [end === samples ? graph.name(swapAxes(graph, end), SAMPLES) : cutAt(graph, end)],
-      reach: reaches[index],
+      margin: margins[index],
     })),
   ];
 }

@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+import type { Database } from './database/database';
+import type { FileStore } from './files/fileStore';
+import type { JobQueue } from './jobs/jobQueue';
+import type { Mailer } from './mail';
+import type { Settings } from './settings';
+
+export interface Platform {
+  settings: Settings;
+  db: Database;
+  jobs: JobQueue;
+  files: FileStore;
+  mailer: Mailer | undefined;
+  log: Logger;
+  clock: () => Date;
+}

@@ -1,0 +1,55 @@
+import { articleSchema, audioSchema, MAX_PAGE_BYTES, saveRequestSchema, voiceChoiceSchema } from '@earmark/contract';
+import { ownArticle } from '../articles/articleRows';
+import { withAudio } from '../articles/articleView';
+import { toAudio } from '../audio/audioView';
+import { idParams as params, type Api } from '../http/api';
+import { changeAccount } from '../platform/accountChange';
+import type { Platform } from '../platform/platform';
+import { retryIfFailed, saveArticle } from './saveArticle';
+import { changeVoice } from './speaking/orderAudio';
+
+export function preparationRoutes(api: Api, platform: Platform): void {
+  const response = { 200: articleSchema };
+
+  api.post(
+    '/articles',
+    {
+      // JSON escapes make posted HTML longer than it is.
+      bodyLimit: 2 * MAX_PAGE_BYTES,
+      schema: {
+        summary: 'Save an article: 201 when new, 200 when already saved',
+        body: saveRequestSchema,
+        response: { ...response, 201: articleSchema },
+      },
+    },
+    async ({ user, body }, reply) => {
+      const { article, isNew } = await changeAccount(platform, user.id, (change) => saveArticle(change, body));
+      return reply.code(isNew ? 201 : 200).send(await withAudio(platform, article));
+    },
+  );
+
+  api.post(
+    '/articles/:id/retry',
+    { schema: { summary: 'Queue a failed article again', params, response } },
+    async ({ user, params: { id } }) => {
+      const article = await changeAccount(platform, user.id, async (change) =>
+        retryIfFailed(change, await ownArticle(change, id)),
+      );
+      return withAudio(platform, article);
+    },
+  );
+
+  api.post(
+    '/articles/:id/audio',
+    {
+      schema: {
+        summary: 'Speak an article in a voice; free if that audio exists',
+        params,
+        body: voiceChoiceSchema,
+        response: { 200: audioSchema },
+      },
+    },
+    async ({ user, params: { id }, body }) =>
+      toAudio(platform, await changeAccount(platform, user.id, (change) => changeVoice(change, id, body.voiceId))),
+  );
+}
