@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { voiceChoiceSchema } from './voice';
 
 export const audioSchema = z.object({
   id: z.uuid(),
@@ -38,3 +39,27 @@ export const audioQuerySchema = z.object({
     .optional()
     .describe(`Holds the answer up to ${MAX_WAIT_SEC} s, until the audio is complete or playable beyond this second`),
 });
+
+const sentenceIndex = z.int().min(0).max(1e6);
+
+export const audioOrderSchema = voiceChoiceSchema.extend({
+  sentence: sentenceIndex.default(0).describe('Speaking begins at this sentence'),
+  makeDefault: z.boolean().default(true).describe("Whether the voice also becomes its language's default"),
+});
+export type AudioOrder = z.infer<typeof audioOrderSchema>;
+
+/** A listener who has not reported for this long no longer comes first. */
+export const REPORT_LAPSE_SEC = 30;
+
+export const listenerReportSchema = z.object({ sentence: sentenceIndex, speed: z.number() });
+export type ListenerReport = z.infer<typeof listenerReportSchema>;
+
+export const soundSourceSchema = z.object({
+  url: z.string().nullable().describe('The file, or a stream that begins at the sentence; null until there is sound'),
+  startSec: z.number().describe('The second in it at which the sentence begins'),
+  lengthsSec: z
+    .array(z.number().nullable())
+    .describe("For each of the article's sentences, the time until the next begins; null until it is spoken"),
+  audio: audioSchema,
+});
+export type SoundSource = z.infer<typeof soundSourceSchema>;
