@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { audioSchema } from './audio';
-import { errorCodeSchema } from './errors';
+import { errorCodeSchema, obstacleSchema } from './errors';
 
 export const articleStateSchema = z.enum(['queued', 'extracting', 'synthesizing', 'ready', 'failed']);
 export type ArticleState = z.infer<typeof articleStateSchema>;
@@ -15,6 +15,7 @@ export const articleSchema = z.object({
   canonicalUrl: z.string(),
   title: z.string().describe('The address, until the page has been read'),
   siteName: z.string().nullable(),
+  author: z.string().nullable().default(null),
   language: z.string().describe('BCP-47; "und" until the page has been read'),
   wordCount: z.int(),
   estMinutes: z.int(),
@@ -22,6 +23,8 @@ export const articleSchema = z.object({
   error: z.string().nullable(),
   // A code from a newer server must not stop an older app from listing the playlist.
   errorCode: errorCodeSchema.nullable().catch('SERVER_ERROR'),
+  obstacle: obstacleSchema.nullable().catch(null),
+  advice: z.string().nullable().default(null).describe('Shown under `error`: why it failed, and what helps'),
   favourite: z.boolean(),
   source: saveSourceSchema,
   createdAt: z.iso.datetime(),

@@ -71,13 +71,28 @@ export const errorCodeSchema = z.enum(Object.keys(errorMessages) as ErrorCode[])
 
 export const refusalSchema = z.object({ code: errorCodeSchema, message: z.string() });
 
+export const obstacleSchema = z.object({
+  kind: z.enum(['paywall', 'consent-wall', 'bot-check', 'pdf', 'file', 'too-short', 'scripts', 'language']),
+  language: z.string().optional().describe('With the kind "language": its BCP-47 tag, if it was recognised'),
+});
+/** What kept a page that loaded from being read. A sign-in wall counts as a paywall. */
+export type Obstacle = z.infer<typeof obstacleSchema>;
+
 /** An expected failure whose cause the listener is told. */
 export class Refusal extends Error {
   override readonly name = 'Refusal';
   readonly code: ErrorCode;
+  readonly obstacle?: Obstacle;
 
-  constructor(code: ErrorCode, options: { message?: string; cause?: unknown } = {}) {
+  constructor(code: ErrorCode, options: { message?: string; cause?: unknown; obstacle?: Obstacle } = {}) {
     super(options.message ?? errorMessages[code], { cause: options.cause });
     this.code = code;
+    this.obstacle = options.obstacle;
   }
+}
+
+export function obstructedBy(kind: Obstacle['kind'], language?: string): Refusal {
+  return new Refusal(kind === 'language' ? 'UNSUPPORTED_LANGUAGE' : 'UNREADABLE_PAGE', {
+    obstacle: { kind, language },
+  });
 }

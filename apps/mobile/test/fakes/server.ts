@@ -59,6 +59,7 @@ export function startFakeServer() {
     return change(id, {
       ...{ id, userId: server.account.id, url, canonicalUrl: url, title, siteName: 'Harbour Review', language: 'en' },
       ...{ wordCount: 480, estMinutes: 3, state: 'ready', error: null, errorCode: null, favourite: false },
+      ...{ author: null, obstacle: null, advice: null },
       ...{ source: 'manual', createdAt: now(), savedAt: now(), deletedAt: null, mergedInto: null, audio: spoken(id) },
       ...fields,
     });

@@ -4,6 +4,7 @@ import { toAudio } from '../audio/audioView';
 import { firstOrNotFound } from '../platform/database/database';
 import type { Platform } from '../platform/platform';
 import { articles, audios, type ArticleRow, type AudioRow } from '../platform/schema';
+import { adviceFor } from './advice';
 import { loadText } from './articleRows';
 
 export function textOf(blocks: TextBlock[]): string {
@@ -16,6 +17,7 @@ export function toArticle(platform: Platform, row: ArticleRow, audio?: AudioRow 
     ...fields,
     estMinutes: estimateMinutes(row.wordCount),
     error: row.errorCode && errorMessages[row.errorCode],
+    advice: adviceFor(row),
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
     savedAt: row.savedAt.toISOString(),

@@ -8,7 +8,7 @@ import { updateArticle } from './articleRows';
 /** Leaves only a blank row, which tells the account's other devices of the deletion. */
 export async function deleteArticle(change: AccountChange, articleId: string, mergedInto?: string): Promise<void> {
   const { tx, now } = change;
-  const blank = { url: '', canonicalUrl: '', title: '', siteName: null, audioId: null };
+  const blank = { url: '', canonicalUrl: '', title: '', siteName: null, author: null, audioId: null };
   await updateArticle(change, articleId, { ...blank, deletedAt: now, mergedInto });
   await tx.delete(articleTexts).where(eq(articleTexts.articleId, articleId));
   await tx.delete(articleAddresses).where(eq(articleAddresses.articleId, articleId));

@@ -47,7 +47,7 @@ export function createPageReader({
       const outcome = await inTurn(() => threads.run({ page, deadlineMs: readingDeadlineMs })).catch(explainExhaustion);
       // Aborting the task itself would cost the warm thread.
       signal?.throwIfAborted();
-      if ('refused' in outcome) throw new Refusal(outcome.refused);
+      if ('refused' in outcome) throw new Refusal(outcome.refused, { obstacle: outcome.obstacle });
       return outcome;
     },
     async close() {

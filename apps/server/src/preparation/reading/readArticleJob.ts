@@ -59,7 +59,7 @@ async function mergeInto(change: AccountChange, duplicate: ArticleRow, originalI
 }
 
 async function conclude(change: AccountChange, article: ArticleRow, outcome: NarratedPage | Refusal): Promise<void> {
-  if (outcome instanceof Refusal) return markFailed(change, article.id, outcome.code);
+  if (outcome instanceof Refusal) return markFailed(change, article.id, outcome.code, outcome.obstacle);
   const originalId = await findOriginal(change, article, outcome);
   if (originalId) return mergeInto(change, article, originalId);
   return startSpeaking(change, await keepPage(change, article.id, outcome));

@@ -1,5 +1,5 @@
 import { createContext, Script } from 'node:vm';
-import { Refusal, type ErrorCode } from '@earmark/contract';
+import { Refusal, type ErrorCode, type Obstacle } from '@earmark/contract';
 import { readPage, type RawPage, type ReadPage } from '../../extraction/readPage';
 import { writeSsml } from '../../narration/writeSsml';
 
@@ -11,7 +11,7 @@ export interface ReadingTask {
 }
 
 /** An error loses its class between threads, so a refusal travels as its code. */
-export type ReadingOutcome = NarratedPage | { refused: ErrorCode };
+export type ReadingOutcome = NarratedPage | { refused: ErrorCode; obstacle?: Obstacle };
 
 const narrated = (page: ReadPage): NarratedPage => ({ ...page, ssml: writeSsml(page) });
 
@@ -24,7 +24,7 @@ export default function readInTime({ page, deadlineMs }: ReadingTask): ReadingOu
   try {
     return timedCall.runInContext(context, { timeout: deadlineMs }) as NarratedPage;
   } catch (error) {
-    if (error instanceof Refusal) return { refused: error.code };
+    if (error instanceof Refusal) return { refused: error.code, obstacle: error.obstacle };
     if ((error as NodeJS.ErrnoException).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT')
       return { refused: 'PAGE_TOO_COMPLEX' };
     throw error;
