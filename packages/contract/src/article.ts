@@ -36,10 +36,15 @@ export const articleSchema = z.object({
 });
 export type Article = z.infer<typeof articleSchema>;
 
+/** A part of an article that is not read: a code listing, a table, or its further pages. */
+export const omissionSchema = z.enum(['code', 'table', 'pages']);
+export type Omission = z.infer<typeof omissionSchema>;
+
 export const textBlockSchema = z.object({
   kind: z.enum(['heading', 'paragraph', 'quote', 'item']),
   text: z.string(),
   bold: z.array(z.object({ from: z.int(), to: z.int() })).describe('Ordered UTF-16 ranges of the text'),
+  omittedAfter: z.array(omissionSchema).optional().describe('What is left out between this block and the next'),
 });
 export type TextBlock = z.infer<typeof textBlockSchema>;
 
