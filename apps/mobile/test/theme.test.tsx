@@ -32,7 +32,7 @@ it('measures contrast as WCAG does', () => {
   expect(contrast('#FFFFFF', '#767676')).toBeCloseTo(4.54);
 });
 
-describe.each(Object.values(themes))('the $scheme palette', ({ colors }) => {
+describe.each(Object.values(themes))('the $scheme palette', ({ colors, tints }) => {
   const pairsBelow = (ratio, fronts, backs) =>
     fronts.flatMap((front) =>
       backs.filter((back) => contrast(colors[front], colors[back]) < ratio).map((back) => `${front} on ${back}`),
@@ -46,6 +46,13 @@ describe.each(Object.values(themes))('the $scheme palette', ({ colors }) => {
     expect(pairsBelow(4.5, ['inkInverse'], inks)).toEqual([]);
   });
 
+  it('keeps text at 4.5:1 on every tint, and on the spoken sentence', () => {
+    const ratios = tints.flatMap(({ wash, text }) =>
+      [text, colors.ink, colors.inkFaint].map((ink) => contrast(ink, wash)),
+    );
+    expect(Math.min(...ratios, contrast(colors.ink, colors.highlight))).toBeGreaterThan(4.5);
+  });
+
   it('keeps the outlines of controls at 3:1', () => {
     expect(pairsBelow(3, ['outline'], grounds)).toEqual([]);
   });
@@ -53,6 +60,10 @@ describe.each(Object.values(themes))('the $scheme palette', ({ colors }) => {
   it('is what the web page paints before the app loads', () => {
     expect(readFileSync(join(__dirname, '../public/index.html'), 'utf8')).toContain(colors.paper);
   });
+});
+
+it('marks the spoken sentence clearly in the dark', () => {
+  expect(contrast(themes.dark.colors.highlight, themes.dark.colors.paperRaised)).toBeGreaterThan(2);
 });
 
 describe('ThemeRoot', () => {

@@ -9,6 +9,8 @@ export const lightColors = {
   inkInverse: '#FFFAF1',
   accent: '#9A4A1B',
   accentWash: '#F8E5CF',
+  /** Behind the sentence being spoken. */
+  highlight: '#F7DCB2',
   positive: '#3D6633',
   positiveWash: '#E4EDD8',
   caution: '#77560A',
@@ -35,6 +37,7 @@ export const darkColors: Colors = {
   inkInverse: '#1D150C',
   accent: '#E8A468',
   accentWash: '#3F2B19',
+  highlight: '#70471F',
   positive: '#9CC288',
   positiveWash: '#24301D',
   caution: '#E3C26E',

@@ -4,5 +4,5 @@ export { COLUMN_WIDTH, radii, spacing, TOUCH_SIZE } from './sizes';
 export { isRightToLeft, textStyle, type TextVariant } from './textStyles';
 export { themedStyles } from './themedStyles';
 export { ThemeRoot } from './ThemeRoot';
-export { themes, useTheme } from './themes';
+export { themes, useTheme, useTint } from './themes';
 export { useNavigationTheme } from './useNavigationTheme';

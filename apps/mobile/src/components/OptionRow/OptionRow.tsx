@@ -16,16 +16,27 @@ interface OptionRowProps {
   value?: string;
   /** Makes the row a switch. */
   checked?: boolean;
+  /** Makes the row one of several choices, ticked while true. */
+  chosen?: boolean;
   /** A link shows a chevron, since it leads somewhere. */
   kind?: 'link' | 'action' | 'destructive';
   onPress?: () => void;
 }
 
-export function OptionRow({ title, icon, detail, value, checked, kind = 'link', onPress }: OptionRowProps): ReactNode {
+export function OptionRow({
+  title,
+  icon,
+  detail,
+  value,
+  checked,
+  chosen,
+  kind = 'link',
+  onPress,
+}: OptionRowProps): ReactNode {
   const styles = useStyles();
   const largeText = useLargeText();
   const destructive = kind === 'destructive';
-  const isSwitch = checked !== undefined;
+  const role = checked !== undefined ? 'switch' : chosen !== undefined ? 'radio' : 'button';
   const content = (
     <>
       {icon && !largeText && <IconDisc icon={icon} size={36} tone={destructive ? 'critical' : 'neutral'} />}
@@ -56,17 +67,15 @@ export function OptionRow({ title, icon, detail, value, checked, kind = 'link', 
   }
   return (
     <Pressable
-      role={isSwitch ? 'switch' : 'button'}
-      aria-checked={checked}
+      role={role}
+      aria-checked={checked ?? chosen}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-      {isSwitch ? (
-        <SwitchMark on={checked} />
-      ) : (
-        kind === 'link' && <Icon name="chevronRight" size={16} color="inkFaint" />
-      )}
+      {checked !== undefined && <SwitchMark on={checked} />}
+      {chosen && <Icon name="tick" size={20} color="accent" />}
+      {role === 'button' && kind === 'link' && <Icon name="chevronRight" size={16} color="inkFaint" />}
     </Pressable>
   );
 }
