@@ -8,7 +8,9 @@ function elementsIn(parent: { children: XmlNode[] }): XmlElement[] {
 
 function toRuns(node: XmlNode): SpokenRun[] {
   if (node instanceof XmlText) return [{ text: node.text, emphasised: false }];
-  return node instanceof XmlElement && node.name === 'emphasis' ? [{ text: node.text, emphasised: true }] : [];
+  if (!(node instanceof XmlElement)) return [];
+  if (node.name === 'phoneme') return [{ text: node.text, emphasised: false, phonemes: node.attributes.ph }];
+  return node.name === 'emphasis' ? node.children.flatMap(toRuns).map((run) => ({ ...run, emphasised: true })) : [];
 }
 
 function toUtterance(sentence: XmlElement): Utterance {

@@ -4,6 +4,8 @@ export interface SpokenRun {
   /** As it should be said: numbers, money and abbreviations are already words. */
   text: string;
   emphasised: boolean;
+  /** American IPA, for a run that is one English word whose spelling does not settle its sound. */
+  phonemes?: string;
 }
 
 /** What a voice says in one breath. An overlong sentence is several utterances that share a place. */

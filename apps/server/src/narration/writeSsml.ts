@@ -13,9 +13,10 @@ interface ArticleText {
   language: Language;
 }
 
-function writeRun({ text, emphasised }: SpokenRun): string {
+function writeRun({ text, emphasised, phonemes }: SpokenRun): string {
   const escaped = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
-  return emphasised ? `<emphasis>${escaped}</emphasis>` : escaped;
+  const words = phonemes ? `<phoneme alphabet="ipa" ph="${phonemes}">${escaped}</phoneme>` : escaped;
+  return emphasised ? `<emphasis>${words}</emphasis>` : words;
 }
 
 function writeUtterance({ place, runs, breakMs }: Utterance): string {

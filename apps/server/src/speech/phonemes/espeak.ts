@@ -1,3 +1,6 @@
+import { replaceAnnotated } from './annotations';
+import { phonemeCommand } from './espeakPhonemes';
+
 /** eSpeak NG, which both transcribes text for the neural voices and speaks as the basic ones. */
 export interface Espeak {
   /** IPA with "_" between phonemes, a space between words and no punctuation. */
@@ -11,16 +14,20 @@ export function loadEspeak(): Promise<Espeak> {
   return (loading ??= startEspeak());
 }
 
-/** eSpeak would obey control characters as commands, and read what follows `[[` as phonemes. */
-function withoutCommands(text: string): string {
-  return text.replace(/[\p{Cc}\p{Cs}\p{Co}]|\[(?=\[)/gu, ' ');
+/** eSpeak obeys control characters, and reads what follows `[[` as phonemes. Only an annotation may command it. */
+function toInput(text: string, voice: string): string {
+  const plain = text.replace(/[\p{Cc}\p{Cs}\p{Co}]|\[(?=\[)|-(?=\ufff9)|(?<=\ufffb)-/gu, ' ');
+  return replaceAnnotated(plain, (_, phonemes) => ` ${phonemeCommand(phonemes, voice)}`);
 }
 
 async function startEspeak(): Promise<Espeak> {
   const { default: createModule } = await import('@echogarden/espeak-ng-emscripten');
   const module = await createModule();
   const worker = new module.eSpeakNGWorker();
-  let currentVoice = '';
+  let currentVoice = 'en';
+  // Transcription obeys phoneme commands only once synthesis has switched them on.
+  worker.set_voice(currentVoice);
+  worker.synthesize('', () => false);
 
   function choose(voice: string): void {
     if (voice === currentVoice) return;
@@ -31,7 +38,7 @@ async function startEspeak(): Promise<Espeak> {
   return {
     transcribe(text, voice) {
       choose(voice);
-      const { ptr } = worker.convert_to_phonemes(withoutCommands(text), true);
+      const { ptr } = worker.convert_to_phonemes(toInput(text, voice), true);
       const transcript = new TextDecoder().decode(module.HEAPU8.subarray(ptr, module.HEAPU8.indexOf(0, ptr)));
       module._free(ptr);
       // "(en)" marks a change of language and "|" the end of a clause.
@@ -45,7 +52,7 @@ async function startEspeak(): Promise<Espeak> {
       choose(voice);
       worker.set_rate(Math.round(wordsPerMinute));
       const pieces: Int16Array[] = [];
-      worker.synthesize(withoutCommands(text).replaceAll('&', '&amp;').replaceAll('<', '&lt;'), (samples) => {
+      worker.synthesize(toInput(text, voice).replaceAll('&', '&amp;').replaceAll('<', '&lt;'), (samples) => {
         pieces.push(samples);
         return false;
       });

@@ -1,10 +1,23 @@
 import type { SpokenRun } from '../../narration/utterance';
 import type { Engine, PacedRun, PacedSpeech, VoiceRecipe } from '../engines/engine';
+import { annotate } from '../phonemes/annotations';
 import { cutIntoFrames, type Sound } from './frames';
 import { levelFrames } from './loudness';
 import { trimSilence } from './silence';
 
 const EMPHASIS_STRETCH = 1.14;
+
+/** An engine has to find where each run ends, so neighbours that go at the same pace become one. */
+function paceRuns(runs: SpokenRun[]): PacedRun[] {
+  const paced: PacedRun[] = [];
+  for (const run of runs) {
+    const stretch = run.emphasised ? EMPHASIS_STRETCH : 1;
+    const previous = paced.at(-1);
+    if (previous?.stretch === stretch) previous.text += annotate(run);
+    else paced.push({ text: annotate(run), stretch });
+  }
+  return paced;
+}
 
 /** For engines with one rate per call: the whole takes as long as its runs should, and they are placed by length. */
 async function speakEvenly(engine: Engine, runs: PacedRun[], recipe: VoiceRecipe): Promise<PacedSpeech> {
@@ -17,12 +30,12 @@ async function speakEvenly(engine: Engine, runs: PacedRun[], recipe: VoiceRecipe
 
 /** Speaks an utterance in one breath, which keeps its melody whole, with emphasised runs slower and louder. */
 export async function speakRuns(engine: Engine, runs: SpokenRun[], recipe: VoiceRecipe): Promise<Sound> {
-  const paced = runs.map(({ text, emphasised }) => ({ text, stretch: emphasised ? EMPHASIS_STRETCH : 1 }));
+  const paced = paceRuns(runs);
   const { samples, runEnds } = await (engine.speakPaced?.(paced, recipe) ?? speakEvenly(engine, paced, recipe));
   const { sampleRate } = engine;
   const frames = cutIntoFrames(
     { samples, sampleRate },
-    (sample) => runs[runEnds.findIndex((end) => sample < end)]?.emphasised ?? false,
+    (sample) => paced[runEnds.findIndex((end) => sample < end)]?.stretch === EMPHASIS_STRETCH,
   );
   if (frames.some((frame) => !Number.isFinite(frame.power)))
     throw new Error('The model gave samples that are not numbers');
