@@ -2,21 +2,23 @@ import { keepCatchingUp } from './account/catchUp';
 import { sendPreferencesWhenSettled } from './account/preferences';
 import { dropToken } from './account/session';
 import { connectApi } from './api';
-import { downloadOnWifi } from './downloads/autoDownload';
-import { forgetDownloads, startDownloads, sweepDownloadFolder } from './downloads/downloads';
+import { forgetDownloads, startDownloads } from './downloads/downloads';
+import { sweepDownloads } from './downloads/sweep';
 import { startPlayback } from './playback/listening';
 import { endPreviewsOnPlay } from './playback/previews';
 import { withdrawUndo } from './playlist/deleting';
-import { resetPlaylist } from './playlist/playlistSync';
+import { rememberPlaylistSize, resetPlaylist } from './playlist/playlistSync';
 import { pollPlaylist } from './playlist/polling';
 import { forgetQueuedSaves, resumeInterruptedSaves } from './playlist/saveQueue';
 import {
   accountDefaults,
   dismissToast,
   isSignedIn,
+  noArticles,
   setOffline,
   unknownPlan,
   useAccountStore,
+  usePlaylistSizeStore,
   usePositionsStore,
   usePreferencesStore,
   useSessionStore,
@@ -27,12 +29,12 @@ import { stopAll } from './utils/stopAll';
 
 /** Runs while someone is signed in, even when Android has closed the screens and the sound goes on. */
 function startSubjects(): () => void {
-  return stopAll(startDownloads(), startPlayback(), endPreviewsOnPlay());
+  return stopAll(rememberPlaylistSize(), startDownloads(), startPlayback(), endPreviewsOnPlay());
 }
 
 /** Runs while someone is signed in and the screens are mounted. */
 export function keepInSync(): () => void {
-  return stopAll(pollPlaylist(), downloadOnWifi(), sendPreferencesWhenSettled(), keepCatchingUp());
+  return stopAll(pollPlaylist(), sendPreferencesWhenSettled(), keepCatchingUp());
 }
 
 /** For signing out, or someone else signing in. A session that only expired clears nothing. */
@@ -42,6 +44,7 @@ function clearSubjects(): void {
   forgetQueuedSaves();
   withdrawUndo();
   dismissToast();
+  usePlaylistSizeStore.setState(noArticles);
   usePositionsStore.setState({}, true);
   useSubscriptionStore.setState(unknownPlan);
   useVoicesStore.setState({ voices: [] });
@@ -54,7 +57,7 @@ export function startApp(): void {
   connectApi({ token: () => useSessionStore.getState().token, onTokenRefused: dropToken, onOffline: setOffline });
   resetPlaylist();
   resumeInterruptedSaves();
-  void sweepDownloadFolder();
+  void sweepDownloads();
 
   let stopSubjects = isSignedIn() ? startSubjects() : undefined;
   useSessionStore.subscribe(({ token }) => {

@@ -44,6 +44,8 @@ export function keepCatchingUp(): () => void {
       if (!connected) setOffline(true);
       else if (isOffline()) void syncNow();
     }),
+    // Unwatched, the network may change to mobile data.
+    () => useConnectionStore.setState({ onWifi: false }),
     onReconnect(() => void catchUpAfterOutage()),
   );
 }

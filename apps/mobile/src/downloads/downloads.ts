@@ -1,93 +1,45 @@
-import { errorMessages, type Audio } from '@earmark/contract';
-import { explainFailure } from '../api';
+import { errorMessages, type Article, type Preferences } from '@earmark/contract';
 import { articleRemoved } from '../playlist/events';
 import { reportError } from '../services/crashReports';
-import { downloadFolder } from '../services/downloadFolder';
 import {
   findArticle,
   findDownload,
   isOffline,
   showToast,
+  useConnectionStore,
   useDeclinedDownloadsStore,
   useDownloadProgressStore,
   useDownloadsStore,
   usePlaylistStore,
-  type Playlist,
+  usePreferencesStore,
+  useUnfinishedDownloadsStore,
 } from '../stores';
-import { oneAtATime } from '../utils/oneAtATime';
 import { stopAll } from '../utils/stopAll';
 import { without } from '../utils/without';
-import { DownloadFailure, fetchDownload, filesOf, readDownload, type OpenedDownload } from './downloadTransfer';
-
-/** By article id. A cancelled one stays until it has stopped writing. */
-const transfers = new Map<string, { audioId: string; cancel: AbortController; ended: Promise<string | undefined> }>();
-
-function isWanted(fileName: string): boolean {
-  const owners = [...Object.values(useDownloadsStore.getState()), ...transfers.values()];
-  return owners.some(({ audioId }) => filesOf(audioId).includes(fileName));
-}
-
-/** Deletes every file that belongs to no download: removed, replaced, or cut short by a kill. */
-export const sweepDownloadFolder = oneAtATime(async () => {
-  try {
-    for (const name of await downloadFolder.list()) {
-      if (!isWanted(name)) await downloadFolder.remove(name);
-    }
-  } catch (error) {
-    reportError(error);
-  }
-});
-
-async function transfer(audio: Audio, signal: AbortSignal): Promise<string | undefined> {
-  const { articleId } = audio;
-  function onProgress(share: number): void {
-    if (!signal.aborted) useDownloadProgressStore.setState({ [articleId]: Math.floor(share * 100) / 100 });
-  }
-  try {
-    onProgress(0);
-    const download = await fetchDownload(audio, { signal, onProgress });
-    if (!signal.aborted) useDownloadsStore.setState({ [articleId]: download });
-    return undefined;
-  } catch (error) {
-    if (signal.aborted) return undefined;
-    return error instanceof DownloadFailure ? error.message : explainFailure(error);
-  } finally {
-    transfers.delete(articleId);
-    useDownloadProgressStore.setState((progress) => without(progress, articleId), true);
-    await sweepDownloadFolder();
-  }
-}
-
-/** Resolves with the reason when it fails. An earlier voice's download stays until this one is whole. */
-export function downloadAudio(audio: Audio, signal?: AbortSignal): Promise<string | undefined> {
-  const running = transfers.get(audio.articleId);
-  if (running?.cancel.signal.aborted) return running.ended.then(() => downloadAudio(audio, signal));
-  if (running) return running.ended;
-  const cancel = new AbortController();
-  const ended = transfer(audio, signal ? AbortSignal.any([signal, cancel.signal]) : cancel.signal);
-  transfers.set(audio.articleId, { audioId: audio.id, cancel, ended });
-  return ended;
-}
+import { readDownload, withoutAddresses, type OpenedDownload } from './downloadFiles';
+import { sweepDownloads } from './sweep';
+import { requestTransfer, reviewTransfers } from './transfers';
 
 export async function downloadArticle(articleId: string): Promise<void> {
   if (isOffline()) return showToast('Downloading needs a connection');
   const audio = findArticle(articleId)?.audio;
-  const failure = audio?.complete ? await downloadAudio(audio) : errorMessages.AUDIO_NOT_READY;
-  if (failure) showToast(failure);
+  if (!audio?.complete) return showToast(errorMessages.AUDIO_NOT_READY);
+  await requestTransfer(audio);
 }
 
 function discard(articleIds: string[]): Promise<void> {
-  for (const articleId of articleIds) transfers.get(articleId)?.cancel.abort();
   useDownloadProgressStore.setState((progress) => without(progress, ...articleIds), true);
+  useUnfinishedDownloadsStore.setState((unfinished) => without(unfinished, ...articleIds), true);
   useDownloadsStore.setState((downloads) => without(downloads, ...articleIds), true);
-  return sweepDownloadFolder();
+  reviewTransfers();
+  return sweepDownloads();
 }
 
 function everyArticleId(): string[] {
-  return [...Object.keys(useDownloadsStore.getState()), ...transfers.keys()];
+  return Object.keys({ ...useDownloadsStore.getState(), ...useUnfinishedDownloadsStore.getState() });
 }
 
-/** Removes or cancels downloads at the listener's wish. Automatic download will not bring them back. */
+/** Removes or cancels downloads at the listener's wish. Auto-download leaves them until it is next switched on. */
 export function removeDownloads(...articleIds: string[]): Promise<void> {
   useDeclinedDownloadsStore.setState(Object.fromEntries(articleIds.map((articleId) => [articleId, true])));
   return discard(articleIds);
@@ -117,16 +69,34 @@ function forgetDownload({ articleId }: { articleId: string }): void {
   if (everyArticleId().includes(articleId)) void discard([articleId]);
 }
 
-// Keeps the star and the order right for the next start without a connection.
-function copyArticleChanges({ received }: Playlist, before: Playlist): void {
-  if (received === before.received) return;
+const listing = ({ favourite, savedAt, audio }: Article): string => `${favourite} ${savedAt} ${audio?.id}`;
+
+// Keeps the star, the order and the chosen voice right for the next start without a connection.
+function copyArticleChanges(): void {
+  const { received } = usePlaylistStore.getState();
   for (const download of Object.values(useDownloadsStore.getState())) {
-    const { id, favourite, savedAt } = received.get(download.article.id) ?? download.article;
-    if (favourite === download.article.favourite && savedAt === download.article.savedAt) continue;
-    useDownloadsStore.setState({ [id]: { ...download, article: { ...download.article, favourite, savedAt } } });
+    const latest = received.get(download.article.id);
+    if (!latest?.audio || listing(latest) === listing(download.article)) continue;
+    const { id, favourite, savedAt, audio } = latest;
+    const article = { ...download.article, favourite, savedAt, audio: withoutAddresses(audio) };
+    useDownloadsStore.setState({ [id]: { ...download, article } });
   }
 }
 
+function followAutoDownload({ autoDownloadWifi }: Preferences, before: Preferences): void {
+  if (autoDownloadWifi === before.autoDownloadWifi) return;
+  useDeclinedDownloadsStore.setState({}, true);
+  reviewTransfers();
+}
+
 export function startDownloads(): () => void {
-  return stopAll(articleRemoved.listen(forgetDownload), usePlaylistStore.subscribe(copyArticleChanges));
+  return stopAll(
+    articleRemoved.listen(forgetDownload),
+    usePlaylistStore.subscribe(copyArticleChanges),
+    usePlaylistStore.subscribe(reviewTransfers),
+    useConnectionStore.subscribe(reviewTransfers),
+    usePreferencesStore.subscribe(followAutoDownload),
+    // Nothing is due without a session.
+    reviewTransfers,
+  );
 }

@@ -1,18 +1,31 @@
 import type { Article } from '@earmark/contract';
+import { shallow } from 'zustand/shallow';
 import { api, explainFailure, isRefusal, Unreachable } from '../api';
-import { emptyPlaylist, useDownloadsStore, usePlaylistStore } from '../stores';
+import { emptyPlaylist, useDownloadsStore, usePlaylistSizeStore, usePlaylistStore, type Playlist } from '../stores';
 import { oneAtATime } from '../utils/oneAtATime';
 import { dropArticle, receiveArticles } from './articles';
 
 // The first listing carries no deletions, so a download that it leaves out has to be asked about.
 const unconfirmed = new Map<string, Article>();
+let listedWhole = false;
 
 /** Starts the playlist afresh. Until the server answers, it lists the downloads. */
 export function resetPlaylist(): void {
+  listedWhole = false;
   unconfirmed.clear();
   for (const { article } of Object.values(useDownloadsStore.getState())) unconfirmed.set(article.id, article);
   usePlaylistStore.setState(emptyPlaylist, true);
   receiveArticles([...unconfirmed.values()]);
+}
+
+function storeSize({ all }: Playlist): void {
+  const size = { all: all.length, favourites: all.filter(({ favourite }) => favourite).length };
+  if (listedWhole && !shallow(size, usePlaylistSizeStore.getState())) usePlaylistSizeStore.setState(size);
+}
+
+/** Lets a start without a connection say how many articles it cannot list. */
+export function rememberPlaylistSize(): () => void {
+  return usePlaylistStore.subscribe(storeSize);
 }
 
 async function confirm(article: Article): Promise<void> {
@@ -34,6 +47,8 @@ async function fetchChanges(): Promise<void> {
     more = page.more;
   }
   for (const article of unconfirmed.values()) await confirm(article);
+  listedWhole = true;
+  storeSize(usePlaylistStore.getState());
 }
 
 /** Brings the playlist up to date, showing each page as it arrives. Never rejects. */

@@ -21,14 +21,14 @@ export const downloadFolder: DownloadFolder = {
     return quota - usage;
   },
   list: async () => (await (await cache()).keys()).map(({ url }) => new URL(url).pathname.slice(FOLDER.length)),
-  async fetchInto(name, url, { signal, onBytes }) {
+  async fetchInto(name, url, { bytes, signal, onProgress }) {
     const { ok, status, body, headers } = await fetch(url, { signal, cache: 'no-store' });
     if (!ok || !body) throw new Error(`The download was answered with status ${status}`);
     let received = 0;
     const counter = new TransformStream<Uint8Array, Uint8Array>({
       transform(chunk, output) {
         received += chunk.byteLength;
-        onBytes(received);
+        onProgress(received / bytes);
         output.enqueue(chunk);
       },
     });

@@ -5,17 +5,24 @@ import { createDeviceStore } from './createDeviceStore';
 /** Recorded only once the audio and the text are both whole on the device. */
 export interface LocalDownload {
   audioId: string;
+  voiceName?: string;
   /** Relative to the downloads folder, because iOS moves that folder with every update. */
   filePath: string;
   textCached: boolean;
   downloadedAt: string;
   bytes: number;
-  /** What the playlist shows when the app starts without a connection. */
+  /** What the playlist shows when the app starts without a connection. Its audio may be a newer voice's. */
   article: Article;
 }
 
 /** By article id. */
 export const useDownloadsStore = createDeviceStore<Record<string, LocalDownload>>('downloads', {});
+
+/** Downloads that have begun, or that the listener has requested, and that are not whole yet. By article id. */
+export const useUnfinishedDownloadsStore = createDeviceStore<Record<string, { audioId: string; requested: boolean }>>(
+  'unfinishedDownloads',
+  {},
+);
 
 /** The ids of articles whose download the listener removed. */
 export const useDeclinedDownloadsStore = createDeviceStore<Record<string, boolean>>('declinedDownloads', {});

@@ -2,6 +2,7 @@ export * from './connectionStore';
 export * from './downloadsStore';
 export * from './overlayStore';
 export * from './playbackStore';
+export * from './playlistSizeStore';
 export * from './playlistStore';
 export * from './positionsStore';
 export * from './preferencesStore';

@@ -112,7 +112,12 @@ export function startFakeServer() {
       const article = live().find(({ audio }) => audio?.id === id);
       return article ? answer({ ...article.audio, sentences }) : refusal('NOT_FOUND');
     },
-    'GET /file': () => ({ ok: true, body: SOUND }),
+    'GET /file': ({ headers }) => {
+      const from = /\d+/.exec(headers.Range)?.[0];
+      return from
+        ? { ok: true, status: 206, body: [SOUND.join('').slice(from)] }
+        : { ok: true, status: 200, body: SOUND };
+    },
     'GET /voices': () => answer({ voices: [] }),
     'GET /usage': () =>
       answer({ userId: server.account.id, periodStart: '2026-03-01', secondsSynthesized: 0, resetsAt: now() }),

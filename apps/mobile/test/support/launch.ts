@@ -1,9 +1,12 @@
-import { disk } from '../fakes/fileSystem';
+import { changeNetwork, disk, killDownloadTasks } from '../fakes/fileSystem';
 import { secrets } from '../fakes/secureStore';
 import { startFakeServer } from '../fakes/server';
 import { rows } from '../fakes/sqlite';
 
 export let server: ReturnType<typeof startFakeServer>;
+
+/** Set `os` before a launch to run the app as on Android. */
+export const phone = { os: 'ios' };
 
 // A restart keeps these loaded: they are slow to load, and Expo would put its own fetch back.
 for (const name of ['expo', 'zod', '@earmark/contract', '../../src/services/crashReports']) {
@@ -18,6 +21,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   for (const held of [rows, secrets, disk.files, disk.folders]) held.clear();
   disk.freeBytes = 8e9;
+  phone.os = 'ios';
   server = startFakeServer();
 });
 
@@ -26,10 +30,7 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 export const storedFiles = () => [...disk.files.keys()].map((uri) => uri.split('/').at(-1));
 
 const modules = [
-  ...['lifecycle', 'api', 'account/session', 'downloads/downloads'],
-  ...['connection', 'downloads', 'playlist', 'preferences', 'queuedSaves', 'session', 'share', 'toast'].map(
-    (name) => `stores/${name}Store`,
-  ),
+  ...['lifecycle', 'api', 'account/session', 'downloads/downloads', 'downloads/downloadLabel', 'stores'],
   ...['articleActions', 'articles', 'deleting', 'events', 'polling', 'saveQueue', 'saving'].map(
     (name) => `playlist/${name}`,
   ),
@@ -39,6 +40,8 @@ const modules = [
 export async function restart() {
   jest.clearAllTimers();
   jest.resetModules();
+  killDownloadTasks();
+  require('react-native').Platform.OS = phone.os;
   const app = Object.assign({}, ...modules.map((path) => require(`../../src/${path}`)));
   const netInfo = require('@react-native-community/netinfo');
   const { AppState } = require('react-native');
@@ -57,13 +60,15 @@ export async function restart() {
       app.beginSession(token, account);
       await pass();
     },
-    async joinNetwork(type, isConnectionExpensive = type === 'cellular') {
+    async joinNetwork(type, expensive = type === 'cellular') {
       server.reach = type === 'none' ? 'down' : 'answers';
       netInfo.addEventListener.mock.lastCall[0]({
         type,
         isConnected: type !== 'none',
-        details: { isConnectionExpensive },
+        // NetInfo's ios/RNCConnectionState.m does not know a hotspot; its ConnectivityReceiver.java does.
+        details: { isConnectionExpensive: phone.os === 'ios' ? type === 'cellular' : expensive },
       });
+      changeNetwork({ expensive });
       await pass();
     },
     async moveTo(state) {

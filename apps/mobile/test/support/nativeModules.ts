@@ -8,8 +8,8 @@ require('react-native-reanimated').setUpTests();
 // Loaded once, so that what they hold outlasts jest.resetModules() as a device's storage outlasts a restart.
 const mockSqlite = require('../fakes/sqlite');
 const mockSecureStore = require('../fakes/secureStore');
-const mockFileSystem = require('../fakes/fileSystem');
+const { nativeFileSystem } = require('../fakes/fileSystem');
 jest.mock('expo-sqlite', () => mockSqlite);
 jest.mock('expo-sqlite/kv-store', () => mockSqlite);
 jest.mock('expo-secure-store', () => mockSecureStore);
-jest.mock('expo-file-system', () => mockFileSystem);
+jest.doMock(require.resolve('expo-file-system').replace(/index(?=\.\w+$)/, 'ExpoFileSystem'), () => nativeFileSystem);
