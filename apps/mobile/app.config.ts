@@ -80,6 +80,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withShareDelivery.ts',
+    './plugins/withUnbackedDownloads.ts',
     [
       'expo-splash-screen',
       {

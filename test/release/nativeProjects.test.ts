@@ -70,6 +70,11 @@ describe("the phones' projects", () => {
     expect(configuration.buildFromSource).toContain('expo-audio');
   });
 
+  test('keep downloads out of iCloud, and compile their patched module on iOS', async () => {
+    expect(read('ios/Earmark/AppDelegate.swift')).toMatch(/"downloads"[^]*isExcludedFromBackup = true/);
+    expect((await autolinking('resolve', 'apple')).configuration.buildFromSource).toContain('expo-file-system');
+  });
+
   test('accept links and text from the share sheet', async () => {
     const { NSExtension } = readPlist('ios/SavetoEarmark/ShareExtension-Info.plist');
     expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toMatchObject({
