@@ -1,6 +1,6 @@
 import { api, explainFailure } from '../api';
 import { findArticle, isOffline, showToast, usePlaylistStore } from '../stores';
-import { editArticle, receiveArticles } from './articles';
+import { editArticles, receiveArticles } from './articles';
 
 function wishedFavourite(articleId: string): boolean | undefined {
   return usePlaylistStore.getState().edits.get(articleId)?.favourite;
@@ -17,10 +17,10 @@ export async function toggleFavourite(articleId: string): Promise<void> {
   if (isOffline()) return showToast('Changing favourites needs a connection');
   const favourite = !findArticle(articleId)?.favourite;
   const alreadySending = wishedFavourite(articleId) !== undefined;
-  editArticle(articleId, { favourite });
+  editArticles([articleId], { favourite });
   if (alreadySending) return;
   await sendFavourite(articleId, favourite).catch((error: unknown) => showToast(explainFailure(error)));
-  editArticle(articleId, { favourite: undefined });
+  editArticles([articleId], { favourite: undefined });
 }
 
 export async function retryArticle(articleId: string): Promise<void> {

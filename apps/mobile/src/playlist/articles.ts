@@ -46,8 +46,9 @@ export function dropArticle(article: Article): void {
   receiveArticles([{ ...article, deletedAt: new Date().toISOString() }]);
 }
 
-export function editArticle(articleId: string, edit: Edit): void {
-  usePlaylistStore.setState(({ received, edits }) =>
-    arrange({ received, edits: new Map(edits).set(articleId, { ...edits.get(articleId), ...edit }) }),
-  );
+export function editArticles(articleIds: string[], edit: Edit): void {
+  const playlist = usePlaylistStore.getState();
+  const edits = new Map(playlist.edits);
+  for (const id of articleIds) edits.set(id, { ...edits.get(id), ...edit });
+  usePlaylistStore.setState(arrange({ ...playlist, edits }));
 }

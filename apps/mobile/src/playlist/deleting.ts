@@ -1,49 +1,73 @@
 import type { Article } from '@earmark/contract';
 import { api, explainFailure, isRefusal } from '../api';
 import { ACTION_TOAST_MS, dismissToast, isOffline, showToast, useToastStore } from '../stores';
-import { dropArticle, editArticle } from './articles';
+import { quoted } from '../utils/quoted';
+import { dropArticle, editArticles } from './articles';
 import { articleHidden } from './events';
 
-let undoable: { article: Article; timer: ReturnType<typeof setTimeout> } | undefined;
+// Hundreds at once would wait for each other until they timed out.
+const SENT_TOGETHER = 20;
+
+let undoable: Article[] = [];
+let timer: ReturnType<typeof setTimeout> | undefined;
 let sent: Promise<unknown> = Promise.resolve();
 
-export function withdrawUndo(): Article | undefined {
-  const article = undoable?.article;
-  clearTimeout(undoable?.timer);
-  undoable = undefined;
+function named([first, ...others]: Article[]): string {
+  return quoted(first?.title ?? '') + (others.length > 0 ? ` and ${others.length} more` : '');
+}
+
+function setHidden(articles: Article[], hidden: boolean): void {
+  const ids = articles.map(({ id }) => id);
+  editArticles(ids, { hidden });
+}
+
+/** Ends the offer of Undo, and gives the articles that it covered. */
+export function withdrawUndo(): Article[] {
+  const articles = undoable;
+  clearTimeout(timer);
+  undoable = [];
   if (useToastStore.getState().toast?.action?.onPress === undo) dismissToast();
-  return article;
+  return articles;
 }
 
 function undo(): void {
-  const article = withdrawUndo();
-  if (article) editArticle(article.id, { hidden: false });
+  setHidden(withdrawUndo(), false);
 }
 
-async function send(article: Article): Promise<void> {
-  try {
-    await api.deleteArticle(article.id);
+async function send(articles: Article[]): Promise<void> {
+  const kept = new Set(articles);
+  let failure: string | undefined;
+
+  async function sendOne(article: Article): Promise<void> {
+    try {
+      await api.deleteArticle(article.id);
+    } catch (error) {
+      if (!isRefusal(error, 'NOT_FOUND')) return void (failure = explainFailure(error));
+    }
+    kept.delete(article);
     dropArticle(article);
-  } catch (error) {
-    if (isRefusal(error, 'NOT_FOUND')) return dropArticle(article);
-    editArticle(article.id, { hidden: false });
-    showToast(`Couldn't delete the article. ${explainFailure(error)}`);
   }
+
+  for (let from = 0; from < articles.length && !failure; from += SENT_TOGETHER) {
+    await Promise.all(articles.slice(from, from + SENT_TOGETHER).map(sendOne));
+  }
+  if (!failure) return;
+  setHidden([...kept], false);
+  showToast(`Couldn't delete ${named([...kept])}. ${failure}`);
 }
 
 /** Ends the offer of Undo, and resolves once the server has answered every deletion. Never rejects. */
 export async function finishDeletions(): Promise<void> {
-  const article = withdrawUndo();
-  if (article) sent = Promise.all([sent, send(article)]);
+  sent = Promise.all([sent, send(withdrawUndo())]).then(() => undefined);
   await sent;
 }
 
-/** Hides the article at once. The server hears of it when the time for Undo is over. */
-export function deleteWithUndo(article: Article): void {
+/** Hides the articles at once. The server hears of it when the time for Undo is over, which each deletion renews. */
+export function deleteWithUndo(...articles: Article[]): void {
   if (isOffline()) return showToast('Deleting needs a connection');
-  void finishDeletions();
-  undoable = { article, timer: setTimeout(() => void finishDeletions(), ACTION_TOAST_MS) };
-  editArticle(article.id, { hidden: true });
-  articleHidden.emit({ articleId: article.id });
-  showToast('Article deleted', { label: 'Undo', onPress: undo });
+  undoable = [...articles, ...withdrawUndo()];
+  timer = setTimeout(() => void finishDeletions(), ACTION_TOAST_MS);
+  setHidden(articles, true);
+  for (const { id } of articles) articleHidden.emit({ articleId: id });
+  showToast(`Deleted ${named(undoable)}`, { label: 'Undo', onPress: undo });
 }

@@ -1,4 +1,4 @@
-import { siteOf, type Article } from '@earmark/contract';
+import type { Article } from '@earmark/contract';
 
 // Latin, Greek, Cyrillic and Arabic marks. Those of Hindi and Japanese make other letters, so they stay.
 const ACCENTS = /[\u0300-\u036f\u064b-\u065f]/g;
@@ -28,10 +28,14 @@ function toPlain(text: string): string {
     .replace(UNSPLIT, (letter) => plainLetters[letter] ?? letter);
 }
 
+// Parsing thousands of addresses as URLs would hold up the first keystroke.
+const HOST = /\/\/(?:www\.)?([^/]+)/;
+
 const plainTexts = new WeakMap<Article, string>();
 
 function plainTextOf(article: Article): string {
-  const text = plainTexts.get(article) ?? toPlain(`${article.title} ${article.siteName ?? ''} ${siteOf(article.url)}`);
+  const { title, siteName, url } = article;
+  const text = plainTexts.get(article) ?? toPlain([title, siteName, HOST.exec(url)?.[1]].join(' '));
   plainTexts.set(article, text);
   return text;
 }

@@ -1,4 +1,5 @@
 export * from './connectionStore';
+export * from './displayStore';
 export * from './downloadsStore';
 export * from './overlayStore';
 export * from './playbackStore';
@@ -11,5 +12,6 @@ export * from './queuedSavesStore';
 export * from './sessionStore';
 export * from './shareStore';
 export * from './subscriptionStore';
+export * from './tapShieldStore';
 export * from './toastStore';
 export * from './voicesStore';

@@ -44,12 +44,20 @@ describe('a deleted article', () => {
     expect(app.titles()).toEqual([tides.url, 'Ropes', 'Gulls']);
   });
 
-  it('is sent when another is deleted, so that Undo brings back only the last', async () => {
+  it('is named in the toast', () => {
+    expect(app.toast().message).toBe('Deleted “Tides”');
+  });
+
+  it('shares one Undo, and its full time, with the deletions that follow', async () => {
+    await pass(app.ACTION_TOAST_MS - 1);
     app.deleteWithUndo(server.live()[0]);
+    await pass(app.ACTION_TOAST_MS - 1);
+    expect(app.toast().message).toBe('Deleted “Gulls” and 1 more');
+
     app.toast().action.onPress();
-    await pass();
-    expect(app.titles()).toEqual(['Ropes', 'Gulls']);
-    expect(server.live()).toHaveLength(2);
+    await pass(60_000);
+    expect(app.titles()).toEqual(['Ropes', 'Tides', 'Gulls']);
+    expect(server.live()).toHaveLength(3);
   });
 
   it('is sent as the app leaves the screen, where Android stops timers', async () => {
@@ -61,8 +69,22 @@ describe('a deleted article', () => {
     server.reach = 'down';
     await pass(app.ACTION_TOAST_MS);
     expect(app.titles()).toContain('Tides');
-    expect(app.toast().message).toBe("Couldn't delete the article. Needs connection");
+    expect(app.toast().message).toBe("Couldn't delete “Tides”. Needs connection");
   });
+});
+
+it.each([
+  ['answers', 0, undefined],
+  ['down', 50, "Couldn't delete “Note 49” and 49 more. Needs connection"],
+])('fifty articles deleted together while the server %s leave %i', async (reach, left, message) => {
+  for (let number = 0; number < 50; number++) server.add(`Note ${number}`);
+  const app = await launchSignedIn();
+  app.deleteWithUndo(...app.usePlaylistStore.getState().all);
+  server.reach = reach;
+
+  await pass(app.ACTION_TOAST_MS);
+
+  expect([app.titles().length, server.live().length, app.toast()?.message]).toEqual([left, left, message]);
 });
 
 it('offline, deleting says that it needs a connection and changes nothing', async () => {

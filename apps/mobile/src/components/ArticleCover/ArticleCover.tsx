@@ -16,7 +16,7 @@ export function ArticleCover({ article }: { article: Article }): ReactNode {
   const titleVariant = roomy && article.title.length <= LONGEST_LARGE_TITLE ? 'display' : 'headline';
   return (
     <ScrollView contentContainerStyle={styles.cover}>
-      <SiteTile site={site} size={roomy ? 'large' : 'regular'} />
+      <SiteTile site={site} />
       <View style={styles.words}>
         <AppText variant={titleVariant} role="heading" language={article.language} numberOfLines={5} centred>
           {article.title}

@@ -1,66 +1,100 @@
 import type { Article } from '@earmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
-import { isPlayable } from '../../playlist/articles';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, RefreshControl } from 'react-native';
+import { useListedArticles } from '../../hooks/useListedArticles';
+import { openArticle, play } from '../../playback/listening';
 import { addressSaved } from '../../playlist/events';
 import { syncNow } from '../../playlist/polling';
-import { isOffline, showToast, usePlaylistStore, useQueuedSavesStore, type QueuedSave } from '../../stores';
+import {
+  findDownload,
+  isOffline,
+  raiseTapShield,
+  showToast,
+  usePlaylistStore,
+  useQueuedSavesStore,
+  type QueuedSave,
+} from '../../stores';
 import { useTheme } from '../../theme';
-import type { ListName, Navigation } from '../../types/routes';
-import { ArticleMenu } from '../ArticleMenu';
+import type { ListView } from '../../types/listView';
+import type { Navigation } from '../../types/routes';
+import { useArticleMenu } from '../ArticleMenu';
 import { ArticleRow } from '../ArticleRow';
 import { EmptyPlaylist } from '../EmptyPlaylist';
 import { QueuedSaveRow } from '../QueuedSaveRow';
 import { styles } from './ArticleList.styles';
+import { ReusedRow } from './ReusedRow';
+import { UnlistedNote } from './UnlistedNote';
 
 type Row = Article | QueuedSave;
 
 const keyOf = (row: Row): string => ('id' in row ? row.id : row.url);
 const kindOf = (row: Row): string => ('id' in row ? 'article' : 'queued');
 
-function useRows(list: ListName): Row[] {
-  const articles = usePlaylistStore((playlist) => playlist[list]);
+function useRows(view: ListView): Row[] {
+  const articles = useListedArticles(view);
   const saves = useQueuedSavesStore((queue) => queue.saves);
+  const unfiltered = view.tab === 'all' && !view.search;
   return useMemo(() => {
-    const queued = list === 'all' ? saves.filter(({ standing }) => standing !== 'new').reverse() : [];
+    const queued = unfiltered ? saves.filter(({ standing }) => standing !== 'new').reverse() : [];
     return [...queued, ...articles];
-  }, [list, articles, saves]);
+  }, [unfiltered, articles, saves]);
 }
 
 interface ArticleListProps {
-  list: ListName;
+  /** A new object sends the list back to its top. */
+  view: ListView;
   /** The height of whatever floats over the end of the list. */
   bottomRoom: number;
 }
 
-export function ArticleList({ list, bottomRoom }: ArticleListProps): ReactNode {
+export function ArticleList({ view, bottomRoom }: ArticleListProps): ReactNode {
   const { colors } = useTheme();
   const navigation = useNavigation<Navigation>();
-  const rows = useRows(list);
-  const view = useRef<FlashListRef<Row>>(null);
+  const rows = useRows(view);
+  const list = useRef<FlashListRef<Row>>(null);
+  // Rows reach the view through this, so that typing a search does not draw them all again.
+  const shown = useRef({ view, count: rows.length });
   const [refreshing, setRefreshing] = useState(false);
-  const [menu, setMenu] = useState<{ article: Article; visible: boolean }>();
+  const { menu, openMenu } = useArticleMenu();
 
-  useEffect(() => addressSaved.listen(() => view.current?.scrollToTop()), []);
+  useEffect(() => addressSaved.listen(() => list.current?.scrollToTop()), []);
 
+  useLayoutEffect(() => {
+    if (view !== shown.current.view) list.current?.scrollToTop({ animated: false });
+    else if (rows.length < shown.current.count && navigation.isFocused()) raiseTapShield();
+    shown.current = { view, count: rows.length };
+  }, [view, rows.length, navigation]);
+
+  const start = useCallback(({ id }: Article) => {
+    openArticle(id, 'all');
+    play();
+  }, []);
   const open = useCallback(
     (article: Article) => {
-      if (isOffline() && !isPlayable(article)) showToast("This article isn't downloaded, so it can't play offline");
-      else navigation.navigate('Player', { articleId: article.id, list });
+      if (isOffline() && !findDownload(article.id))
+        return showToast("This article isn't downloaded, so it can't play offline");
+      Keyboard.dismiss();
+      start(article);
+      navigation.navigate('Player', {
+        articleId: article.id,
+        list: shown.current.view.tab === 'favourites' ? 'favourites' : 'all',
+      });
     },
-    [navigation, list],
+    [navigation, start],
   );
-  const openMenu = useCallback((article: Article) => setMenu({ article, visible: true }), []);
   const renderRow = useCallback<ListRenderItem<Row>>(
-    ({ item }) =>
-      'id' in item ? (
-        <ArticleRow article={item} onPress={open} onLongPress={openMenu} />
-      ) : (
-        <QueuedSaveRow save={item} />
-      ),
-    [open, openMenu],
+    ({ item }) => (
+      <ReusedRow itemKey={keyOf(item)}>
+        {'id' in item ? (
+          <ArticleRow article={item} onOpen={open} onPlay={start} onMenu={openMenu} />
+        ) : (
+          <QueuedSaveRow save={item} />
+        )}
+      </ReusedRow>
+    ),
+    [open, start, openMenu],
   );
 
   async function refresh(): Promise<void> {
@@ -71,40 +105,32 @@ export function ArticleList({ list, bottomRoom }: ArticleListProps): ReactNode {
     if (failure) showToast(failure);
   }
 
-  const refreshControl = (
-    <RefreshControl
-      refreshing={refreshing}
-      onRefresh={() => void refresh()}
-      tintColor={colors.accent}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.paperRaised}
-    />
-  );
-
   return (
     <>
-      {rows.length === 0 ? (
-        <ScrollView
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.empty, { paddingBottom: bottomRoom }]}
-        >
-          <EmptyPlaylist list={list} />
-        </ScrollView>
-      ) : (
-        <FlashList
-          key={list}
-          ref={view}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={keyOf}
-          getItemType={kindOf}
-          refreshControl={refreshControl}
-          // It would keep a new first row out of sight, and chase a duplicate as it moves.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomRoom }}
-        />
-      )}
-      {menu && <ArticleMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        ListEmptyComponent={<EmptyPlaylist view={view} />}
+        ListFooterComponent={<UnlistedNote tab={view.tab} belowRows={rows.length > 0} />}
+        refreshControl={
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={() => void refresh()}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.paperRaised}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        // It would keep a new first row out of sight, and chase a duplicate as it moves.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={[rows.length === 0 && styles.empty, { paddingBottom: bottomRoom }]}
+      />
+      {menu}
     </>
   );
 }

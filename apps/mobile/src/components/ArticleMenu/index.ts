@@ -1,1 +1,1 @@
-export * from './ArticleMenu';
+export * from './useArticleMenu';

@@ -1,6 +1,8 @@
 import { errorMessages, type Article } from '@earmark/contract';
 import { memo, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { downloadLabel } from '../../downloads/downloadLabel';
+import { useTimeToHear } from '../../hooks/useTimeToHear';
 import { retryArticle, toggleFavourite } from '../../playlist/articleActions';
 import { deleteWithUndo } from '../../playlist/deleting';
 import { FINISHED_PERCENT, useDownload, useDownloadProgress, useHeardPercent, useOffline } from '../../stores';
@@ -13,23 +15,28 @@ import { RowSummary } from '../RowSummary';
 import { SwipeRow } from '../SwipeRow';
 import { useStyles } from './ArticleRow.styles';
 import { badgesOf } from './badgesOf';
+import { RowPlayButton } from './RowPlayButton';
 
 interface ArticleRowProps {
   article: Article;
-  onPress: (article: Article) => void;
-  onLongPress: (article: Article) => void;
+  onOpen: (article: Article) => void;
+  onPlay: (article: Article) => void;
+  onMenu: (article: Article) => void;
 }
 
-export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPress }: ArticleRowProps): ReactNode {
+export const ArticleRow = memo(function ArticleRow({ article, onOpen, onPlay, onMenu }: ArticleRowProps): ReactNode {
   const styles = useStyles();
-  const { id, title, language, favourite, estMinutes, state } = article;
-  const downloaded = useDownload(id) !== undefined;
-  const outOfReach = useOffline() && !downloaded;
+  const { id, title, language, favourite } = article;
+  const download = useDownload(id);
+  const outOfReach = useOffline() && !download;
   const heardPercent = useHeardPercent(id);
-  const badges = badgesOf(article, { downloaded, outOfReach, heardPercent, downloadProgress: useDownloadProgress(id) });
+  const time = useTimeToHear(article);
+  const failed = article.state === 'failed';
+  const finished = heardPercent === FINISHED_PERCENT;
+  const downloaded = download && downloadLabel(article, download);
+  const badges = badgesOf(article, { downloaded, outOfReach, finished, downloadProgress: useDownloadProgress(id) });
 
   const site = siteNameOf(article);
-  const details = estMinutes > 0 ? [site, `${estMinutes} min`] : [site];
   const favouriteLabel = favourite ? 'Remove from favourites' : 'Add to favourites';
   const onFavourite = (): void => void toggleFavourite(id);
   const onDelete = (): void => deleteWithUndo(article);
@@ -45,19 +52,40 @@ export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPre
       }}
     >
       <RowFrame
-        corner={
-          <IconButton
-            icon={favourite ? 'starFilled' : 'star'}
-            iconSize={22}
-            color={favourite ? 'accent' : 'inkFaint'}
-            label={favouriteLabel}
-            onPress={onFavourite}
-          />
+        corner={!failed && !outOfReach && <RowPlayButton article={article} onPlay={() => onPlay(article)} />}
+        foot={
+          <>
+            <IconButton
+              icon={favourite ? 'starFilled' : 'star'}
+              iconSize={20}
+              color={favourite ? 'accent' : 'inkFaint'}
+              label={favouriteLabel}
+              onPress={onFavourite}
+            />
+            <IconButton
+              icon="more"
+              iconSize={20}
+              color="inkFaint"
+              label={`More for ${title}`}
+              onPress={() => onMenu(article)}
+            />
+          </>
+        }
+        failure={
+          failed && (
+            <RowFailure
+              key={id}
+              code={article.errorCode ?? 'SERVER_ERROR'}
+              message={article.error ?? errorMessages.SERVER_ERROR}
+              onRetry={() => retryArticle(id)}
+              onDelete={onDelete}
+            />
+          )
         }
       >
         <Pressable
           role="button"
-          aria-label={[title, ...details, ...badges.map(({ label }) => label)].join(', ')}
+          aria-label={[title, site, time, ...badges.map(({ label }) => label)].filter(Boolean).join(', ')}
           accessibilityActions={[
             { name: 'favourite', label: favouriteLabel },
             { name: 'delete', label: 'Delete' },
@@ -66,31 +94,27 @@ export const ArticleRow = memo(function ArticleRow({ article, onPress, onLongPre
             nativeEvent.actionName === 'delete' ? onDelete() : onFavourite()
           }
           onKeyDown={({ nativeEvent }) => nativeEvent.key === 'Delete' && !nativeEvent.repeat && onDelete()}
-          onPress={() => onPress(article)}
-          onLongPress={() => onLongPress(article)}
-          style={({ pressed }) => pressed && styles.pressed}
+          onPress={() => onOpen(article)}
+          onLongPress={() => onMenu(article)}
+          style={({ pressed }) => [styles.pressArea, pressed && styles.pressed]}
         >
           <RowSummary
             site={site}
             title={title}
             language={language}
-            minutes={estMinutes}
-            muted={outOfReach || state === 'failed' || heardPercent === FINISHED_PERCENT}
+            time={time}
+            muted={outOfReach || failed || finished}
           >
+            {heardPercent > 0 && !finished && (
+              <View style={styles.track}>
+                <View testID="heard-part" style={[styles.heard, { width: `${heardPercent}%` }]} />
+              </View>
+            )}
             {badges.map((badge, place) => (
               <Badge key={place} {...badge} />
             ))}
           </RowSummary>
         </Pressable>
-        {state === 'failed' && (
-          <RowFailure
-            key={id}
-            code={article.errorCode ?? 'SERVER_ERROR'}
-            message={article.error ?? errorMessages.SERVER_ERROR}
-            onRetry={() => retryArticle(id)}
-            onDelete={onDelete}
-          />
-        )}
       </RowFrame>
     </SwipeRow>
   );

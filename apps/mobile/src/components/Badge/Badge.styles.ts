@@ -2,12 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  badge: {
-    minHeight: 22,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.round,
-  },
+  badge: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pill: { minHeight: 22, paddingHorizontal: spacing.sm, borderRadius: radii.card },
+  label: { flexShrink: 1 },
 });

@@ -11,15 +11,17 @@ interface BadgeProps {
   tone?: Tone;
   icon?: IconName;
   busy?: boolean;
+  /** Plain small words, for what is as it should be. */
+  quiet?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, busy }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, busy, quiet }: BadgeProps): ReactNode {
   const { colors } = useTheme();
-  const { text, wash } = tones[tone];
+  const text = quiet ? 'inkFaint' : tones[tone].text;
   return (
-    <View style={[styles.badge, { backgroundColor: colors[wash] }]}>
+    <View style={[styles.badge, !quiet && [styles.pill, { backgroundColor: colors[tones[tone].wash] }]]}>
       {busy ? <Spinner size={12} color={text} /> : icon && <Icon name={icon} size={14} color={text} />}
-      <AppText variant="caption" color={text}>
+      <AppText variant="caption" color={text} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -29,5 +29,6 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
+  rows: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
   body: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
 }));

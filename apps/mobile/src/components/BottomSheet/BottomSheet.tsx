@@ -13,12 +13,14 @@ interface BottomSheetProps extends Titles {
   onClose: () => void;
   /** Takes most of the screen, and leaves padding and scrolling to the list inside. */
   tall?: boolean;
+  /** Holds OptionRows, which bring their own padding. */
+  rows?: boolean;
   children: ReactNode;
 }
 
 const SHORT_SCREEN_HEIGHT = 700;
 
-export function BottomSheet({ visible, onClose, title, subtitle, tall, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({ visible, onClose, title, subtitle, tall, rows, children }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const screen = useWindowDimensions();
@@ -45,7 +47,11 @@ export function BottomSheet({ visible, onClose, title, subtitle, tall, children 
         {tall ? (
           children
         ) : (
-          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={rows ? styles.rows : styles.body}
+          >
             {children}
           </ScrollView>
         )}

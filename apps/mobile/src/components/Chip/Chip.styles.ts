@@ -20,6 +20,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  dense: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accentWash, borderColor: colors.accent },
   pressed: { backgroundColor: colors.paperInset },

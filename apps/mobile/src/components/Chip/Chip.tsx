@@ -12,6 +12,8 @@ interface ChipProps {
   role?: 'button' | 'tab' | 'radio' | 'switch';
   accessibilityLabel?: string;
   disabled?: boolean;
+  /** Narrower, for a row that is short of room. */
+  dense?: boolean;
 }
 
 export function Chip({
@@ -22,6 +24,7 @@ export function Chip({
   role = 'button',
   accessibilityLabel = label,
   disabled,
+  dense,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const enabledColor = selected ? 'accent' : 'ink';
@@ -37,7 +40,7 @@ export function Chip({
       style={styles.touchArea}
     >
       {({ pressed }) => (
-        <View style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}>
+        <View style={[styles.pill, dense && styles.dense, selected && styles.selected, pressed && styles.pressed]}>
           {icon && <Icon name={icon} size={16} color={color} />}
           <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
             {label}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { type ColorName, useTheme } from '../../theme';
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning for screen readers. */
-export function Icon({ name, size = 24, color = 'ink' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'ink' }: IconProps): ReactNode {
   const paint = useTheme().colors[color];
   const { line, solid }: Drawing = drawings[name];
   return (
@@ -24,4 +24,4 @@ export function Icon({ name, size = 24, color = 'ink' }: IconProps): ReactNode {
       </Svg>
     </View>
   );
-}
+});

@@ -4,5 +4,4 @@ import { themedStyles } from '../../theme';
 export const useStyles = themedStyles(({ colors }) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   layer: { flex: 1, pointerEvents: 'box-none' },
-  shield: StyleSheet.absoluteFill,
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapShield } from '../TapShield';
 import { ToastHost } from '../ToastHost';
 import { useStyles } from './Overlay.styles';
 import type { Presence } from './usePresence';
@@ -14,7 +15,7 @@ interface OverlayProps {
 }
 
 /** What sheets and dialogs share: the scrim, the ways to close, room for the keyboard, and toasts on top. */
-export function Overlay({ presence: { shown, leaving, progress }, label, onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ presence: { shown, progress }, label, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -40,8 +41,7 @@ export function Overlay({ presence: { shown, leaving, progress }, label, onClose
           <ToastHost inOverlay />
         </View>
       </KeyboardAvoidingView>
-      {/* Keeps a second tap from repeating the action that closed the overlay. */}
-      {leaving && <View style={styles.shield} collapsable={false} />}
+      <TapShield />
     </Modal>
   );
 }

@@ -1,11 +1,10 @@
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Easing, type SharedValue, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
-import { joinOverlayLine, useOverlayStore } from '../../stores';
+import { joinOverlayLine, raiseTapShield, useOverlayStore } from '../../stores';
 
 export interface Presence {
   /** True from an overlay's turn until it has finished leaving. */
   shown: boolean;
-  leaving: boolean;
   /** Runs from 0, away, to 1, in place. */
   progress: SharedValue<number>;
 }
@@ -22,6 +21,13 @@ export function usePresence(visible: boolean): Presence {
 
   useEffect(() => (inLine ? joinOverlayLine(id) : undefined), [id, inLine]);
 
+  // As it comes, and as it goes, even when it is unmounted with whatever opened it.
+  useLayoutEffect(() => {
+    if (!shown || !visible) return undefined;
+    raiseTapShield();
+    return raiseTapShield;
+  }, [shown, visible]);
+
   useEffect(() => {
     if (shown) progress.set(withTiming(visible ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [shown, visible, duration, progress]);
@@ -32,5 +38,5 @@ export function usePresence(visible: boolean): Presence {
     return () => clearTimeout(timer);
   }, [visible, inLine, duration]);
 
-  return { shown, leaving: !visible, progress };
+  return { shown, progress };
 }

@@ -16,7 +16,10 @@ export function QueuedSaveRow({ save: { url, refusal } }: { save: QueuedSave }):
   const discard = (): void => unqueueSave(url);
 
   return (
-    <RowFrame corner={<IconButton icon="close" iconSize={22} color="inkFaint" label="Don't save" onPress={discard} />}>
+    <RowFrame
+      corner={<IconButton icon="close" iconSize={22} color="inkFaint" label="Don't save" onPress={discard} />}
+      failure={refusal && <RowFailure {...refusal} onRetry={() => retryQueuedSave(url)} onDelete={discard} />}
+    >
       <View accessible>
         <RowSummary site={site} title={url} muted>
           {refusal ? (
@@ -26,7 +29,6 @@ export function QueuedSaveRow({ save: { url, refusal } }: { save: QueuedSave }):
           )}
         </RowSummary>
       </View>
-      {refusal && <RowFailure {...refusal} onRetry={() => retryQueuedSave(url)} onDelete={discard} />}
     </RowFrame>
   );
 }

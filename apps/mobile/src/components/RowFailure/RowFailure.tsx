@@ -2,7 +2,6 @@ import type { ErrorCode } from '@earmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTransition, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
 import type { Navigation } from '../../types/routes';
 import { retryCanHelp, upgradeCanHelp } from '../../utils/remedies';
 import { AppText } from '../AppText';
@@ -18,13 +17,12 @@ interface RowFailureProps {
 
 /** Why an item failed, with whatever can be done about it. */
 export function RowFailure({ code, message, onRetry, onDelete }: RowFailureProps): ReactNode {
-  const largeText = useLargeText();
   const navigation = useNavigation<Navigation>();
   const [retrying, startRetry] = useTransition();
 
   return (
-    <View style={[styles.failure, !largeText && styles.besideTile]}>
-      <AppText variant="supporting" color="critical">
+    <View style={styles.failure}>
+      <AppText variant="supporting" color="inkSoft">
         {message}
       </AppText>
       <View style={styles.remedies}>
@@ -33,7 +31,9 @@ export function RowFailure({ code, message, onRetry, onDelete }: RowFailureProps
         ) : (
           <Button size="small" variant="outlined" label="Delete" onPress={onDelete} />
         )}
-        {upgradeCanHelp(code) && <Button size="small" label="Upgrade" onPress={() => navigation.navigate('Paywall')} />}
+        {upgradeCanHelp(code) && (
+          <Button size="small" variant="tinted" label="Upgrade" onPress={() => navigation.navigate('Paywall')} />
+        )}
       </View>
     </View>
   );

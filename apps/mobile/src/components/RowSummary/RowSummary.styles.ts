@@ -1,18 +1,30 @@
 import { StyleSheet } from 'react-native';
 import { spacing, TOUCH_SIZE } from '../../theme';
 
+// The margins on the right leave room for the buttons that RowFrame lays over the row.
 export const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.lg,
-    padding: spacing.lg,
-    // Room for the button that RowFrame lays over the corner.
-    paddingRight: TOUCH_SIZE + spacing.xs,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
   },
   words: { flex: 1 },
-  details: { flexDirection: 'row', gap: spacing.xs },
+  names: { marginRight: TOUCH_SIZE + spacing.xs },
+  details: { flexDirection: 'row', columnGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
   site: { flexShrink: 1 },
-  minutes: { flexShrink: 0 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  time: { flexShrink: 0 },
+  badges: {
+    minHeight: TOUCH_SIZE - spacing.xs / 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginRight: 2 * TOUCH_SIZE - spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

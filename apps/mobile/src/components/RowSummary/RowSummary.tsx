@@ -9,7 +9,8 @@ interface RowSummaryProps {
   site: string;
   title: string;
   language?: string;
-  minutes?: number;
+  /** Such as "6 min" or "4 min left". */
+  time?: string;
   /** For what is finished, or cannot be played. */
   muted: boolean;
   /** Badges. */
@@ -17,29 +18,31 @@ interface RowSummaryProps {
 }
 
 /** What every row of the playlist shows. */
-export function RowSummary({ site, title, language, minutes = 0, muted, children }: RowSummaryProps): ReactNode {
+export function RowSummary({ site, title, language, time, muted, children }: RowSummaryProps): ReactNode {
   const largeText = useLargeText();
   return (
     <View style={styles.summary}>
-      {!largeText && <SiteTile site={site} />}
+      {!largeText && <SiteTile site={site} muted={muted} />}
       <View style={styles.words}>
-        <AppText
-          variant="rowTitle"
-          language={language}
-          color={muted ? 'inkSoft' : 'ink'}
-          numberOfLines={largeText ? 4 : 2}
-        >
-          {title.replace(/^https?:\/\/(www\.)?/, '')}
-        </AppText>
-        <View style={styles.details}>
-          <AppText variant="supporting" color="inkSoft" numberOfLines={1} style={styles.site}>
-            {site}
+        <View style={styles.names}>
+          <AppText
+            variant="rowTitle"
+            language={language}
+            color={muted ? 'inkSoft' : 'ink'}
+            numberOfLines={largeText ? 4 : 2}
+          >
+            {title.replace(/^https?:\/\/(www\.)?/, '')}
           </AppText>
-          {minutes > 0 && (
-            <AppText variant="supporting" color="inkSoft" style={styles.minutes}>
-              · {minutes} min
+          <View style={[styles.details, largeText && styles.wrapping]}>
+            <AppText variant="supporting" color="inkSoft" numberOfLines={1} style={styles.site}>
+              {site}
             </AppText>
-          )}
+            {time ? (
+              <AppText variant="supporting" color="inkSoft" style={styles.time}>
+                · {time}
+              </AppText>
+            ) : null}
+          </View>
         </View>
         <View style={styles.badges}>{children}</View>
       </View>

@@ -1,9 +1,10 @@
 import { spacing, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  large: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  titles: { padding: spacing.xs },
+  large: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  title: { padding: spacing.xs },
+  subtitle: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'none' },
   atGutter: { paddingLeft: spacing.md },
 }));

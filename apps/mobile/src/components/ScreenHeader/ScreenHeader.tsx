@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { TitleBlock, type Titles } from '../TitleBlock';
 import { useStyles } from './ScreenHeader.styles';
@@ -15,10 +16,17 @@ interface ScreenHeaderProps extends Titles {
 export function ScreenHeader({ title, subtitle, onBack, large, children }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.header, large ? styles.large : styles.ruled]}>
-      {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
-      <TitleBlock title={title} subtitle={subtitle} large={large} style={[styles.titles, !onBack && styles.atGutter]} />
-      {children}
+    <View style={large ? styles.large : styles.ruled}>
+      <View style={styles.bar}>
+        {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
+        <TitleBlock title={title} large={large} style={[styles.title, !onBack && styles.atGutter]} />
+        {children}
+      </View>
+      {subtitle ? (
+        <AppText variant="supporting" color="inkSoft" style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -10,6 +10,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.paperInset,
   },
+  withIcon: { paddingLeft: spacing.md },
   focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.critical, outlineColor: colors.critical },
   input: {

@@ -1,12 +1,14 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, type TextInput, View } from 'react-native';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { ThemedInput, type ThemedInputProps } from '../ThemedInput';
 import { useStyles } from './TextField.styles';
 
 type TextFieldProps = Omit<ThemedInputProps, 'ref' | 'style'> & {
   label: string;
+  /** Stands inside the field, and makes the label its placeholder. */
+  icon?: IconName;
   error?: string;
   /** A control inside the field's right edge. */
   trailing?: ReactNode;
@@ -15,7 +17,16 @@ type TextFieldProps = Omit<ThemedInputProps, 'ref' | 'style'> & {
 // Android opens no keyboard for a field that is focused before its sheet's window is.
 const ANDROID_FOCUS_DELAY_MS = 300;
 
-export function TextField({ label, error, trailing, autoFocus, onFocus, onBlur, ...input }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  icon,
+  error,
+  trailing,
+  autoFocus,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const field = useRef<ComponentRef<typeof TextInput>>(null);
@@ -33,11 +44,15 @@ export function TextField({ label, error, trailing, autoFocus, onFocus, onBlur, 
 
   return (
     <View style={styles.field}>
-      <AppText variant="label" color="inkSoft" aria-hidden>
-        {label}
-      </AppText>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      {!icon && (
+        <AppText variant="label" color="inkSoft" aria-hidden>
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, icon && styles.withIcon, focused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} size={20} color="inkFaint" />}
         <ThemedInput
+          placeholder={icon && label}
           aria-label={label}
           aria-invalid={Boolean(error)}
           {...input}

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useOverlayStore, useToastStore, type Toast } from '../../stores';
+import { dismissToast, raiseTapShield, useOverlayStore, useToastStore, type Toast } from '../../stores';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { useStyles } from './ToastHost.styles';
@@ -33,6 +33,7 @@ function ToastCard({ message, action, expiresAt }: Toast): ReactNode {
         <Pressable
           role="button"
           onPress={() => {
+            raiseTapShield();
             dismissToast();
             action.onPress();
           }}

@@ -1,11 +1,17 @@
 import { spacing, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors, shadows }) => ({
-  tabs: {
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  tabBar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  tabs: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  denseTabs: { gap: spacing.xs },
+  clearing: {
     flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },

@@ -1,36 +1,47 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AddUrlSheet,
   AdSlot,
   ArticleList,
-  Chip,
   FloatingPlayer,
   IconButton,
   OfflineBanner,
   Screen,
-  ScreenHeader,
   useFloatingPlayerRoom,
 } from '../../components';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { addressSaved } from '../../playlist/events';
-import { useOffline } from '../../stores';
+import { useDisplayStore, useOffline } from '../../stores';
 import { spacing } from '../../theme';
-import type { ListName, ScreenProps } from '../../types/routes';
+import type { ListTab } from '../../types/listView';
+import type { ScreenProps } from '../../types/routes';
+import { ClearFinished } from './ClearFinished';
+import { PlaylistHeader } from './PlaylistHeader';
 import { useStyles } from './PlaylistScreen.styles';
-import { useArticleCount } from './useArticleCount';
+import { Tabs } from './Tabs';
 
 const ADD_BUTTON_SIZE = 56;
 
 export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>): ReactNode {
   const styles = useStyles();
   const offline = useOffline();
-  const [list, setList] = useState<ListName>('all');
+  const [tab, setTab] = useState<ListTab>('all');
+  const [search, setSearch] = useState<string>();
+  const sort = useDisplayStore((display) => display.sort);
+  const view = useMemo(() => ({ tab, search: search?.trim() ?? '', sort }), [tab, search, sort]);
   const [adding, setAdding] = useState(false);
   const upgrade = (): void => navigation.navigate('Paywall');
 
-  useEffect(() => addressSaved.listen(() => setList('all')), []);
+  useEffect(
+    () =>
+      addressSaved.listen(() => {
+        setTab('all');
+        setSearch(undefined);
+      }),
+    [],
+  );
 
   // From the bottom edge up: the home bar, the ad, the floating player, the add button, toasts.
   const homeBar = useSafeAreaInsets().bottom;
@@ -40,15 +51,11 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>): ReactNo
 
   return (
     <Screen>
-      <ScreenHeader large title="Playlist" subtitle={useArticleCount()}>
-        <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
-      </ScreenHeader>
+      <PlaylistHeader search={search} onSearch={setSearch} />
       {offline && <OfflineBanner />}
-      <View role="tablist" style={styles.tabs}>
-        <Chip role="tab" label="All" selected={list === 'all'} onPress={() => setList('all')} />
-        <Chip role="tab" label="Favourites" selected={list === 'favourites'} onPress={() => setList('favourites')} />
-      </View>
-      <ArticleList list={list} bottomRoom={homeBar + belowAddButton + ADD_BUTTON_SIZE} />
+      <Tabs chosen={tab} onChoose={setTab} />
+      {tab === 'finished' && <ClearFinished view={view} />}
+      <ArticleList view={view} bottomRoom={homeBar + belowAddButton + ADD_BUTTON_SIZE} />
       <IconButton
         icon="plus"
         label="Add an article"
