@@ -14,7 +14,9 @@ const PACKAGE_TIMEOUT_MS = 120_000;
 
 async function hubLacksOnlyVoices(hubUrl: string): Promise<boolean> {
   const listing = await listRepository(hubUrl, kokoroRepository, AbortSignal.timeout(HUB_TIMEOUT_MS));
-  return listing.has('onnx/model.onnx') && ![...listing.keys()].some((path) => path.startsWith('voices/'));
+  return (
+    listing.some(({ path }) => path === 'onnx/model.onnx') && !listing.some(({ path }) => path.startsWith('voices/'))
+  );
 }
 
 /** Fetches the package's archive alone: installing it would bring 400 MB of dependencies. */

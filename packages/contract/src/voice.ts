@@ -4,11 +4,28 @@ import { languageSchema } from './languages';
 export const genderSchema = z.enum(['female', 'male']);
 export type Gender = z.infer<typeof genderSchema>;
 
+/** The best first. An accented voice is a neural one that learnt other languages, and a basic one is eSpeak's. */
+export const fluencySchema = z.enum(['native', 'accented', 'basic']);
+export type Fluency = z.infer<typeof fluencySchema>;
+
+/** It follows from the id, since audio outlasts the offer of its voice. */
+export function fluencyOf(voiceId: string): Fluency {
+  if (voiceId.startsWith('espeak-')) return 'basic';
+  return voiceId.startsWith('accented-') ? 'accented' : 'native';
+}
+
+/** Whether a voice is more fluent than every one that has spoken an article. It then costs no minutes. */
+export function improvesOn(voiceId: string, spokenVoiceIds: string[]): boolean {
+  const rankOf = (id: string): number => fluencySchema.options.indexOf(fluencyOf(id));
+  return spokenVoiceIds.length > 0 && spokenVoiceIds.every((spoken) => rankOf(voiceId) < rankOf(spoken));
+}
+
 export const voiceDetailsSchema = z.object({
-  id: z.string(),
+  id: z.string().describe('Begins with "accented-" or "espeak-" for a voice that stands in for a native one'),
   language: languageSchema,
   name: z.string(),
   accent: z.string().nullable(),
+  region: z.string().optional().describe('Where the speaker is from, if that is recorded'),
   gender: genderSchema,
   quality: z.enum(['standard', 'high']),
   premium: z.boolean().describe("False only for a language's standard female and male voice"),

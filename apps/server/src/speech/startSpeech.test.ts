@@ -91,10 +91,7 @@ describe('the speech service', () => {
     const warn = vi.spyOn(log, 'warn');
     const mended = await startWith(folder);
     await mended.close();
-    expect(warn).toHaveBeenCalledWith(
-      expect.objectContaining({ voiceId: 'en_US-john-medium' }),
-      expect.stringContaining('spoken check'),
-    );
+    expect(warn).toHaveBeenCalledWith(expect.anything(), 'en_US-john-medium is withdrawn');
     expect(mended.voices().filter(({ language, gender }) => language === 'en' && gender === 'male')).toMatchObject([
       { id: 'espeak-en-male' },
     ]);

@@ -14,14 +14,14 @@ import type { SpeechService } from './speechService';
 /** One thread encodes about as fast as this many processes speak with a standard voice. */
 const PROCESSES_PER_ENCODER = 4;
 
-/** A voice that fails is withdrawn and the next best takes its place, down to eSpeak. */
+/** The next best takes the place of a voice that is withdrawn. After a passing fault, the first article opens it. */
 async function openDefaultVoices(library: VoiceLibrary, voices: CheckedVoices): Promise<CheckedVoice[]> {
   const defaults = library.list().filter(({ language, premium }) => language === 'en' && !premium);
   try {
     return await Promise.all(defaults.map(({ id }) => voices.open(id)));
   } catch (error) {
-    if (!(error instanceof Refusal) || defaults.every(({ engine }) => engine === 'espeak')) throw error;
-    return openDefaultVoices(library, voices);
+    if (defaults.every(({ engine }) => engine === 'espeak')) throw error;
+    return error instanceof Refusal ? openDefaultVoices(library, voices) : [];
   }
 }
 

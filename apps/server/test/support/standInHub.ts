@@ -5,7 +5,11 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
+import type { Pins } from '../../src/speech/catalogue/pins';
+import { openVoiceLibrary } from '../../src/speech/models/voiceLibrary';
+
+type Files = Record<string, string | Uint8Array>;
 
 const PAGE_SIZE = 3;
 
@@ -16,10 +20,25 @@ function describeFile(path: string, content: string | Uint8Array) {
   return path.endsWith('.onnx') ? { type: 'file', path, size, oid: 'pointer', lfs } : { type: 'file', path, size, oid };
 }
 
-/** A model hub on loopback and an empty models folder, for the current test. Files are named `owner/repository/path`. */
-export async function startStandInHub(files: Record<string, string | Uint8Array>) {
+function pinsFor(files: Files) {
+  const pins: Pins = {};
+  for (const [name, content] of Object.entries(files)) {
+    const [, repository, path] = /^([^/]+\/[^/]+)\/(.+)/.exec(name)!;
+    (pins[repository] ??= {})[path] =
+      `${Buffer.byteLength(content)} md5:${createHash('md5').update(content).digest('hex')}`;
+  }
+  return pins;
+}
+
+/**
+ * A model hub on loopback and an empty models folder, for the current test. Files are named `owner/repository/path`.
+ * They are pinned as they are now, and later changes to them are changes of the main branch.
+ */
+export async function startStandInHub(files: Files) {
+  const pinnedFiles = { ...files };
   const faults = {
     down: false,
+    hasOnlyMain: false,
     answersAfter: Promise.resolve(),
     garbles: false,
     ignoresRange: false,
@@ -27,7 +46,9 @@ export async function startStandInHub(files: Record<string, string | Uint8Array>
   };
   const downloads: { name: string; from: number }[] = [];
 
-  function list(repository: string, url: URL, response: ServerResponse) {
+  const filesAt = (revision: string) => (revision === 'main' ? files : faults.hasOnlyMain ? {} : pinnedFiles);
+
+  function list(files: Files, repository: string, url: URL, response: ServerResponse) {
     const entries = Object.entries(files)
       .filter(([name]) => name.startsWith(`${repository}/`))
       .map(([name, content]) => describeFile(name.slice(repository.length + 1), content));
@@ -38,7 +59,7 @@ export async function startStandInHub(files: Record<string, string | Uint8Array>
     response.end(JSON.stringify(entries.slice(end - PAGE_SIZE, end)));
   }
 
-  function send(name: string, range: string | undefined, response: ServerResponse) {
+  function send(files: Files, name: string, range: string | undefined, response: ServerResponse) {
     if (!(name in files)) return response.writeHead(404).end();
     const from = faults.ignoresRange ? 0 : Number(range?.match(/\d+/) ?? 0);
     downloads.push({ name, from });
@@ -53,9 +74,11 @@ export async function startStandInHub(files: Record<string, string | Uint8Array>
     await faults.answersAfter;
     if (faults.down) return response.writeHead(503).end();
     const url = new URL(request.url ?? '', `http://${request.headers.host}`);
-    const repository = /^\/api\/models\/(.+)\/tree\/main$/.exec(url.pathname)?.[1];
-    if (repository) list(repository, url, response);
-    else send(url.pathname.slice(1).replace('/resolve/main', ''), request.headers.range, response);
+    const [, repository, revision, path] = /^(?:\/api\/models)?\/(.+)\/(?:tree|resolve)\/(\w+)(.*)/.exec(
+      decodeURI(url.pathname),
+    )!;
+    if (path) send(filesAt(revision), repository + path, request.headers.range, response);
+    else list(filesAt(revision), repository, url, response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -66,7 +89,14 @@ export async function startStandInHub(files: Record<string, string | Uint8Array>
   };
   onTestFinished(async () => {
     server.close().closeAllConnections();
-    await rm(settings.MODELS_DIR, { recursive: true });
+    await rm(settings.MODELS_DIR, { recursive: true, maxRetries: 3 });
   });
-  return { settings, files, faults, downloads };
+
+  const log = { warn: vi.fn() };
+  async function openLibrary(otherSettings = {}, pinned = pinnedFiles) {
+    const library = await openVoiceLibrary({ ...settings, ...otherSettings }, log, pinsFor(pinned));
+    onTestFinished(() => library.close());
+    return library;
+  }
+  return { settings, files, faults, downloads, log, openLibrary };
 }

@@ -5,7 +5,7 @@ type Step = [output: string, operator: string, ...inputs: string[]];
 
 /**
  * A model that takes inputs of these names and shapes, and gives the result of its last step.
- * Inputs whose names end in `_ids` are integers, and a named dimension may have any size.
+ * `sid` and inputs whose names end in `_ids` are integers, and a named dimension may have any size.
  */
 export function tinyOnnx(inputs: Record<string, (number | string)[]>, steps: Step[]): Uint8Array {
   const input = Object.entries(inputs).map(([name, sizes]) => {
@@ -15,7 +15,7 @@ export function tinyOnnx(inputs: Record<string, (number | string)[]>, steps: Ste
           ? { case: 'dimParam' as const, value: size }
           : { case: 'dimValue' as const, value: BigInt(size) },
     }));
-    const elemType = name.endsWith('_ids') ? DataType.INT64 : DataType.FLOAT;
+    const elemType = /_ids$|^sid$/.test(name) ? DataType.INT64 : DataType.FLOAT;
     return { name, type: { value: { case: 'tensorType' as const, value: { elemType, shape: { dim } } } } };
   });
   const node = steps.map(([output, opType, ...input]) => ({ opType, input, output: [output] }));

@@ -1,5 +1,6 @@
 import type { CatalogueVoice } from '../engines/catalogueVoice';
 import { espeakVoices } from '../engines/espeak/espeakVoices';
+import { accentedVoices } from '../engines/kokoro/accentedVoices';
 import { kokoroVoices } from '../engines/kokoro/kokoroVoices';
 import { piperModels } from '../engines/piper/piperModels';
 import { piperVoices } from '../engines/piper/piperVoices';
@@ -10,5 +11,6 @@ export const catalogue: CatalogueVoice[] = [
   ...kokoroVoices,
   ...supertonicVoices,
   ...piperModels.flatMap(piperVoices),
+  ...accentedVoices,
   ...espeakVoices,
 ];

@@ -1,7 +1,6 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { startStandInHub } from '../../../test/support/standInHub';
 import { tinyOnnx } from '../../../test/support/tinyOnnx';
-import { VoiceLibrary } from '../models/voiceLibrary';
 import { kokoroSounds } from './kokoro/kokoroSounds';
 import { loadEngine } from './loadEngine';
 import { supertonicIds } from './supertonic/supertonicIds';
@@ -10,9 +9,7 @@ async function loadVoice(voiceId: string, repository = '', files: Record<string,
   const hub = await startStandInHub(
     Object.fromEntries(Object.entries(files).map(([path, file]) => [`${repository}/${path}`, file])),
   );
-  const library = new VoiceLibrary(hub.settings, { warn: vi.fn() });
-  await library.consultHub();
-  const recipe = await library.recipe(voiceId);
+  const recipe = await (await hub.openLibrary()).recipe(voiceId);
   const engine = await loadEngine(recipe);
   return (text: string, rate = 1) => engine.speak(text, { ...recipe, rate });
 }
@@ -27,7 +24,7 @@ describe('Supertonic, on graphs with its interface', () => {
       style_dp: { dims: [1, 1, 1], data: [[[secondsPerCharacter]]] },
     });
   const load = (voiceId: string) =>
-    loadVoice(voiceId, 'supertone-oss-archive/supertonic-3', {
+    loadVoice(voiceId, 'Supertone/supertonic-3', {
       'onnx/tts.json': JSON.stringify({
         ae: { sample_rate: 8000, base_chunk_size: 3 },
         ttl: { latent_dim: 3, chunk_compress_factor: 2 },
@@ -116,6 +113,33 @@ describe('Kokoro, on a graph that answers with the length its style is for', () 
 
   it('refuses a voice file that was cut short', async () => {
     await expect((await load(styles.slice(0, 9000)))('Hello')).rejects.toThrow('is not a Kokoro voice');
+  });
+});
+
+describe("Piper, on a graph that answers with the scale at its speaker's number", () => {
+  const model = 'en/en_GB/vctk/medium/en_GB-vctk-medium.onnx';
+  const load = (speaker: string) =>
+    loadVoice(`en_GB-vctk-medium.${speaker}`, 'rhasspy/piper-voices', {
+      [model]: tinyOnnx({ scales: [3], sid: [1] }, [['output', 'Gather', 'scales', 'sid']]),
+      [`${model}.json`]: JSON.stringify({
+        audio: { sample_rate: 22_050 },
+        espeak: { voice: 'en-gb-x-rp' },
+        inference: { noise_scale: 10, length_scale: 11, noise_w: 12 },
+        phoneme_id_map: { h: [20] },
+        num_speakers: 3,
+        speaker_id_map: { p239: 0, p236: 1, p264: 2 },
+      }),
+    });
+
+  it.each([
+    ['p239', 10],
+    ['p264', 12],
+  ])('speaks as %s', async (speaker, scale) => {
+    expect([...(await (await load(speaker))('Hello'))]).toEqual([scale]);
+  });
+
+  it('never lets another speaker stand in for one that the model lacks', async () => {
+    await expect((await load('p225'))('Hello')).rejects.toThrow('no speaker "p225"');
   });
 });
 

@@ -4,8 +4,10 @@ import type { VoiceRecipe } from './engine';
 /** A repository of the model hub. Its files are kept in a folder of the same name. */
 export interface Repository {
   name: string;
+  /** The commit in which its pinned files are looked for, before its main branch. */
+  revision: string;
   /** Where its maker has also published it. */
-  archive?: string;
+  archive?: Repository;
 }
 
 /** What a voice needs from a repository, as paths within it. */
@@ -14,12 +16,10 @@ export interface ModelSource {
   /** The file or folder that the engine loads. */
   model: string;
   files: string[];
-  /** For a voice whose older copies may not be used commercially: its card, and the base that the card must name. */
-  retrained?: { card: string; base: string };
 }
 
 /** In order of fitness as a free voice, which should sound natural and cost little to run. */
-export const voiceKinds = ['piper-medium', 'supertonic', 'kokoro', 'piper-high', 'piper-x_low', 'espeak'] as const;
+export const voiceKinds = ['piper', 'supertonic', 'kokoro', 'piper-reserve', 'accented', 'espeak'] as const;
 
 export interface CatalogueVoice extends Pick<VoiceRecipe, 'speaker' | 'dialect' | 'rate'> {
   details: Omit<VoiceDetails, 'premium'>;

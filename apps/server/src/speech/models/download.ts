@@ -1,13 +1,15 @@
-import { createHash } from 'node:crypto';
-import { createReadStream, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { tryLock } from 'fs-native-extensions';
+import type { Fingerprint } from '../catalogue/pins';
+import { compareFile, WrongFile } from './fingerprint';
 import type { HubFile } from './hub';
 
 export interface Download {
   file: HubFile;
+  pin: Fingerprint;
   path: string;
   signal: AbortSignal;
   onProgress?: (receivedBytes: number) => void;
@@ -19,13 +21,6 @@ const RETRY_PAUSE_MS = 200;
 
 function sizeOnDisk(path: string): number {
   return statSync(path, { throwIfNoEntry: false })?.size ?? 0;
-}
-
-async function matches(path: string, { size, digest }: HubFile): Promise<boolean> {
-  if (sizeOnDisk(path) !== size) return false;
-  const hash = digest.kind === 'git' ? createHash('sha1').update(`blob ${size}\0`) : createHash('sha256');
-  for await (const piece of createReadStream(path, { highWaterMark: 1 << 20 })) hash.update(piece as Buffer);
-  return hash.digest('hex') === digest.hex;
 }
 
 async function receiveRemainder(partPath: string, { file, signal, onProgress }: Download): Promise<void> {
@@ -55,36 +50,37 @@ async function receiveRemainder(partPath: string, { file, signal, onProgress }: 
   }
 }
 
+async function keepIfPinned(partPath: string, { file, pin }: Download): Promise<void> {
+  if ((await compareFile(partPath, pin)) === 'same') return;
+  const arrivedWhole = (await compareFile(partPath, file)) === 'same';
+  await rm(partPath);
+  throw arrivedWhole ? new WrongFile(`${file.url} has changed on the hub`) : new Error(`${file.url} arrived damaged`);
+}
+
 /** A connection that keeps breaking is resumed for as long as each try gets further. */
 async function receiveWhole(partPath: string, download: Download): Promise<void> {
   for (let fruitless = 0, furthest = sizeOnDisk(partPath); ; furthest = Math.max(furthest, sizeOnDisk(partPath))) {
     try {
       await receiveRemainder(partPath, download);
-      if (await matches(partPath, download.file)) return;
-      await rm(partPath);
-      throw new Error(`${download.file.url} does not match its published digest`);
+      return await keepIfPinned(partPath, download);
     } catch (error) {
+      if (error instanceof WrongFile) throw error;
       if (sizeOnDisk(partPath) <= furthest && ++fruitless === FRUITLESS_TRIES) throw error;
     }
     await pause(RETRY_PAUSE_MS * fruitless, undefined, { signal: download.signal });
   }
 }
 
-/**
- * Makes `path` an intact copy of the hub's file, and tells whether it was anything else before.
- * Processes that share the folder take turns through a lock, which the system frees if its holder dies.
- */
-export async function ensureDownloaded(download: Download): Promise<boolean> {
-  const { file, path, signal } = download;
-  if (await matches(path, file)) return false;
+/** Processes that share the folder take turns through a lock, which the system frees if its holder dies. */
+export async function downloadFile(download: Download): Promise<void> {
+  const { pin, path, signal } = download;
   await mkdir(dirname(path), { recursive: true });
   const lock = await open(`${path}.lock`, 'a+');
   try {
     while (!tryLock(lock.fd)) await pause(RETRY_PAUSE_MS, undefined, { signal });
-    if (await matches(path, file)) return true;
+    if ((await compareFile(path, pin)) === 'same') return;
     await receiveWhole(`${path}.part`, download);
     await rename(`${path}.part`, path);
-    return true;
   } finally {
     await lock.close();
   }

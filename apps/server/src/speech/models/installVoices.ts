@@ -1,5 +1,5 @@
 import { basename } from 'node:path';
-import { Refusal, type VoiceDetails } from '@earmark/contract';
+import type { VoiceDetails } from '@earmark/contract';
 import type { SpeechSettings } from '../../platform/settings';
 import type { ProgressListener } from './repositoryCopy';
 import { openVoiceLibrary, type HubLog, type VoiceLibrary } from './voiceLibrary';
@@ -27,17 +27,10 @@ export const terminalLog: HubLog = {
   },
 };
 
-/** Downloads voices with a progress bar, and returns those that could not be had. */
+/** Downloads voices with a progress bar, and returns those that could not be had. The library logs why. */
 export async function installVoices(library: VoiceLibrary, voices: VoiceDetails[]): Promise<VoiceDetails[]> {
   const failed: VoiceDetails[] = [];
-  for (const voice of voices) {
-    try {
-      await library.recipe(voice.id, progressBar());
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      failed.push(voice);
-    }
-  }
+  for (const voice of voices) await library.recipe(voice.id, progressBar()).catch(() => failed.push(voice));
   return failed;
 }
 

@@ -2,26 +2,22 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { startStandInHub } from '../../../test/support/standInHub';
 import { installDefaultVoices } from './installVoices';
 import { manageVoices } from './manageVoices';
-import { VoiceLibrary } from './voiceLibrary';
 
 const MODEL = 'rhasspy/piper-voices/en/en_US/john/medium/en_US-john-medium.onnx';
 
 async function setUp() {
   const hub = await startStandInHub({ [MODEL]: new Uint8Array(2e6), [`${MODEL}.json`]: '{}' });
-  const library = new VoiceLibrary(hub.settings, { warn: vi.fn() });
+  const library = await hub.openLibrary();
   const drawn = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
-  onTestFinished(() => {
-    library.close();
-    drawn.mockRestore();
-  });
+  onTestFinished(() => drawn.mockRestore());
   return { hub, drawn, run: (...words: string[]) => manageVoices(library, words) };
 }
 
-it('lists every voice that can be had, counting basic ones apart', async () => {
+it('lists every voice that can be had, counting accented and basic ones apart', async () => {
   const { run } = await setUp();
   const list = await run();
   expect(list).toMatch(/English +en_US-john-medium +John +male +standard +on the hub +Public domain/);
-  expect(list).toMatch(/Voices: 1 neural, 55 basic$/);
+  expect(list).toMatch(/Voices: 1 native, 0 accented, 55 basic$/);
 });
 
 it.each(['en', 'English', 'EN-us', 'de, en', 'en_us-john-medium', 'standard', 'all'])(

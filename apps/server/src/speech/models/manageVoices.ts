@@ -1,4 +1,4 @@
-import { languageNames, languages, toLanguage, type VoiceDetails } from '@earmark/contract';
+import { fluencyOf, fluencySchema, languageNames, languages, toLanguage, type VoiceDetails } from '@earmark/contract';
 import { SetupError } from '../../platform/settings';
 import { installVoices } from './installVoices';
 import type { VoiceLibrary } from './voiceLibrary';
@@ -37,8 +37,10 @@ function describe(library: VoiceLibrary, voices: VoiceDetails[]): string {
       .join('  ')
       .trimEnd(),
   );
-  const basic = voices.filter((voice) => voice.engine === 'espeak').length;
-  return [...lines, '', `Voices: ${voices.length - basic} neural, ${basic} basic`].join('\n');
+  const counts = fluencySchema.options.map(
+    (fluency) => `${voices.filter(({ id }) => fluencyOf(id) === fluency).length} ${fluency}`,
+  );
+  return [...lines, '', `Voices: ${counts.join(', ')}`].join('\n');
 }
 
 /** Carries out the voices command and returns what to print. */

@@ -1,4 +1,3 @@
-import type { VoiceDetails } from '@earmark/contract';
 import { describe, expect, it, vi } from 'vitest';
 import { basicRecipe } from '../../../test/support/recordings';
 import type { SpeechRequest } from '../pool/messages';
@@ -11,9 +10,10 @@ const ticket = { accountId: 'ann', dueSec: 0 };
 
 function setUp() {
   const library = {
-    list: () => ['linda', 'sister'].map((id) => ({ id, language: 'en' }) as VoiceDetails),
+    languageOf: () => 'en' as const,
     recipe: async (speaker: string) => ({ ...basicRecipe, speaker }),
-    repair: vi.fn(async () => false),
+    repair: vi.fn(),
+    withdraw: vi.fn(),
   };
   const pool = {
     closed: false,
@@ -34,16 +34,25 @@ describe('the spoken check', () => {
     const { voices, pool, library } = setUp();
     pool.speak.mockResolvedValue(lasting(seconds));
     await expect(voices.open('linda')).rejects.toMatchObject({ code: 'VOICE_UNAVAILABLE' });
-    expect(library.repair).toHaveBeenCalledExactlyOnceWith('linda', 'speaker');
+    expect(library.withdraw).toHaveBeenCalledExactlyOnceWith('linda', 'speaker');
   });
 
   it('loads and hears a model again after its file was fetched anew', async () => {
     const { voices, pool, library } = setUp();
     pool.speak.mockRejectedValueOnce(new Error('Protobuf parsing failed'));
-    library.repair.mockResolvedValueOnce(true);
     await voices.open('linda');
     expect(pool.unload).toHaveBeenCalledWith(basicRecipe.model);
     expect(pool.speak).toHaveBeenCalledTimes(2);
+    expect(library.withdraw).not.toHaveBeenCalled();
+  });
+
+  it('blames no voice for files that are away, and hears it again once they are back', async () => {
+    const { voices, pool, library } = setUp();
+    pool.speak.mockRejectedValueOnce(new ModelNotLoaded('No such file'));
+    library.repair.mockRejectedValueOnce(new Error('The model is away'));
+    await expect(voices.open('linda')).rejects.toThrow('is away');
+    await expect(voices.open('linda')).resolves.toMatchObject({ id: 'linda' });
+    expect(library.withdraw).not.toHaveBeenCalled();
   });
 
   it('is repeated when a sentence fails, and keeps a voice that still passes', async () => {
@@ -63,13 +72,13 @@ describe('the spoken check', () => {
     );
     const [sister, linda] = await Promise.allSettled([voices.open('sister'), voices.open('linda')]);
     expect([sister.status, linda.status]).toEqual(['rejected', 'fulfilled']);
-    expect(library.repair).toHaveBeenCalledExactlyOnceWith('sister', 'speaker');
+    expect(library.withdraw).toHaveBeenCalledExactlyOnceWith('sister', 'speaker');
   });
 
   it('withdraws every voice of a model that does not load', async () => {
     const { voices, pool, library } = setUp();
     pool.speak.mockRejectedValue(new ModelNotLoaded('Protobuf parsing failed'));
     await expect(voices.open('linda')).rejects.toMatchObject({ code: 'VOICE_UNAVAILABLE' });
-    expect(library.repair).toHaveBeenCalledExactlyOnceWith('linda', 'model');
+    expect(library.withdraw).toHaveBeenCalledExactlyOnceWith('linda', 'model');
   });
 });

@@ -28,15 +28,17 @@ export class CheckedVoices {
   private readonly checks = new Map<string, Promise<void>>();
 
   constructor(
-    private readonly library: Pick<VoiceLibrary, 'list' | 'recipe' | 'repair'>,
+    private readonly library: Pick<VoiceLibrary, 'languageOf' | 'recipe' | 'repair' | 'withdraw'>,
     private readonly pool: Pick<SpeechPool, 'speak' | 'unload' | 'closed'>,
     private readonly log: Pick<Logger, 'warn'>,
   ) {}
 
   async open(voiceId: string): Promise<CheckedVoice> {
-    const language = this.library.list().find(({ id }) => id === voiceId)?.language;
-    if (!language) throw new Refusal('VOICE_UNAVAILABLE');
-    const voice = { id: voiceId, language, recipe: await this.library.recipe(voiceId) };
+    const voice = {
+      id: voiceId,
+      language: this.library.languageOf(voiceId),
+      recipe: await this.library.recipe(voiceId),
+    };
     await this.checked(voice);
     return voice;
   }
@@ -65,17 +67,18 @@ export class CheckedVoices {
     return check;
   }
 
-  private async checkOrRepair(voice: CheckedVoice): Promise<void> {
+  /** Only a failure with sound files before and after it is the voice's own. */
+  private async checkOrRepair(voice: CheckedVoice, isRepaired = false): Promise<void> {
     try {
       await this.hear(trialRequest(voice));
     } catch (error) {
       if (this.pool.closed) throw error;
       this.log.warn({ voiceId: voice.id, err: error }, 'A voice failed its spoken check');
-      const repaired = await this.library.repair(voice.id, error instanceof ModelNotLoaded ? 'model' : 'speaker');
+      await this.library.repair(voice.id);
       this.pool.unload(voice.recipe.model);
-      if (!repaired) throw new Refusal('VOICE_UNAVAILABLE', { cause: error });
-      // A second failure finds the files sound, and so withdraws the voice.
-      await this.checkOrRepair(voice);
+      if (!isRepaired) return this.checkOrRepair(voice, true);
+      this.library.withdraw(voice.id, error instanceof ModelNotLoaded ? 'model' : 'speaker');
+      throw new Refusal('VOICE_UNAVAILABLE', { cause: error });
     }
   }
 

@@ -5,6 +5,8 @@ const dialects: Partial<Record<Language, string>> = { en: 'en-us', no: 'nb', pt:
 const rates: Partial<Record<Language, number>> = { en: 0.83, zh: 1.05 };
 const variants = { female: 'f3', male: 'm3' };
 
+export const espeakDialect = (language: Language): string => dialects[language] ?? language;
+
 export const espeakVoices: CatalogueVoice[] = languages.flatMap((language) =>
   genderSchema.options.map((gender) => ({
     details: {
@@ -20,7 +22,7 @@ export const espeakVoices: CatalogueVoice[] = languages.flatMap((language) =>
     },
     kind: 'espeak',
     speaker: variants[gender],
-    dialect: dialects[language] ?? language,
+    dialect: espeakDialect(language),
     rate: rates[language] ?? 0.93,
   })),
 );

@@ -33,6 +33,7 @@ const common = alphabet();
 const byDialect: Record<string, Respelling> = {
   'en-us': alphabet({ ...english, ɜː: 'ɜɹ', ɜː_ɹ: 'ɜɹ', ɚ_ɹ: 'əɹ', ɪə: 'iə', ː: '' }),
   en: alphabet({ ...english, eə: 'ɛː', iə: 'ɪə' }),
+  sv: alphabet({ ʉ: 'yː' }),
 };
 
 /** eSpeak's transcript, with "_" between its phonemes, in the symbols that Kokoro knows. */

@@ -8,30 +8,12 @@ import { floatTensor, integerTensor, type Tensors } from '../onnxSession';
 import { pacedEngine } from '../pacedEngine';
 import { rewriteApart } from '../rewriteApart';
 import { kokoroSounds } from './kokoroSounds';
-
-/** A voice file holds one style for each length of input, and the model takes nothing longer. */
-const STYLES = 510;
-const STYLE_SIZE = 256;
+import { STYLE_SIZE, styleFor, STYLES } from './kokoroStyles';
 
 const tokenizerSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.int()) }) });
 
 /** As much as fits: to the end, or else to a mark, a space, or the limit itself. */
 const fittingPiece = new RegExp(`.{1,${STYLES}}$|.{1,${STYLES - 2}}[.,;:!?] |.{1,${STYLES - 1}} |.{${STYLES}}`, 'g');
-
-async function readStyle(path: string, symbolCount: number): Promise<Float32Array> {
-  const styles = new Float32Array(new Uint8Array(await readFile(path)).buffer);
-  if (styles.length !== STYLES * STYLE_SIZE) throw new Error(`${path} is not a Kokoro voice`);
-  return styles.slice((symbolCount - 1) * STYLE_SIZE, symbolCount * STYLE_SIZE);
-}
-
-/** The mean of the styles of one or more speakers, joined by "+". */
-async function blendStyles(folder: string, speakers: string, symbolCount: number): Promise<Float32Array> {
-  const paths = speakers.split('+').map((speaker) => join(folder, `voices/${speaker}.bin`));
-  const styles = await Promise.all(paths.map((path) => readStyle(path, symbolCount)));
-  return new Float32Array(STYLE_SIZE).map(
-    (_, index) => styles.reduce((sum, style) => sum + (style[index] ?? 0), 0) / styles.length,
-  );
-}
 
 export function kokoroInputs(ids: number[], style: Float32Array, rate: number): Tensors {
   return {
@@ -52,11 +34,10 @@ export async function loadKokoro(folder: string): Promise<Engine> {
     session: await openRewritten(join(folder, 'onnx/model.onnx'), kokoroRewriting),
     sampleRate: 24_000,
     async symbolsOf(text, { dialect }) {
-      const sounds = Array.from(await kokoroSounds(text, dialect)).filter((symbol) => symbol in vocab);
-      const pieces = sounds.join('').match(fittingPiece) ?? [];
+      const pieces = (await kokoroSounds(text, dialect)).match(fittingPiece) ?? [];
       return pieces.map((piece) => [0, ...Array.from(piece, (symbol) => vocab[symbol] ?? 0), 0]);
     },
     inputsFor: async (ids, { speaker, rate }) =>
-      kokoroInputs(ids, await blendStyles(folder, speaker, ids.length - 2), rate),
+      kokoroInputs(ids, await styleFor(folder, speaker, ids.length - 2), rate),
   });
 }

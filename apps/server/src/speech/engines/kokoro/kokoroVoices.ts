@@ -1,7 +1,21 @@
 import type { Language } from '@earmark/contract';
-import type { CatalogueVoice, Repository } from '../catalogueVoice';
+import type { CatalogueVoice, ModelSource, Repository } from '../catalogueVoice';
+import { styleFiles } from './kokoroStyles';
 
-export const kokoroRepository: Repository = { name: 'onnx-community/Kokoro-82M-v1.0-ONNX' };
+export const kokoroRepository: Repository = {
+  name: 'onnx-community/Kokoro-82M-v1.0-ONNX',
+  revision: '1939ad2a8e416c0acfeecc08a694d14ef25f2231',
+};
+
+export const kokoroCredit = { engine: 'kokoro', licence: 'Apache-2.0', credit: 'Kokoro by hexgrad' } as const;
+
+export function kokoroSource(speaker: string): ModelSource {
+  return {
+    repository: kokoroRepository,
+    model: '.',
+    files: ['tokenizer.json', ...styleFiles(speaker), 'onnx/model.onnx'],
+  };
+}
 
 /** A speaker's code begins with one of these letters, then f or m. */
 const origins = {
@@ -50,6 +64,8 @@ const rates = {
   em_alex: 0.92,
   em_santa: 0.92,
   ff_siwis: 0.92,
+  fm_luc: 1,
+  fm_hugo: 1,
   hf_alpha: 1,
   hf_beta: 1,
   hm_omega: 1,
@@ -77,31 +93,31 @@ const rates = {
 /** Published as male, but it speaks at about 300 Hz. */
 const HIGH_PITCHED = 'zm_yunxia';
 
-/** Alone, these standard male voices are too near the female ones in pitch, so a deeper one is mixed in. */
-const blends: Record<string, string[]> = { em_alex: ['im_nicola'], pm_alex: ['im_nicola'] };
+const mixtures: Record<string, string> = {
+  // Alone, these standard male voices are too near the female ones in pitch.
+  em_alex: 'em_alex+im_nicola',
+  pm_alex: 'pm_alex+im_nicola',
+  // Kokoro has no Frenchman. These make its Frenchwoman's sounds at a man's pitch.
+  fm_luc: 'ff_siwis/im_nicola',
+  fm_hugo: 'ff_siwis/hm_omega',
+};
 
-export const kokoroVoices: CatalogueVoice[] = Object.entries(rates).map(([speaker, rate]) => {
-  const { language, dialect, accent } = origins[speaker.charAt(0) as keyof typeof origins];
-  const styles = [speaker, ...(blends[speaker] ?? [])];
+export const kokoroVoices: CatalogueVoice[] = Object.entries(rates).map(([code, rate]) => {
+  const { language, dialect, accent } = origins[code.charAt(0) as keyof typeof origins];
+  const speaker = mixtures[code] ?? code;
   return {
     details: {
-      id: `kokoro-${speaker}`,
+      id: `kokoro-${code}`,
       language,
-      name: speaker.charAt(3).toUpperCase() + speaker.slice(4),
+      name: code.charAt(3).toUpperCase() + code.slice(4),
       accent,
-      gender: speaker.charAt(1) === 'f' || speaker === HIGH_PITCHED ? 'female' : 'male',
+      gender: code.charAt(1) === 'f' || code === HIGH_PITCHED ? 'female' : 'male',
       quality: 'high',
-      engine: 'kokoro',
-      licence: 'Apache-2.0',
-      credit: 'Kokoro by hexgrad',
+      ...kokoroCredit,
     },
     kind: 'kokoro',
-    source: {
-      repository: kokoroRepository,
-      model: '.',
-      files: ['tokenizer.json', ...styles.map((style) => `voices/${style}.bin`), 'onnx/model.onnx'],
-    },
-    speaker: styles.join('+'),
+    source: kokoroSource(speaker),
+    speaker,
     dialect,
     rate,
   };

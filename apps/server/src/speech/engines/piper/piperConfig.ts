@@ -19,3 +19,9 @@ export type PiperConfig = z.infer<typeof piperConfigSchema>;
 export async function readPiperConfig(modelPath: string): Promise<PiperConfig> {
   return piperConfigSchema.parse(JSON.parse(await readFile(`${modelPath}.json`, 'utf8')));
 }
+
+export function speakerId({ speaker_id_map }: PiperConfig, speaker: string): number {
+  const id = speaker ? speaker_id_map[speaker] : 0;
+  if (id === undefined) throw new Error(`The model has no speaker "${speaker}"`);
+  return id;
+}

@@ -4,7 +4,7 @@ import { STRETCHES } from '../graph/stages';
 import { floatTensor, integerTensor, type Tensors } from '../onnxSession';
 import { pacedEngine } from '../pacedEngine';
 import { rewriteApart } from '../rewriteApart';
-import { readPiperConfig } from './piperConfig';
+import { readPiperConfig, speakerId } from './piperConfig';
 import { piperIds } from './piperIds';
 
 /** "Hello" in the ids that most models share. Any ids would do. */
@@ -36,6 +36,6 @@ export async function loadPiper(modelPath: string): Promise<Engine> {
     sampleRate: config.audio.sample_rate,
     symbolsOf: async (text) => [await piperIds(text, config)].filter((ids) => ids.length > 0),
     inputsFor: (ids, { rate, speaker }) =>
-      piperInputs(ids, [noise_scale, length_scale / rate, noise_w], config.speaker_id_map[speaker]),
+      piperInputs(ids, [noise_scale, length_scale / rate, noise_w], speakerId(config, speaker)),
   });
 }

@@ -6,8 +6,10 @@ export interface PiperModel {
   key: `${string}-${string}-${PiperSize}`;
   licence: string;
   recordings: string;
-  /** Only the copy retrained from this base may be used commercially. */
+  /** The model that it was tuned from. */
   base?: 'rdh' | 'hifi_tts_92';
+  /** A free voice only where no other engine has one. */
+  reserve?: true;
   speakers: PiperSpeaker[];
 }
 
@@ -16,12 +18,17 @@ export interface PiperSpeaker {
   gender: Gender;
   speaker?: string;
   accent?: string | null;
+  region?: string;
   rate?: number;
 }
 
-type PiperSize = 'x_low' | 'medium' | 'high';
+type PiperSize = 'medium' | 'high';
+type Extras = Omit<PiperSpeaker, 'name' | 'gender'>;
 
-const repository: Repository = { name: 'rhasspy/piper-voices' };
+export const female = (name: string, extras?: Extras): PiperSpeaker => ({ name, gender: 'female', ...extras });
+export const male = (name: string, extras?: Extras): PiperSpeaker => ({ name, gender: 'male', ...extras });
+
+const repository: Repository = { name: 'rhasspy/piper-voices', revision: '787e2bde51f316fdd6727dbe37b765f37c766413' };
 
 const accents: Record<string, string> = {
   en_US: 'American',
@@ -30,32 +37,31 @@ const accents: Record<string, string> = {
   nl_BE: 'Flemish',
   nl_NL: 'Netherlands',
   pt_BR: 'Brazilian',
+  pt_PT: 'European',
 };
 
-export function piperVoices({ key, licence, recordings, base, speakers }: PiperModel): CatalogueVoice[] {
+export function piperVoices({ key, licence, recordings, base, reserve, speakers }: PiperModel): CatalogueVoice[] {
   const [locale, dataset, size] = key.split('-') as [string, string, PiperSize];
   const language = languageSchema.parse(locale.slice(0, 2));
-  const folder = [language, locale, dataset, size].join('/');
-  const model = `${folder}/${key}.onnx`;
-  const retrained = base && { card: `${folder}/MODEL_CARD`, base };
-  // The card is fetched last, so that it never vouches for an older model beside it.
-  const files = [model, `${model}.json`, ...(retrained ? [retrained.card] : [])];
+  const model = [language, locale, dataset, size, `${key}.onnx`].join('/');
+  const plainKey = key.normalize('NFD').replace(/\p{M}/gu, '');
   const onHiFiTts = base === 'hifi_tts_92';
 
-  return speakers.map(({ name, gender, speaker = '', accent = accents[locale] ?? null, rate = 1 }) => ({
+  return speakers.map(({ name, gender, speaker = '', accent = accents[locale] ?? null, region, rate = 1 }) => ({
     details: {
-      id: speaker ? `${key}.${speaker}` : key,
+      id: speaker ? `${plainKey}.${speaker}` : plainKey,
       language,
       name,
       accent,
+      region,
       gender,
       quality: size === 'high' ? 'high' : 'standard',
       engine: 'piper',
       licence: onHiFiTts ? [...new Set([licence, 'CC BY 4.0'])].join(' and ') : licence,
       credit: `Piper, trained on ${recordings}${onHiFiTts ? ' and Hi-Fi TTS (Bakhturina et al.)' : ''}`,
     },
-    kind: `piper-${size}`,
-    source: { repository, model, files, retrained },
+    kind: reserve ? 'piper-reserve' : 'piper',
+    source: { repository, model, files: [`${model}.json`, model] },
     speaker,
     dialect: locale,
     rate,

@@ -1,7 +1,11 @@
 import { languages } from '@earmark/contract';
 import type { CatalogueVoice, Repository } from '../catalogueVoice';
 
-const repository: Repository = { name: 'Supertone/supertonic-3', archive: 'supertone-oss-archive/supertonic-3' };
+const repository: Repository = {
+  name: 'Supertone/supertonic-3',
+  revision: '724fb5abbf5502583fb520898d45929e62f02c0b',
+  archive: { name: 'supertone-oss-archive/supertonic-3', revision: 'aafc6e32416a594460b32413efc49d7fe4ce6d46' },
+};
 
 const sharedFiles = [
   'onnx/tts.json',
