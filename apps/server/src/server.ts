@@ -61,15 +61,13 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     const { db, queueConnection } = keep(
       await (DATABASE_URL ? openPostgres(DATABASE_URL, log) : openEmbedded(DATA_DIR, log)),
     );
-    const workerParts = ROLE !== 'api' && {
-      reader: keep(createPageReader({ allowedAddresses: settings.FETCH_ALLOW })),
-      speech: keep(await startSpeech({ settings, log })),
-    };
+    const reader = keep(createPageReader({ allowedAddresses: settings.FETCH_ALLOW, staysWarm: ROLE !== 'api' }));
+    const speech = ROLE !== 'api' && keep(await startSpeech({ settings, log }));
     const jobs = keep(await openJobQueue(queueConnection, log));
     const files = await openFiles(settings);
     const platform = { settings, db, jobs, files, mailer: createSmtpMailer(settings), log, clock };
 
-    if (workerParts) await startWorker(platform, workerParts.reader, workerParts.speech);
+    if (speech) await startWorker(platform, reader, speech);
     if (ROLE !== 'worker') {
       const api = await buildApi(platform);
       keep({ close: () => drain(api) });

@@ -72,7 +72,7 @@ export const errorCodeSchema = z.enum(Object.keys(errorMessages) as ErrorCode[])
 export const refusalSchema = z.object({ code: errorCodeSchema, message: z.string() });
 
 export const obstacleSchema = z.object({
-  kind: z.enum(['paywall', 'consent-wall', 'bot-check', 'pdf', 'file', 'too-short', 'scripts', 'language']),
+  kind: z.enum(['paywall', 'consent-wall', 'bot-check', 'pdf', 'file', 'encoding', 'too-short', 'scripts', 'language']),
   language: z.string().optional().describe('With the kind "language": its BCP-47 tag, if it was recognised'),
 });
 /** What kept a page that loaded from being read. A sign-in wall counts as a paywall. */

@@ -14,6 +14,23 @@ it.each([
   '[A story](https://example.com/story), via https://example.org',
   'Why Node.js won https://example.com/story',
   '请看https://example.com/story。很好',
+  '看看https://example.com/story这篇文章',
+  'https://example.com/story를 보세요',
+  'So good https://example.com/story😂👍🏽 honestly',
+  '👉https://example.com/story❤️',
+  'https://example.com/story🇮🇸',
+  'See https://example.com/story—it is short',
+  'See https://example.com/story…or not',
+  'I liked https://example.com/story’s ending',
+  'اقرأ https://example.com/story، الآن',
+  'See `https://example.com/story`',
+  '<https://example.com/story|A story>',
+  'https://example.com/story"',
+  'https:/example.com/story',
+  'https//example.com/story',
+  'htps://example.com/story',
+  'https://https://example.com/story',
+  'https://example.com/storyhttps://example.com/story',
 ])('finds the address in %j', (text) => {
   expect(findWebAddress(text)).toBe('https://example.com/story');
 });
@@ -24,6 +41,8 @@ it.each([
   'https://example.com/?tags[]=a&b=1#part',
   "https://example.com/it's-here",
   'https://пример.example/статья/日本語',
+  'https://example.com/wiki/2020年',
+  'https://example.com/posts/we-did-it-🎉',
   'https://archive.example/2020/https://example.com/story',
 ])('keeps %s whole', (address) => {
   expect(findWebAddress(`See ${address}, soon`)).toBe(new URL(address).href);

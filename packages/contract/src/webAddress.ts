@@ -1,15 +1,22 @@
 export const MAX_ADDRESS_LENGTH = 4096;
 const MAX_SEARCHED_CHARACTERS = 100_000;
 
-// Spaces, quotes and the punctuation of Chinese and Japanese prose end an address.
-const addressRun = /[^\s<>"“”«»「」『』【】（）。，、！？：；]+/g;
+// Spaces, quotes and the punctuation that only prose has end an address.
+const addressRun = /[^\s<>"`|“”„«»…—「」『』【】（）。，、！？：；،؛؟।]+/g;
+// An emoji is part of an address only where a word of it could begin.
+const gluedEmoji = /(?<![-_=]|\/wiki\/)[\p{Extended_Pictographic}\p{Regional_Indicator}★☆♪]/gu;
+// Chinese, Japanese, Korean and Thai go on after an address without a space.
+const gluedWords = /^(?!.*\/wiki\/)([!-~]*[a-z\d])(?:’s\b|[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]).*/i;
+const mistypedScheme = /^(?:https?:\/\/(?=https?:))?h?tt?p(s?)(?:[:;][/\\]+|\/\/)\s*/i;
+const pastedTwice = /^(https?:\S{4,4096})\1$/;
 const invisibleMarks = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const bareHost =
   /^(?:(?:[\p{L}\p{M}\p{N}-]{1,63}\.){1,10}\p{L}[\p{L}\p{M}\p{N}-]{1,62}|(?<local>localhost|(?:\d{1,3}\.){3}\d{1,3}))(?::\d+)?(?<rest>[/?#]|$)/iu;
 const openers: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
 /** Cuts at the first bracket that the address did not open, and drops the punctuation of the sentence around it. */
-function trimProse(run: string): string {
+function trimProse(text: string): string {
+  const run = text.replace(gluedWords, '$1');
   const open: string[] = [];
   let end = 0;
   for (; end < run.length; end += 1) {
@@ -42,7 +49,7 @@ function toCandidate(run: string): Candidate | undefined {
 
 function toHref(address: string): string | undefined {
   try {
-    const { href } = new URL(address);
+    const { href } = new URL(address.replaceAll('&amp;', '&'));
     return href.length <= MAX_ADDRESS_LENGTH ? href : undefined;
   } catch {
     return undefined;
@@ -51,9 +58,15 @@ function toHref(address: string): string | undefined {
 
 /** The first web address in typed or shared text, with its scheme. */
 export function findWebAddress(text: string): string | undefined {
-  const visible = text.slice(0, MAX_SEARCHED_CHARACTERS).replace(invisibleMarks, '').trim();
+  const visible = text
+    .slice(0, MAX_SEARCHED_CHARACTERS)
+    .replace(invisibleMarks, '')
+    .replace(gluedEmoji, ' ')
+    .trim()
+    .replace(mistypedScheme, 'http$1://')
+    .replace(pastedTwice, '$1');
   // With no sentence around it, a path's punctuation is its own, as in /wiki/Washington,_D.C.
-  const whole = !/\s/.test(visible) && /[^/:]\//.test(visible) ? withScheme(visible) : undefined;
+  const whole = !/[\s<>"]/.test(visible) && /[^/:]\//.test(visible) ? withScheme(visible) : undefined;
   if (whole) return toHref(whole.address);
 
   const runs = visible.match(addressRun) ?? [];

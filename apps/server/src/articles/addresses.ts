@@ -34,6 +34,18 @@ export function addressKey(address: string): string {
   return digest(plainAddress(address));
 }
 
+/** The host, without the prefix of its desktop, mobile or AMP edition. */
+export function hostOf(address: string): string {
+  return new URL(address).host.replace(/^(www|m|mobile|amp)\./, '');
+}
+
+/** Whether an address is a page's own, give or take the scheme, a last slash and added parameters. */
+export function isOwnAddress(address: string, pageAddress: string): boolean {
+  const [given, own] = [new URL(plainAddress(address)), new URL(plainAddress(pageAddress))];
+  const placeOf = ({ href, pathname, hash }: URL): string => hostOf(href) + pathname.replace(/\/$/, '') + hash;
+  return placeOf(given) === placeOf(own) && [...own.searchParams].every((pair) => given.searchParams.has(...pair));
+}
+
 /** Stands in for the title until the page has been read. */
 export function readableAddress(address: string): string {
   const { hostname, pathname } = new URL(address);

@@ -10,13 +10,15 @@ const byObstacle: Record<Obstacle['kind'], string> = {
   scripts: `Its text is drawn by scripts. Open the page and ${USE_EXTENSION}`,
   pdf: "It's a PDF, and Earmark reads web pages. Look for a web version.",
   file: "It's a file, not a web page. Save the page that it came from.",
+  encoding: "It's in a text encoding that browsers no longer read.",
   'too-short': "It's too short to be an article. Check that the link leads to the article itself.",
   language: "Earmark doesn't recognise its language.",
 };
 
 const byCode: Partial<Record<ErrorCode, string>> = {
+  UNREADABLE_PAGE: `If you can open the page, ${USE_EXTENSION}`,
   PAGE_NOT_FOUND: 'Check the address: it may be mistyped or cut short.',
-  PAGE_UNREACHABLE: 'The site may be down, or the address mistyped.',
+  PAGE_UNREACHABLE: 'The site may be down or busy, or the address mistyped.',
   PAGE_NOT_PUBLIC: `If you can open the page, ${USE_EXTENSION}`,
   TOO_MANY_REDIRECTS: `If you can open the page, ${USE_EXTENSION}`,
 };

@@ -21,6 +21,14 @@ export async function loadText(db: Database, articleId: string): Promise<typeof 
   return firstOrNotFound(await db.select().from(articleTexts).where(eq(articleTexts.articleId, articleId)));
 }
 
+export async function setPostedHtml(
+  { tx }: AccountChange,
+  articleId: string,
+  postedHtml: string | null,
+): Promise<void> {
+  await tx.update(articleTexts).set({ postedHtml }).where(eq(articleTexts.articleId, articleId));
+}
+
 export async function nextRevision({ tx, user }: AccountChange): Promise<number> {
   const rows = await tx
     .update(users)

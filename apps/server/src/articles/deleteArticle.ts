@@ -5,6 +5,13 @@ import type { AccountChange } from '../platform/accountChange';
 import { articleAddresses, articleTexts, audios } from '../platform/schema';
 import { updateArticle } from './articleRows';
 
+/** What has been spoken stays charged. */
+export async function discardAllAudio(change: AccountChange, articleId: string): Promise<void> {
+  for (const audio of await change.tx.select().from(audios).where(eq(audios.articleId, articleId))) {
+    await discardAudio(change, audio, wholeSeconds(audio));
+  }
+}
+
 /** Leaves only a blank row, which tells the account's other devices of the deletion. */
 export async function deleteArticle(change: AccountChange, articleId: string, mergedInto?: string): Promise<void> {
   const { tx, now } = change;
@@ -12,7 +19,5 @@ export async function deleteArticle(change: AccountChange, articleId: string, me
   await updateArticle(change, articleId, { ...blank, deletedAt: now, mergedInto });
   await tx.delete(articleTexts).where(eq(articleTexts.articleId, articleId));
   await tx.delete(articleAddresses).where(eq(articleAddresses.articleId, articleId));
-  for (const audio of await tx.select().from(audios).where(eq(audios.articleId, articleId))) {
-    await discardAudio(change, audio, wholeSeconds(audio));
-  }
+  await discardAllAudio(change, articleId);
 }

@@ -1,5 +1,4 @@
 const SHINGLE_LENGTH = 16;
-const SHARED_ENOUGH = 0.8;
 
 /** Runs of characters rather than words, so that scripts without spaces compare too. */
 function shinglesOf(text: string): Set<string> {
@@ -12,10 +11,28 @@ function shinglesOf(text: string): Set<string> {
   return shingles;
 }
 
-/** True for two readings of one article, even with a correction or a changed line between them. */
-export function isSubstantiallySame(first: string, second: string): boolean {
-  if (first === second) return true;
+function byLength(first: string, second: string): [shorter: string, longer: string] {
+  return first.length <= second.length ? [first, second] : [second, first];
+}
+
+/** How much of the shorter text is in the longer one, from 0 to 1. */
+export function overlapOf(first: string, second: string): number {
   const [ours, theirs] = [shinglesOf(first), shinglesOf(second)];
-  const shared = [...ours].filter((shingle) => theirs.has(shingle)).length;
-  return shared > SHARED_ENOUGH * Math.max(ours.size, theirs.size);
+  return [...ours].filter((shingle) => theirs.has(shingle)).length / Math.max(1, Math.min(ours.size, theirs.size));
+}
+
+function keepsEvery(part: RegExp, first: string, second: string): boolean {
+  const [shorter, longer] = byLength(first, second);
+  const kept = new Set(longer.match(part));
+  return (shorter.match(part) ?? []).every((found) => kept.has(found));
+}
+
+/** True for equal texts, and for a story that has gained paragraphs. */
+export function isSameOrGrown(first: string, second: string): boolean {
+  return keepsEvery(/.+/g, first, second);
+}
+
+/** Allows for corrections too. Reports made from one template share as much, but not their figures. */
+export function isRevision(first: string, second: string): boolean {
+  return keepsEvery(/\d+/g, first, second) && overlapOf(first, second) > 0.8;
 }

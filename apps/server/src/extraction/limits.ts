@@ -1,6 +1,3 @@
-export const MAX_REDIRECTS = 10;
-/** For the whole fetch, redirects and body included. */
-export const FETCH_DEADLINE_MS = 20_000;
 /** Counted from when a thread takes the page up, so waiting in line costs nothing. */
 export const READING_DEADLINE_MS = 10_000;
 export const READING_HEAP_MB = 256;

@@ -1,9 +1,9 @@
-import { MAX_PAGE_BYTES, Refusal, type Language } from '@earmark/contract';
+import { MAX_PAGE_BYTES, obstructedBy, Refusal, type Language } from '@earmark/contract';
 import { decodeBuffer } from 'encoding-sniffer';
 import { extractArticle, type ExtractedArticle } from './article/extractArticle';
 import { countWords } from './countWords';
 import { detectLanguage } from './detectLanguage';
-import type { FetchedPage } from './fetching/fetchPage';
+import type { FetchedPage } from './fetching/visit';
 import { MAX_WORDS, MIN_WORDS } from './limits';
 
 export type RawPage = FetchedPage | { url: string; html: string };
@@ -34,7 +34,7 @@ export function readPage(page: RawPage): ReadPage {
   const text = article.blocks.map((block) => block.text).join(' ');
 
   const wordCount = countWords(text, MAX_WORDS);
-  if (wordCount < MIN_WORDS) throw new Refusal('UNREADABLE_PAGE');
+  if (wordCount < MIN_WORDS) throw obstructedBy('too-short');
   if (wordCount > MAX_WORDS) throw new Refusal('ARTICLE_TOO_LONG');
 
   const language = detectLanguage(text);

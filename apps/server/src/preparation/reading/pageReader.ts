@@ -1,57 +1,57 @@
 import { Refusal } from '@earmark/contract';
-import { Piscina } from 'piscina';
-import { fetchPage } from '../../extraction/fetching/fetchPage';
+import { asRefusal, followLink, type Followed } from '../../extraction/fetching/followLink';
 import { createGuardedAgent } from '../../extraction/fetching/guardedAgent';
-import { READING_DEADLINE_MS, READING_HEAP_MB } from '../../extraction/limits';
-import { programPath } from '../../platform/programs';
-import type { NarratedPage, ReadingOutcome, ReadingTask } from './readingThread';
-import { staggered } from './staggered';
+import { Visit, type VisitOptions } from '../../extraction/fetching/visit';
+import { createReadingPool, type ReadingPoolOptions } from './readingPool';
+import type { NarratedPage } from './readingThread';
+import { oneAtATimePerAccount } from './turns';
 
-const SLOW_PAGE_MS = 250;
+const GLANCE_MS = 3000;
+
+interface Link {
+  accountId: string;
+  url: string;
+  /** Read in place of fetching the address. */
+  html?: string;
+}
+
+export type Reading = Followed<NarratedPage> & { wasPosted: boolean };
 
 export interface PageReader {
-  /** Fetches the address unless `html` is given. Rejects with a Refusal that names the cause. */
-  read(page: { url: string; html?: string; signal?: AbortSignal }): Promise<NarratedPage>;
+  read(link: Link, signal?: AbortSignal): Promise<Reading>;
+  /** Gives a site less time, for a caller who is waiting. */
+  glance(link: Link): Promise<Reading>;
   close(): Promise<void>;
 }
 
-interface PageReaderOptions {
+interface PageReaderOptions extends ReadingPoolOptions {
   /** Non-public IP ranges and ip:port pairs that may be fetched. */
   allowedAddresses: readonly string[];
-  readingDeadlineMs?: number;
 }
 
-function explainExhaustion(error: NodeJS.ErrnoException): never {
-  throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('PAGE_TOO_COMPLEX', { cause: error }) : error;
-}
-
-export function createPageReader({
-  allowedAddresses,
-  readingDeadlineMs = READING_DEADLINE_MS,
-}: PageReaderOptions): PageReader {
+export function createPageReader({ allowedAddresses, ...poolOptions }: PageReaderOptions): PageReader {
   const dispatcher = createGuardedAgent(allowedAddresses);
-  // One thread stays warm. Starting another costs as much as reading dozens of pages, so only a slow page causes it.
-  const inTurn = staggered(SLOW_PAGE_MS);
-  const threads = new Piscina<ReadingTask, ReadingOutcome>({
-    filename: programPath('readingThread'),
-    execArgv: [],
-    minThreads: 1,
-    maxThreads: 3,
-    idleTimeout: 5000,
-    resourceLimits: { maxOldGenerationSizeMb: READING_HEAP_MB, maxYoungGenerationSizeMb: 24 },
-  });
+  const pool = createReadingPool(poolOptions);
+  const inOwnTurn = oneAtATimePerAccount();
+
+  async function read(link: Link, options: VisitOptions): Promise<Reading> {
+    const visit = new Visit(dispatcher, options);
+    const { outcome: page, route } = await followLink(link, visit, {
+      readPosted: (input) => pool.run(link.accountId, 'readPosted', input),
+      surveyPage: (input) => pool.run(link.accountId, 'surveyPage', input),
+      appendPage: (input) => pool.run(link.accountId, 'appendPage', input),
+    }).finally(() => visit.end());
+    // Aborting a step itself would cost the warm thread.
+    options.signal?.throwIfAborted();
+    const outcome = page instanceof Refusal ? page : await pool.run(link.accountId, 'narrate', page).catch(asRefusal);
+    return { outcome, route, wasPosted: link.html !== undefined };
+  }
 
   return {
-    async read({ url, html, signal }) {
-      const page = html === undefined ? await fetchPage(url, { dispatcher, signal }) : { url, html };
-      const outcome = await inTurn(() => threads.run({ page, deadlineMs: readingDeadlineMs })).catch(explainExhaustion);
-      // Aborting the task itself would cost the warm thread.
-      signal?.throwIfAborted();
-      if ('refused' in outcome) throw new Refusal(outcome.refused, { obstacle: outcome.obstacle });
-      return outcome;
-    },
+    read: (link, signal) => read(link, { signal }),
+    glance: (link) => inOwnTurn(link.accountId, () => read(link, { deadlineMs: GLANCE_MS })),
     async close() {
-      await Promise.all([dispatcher.destroy(), threads.destroy()]);
+      await Promise.all([dispatcher.destroy(), pool.close()]);
     },
   };
 }

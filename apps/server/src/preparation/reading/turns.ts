@@ -12,3 +12,13 @@ export function staggered(patienceMs: number): <Result>(task: () => Promise<Resu
       );
     });
 }
+
+/** Makes a runner under which a task waits for the earlier tasks of its own account, and for no others. */
+export function oneAtATimePerAccount(): <Result>(accountId: string, task: () => Promise<Result>) => Promise<Result> {
+  const lastOf = new Map<string, Promise<unknown>>();
+  return (accountId, task) => {
+    const result = (lastOf.get(accountId) ?? Promise.resolve()).then(task, task);
+    lastOf.set(accountId, result);
+    return result.finally(() => lastOf.get(accountId) === result && lastOf.delete(accountId));
+  };
+}

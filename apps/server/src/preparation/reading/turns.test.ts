@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { staggered } from './staggered';
+import { oneAtATimePerAccount, staggered } from './turns';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -22,6 +22,18 @@ describe('taking turns', () => {
     await vi.advanceTimersByTimeAsync(99);
     expect(quick).not.toHaveBeenCalled();
     await vi.advanceTimersByTimeAsync(1);
+    expect(await result).toBe('read');
+  });
+
+  it("holds an account's task behind its own earlier one, and behind no other account's", async () => {
+    const inOwnTurn = oneAtATimePerAccount();
+    const second = vi.fn(async () => 'read');
+    inOwnTurn('ann', () => new Promise((_, reject) => setTimeout(reject, 100))).catch(() => {});
+    const result = inOwnTurn('ann', second);
+
+    expect(await inOwnTurn('ben', async () => 'read')).toBe('read');
+    expect(second).not.toHaveBeenCalled();
+    await vi.advanceTimersByTimeAsync(100);
     expect(await result).toBe('read');
   });
 });
