@@ -1,4 +1,5 @@
 import { Refusal, refusalSchema } from '@earmark/contract';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -61,6 +62,7 @@ export async function buildApi(platform: Platform): Promise<Api> {
     exposedHeaders: ['retry-after', 'content-range'],
     maxAge: 7200,
   });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await api.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,

@@ -5,8 +5,7 @@ import { unlessGone } from './platform/accountChange';
 import type { Platform } from './platform/platform';
 import type { PageReader } from './preparation/reading/pageReader';
 import { giveUpArticle, readArticle } from './preparation/reading/readArticleJob';
-import { failAudio } from './preparation/speaking/orderAudio';
-import { speakAudio } from './preparation/speaking/speakAudioJob';
+import { takeSpeechJobs } from './preparation/speaking/speechJobs';
 import type { SpeechService } from './speech/speechService';
 import { publishVoices } from './voices/offeredVoices';
 import { speakPreview } from './voices/previews';
@@ -22,8 +21,7 @@ export async function startWorker(platform: Platform, reader: PageReader, speech
 
   await jobs.work('read-article', (job, signal) => readArticle(platform, reader, job, signal).catch(unlessGone));
   await jobs.work('give-up-article', (job) => giveUpArticle(platform, job).catch(unlessGone));
-  await jobs.work('speak-audio', (job, signal) => speakAudio(platform, speech, job, signal).catch(unlessGone));
-  await jobs.work('give-up-audio', (job) => failAudio(platform, job, 'INTERRUPTED').catch(unlessGone));
+  await takeSpeechJobs(platform, speech);
   await jobs.work('speak-preview', ({ voiceId }, signal) => speakPreview(platform, speech, voiceId, signal));
   await jobs.work('remove-files', ({ folder }) => files.removeFolder(folder));
   await jobs.work('erase-account', ({ userId }) => eraseAccount(platform, userId));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { audioSchema } from './audio';
+import { audioSchema, textPlaceSchema } from './audio';
 import { errorCodeSchema, obstacleSchema } from './errors';
 
 export const articleStateSchema = z.enum(['queued', 'extracting', 'synthesizing', 'ready', 'failed']);
@@ -51,7 +51,9 @@ export type TextBlock = z.infer<typeof textBlockSchema>;
 export const articleWithTextSchema = articleSchema.extend({
   text: z.string(),
   blocks: z.array(textBlockSchema),
-  spokenVoiceIds: z.array(z.string()).describe('Voices whose audio exists, so choosing them costs nothing'),
+  sentences: z.array(textPlaceSchema).describe("Every sentence, the title's first, whether it is spoken yet or not"),
+  audios: z.array(audioSchema).describe('In every voice that it has been ordered in'),
+  spokenVoiceIds: z.array(z.string()).describe('Voices whose audio is paid for, so choosing them costs nothing'),
 });
 export type ArticleWithText = z.infer<typeof articleWithTextSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clampSpeed } from './speed';
 import { voiceChoiceSchema } from './voice';
 
 export const audioSchema = z.object({
@@ -12,7 +13,6 @@ export const audioSchema = z.object({
   fileUrl: z.string().nullable().describe('A signed MP3 address; null until complete'),
   expectedSec: z.int().describe('The likely whole length; equal to durationSec once complete'),
   pace: z.number().nullable().describe('Seconds of audio made per second; null until measured and once complete'),
-  take: z.int().describe('Goes up when speaking starts again after a crash, which changes the timings'),
 });
 export type Audio = z.infer<typeof audioSchema>;
 
@@ -37,7 +37,9 @@ export const audioQuerySchema = z.object({
   beyondSec: z.coerce
     .number()
     .optional()
-    .describe(`Holds the answer up to ${MAX_WAIT_SEC} s, until the audio is complete or playable beyond this second`),
+    .describe(
+      `Holds the answer up to ${MAX_WAIT_SEC} s, until the audio is complete, or playable and longer than this`,
+    ),
 });
 
 const sentenceIndex = z.int().min(0).max(1e6);
@@ -51,7 +53,7 @@ export type AudioOrder = z.infer<typeof audioOrderSchema>;
 /** A listener who has not reported for this long no longer comes first. */
 export const REPORT_LAPSE_SEC = 30;
 
-export const listenerReportSchema = z.object({ sentence: sentenceIndex, speed: z.number() });
+export const listenerReportSchema = z.object({ sentence: sentenceIndex, speed: z.number().overwrite(clampSpeed) });
 export type ListenerReport = z.infer<typeof listenerReportSchema>;
 
 export const soundSourceSchema = z.object({

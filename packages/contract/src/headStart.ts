@@ -1,4 +1,4 @@
-/** The length of one piece of a growing stream. */
+/** The greatest length of one piece of a growing stream. */
 export const SEGMENT_SEC = 2;
 
 // A measured pace wavers, so plan for a little less of it.
@@ -9,9 +9,9 @@ export function reloadIntervalSec(pace: number): number {
   return Math.min(10, Math.max(SEGMENT_SEC, Math.ceil(20 / pace)));
 }
 
-/** The audio a player uses up between two reloads of a growing playlist, plus one segment. */
+/** The audio a player uses up between two reloads, plus one segment. AVPlayer wants three reloads' worth. */
 export function minimumLeadSec(reloadSec: number, speed: number): number {
-  return reloadSec * speed + SEGMENT_SEC;
+  return Math.max(reloadSec * speed + SEGMENT_SEC, reloadSec * 3);
 }
 
 interface Race {

@@ -1,6 +1,7 @@
 import { errorMessages, estimateMinutes, type Article, type ArticleWithText, type TextBlock } from '@earmark/contract';
 import { and, eq } from 'drizzle-orm';
-import { toAudio } from '../audio/audioView';
+import { isComplete, toAudio } from '../audio/audioView';
+import { sentencePlaces } from '../narration/narratedSentences';
 import { firstOrNotFound } from '../platform/database/database';
 import type { Platform } from '../platform/platform';
 import { articles, audios, type ArticleRow, type AudioRow } from '../platform/schema';
@@ -46,13 +47,15 @@ export async function loadArticleWithText(
   );
   if (row.mergedInto) return loadArticleWithText(platform, userId, row.mergedInto);
 
-  const { blocks } = await loadText(db, articleId);
+  const { blocks, ssml } = await loadText(db, articleId);
   const spoken = await db.select().from(audios).where(eq(audios.articleId, articleId));
   const current = spoken.find(({ id }) => id === row.audioId);
   return {
     ...toArticle(platform, row, current),
     text: textOf(blocks),
     blocks,
-    spokenVoiceIds: spoken.map(({ voiceId }) => voiceId),
+    sentences: sentencePlaces(ssml),
+    audios: spoken.map((audio) => toAudio(platform, audio)),
+    spokenVoiceIds: spoken.filter((audio) => audio === current || isComplete(audio)).map(({ voiceId }) => voiceId),
   };
 }

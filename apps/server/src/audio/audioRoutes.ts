@@ -2,8 +2,9 @@ import { audioQuerySchema, MAX_WAIT_SEC, timedAudioSchema } from '@earmark/contr
 import { idParams as params, type Api } from '../http/api';
 import type { Platform } from '../platform/platform';
 import { pollUntil } from '../platform/pollUntil';
-import { findAudio, loadSentences } from './audioRows';
+import { findAudio } from './audioRows';
 import { isComplete, toAudio, wholeSeconds } from './audioView';
+import { loadTimings } from './spokenSentences';
 
 export function audioRoutes(api: Api, platform: Platform): void {
   api.get(
@@ -22,7 +23,7 @@ export function audioRoutes(api: Api, platform: Platform): void {
         (row) => beyondSec === undefined || isComplete(row) || (row.playable && wholeSeconds(row) > beyondSec),
         MAX_WAIT_SEC,
       );
-      return { ...toAudio(platform, audio), sentences: await loadSentences(platform.db, audio, sentencesFrom) };
+      return { ...toAudio(platform, audio), sentences: (await loadTimings(platform.db, audio)).slice(sentencesFrom) };
     },
   );
 }

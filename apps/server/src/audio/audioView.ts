@@ -4,7 +4,7 @@ import type { Platform } from '../platform/platform';
 import type { AudioRow } from '../platform/schema';
 
 export const fileRoute = (audioId: string): string => `/audio/${audioId}/file`;
-export const streamRoute = (audioId: string, take: number | string): string => `/audio/${audioId}/stream/${take}`;
+export const streamRoute = (audioId: string, first: number | string): string => `/audio/${audioId}/from/${first}`;
 
 export function isComplete(audio: Pick<AudioRow, 'storagePath'>): boolean {
   return audio.storagePath !== null;
@@ -15,14 +15,14 @@ export function wholeSeconds(audio: Pick<AudioRow, 'storagePath' | 'durationSec'
   return isComplete(audio) ? Math.round(audio.durationSec) : Math.floor(audio.durationSec);
 }
 
-// The signature is a folder, so that the playlist's relative segment names inherit it.
-function streamAddress(platform: Platform, { id, take }: AudioRow): string {
-  const route = streamRoute(id, take);
+/** A stream that begins at a sentence. The signature is a folder, so that its segments' relative names inherit it. */
+export function streamAddress(platform: Platform, audioId: string, first: number): string {
+  const route = streamRoute(audioId, first);
   return `${platform.settings.PUBLIC_URL}${route}/${signPath(platform, route)}/index.m3u8`;
 }
 
 export function toAudio(platform: Platform, row: AudioRow): Audio {
-  const { id, articleId, voiceId, bytes, take } = row;
+  const { id, articleId, voiceId, bytes } = row;
   const complete = isComplete(row);
   return {
     id,
@@ -31,11 +31,9 @@ export function toAudio(platform: Platform, row: AudioRow): Audio {
     complete,
     durationSec: wholeSeconds(row),
     bytes,
-    streamUrl: row.playable ? streamAddress(platform, row) : null,
+    streamUrl: row.playable ? streamAddress(platform, id, 0) : null,
     fileUrl: complete ? signedAddress(platform, fileRoute(id)) : null,
-    expectedSec: complete ? wholeSeconds(row) : Math.ceil(row.expectedSec),
+    expectedSec: complete ? wholeSeconds(row) : Math.ceil(Math.max(row.expectedSec, row.durationSec)),
     pace: complete ? null : row.pace,
-    // The first take is not a fresh start, so it looks the same before and after a worker begins it.
-    take: Math.max(1, take),
   };
 }

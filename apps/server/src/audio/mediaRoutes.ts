@@ -8,11 +8,12 @@ import type { Platform } from '../platform/platform';
 import type { AudioRow } from '../platform/schema';
 import { findAudio } from './audioRows';
 import { fileRoute, streamRoute } from './audioView';
+import { loadLengths } from './spokenSentences';
 import { writePlaylist } from './stream/hls';
 import { readSegment } from './stream/readSegment';
 
 const counter = z.coerce.number().int().min(0).max(1e6);
-const streamParams = idParams.extend({ take: counter, signature: z.string() });
+const streamParams = idParams.extend({ first: counter, signature: z.string() });
 
 /** What players fetch. */
 export function mediaRoutes(api: Api, platform: Platform): void {
@@ -43,28 +44,38 @@ export function mediaRoutes(api: Api, platform: Platform): void {
     },
   );
 
-  function findStream({ id, take, signature }: z.infer<typeof streamParams>): Promise<AudioRow> {
-    checkSignature(platform, streamRoute(id, take), signature);
-    return findAudio(db, { id, take });
+  function findStream({ id, first, signature }: z.infer<typeof streamParams>): Promise<AudioRow> {
+    checkSignature(platform, streamRoute(id, first), signature);
+    return findAudio(db, { id });
   }
-  const stream = `${streamRoute(':id', ':take')}/:signature`;
+  const stream = `${streamRoute(':id', ':first')}/:signature`;
 
   api.get(
     `${stream}/index.m3u8`,
-    { config, schema: { summary: 'The growing HLS playlist, by its streamUrl', params: streamParams } },
+    {
+      config,
+      schema: {
+        summary: 'A growing HLS playlist that begins at a sentence, by its signed address',
+        params: streamParams,
+      },
+    },
     async ({ params }, reply) => {
-      const playlist = writePlaylist(await findStream(params));
+      const audio = await findStream(params);
+      const playlist = writePlaylist(params.first, await loadLengths(db, audio, params.first), audio.reloadSec);
       return reply.type('application/vnd.apple.mpegurl').header('cache-control', 'no-store').send(playlist);
     },
   );
 
   api.get(
-    `${stream}/:segment.mp3`,
+    `${stream}/:sentence/:segment.mp3`,
     {
       config,
       logLevel: 'warn',
-      schema: { summary: 'One segment of the stream', params: streamParams.extend({ segment: counter }) },
+      schema: {
+        summary: 'One segment of the stream',
+        params: streamParams.extend({ sentence: counter, segment: counter }),
+      },
     },
-    async ({ params }, reply) => sendMp3(reply, await readSegment(platform, await findStream(params), params.segment)),
+    async ({ params }, reply) => sendMp3(reply, await readSegment(platform, await findStream(params), params)),
   );
 }

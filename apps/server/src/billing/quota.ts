@@ -21,17 +21,19 @@ async function addUsage({ tx, user }: AccountChange, periodStart: Date, seconds:
     .values({ userId: user.id, periodStart, secondsSynthesized: seconds })
     .onConflictDoUpdate({
       target: [usage.userId, usage.periodStart],
-      set: { secondsSynthesized: sql`${usage.secondsSynthesized} + ${seconds}` },
+      set: { secondsSynthesized: sql`greatest(0, ${usage.secondsSynthesized} + ${seconds})` },
     });
 }
 
-export async function reserveQuota(change: AccountChange, estimateSec: number): Promise<Charge> {
+/** Reserves what an audio's estimate comes to beyond the seconds that were paid for it earlier. */
+export async function reserveQuota(change: AccountChange, estimateSec: number, paidSec = 0): Promise<Charge> {
   const { tx, user, now } = change;
   const { limits, periodStart } = await loadPlan(tx, user.id, now);
   const capSec = (limits.monthlyMinutes ?? Infinity) * 60;
-  if ((await secondsUsed(tx, user.id, periodStart)) + estimateSec > capSec) throw new Refusal('QUOTA_EXCEEDED');
-  await addUsage(change, periodStart, estimateSec);
-  return { chargedSec: estimateSec, chargedPeriod: periodStart };
+  const reservedSec = Math.max(1, estimateSec - paidSec);
+  if ((await secondsUsed(tx, user.id, periodStart)) + reservedSec > capSec) throw new Refusal('QUOTA_EXCEEDED');
+  await addUsage(change, periodStart, reservedSec);
+  return { chargedSec: paidSec + reservedSec, chargedPeriod: periodStart };
 }
 
 /** Replaces a reservation with what is really owed, in the period in which it was made. */

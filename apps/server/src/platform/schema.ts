@@ -51,6 +51,10 @@ export const users = pgTable(
       .default({}),
     /** Counts the changes to this account's articles. */
     revision: integer('revision').notNull().default(0),
+    /** When its last turn in the speech backlog began, in seconds since 1970. */
+    servedAtSec: doublePrecision('served_at_sec').notNull().default(0),
+    /** When its listening will have used up what was spoken for it ahead of others. */
+    priorityUntilSec: doublePrecision('priority_until_sec').notNull().default(0),
     createdAt: timestamp('created_at', zoned).notNull().defaultNow(),
     deletedAt: timestamp('deleted_at', zoned),
   },
@@ -179,44 +183,71 @@ export const audios = pgTable(
     ...owner,
     ...ofArticle,
     voiceId: text('voice_id').notNull(),
-    /** Counts the attempts at speaking; only the latest may write. */
-    take: integer('take').notNull().default(0),
+    /** The audio that the article returns to if this one fails. */
+    replacesId: uuid('replaces_id'),
+    sentenceCount: integer('sentence_count').notNull().default(0),
+    spokenCount: integer('spoken_count').notNull().default(0),
+    /** Speaking goes on from here: where it was ordered, or where its listener last reported. */
+    fromSentence: integer('from_sentence').notNull().default(0),
+    reportedSpeed: doublePrecision('reported_speed'),
+    reportedAt: timestamp('reported_at', zoned),
+    /** When the backlog may next speak of it. Null before its opening, and once it is left or complete. */
+    backlogFrom: timestamp('backlog_from', zoned),
+    /** Faults since a sentence was last kept. */
+    setbacks: integer('setbacks').notNull().default(0),
+    /** Whether a stream can start at the top. */
     playable: boolean('playable').notNull().default(false),
     /** The finished file; null while it is being spoken. */
     storagePath: text('storage_path'),
     durationSec: doublePrecision('duration_sec').notNull().default(0),
     expectedSec: doublePrecision('expected_sec').notNull(),
     bytes: integer('bytes').notNull().default(0),
-    segmentCount: integer('segment_count').notNull().default(0),
-    segmentSec: doublePrecision('segment_sec').notNull().default(0),
     reloadSec: integer('reload_sec').notNull().default(0),
     pace: doublePrecision('pace'),
     chargedSec: integer('charged_sec').notNull(),
     chargedPeriod: timestamp('charged_period', zoned).notNull(),
     createdAt: timestamp('created_at', zoned).notNull(),
   },
-  (table) => [unique().on(table.articleId, table.voiceId), index().on(table.userId)],
+  (table) => [unique().on(table.articleId, table.voiceId), index().on(table.userId), index().on(table.backlogFrom)],
 );
 
-/** A run of stream segments that was stored as one file, with the sentences spoken in it. */
-export const audioParts = pgTable(
-  'audio_parts',
+const ofSentence = {
+  audioId: uuid('audio_id')
+    .notNull()
+    .references(() => audios.id, cascade),
+  sentence: integer('sentence').notNull(),
+};
+
+/** The clip of each sentence that is spoken, with its pause. The finished file is these end to end. */
+export const spokenSentences = pgTable(
+  'spoken_sentences',
   {
-    audioId: uuid('audio_id')
-      .notNull()
-      .references(() => audios.id, cascade),
-    take: integer('take').notNull(),
-    firstSegment: integer('first_segment').notNull(),
-    firstByte: integer('first_byte').notNull(),
-    segmentBytes: integer('segment_bytes').array().notNull(),
-    firstSentence: integer('first_sentence').notNull(),
-    sentences: jsonb('sentences').$type<TimedSentence[]>().notNull(),
+    ...ofSentence,
+    /** Names the clip's own file, which lasts until the audio is complete. */
+    runId: uuid('run_id'),
+    bytes: integer('bytes').notNull(),
+    lengthSec: doublePrecision('length_sec').notNull(),
+    speechFromSec: doublePrecision('speech_from_sec').notNull(),
+    speechToSec: doublePrecision('speech_to_sec').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.audioId, table.take, table.firstSegment] })],
+  (table) => [primaryKey({ columns: [table.audioId, table.sentence] })],
+);
+
+/** The sentences that are being spoken now. Only the run that has the claim can store one. */
+export const sentenceClaims = pgTable(
+  'sentence_claims',
+  {
+    ...ofSentence,
+    runId: uuid('run_id').notNull(),
+    jobId: uuid('job_id').notNull(),
+    /** When it is needed, in seconds since 1970. */
+    dueSec: doublePrecision('due_sec').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.audioId, table.sentence] })],
 );
 
 export type UserRow = typeof users.$inferSelect;
 export type SubscriptionRow = typeof subscriptions.$inferSelect;
 export type ArticleRow = typeof articles.$inferSelect;
 export type AudioRow = typeof audios.$inferSelect;
-export type AudioPartRow = typeof audioParts.$inferSelect;
+export type SentenceRow = typeof spokenSentences.$inferSelect;

@@ -1,12 +1,22 @@
-import { articleSchema, audioSchema, MAX_PAGE_BYTES, saveRequestSchema, voiceChoiceSchema } from '@earmark/contract';
+import {
+  articleSchema,
+  audioOrderSchema,
+  audioSchema,
+  listenerReportSchema,
+  MAX_PAGE_BYTES,
+  saveRequestSchema,
+  soundSourceSchema,
+} from '@earmark/contract';
 import { ownArticle } from '../articles/articleRows';
 import { withAudio } from '../articles/articleView';
 import { toAudio } from '../audio/audioView';
+import { findSoundSource } from '../audio/soundSource';
 import { idParams as params, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';
 import { retryIfFailed, saveArticle } from './saveArticle';
-import { changeVoice } from './speaking/orderAudio';
+import { changeVoice } from './speaking/changeVoice';
+import { noteListener } from './speaking/noteListener';
 
 export function preparationRoutes(api: Api, platform: Platform): void {
   const response = { 200: articleSchema };
@@ -45,11 +55,27 @@ export function preparationRoutes(api: Api, platform: Platform): void {
       schema: {
         summary: 'Speak an article in a voice; free if that audio exists',
         params,
-        body: voiceChoiceSchema,
+        body: audioOrderSchema,
         response: { 200: audioSchema },
       },
     },
     async ({ user, params: { id }, body }) =>
-      toAudio(platform, await changeAccount(platform, user.id, (change) => changeVoice(change, id, body.voiceId))),
+      toAudio(platform, await changeAccount(platform, user.id, (change) => changeVoice(change, id, body))),
+  );
+
+  api.put(
+    '/audio/:id/listener',
+    {
+      schema: {
+        summary: "Speak from the listener's sentence first, and say where it can be heard",
+        params,
+        body: listenerReportSchema,
+        response: { 200: soundSourceSchema },
+      },
+    },
+    async ({ user, params: { id }, body }) => {
+      await changeAccount(platform, user.id, (change) => noteListener(change, id, body));
+      return findSoundSource(platform, id, body);
+    },
   );
 }

@@ -1,23 +1,15 @@
-import type { TimedSentence, VoiceDetails } from '@earmark/contract';
-import type { Utterance } from '../narration/utterance';
+import type { VoiceDetails } from '@earmark/contract';
+import type { Sentence } from '../narration/narratedSentences';
+import type { Ticket } from './pool/speechPool';
+import type { Clip } from './sound/clip';
 
-export interface RecordingOrder {
-  voiceId: string;
-  utterances: Utterance[];
-  /** Cores are shared fairly between accounts. */
-  accountId: string;
-  /** This much of the beginning goes ahead of the remainder of all other recordings. */
-  openingSec: (pace: number) => number;
-  signal: AbortSignal;
-}
-
-/** The next stretch of one continuous constant-rate MP3 encode. It need not end on a frame. */
-export interface RecordedStretch {
-  mp3: Uint8Array;
-  /** The sentences that ended in it, timed from the start of the decoded file. */
-  sentences: TimedSentence[];
-  /** Seconds of audio that this recording can expect per second, from the engine's measured speed. */
-  pace: number;
+/** A voice that is ready to speak. */
+export interface Recorder {
+  cores: number;
+  /** Seconds of audio that one core makes in a second, as last measured. */
+  corePace: number;
+  /** Throws the reason of the ticket's signal, or a Refusal. A hurried sentence is shared between cores. */
+  record(sentence: Sentence, ticket: Ticket, manner?: { hurried: boolean }): Promise<Clip>;
 }
 
 export interface SpeechService {
@@ -25,8 +17,8 @@ export interface SpeechService {
   voices(): VoiceDetails[];
   /** Calls back when a voice is withdrawn or becomes obtainable. */
   onVoicesChanged(listener: () => void): void;
-  /** Throws the signal's reason, or a Refusal: VOICE_UNAVAILABLE (the voice is then withdrawn) or SPEECH_FAILED. */
-  record(order: RecordingOrder): AsyncIterable<RecordedStretch>;
+  /** Fetches and checks the voice on its first use. A Refusal is final, and any other error a passing fault. */
+  openRecorder(voiceId: string): Promise<Recorder>;
   /** A sentence or two in the voice's language, as a whole MP3. */
   preview(voiceId: string): Promise<Uint8Array>;
   close(): Promise<void>;

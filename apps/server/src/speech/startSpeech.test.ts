@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { pino } from 'pino';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { hear, orderOf, paragraph } from '../../test/support/recordings';
+import { hear, narrate, paragraph, playClips } from '../../test/support/recordings';
+import { recordSentences } from '../../test/support/recordText';
 import { decodeMp3, findPauses, loudnessDb } from '../../test/support/sound';
 import { startSpeech } from './startSpeech';
 
@@ -27,8 +29,8 @@ describe('the speech service', () => {
       paragraph(`${cutInTheOpening} ${SENTENCE}`),
       paragraph(SENTENCE),
     ];
-    const { sentences, sound } = await hear(speech.record(orderOf(VOICE, blocks)));
-    expect(sentences.map(({ block }) => block)).toEqual([0, 1, 1, 2]);
+    const { sentences, sound } = await hear(speech, VOICE, blocks, { hurried: true });
+    expect(sentences).toHaveLength(4);
     expect(findPauses(sound, 0.27).slice(0, 3)).toMatchObject(
       [0.6, 0.28, 0.4].map((seconds, index) => ({
         seconds: expect.closeTo(seconds, 1),
@@ -38,26 +40,26 @@ describe('the speech service', () => {
   });
 
   it('keeps the place of a sentence that has nothing to pronounce', async () => {
-    const order = orderOf(VOICE, [paragraph('One.'), paragraph('Two.')]);
-    order.utterances[0]?.runs.splice(0, 1, { text: ' ', emphasised: false });
-    const { sentences } = await hear(speech.record(order));
+    const narrated = narrate([paragraph('One.'), paragraph('Two.')]);
+    narrated[0][0].runs.splice(0, 1, { text: ' ', emphasised: false });
+    const { sentences } = await playClips(await recordSentences(speech, VOICE, narrated));
     expect(sentences.map(({ startSec, endSec }) => endSec > startSec)).toEqual([false, true]);
   });
 
-  it("finishes a short article while another account's long read goes on, and stops that one on abort", async () => {
+  it('speaks what is due now before a long read that is due later, and stops that one on abort', async () => {
     const aborter = new AbortController();
-    const long = hear(speech.record(orderOf(VOICE, longRead, { signal: aborter.signal })));
-    const short = await hear(speech.record(orderOf(VOICE, longRead.slice(0, 10), { accountId: 'bob' })));
-    expect(short.sentences).toHaveLength(10);
+    setMaxListeners(Infinity, aborter.signal);
+    const recorder = await speech.openRecorder(VOICE);
+    const later = { dueSec: Date.now(), signal: aborter.signal };
+    const long = Promise.all(narrate(longRead).map((sentence) => recorder.record(sentence, later)));
+    expect((await hear(speech, VOICE, longRead.slice(0, 10))).sentences).toHaveLength(10);
     aborter.abort(new Error('Deleted'));
     await expect(long).rejects.toThrow('Deleted');
   });
 
   it('keeps a hundred recordings at once apart', async () => {
     const texts = Array.from({ length: 100 }, (_, index) => (index % 2 ? 'No.' : 'Not on your life, she said.'));
-    const heard = await Promise.all(
-      texts.map((text, index) => hear(speech.record(orderOf(VOICE, [paragraph(text)], { accountId: `${index % 7}` })))),
-    );
+    const heard = await Promise.all(texts.map((text) => hear(speech, VOICE, [paragraph(text)])));
     expect(heard.map(({ sound }) => sound.seconds > 1.5)).toEqual(texts.map((text) => text.length > 3));
   });
 
@@ -68,7 +70,7 @@ describe('the speech service', () => {
   });
 
   it('refuses a voice that it does not have', async () => {
-    await expect(hear(speech.record(orderOf('nobody', [paragraph(SENTENCE)])))).rejects.toMatchObject({
+    await expect(speech.openRecorder('nobody')).rejects.toMatchObject({
       code: 'VOICE_UNAVAILABLE',
     });
   });

@@ -30,13 +30,17 @@ export async function defaultVoiceId({ tx, user, now }: AccountChange, language:
   return voice.id;
 }
 
-/** Makes the voice its language's default, and its gender the default of languages with no choice. */
-export async function chooseVoice({ tx, user, now }: AccountChange, voiceId: string): Promise<UserRow> {
+export async function unlockedVoice({ tx, user, now }: AccountChange, voiceId: string): Promise<VoiceDetails> {
   const voice = await offeredVoice(tx, voiceId);
   const { limits } = await loadPlan(tx, user.id, now);
   if (isLocked(voice, limits)) throw new Refusal('VOICE_LOCKED');
+  return voice;
+}
 
-  const { id, gender, language } = voice;
+/** Makes the voice its language's default, and its gender the default of languages with no choice. */
+export async function chooseVoice(change: AccountChange, voiceId: string): Promise<UserRow> {
+  const { tx, user } = change;
+  const { id, gender, language } = await unlockedVoice(change, voiceId);
   const choice = { voiceGender: gender, voiceChoices: { ...user.voiceChoices, [language]: { id, gender } } };
   return firstOrNotFound(await tx.update(users).set(choice).where(eq(users.id, user.id)).returning());
 }

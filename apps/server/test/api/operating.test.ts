@@ -1,5 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it, vi } from 'vitest';
+import { and, eq, gt } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { audios } from '../../src/platform/schema';
+import { MOST_SETBACKS } from '../../src/preparation/speaking/setbacks';
 import { connect } from '../../../../test/support/listener';
 import { fetchBytes, secondsUsed, startTestServer } from '../support/testServer';
 
@@ -49,28 +52,48 @@ describe('rate limits', () => {
 });
 
 describe('when storage fails', () => {
-  it.each(['parts', 'whole'])(
-    'on writing the %s, the article fails with its cause at no cost, and Retry works',
-    async (broken) => {
-      const { files } = server.platform;
-      const { write } = files;
-      const failing = vi.spyOn(files, 'write').mockImplementation(async (path, content) => {
-        await write(path, content);
-        if (path.includes(broken)) throw new Error('No space left on device');
-      });
-      const listener = await server.listener();
-      const failed = await listener.save(server.site.publish().url);
-      failing.mockRestore();
+  function breakWriting(broken) {
+    const { files } = server.platform;
+    const { write } = files;
+    const failing = vi.spyOn(files, 'write').mockImplementation(async (path, content) => {
+      await write(path, content);
+      if (path.includes(broken)) throw new Error('Storage is down');
+    });
+    onTestFinished(() => failing.mockRestore());
+    return failing;
+  }
 
-      expect(failed).toMatchObject({ state: 'failed', errorCode: 'STORAGE_FAILED', audio: null });
-      expect(await secondsUsed(listener)).toBe(0);
+  it.each(['sentences/3-', 'whole'])('for a while on %s, the article waits and loses nothing', async (broken) => {
+    const failing = breakWriting(broken);
+    const listener = await server.listener();
+    const { id } = await listener.api.post('/articles', { url: server.site.publish().url });
+    const writesOf = (name) => failing.mock.calls.filter(([path]) => path.includes(name)).length;
+    await expect.poll(() => writesOf(broken)).toBeGreaterThan(1);
+    expect(writesOf('sentences/0-')).toBe(1);
+    failing.mockRestore();
 
-      await listener.api.post(`/articles/${failed.id}/retry`);
-      const { audio } = await listener.settled(failed.id);
-      expect(await secondsUsed(listener)).toBe(audio.durationSec);
-      await expect.poll(() => server.filesOf(listener)).toEqual([`${audio.id}/1/whole.mp3`]);
-    },
-  );
+    const { audio } = await listener.settled(id);
+    expect(await secondsUsed(listener)).toBe(audio.durationSec);
+    await expect.poll(() => server.filesOf(listener)).toEqual([`${audio.id}/whole.mp3`]);
+  });
+
+  it.each(['sentences', 'whole'])('for a day on %s, the article fails at no cost, and Retry works', async (broken) => {
+    const failing = breakWriting(broken);
+    const listener = await server.listener();
+    const { id } = await listener.api.post('/articles', { url: server.site.publish().url });
+    const hasMetIt = and(eq(audios.articleId, id), gt(audios.setbacks, 0));
+    const passADay = () =>
+      server.platform.db.update(audios).set({ setbacks: MOST_SETBACKS }).where(hasMetIt).returning();
+    await expect.poll(passADay).toHaveLength(1);
+
+    expect(await listener.settled(id)).toMatchObject({ state: 'failed', errorCode: 'STORAGE_FAILED', audio: null });
+    expect(await secondsUsed(listener)).toBe(0);
+
+    failing.mockRestore();
+    await listener.api.post(`/articles/${id}/retry`);
+    const { audio } = await listener.settled(id);
+    await expect.poll(() => server.filesOf(listener)).toEqual([`${audio.id}/whole.mp3`]);
+  });
 
   it('because the article was deleted as its file was written, nothing is left behind', async () => {
     const { files } = server.platform;
@@ -94,22 +117,20 @@ describe('when storage fails', () => {
     const { id } = await listener.save(server.site.publish().url);
     const failing = vi.spyOn(server.platform.files, 'removeFolder').mockRejectedValue(new Error('Storage is down'));
     await listener.api.delete(`/articles/${id}`);
-    await expect.poll(() => failing.mock.calls.flat()).toContainEqual(expect.not.stringContaining('parts'));
+    await expect.poll(() => failing.mock.calls.flat()).toContainEqual(expect.not.stringContaining('sentences'));
     failing.mockRestore();
 
     await expect.poll(() => server.filesOf(listener)).toEqual([]);
   });
 });
 
-it.each([
-  ['reading', 'speak-audio'],
-  ['speaking', 'remove-files'],
-])('gives up with a cause, at no cost, when %s breaks on every try', async (_, brokenJob) => {
+it('gives up with a cause, at no cost, when reading breaks on every try', async () => {
   const { jobs } = server.platform;
   const { send } = jobs;
   const breaking = vi.spyOn(jobs, 'send').mockImplementation((db, name, data, options) => {
-    const isLastStep = name === brokenJob && (name === 'speak-audio' || data.folder.endsWith('parts'));
-    return isLastStep ? Promise.reject(new Error('The database went away')) : send(db, name, data, options);
+    return name === 'speak-opening'
+      ? Promise.reject(new Error('The database went away'))
+      : send(db, name, data, options);
   });
   const listener = await server.listener();
   const article = await listener.save(server.site.publish().url);

@@ -6,7 +6,12 @@ import { extract } from 'tar';
 import { describe, expect, it } from 'vitest';
 import { temporaryFolder } from '../../../../test/support/serverProcess';
 import release from '../fixtures/format-1.json';
+import { streamedMp3 } from '../support/streams';
 import { fetchBytes, startTestServer } from '../support/testServer';
+
+/** The one field that has left the API since. */
+const withoutTake = (answer) =>
+  JSON.parse(JSON.stringify(answer), (key, value) => (key === 'take' ? undefined : value));
 
 // The fixture is a whole data folder as 1.0.0 wrote it, beside what the API then answered. Never regenerate it:
 // it must keep opening through every later migration, and every upgrade of PGlite and pg-boss.
@@ -19,16 +24,17 @@ describe('a data folder of format 1', async () => {
 
   it.each(Object.entries(release.answers))('answers %s as it did', async (path, answer) => {
     server.advanceClock(Date.parse(release.madeAt) - Date.now());
-    expect(await listener.api.get(path)).toMatchObject(answer);
+    expect(await listener.api.get(path)).toMatchObject(withoutTake(answer));
   });
 
-  it('serves the same audio', async () => {
-    const { fileUrl } = await listener.api.get(`/audio/${release.audio.id}`);
+  it('serves the same audio, as a file and as a stream', async () => {
+    const { fileUrl, streamUrl } = await listener.api.get(`/audio/${release.audio.id}`);
     expect(
       createHash('sha256')
         .update(await fetchBytes(fileUrl))
         .digest('hex'),
     ).toBe(release.audio.sha256);
+    expect((await streamedMp3(streamUrl)).equals(await fetchBytes(fileUrl))).toBe(true);
   });
 
   it('still knows its addresses, and speaks its stored SSML in another voice', async () => {

@@ -1,13 +1,26 @@
 import type { VoiceDetails } from '@earmark/contract';
-import { readSsml } from '../../src/narration/readSsml';
+import { readSentences, type Sentence } from '../../src/narration/narratedSentences';
 import { writeSsml } from '../../src/narration/writeSsml';
+import { dueNow } from '../../src/speech/pool/speechPool';
+import { joinClips, type Clip } from '../../src/speech/sound/clip';
 import type { SpeechService } from '../../src/speech/speechService';
 
+export async function recordSentences(
+  speech: SpeechService,
+  voiceId: string,
+  sentences: Sentence[],
+  hurried = false,
+): Promise<Clip[]> {
+  const recorder = await speech.openRecorder(voiceId);
+  return Promise.all(sentences.map((sentence) => recorder.record(sentence, dueNow(), { hurried })));
+}
+
 /** A paragraph as a listener would get it: narrated, spoken and encoded as MP3. */
-export async function recordText(speech: SpeechService, { id, language }: VoiceDetails, text: string): Promise<Buffer> {
-  const utterances = readSsml(writeSsml({ title: '', blocks: [{ kind: 'paragraph', text, bold: [] }], language }));
-  const order = { voiceId: id, utterances, accountId: id, openingSec: () => 0, signal: new AbortController().signal };
-  const parts: Uint8Array[] = [];
-  for await (const { mp3 } of speech.record(order)) parts.push(mp3);
-  return Buffer.concat(parts);
+export async function recordText(
+  speech: SpeechService,
+  { id, language }: VoiceDetails,
+  text: string,
+): Promise<Uint8Array> {
+  const sentences = readSentences(writeSsml({ title: '', blocks: [{ kind: 'paragraph', text, bold: [] }], language }));
+  return joinClips(await recordSentences(speech, id, sentences)).mp3;
 }

@@ -1,8 +1,10 @@
-import type { TextBlock, TimedSentence } from '@earmark/contract';
-import { readSsml } from '../../src/narration/readSsml';
+import type { TextBlock } from '@earmark/contract';
+import { readSentences } from '../../src/narration/narratedSentences';
 import { writeSsml } from '../../src/narration/writeSsml';
 import type { VoiceRecipe } from '../../src/speech/engines/engine';
-import type { RecordedStretch, RecordingOrder } from '../../src/speech/speechService';
+import { joinClips, type Clip } from '../../src/speech/sound/clip';
+import type { SpeechService } from '../../src/speech/speechService';
+import { recordSentences } from './recordText';
 import { decodeMp3 } from './sound';
 
 export const basicRecipe: VoiceRecipe = {
@@ -16,26 +18,26 @@ export const basicRecipe: VoiceRecipe = {
 
 export const paragraph = (text: string, bold: TextBlock['bold'] = []): TextBlock => ({ kind: 'paragraph', text, bold });
 
-export function orderOf(voiceId: string, blocks: TextBlock[], changes: Partial<RecordingOrder> = {}): RecordingOrder {
-  const utterances = readSsml(writeSsml({ title: '', blocks, language: 'en' }));
-  return {
-    voiceId,
-    utterances,
-    accountId: 'ann',
-    openingSec: () => 4,
-    signal: new AbortController().signal,
-    ...changes,
-  };
+export const narrate = (blocks: TextBlock[], language = 'en') =>
+  readSentences(writeSsml({ title: '', blocks, language }));
+
+/** Lays clips end to end, as the finished file does, and decodes them. */
+export async function playClips(clips: Clip[]) {
+  let clipSec = 0;
+  const sentences = clips.map(({ lengthSec, speechFromSec, speechToSec }) => {
+    const times = { startSec: clipSec + speechFromSec, endSec: clipSec + speechToSec };
+    clipSec += lengthSec;
+    return times;
+  });
+  const mp3 = Buffer.from(joinClips(clips).mp3);
+  return { mp3, sentences, sound: await decodeMp3(mp3) };
 }
 
-/** Takes a recording to its end and decodes it. */
-export async function hear(recording: AsyncIterable<Omit<RecordedStretch, 'pace'>>) {
-  const parts: Uint8Array[] = [];
-  const sentences: TimedSentence[] = [];
-  for await (const stretch of recording) {
-    parts.push(stretch.mp3);
-    sentences.push(...stretch.sentences);
-  }
-  const mp3 = Buffer.concat(parts);
-  return { mp3, sentences, sound: await decodeMp3(mp3) };
+export async function hear(
+  speech: SpeechService,
+  voiceId: string,
+  blocks: TextBlock[],
+  { hurried = false, language = 'en' } = {},
+) {
+  return playClips(await recordSentences(speech, voiceId, narrate(blocks, language), hurried));
 }

@@ -7,7 +7,7 @@ import { openVoiceLibrary } from '../../src/speech/models/voiceLibrary';
 import { readPiperConfig } from '../../src/speech/engines/piper/piperConfig';
 import { piperIds } from '../../src/speech/engines/piper/piperIds';
 import { startSpeech } from '../../src/speech/startSpeech';
-import { hear, orderOf, paragraph } from '../support/recordings';
+import { hear, paragraph } from '../support/recordings';
 import { compareWithOriginal, runLengthsWhenStretched } from '../support/rewrittenModels';
 import { findPauses, loudnessDb, peakOf } from '../support/sound';
 import { expectSoundPair } from '../support/voiceProof';
@@ -27,7 +27,7 @@ describe.each(['en_US-ljspeech-medium', 'en_US-john-medium'])('%s', (voiceId) =>
   /** The model draws its timing at random, so lengths and levels are the mean of several readings. */
   async function read(bold: { from: number; to: number }[]) {
     const blocks = Array.from({ length: 6 }, () => paragraph(SENTENCE, bold));
-    const { sound, sentences } = await hear(speech.record(orderOf(voiceId, blocks)));
+    const { sound, sentences } = await hear(speech, voiceId, blocks);
     const spans = sentences.map(({ startSec, endSec }) => ({ startSec, seconds: endSec - startSec }));
     return {
       seconds: mean(spans.map(({ seconds }) => seconds)),
@@ -41,12 +41,9 @@ describe.each(['en_US-ljspeech-medium', 'en_US-john-medium'])('%s', (voiceId) =>
   it('reads about 160 words a minute, every sentence equally loud and none clipped', async () => {
     const text = prose(200);
     const { sound, sentences } = await hear(
-      speech.record(
-        orderOf(
-          voiceId,
-          text.map((block) => paragraph(block)),
-        ),
-      ),
+      speech,
+      voiceId,
+      text.map((block) => paragraph(block)),
     );
     const wordsPerMinute = (text.join(' ').split(' ').length / sound.seconds) * 60;
     expect(Math.abs(wordsPerMinute / 160 - 1)).toBeLessThan(0.15);
@@ -61,7 +58,7 @@ describe.each(['en_US-ljspeech-medium', 'en_US-john-medium'])('%s', (voiceId) =>
       paragraph(`${SENTENCE} Nobody came.`),
       paragraph('Nobody knew.'),
     ];
-    const { sound, sentences } = await hear(speech.record(orderOf(voiceId, blocks)));
+    const { sound, sentences } = await hear(speech, voiceId, blocks);
     expect(findPauses(sound, 0.36).slice(0, -1)).toMatchObject([
       { seconds: expect.closeTo(0.6, 1), endSec: expect.closeTo(sentences[1]?.startSec ?? NaN, 1) },
       { seconds: expect.closeTo(0.4, 1), endSec: expect.closeTo(sentences[3]?.startSec ?? NaN, 1) },

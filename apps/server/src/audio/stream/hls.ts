@@ -1,12 +1,19 @@
-import type { AudioRow } from '../../platform/schema';
-import { isComplete } from '../audioView';
+import { SEGMENT_SEC } from '@earmark/contract';
+import { unbroken, type Lengths } from '../spokenSentences';
 
-/** An EVENT playlist only ever grows, and ends when the audio is complete. */
-export function writePlaylist(audio: AudioRow): string {
-  const { segmentCount, segmentSec, durationSec, reloadSec } = audio;
-  const entries = Array.from({ length: segmentCount }, (_, index) => {
-    const lengthSec = Math.min(segmentSec, durationSec - index * segmentSec);
-    return `#EXTINF:${lengthSec.toFixed(6)},\n${index}.mp3`;
+/** A sentence is cut into segments of equal length, so that all of it can be played as soon as it is spoken. */
+export function segmentsIn(sentenceSec: number): number {
+  return Math.ceil(sentenceSec / SEGMENT_SEC);
+}
+
+/** An EVENT playlist of the sentences from `first` to the next gap. It only ever grows, and ends with the article. */
+export function writePlaylist(first: number, lengths: Lengths, reloadSec: number): string {
+  const entries = unbroken(lengths).flatMap((seconds, index) => {
+    const count = segmentsIn(seconds);
+    return Array.from(
+      { length: count },
+      (_, segment) => `#EXTINF:${(seconds / count).toFixed(6)},\n${first + index}/${segment}.mp3`,
+    );
   });
   return [
     '#EXTM3U',
@@ -16,7 +23,7 @@ export function writePlaylist(audio: AudioRow): string {
     '#EXT-X-MEDIA-SEQUENCE:0',
     '#EXT-X-START:TIME-OFFSET=0,PRECISE=YES',
     ...entries,
-    isComplete(audio) ? '#EXT-X-ENDLIST\n' : '',
+    lengths.includes(null) ? '' : '#EXT-X-ENDLIST\n',
   ].join('\n');
 }
 

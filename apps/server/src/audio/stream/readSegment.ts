@@ -1,32 +1,31 @@
 import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@earmark/contract';
-import { and, desc, lte } from 'drizzle-orm';
-import { firstOrNotFound } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
-import { audioParts, type AudioRow } from '../../platform/schema';
-import { partFile } from '../audioPaths';
-import { isPartOf } from '../audioRows';
-import { timestampTag } from './hls';
+import type { AudioRow } from '../../platform/schema';
+import { findMp3Frames } from '../../speech/sound/mp3Frames';
+import { sentenceFile } from '../audioPaths';
+import { locateSentence } from '../spokenSentences';
+import { segmentsIn, timestampTag } from './hls';
 
-/** A segment is a range of a part while the audio grows, and the same bytes of the finished file afterwards. */
-export async function readSegment({ db, files }: Platform, audio: AudioRow, index: number): Promise<Buffer> {
-  const part = firstOrNotFound(
-    await db
-      .select()
-      .from(audioParts)
-      .where(and(isPartOf(audio), lte(audioParts.firstSegment, index)))
-      .orderBy(desc(audioParts.firstSegment))
-      .limit(1),
+interface SegmentName {
+  /** The sentence at which the stream begins. */
+  first: number;
+  sentence: number;
+  segment: number;
+}
+
+/** A segment is a part of a sentence's clip while the audio grows, and the same bytes of the finished file afterwards. */
+export async function readSegment({ db, files }: Platform, audio: AudioRow, name: SegmentName): Promise<Buffer> {
+  const sentence = await locateSentence(db, audio, name.sentence, name.first);
+  const { lengthSec, streamSec, fileByte, bytes } = sentence;
+  if (name.segment >= segmentsIn(lengthSec)) throw new Refusal('NOT_FOUND');
+
+  const inFile = { start: fileByte, end: fileByte + bytes - 1 };
+  const clip = await buffer(
+    await (audio.storagePath ? files.read(audio.storagePath, inFile) : files.read(sentenceFile(audio, sentence))),
   );
-  const indexInPart = index - part.firstSegment;
-  const length = part.segmentBytes[indexInPart];
-  if (length === undefined) throw new Refusal('NOT_FOUND');
-
-  const offsetInPart = part.segmentBytes.slice(0, indexInPart).reduce((sum, bytes) => sum + bytes, 0);
-  const start = offsetInPart + (audio.storagePath ? part.firstByte : 0);
-  const mp3 = await files.read(audio.storagePath ?? partFile(audio, part.firstSegment), {
-    start,
-    end: start + length - 1,
-  });
-  return Buffer.concat([timestampTag(index * audio.segmentSec), await buffer(mp3)]);
+  const { starts, frameSec } = findMp3Frames(clip);
+  const firstFrameOf = (segment: number): number => Math.round((starts.length * segment) / segmentsIn(lengthSec));
+  const [from, to] = [firstFrameOf(name.segment), firstFrameOf(name.segment + 1)];
+  return Buffer.concat([timestampTag(streamSec + from * frameSec), clip.subarray(starts[from], starts[to])]);
 }

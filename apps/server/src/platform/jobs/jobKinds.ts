@@ -8,16 +8,16 @@ export interface ArticleJob {
 export interface AudioJob {
   userId: string;
   audioId: string;
-  /** The audio that the article returns to if this one fails. */
-  replacesId: string | null;
 }
 
 /** Jobs carry ids alone, so that the queue holds none of a listener's text. */
 export interface Jobs {
   'read-article': ArticleJob;
   'give-up-article': ArticleJob;
-  'speak-audio': AudioJob;
-  'give-up-audio': AudioJob;
+  'speak-for-listener': AudioJob;
+  'speak-opening': AudioJob;
+  'speak-backlog': object;
+  'join-audio': AudioJob;
   'speak-preview': { voiceId: string };
   'remove-files': { folder: string };
   'erase-account': { userId: string };
@@ -27,27 +27,26 @@ export interface Jobs {
 export type JobName = keyof Jobs;
 
 interface JobKind {
-  /** The most that one process runs at once. */
-  atOnce: number;
+  /** The most that one process runs at once, unless its worker says. */
+  atOnce?: number;
   /** The most that run at once for one account, on all workers together. */
   perAccount?: number;
   queue: Omit<Queue, 'name'>;
 }
 
 const persistent = { retryLimit: 200, retryDelay: 1, retryBackoff: true, retryDelayMax: 3600 };
-const LONGEST_RECORDING_SEC = 23 * 3600;
+/** Such a job picks its sentences when it starts, so one waiting job for each key is enough. */
+const shortRun = { ...persistent, retryDelayMax: 30, policy: 'short' };
 
 /** A dead-letter queue is listed before the queue that feeds it, since it must exist first. */
 export const jobKinds: Record<JobName, JobKind> = {
   'give-up-article': { atOnce: 1, queue: persistent },
-  'give-up-audio': { atOnce: 1, queue: persistent },
   'read-article': { atOnce: 32, perAccount: 8, queue: { retryLimit: 3, deadLetter: 'give-up-article' } },
-  // Many are open at once because the speech pool shares the cores between them sentence by sentence.
-  'speak-audio': {
-    atOnce: 100,
-    perAccount: 24,
-    queue: { retryLimit: 7, deadLetter: 'give-up-audio', expireInSeconds: LONGEST_RECORDING_SEC },
-  },
+  // The speech pool orders open runs by when they are due, so there is a slot for every listener.
+  'speak-for-listener': { atOnce: 200, queue: shortRun },
+  'speak-opening': { atOnce: 32, perAccount: 2, queue: shortRun },
+  'speak-backlog': { queue: shortRun },
+  'join-audio': { atOnce: 4, queue: persistent },
   'speak-preview': { atOnce: 4, queue: { retryLimit: 0, policy: 'exclusive' } },
   'remove-files': { atOnce: 2, queue: persistent },
   'erase-account': { atOnce: 1, queue: persistent },

@@ -9,7 +9,7 @@ import { jobKinds, type JobName, type Jobs } from './jobKinds';
 const DRAIN_MS = 5000;
 
 /** A job can run more than once, so handlers must be safe to repeat. */
-type JobHandler<Name extends JobName> = (data: Jobs[Name], signal: AbortSignal) => Promise<void>;
+type JobHandler<Name extends JobName> = (data: Jobs[Name], signal: AbortSignal, jobId: string) => Promise<void>;
 
 export interface JobQueue {
   /** Given a transaction, the job exists only if it commits. */
@@ -19,7 +19,7 @@ export interface JobQueue {
     data: Jobs[Name],
     options?: Pick<SendOptions, 'startAfter' | 'singletonKey'>,
   ): Promise<void>;
-  work<Name extends JobName>(name: Name, handler: JobHandler<Name>): Promise<void>;
+  work<Name extends JobName>(name: Name, handler: JobHandler<Name>, atOnce?: number): Promise<void>;
   schedule(name: JobName, cron: string): Promise<void>;
   close(): Promise<void>;
 }
@@ -41,7 +41,7 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
   let stopping = false;
 
   async function run<Name extends JobName>(handler: JobHandler<Name>, job: Job<Jobs[Name]>): Promise<void> {
-    const work = handler(job.data, job.signal);
+    const work = handler(job.data, job.signal, job.id);
     running.add(work);
     const failed = await work.then(
       () => false,
@@ -60,10 +60,10 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
       const group = 'userId' in data ? { group: { id: String(data.userId) } } : {};
       await boss.send(name, data, { ...options, ...group, db: fromDrizzle(db, sql) });
     },
-    work: (name, handler) =>
+    work: (name, handler, atOnce = jobKinds[name].atOnce ?? 1) =>
       startElasticWorkers<Jobs[typeof name]>(boss, {
         name,
-        limit: jobKinds[name].atOnce,
+        limit: atOnce,
         options: {
           pollingIntervalSeconds: 1,
           notifyPollingIntervalSeconds: 2,

@@ -13,9 +13,8 @@ async function inThreeSteps(step: (index: number) => void) {
 describe('work that shares a process', () => {
   it('pauses between steps for urgent work and then goes on', async () => {
     const steps: string[] = [];
-    const interrupt = () =>
-      takeTurn({ urgent: true, signal }, () => inThreeSteps((index) => steps.push(`urgent ${index}`)));
-    await takeTurn({ urgent: false, signal }, () =>
+    const interrupt = () => takeTurn({ id: 2, signal }, () => inThreeSteps((index) => steps.push(`urgent ${index}`)));
+    await takeTurn({ id: 1, signal }, () =>
       inThreeSteps((index) => {
         steps.push(`ordinary ${index}`);
         if (index === 1) void interrupt();
@@ -27,7 +26,7 @@ describe('work that shares a process', () => {
   it('ends at the next step when it is cancelled', async () => {
     const steps: number[] = [];
     const canceller = new AbortController();
-    const turn = takeTurn({ urgent: false, signal: canceller.signal }, () =>
+    const turn = takeTurn({ id: 1, signal: canceller.signal }, () =>
       inThreeSteps((index) => {
         steps.push(index);
         canceller.abort(new Error('Cancelled'));

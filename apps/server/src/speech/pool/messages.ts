@@ -1,18 +1,15 @@
-import type { SpokenRun } from '../../narration/utterance';
 import type { VoiceRecipe } from '../engines/engine';
-import type { Sound } from '../sound/frames';
+import type { Phrase } from '../recording/phrases';
+import type { Clip } from '../sound/clip';
 
 /** A process that is asked for one more model drops the one it used least recently. */
 export const MODELS_PER_PROCESS = 3;
 
-export interface SpeechRequest {
+export interface SpeechRequest extends Phrase {
   recipe: VoiceRecipe;
-  runs: SpokenRun[];
-  /** Someone is waiting in silence, so the process sets its other request aside for this one. */
-  urgent: boolean;
 }
 
-export interface Spoken extends Sound {
+export interface Spoken extends Clip {
   /** The time it took on one core, without loading the model. */
   busySec: number;
 }

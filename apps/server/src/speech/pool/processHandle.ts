@@ -52,12 +52,8 @@ export class ProcessHandle {
     }).then((cause) => this.abandonPending(cause));
   }
 
-  get idle(): boolean {
-    return !this.endCause && this.pending.size === 0;
-  }
-
-  get interruptible(): boolean {
-    return !this.endCause && ![...this.pending.values()].some(({ request }) => request.urgent);
+  get alive(): boolean {
+    return !this.endCause;
   }
 
   holds(model: string): boolean {

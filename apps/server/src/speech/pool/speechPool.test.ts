@@ -2,6 +2,7 @@ import { getPriority } from 'node:os';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { descendantsOf } from '../../../../../test/support/processes';
 import { basicRecipe } from '../../../test/support/recordings';
+import { speechSecOf } from '../sound/clip';
 import type { ProcessLimits } from './processHandle';
 import { SpeechPool } from './speechPool';
 
@@ -18,9 +19,8 @@ async function startPool(limits: Partial<ProcessLimits> = {}) {
   onTestFinished(() => pool.close());
   const [pid = NaN] = speechPids();
   async function say({ signal = new AbortController().signal, recipe = basicRecipe, urgent = false } = {}) {
-    const request = { recipe, runs: [{ text: SENTENCE, emphasised: false }], urgent };
-    const { samples, sampleRate } = await pool.speak(request, { accountId: 'ann', dueSec: 0, signal });
-    return samples.length / sampleRate;
+    const request = { recipe, runs: [{ text: SENTENCE, emphasised: false }], silences: { beforeSec: 0, afterSec: 0 } };
+    return speechSecOf(await pool.speak(request, { dueSec: urgent ? 0 : 60, signal }));
   }
   return { pool, warn, pid, say, wholeSec: await say() };
 }

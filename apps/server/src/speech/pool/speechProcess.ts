@@ -1,6 +1,7 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import { loadEngine } from '../engines/loadEngine';
 import { takeTurn } from '../engines/turns';
+import { encodeClip } from '../sound/encodeClip';
 import { speakRuns } from '../sound/speakRuns';
 import { LoadedEngines } from './loadedEngines';
 import type { Command, Outcome, Reply, SpeechRequest } from './messages';
@@ -8,10 +9,10 @@ import type { Command, Outcome, Reply, SpeechRequest } from './messages';
 const engines = new LoadedEngines(loadEngine);
 const cancellers = new Map<number, AbortController>();
 
-async function speak({ recipe, runs, urgent }: SpeechRequest, signal: AbortSignal): Promise<Outcome> {
+async function speak(id: number, { recipe, runs, silences }: SpeechRequest, signal: AbortSignal): Promise<Outcome> {
   try {
     const { result, busySec } = await engines.use(recipe, (engine) =>
-      takeTurn({ urgent, signal }, () => speakRuns(engine, runs, recipe)),
+      takeTurn({ id, signal }, async () => encodeClip(await speakRuns(engine, runs, recipe), silences)),
     );
     return { spoken: { ...result, busySec } };
   } catch (error) {
@@ -22,7 +23,7 @@ async function speak({ recipe, runs, urgent }: SpeechRequest, signal: AbortSigna
 async function answer(id: number, request: SpeechRequest): Promise<void> {
   const canceller = new AbortController();
   cancellers.set(id, canceller);
-  const outcome = await speak(request, canceller.signal);
+  const outcome = await speak(id, request, canceller.signal);
   cancellers.delete(id);
   const reply: Reply = { id, outcome, loadedModels: engines.models, memoryBytes: process.memoryUsage.rss() };
   process.send?.(reply, (parentGone: Error | null) => parentGone && process.exit());

@@ -1,3 +1,4 @@
+import { speechSecOf } from '../sound/clip';
 import type { Spoken } from './messages';
 
 /** What each new measurement leaves of the earlier ones. */
@@ -7,12 +8,12 @@ const MEMORY = 0.9;
 export class SpeedGauge {
   private readonly totals = new Map<string, { audioSec: number; busySec: number }>();
 
-  note(model: string, { samples, sampleRate, busySec }: Spoken): void {
-    if (samples.length === 0) return;
+  note(model: string, spoken: Spoken): void {
+    if (speechSecOf(spoken) === 0) return;
     const before = this.totals.get(model) ?? { audioSec: 0, busySec: 0 };
     this.totals.set(model, {
-      audioSec: before.audioSec * MEMORY + samples.length / sampleRate,
-      busySec: before.busySec * MEMORY + busySec,
+      audioSec: before.audioSec * MEMORY + spoken.lengthSec,
+      busySec: before.busySec * MEMORY + spoken.busySec,
     });
   }
 

@@ -4,9 +4,9 @@ import type { SpeechRequest } from '../pool/messages';
 import { ModelNotLoaded } from '../pool/processHandle';
 import { CheckedVoices } from './checkedVoices';
 
-const lasting = (seconds: number) => ({ samples: new Float32Array(seconds * 100), sampleRate: 100, busySec: 1 });
-const sentence = { runs: [{ text: 'A sentence.', emphasised: false }], urgent: false };
-const ticket = { accountId: 'ann', dueSec: 0 };
+const lasting = (seconds: number) => ({ speechFromSec: 0, speechToSec: seconds, busySec: 1 });
+const sentence = { runs: [{ text: 'A sentence.', emphasised: false }] };
+const ticket = { dueSec: 0, signal: new AbortController().signal };
 
 function setUp() {
   const library = {

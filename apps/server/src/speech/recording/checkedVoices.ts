@@ -5,8 +5,9 @@ import type { VoiceRecipe } from '../engines/engine';
 import type { VoiceLibrary } from '../models/voiceLibrary';
 import type { SpeechRequest, Spoken } from '../pool/messages';
 import { ModelNotLoaded } from '../pool/processHandle';
-import type { SpeechPool, Ticket } from '../pool/speechPool';
+import { dueNow, type SpeechPool, type Ticket } from '../pool/speechPool';
 import { shortestSpokenSec } from '../pool/spokenLength';
+import { speechSecOf } from '../sound/clip';
 
 /** How far the length of a sound voice's speech can be from our guess at it. */
 const PLAUSIBLE_LENGTH = { least: 0.3, most: 5 };
@@ -20,7 +21,7 @@ export interface CheckedVoice {
 /** One short sentence in the voice's language. */
 export function trialRequest({ recipe, language }: CheckedVoice): SpeechRequest {
   const [first] = new Intl.Segmenter(language, { granularity: 'sentence' }).segment(previewTexts[language]);
-  return { recipe, runs: [{ text: first?.segment ?? '', emphasised: false }], urgent: true };
+  return { recipe, runs: [{ text: first?.segment ?? '', emphasised: false }], silences: { beforeSec: 0, afterSec: 0 } };
 }
 
 /** Hears each voice speak before its first use and after any failure, and has a faulty one repaired or withdrawn. */
@@ -49,7 +50,7 @@ export class CheckedVoices {
     try {
       return await this.pool.speak({ ...speech, recipe }, ticket);
     } catch (error) {
-      if (ticket.signal?.aborted) throw error;
+      if (ticket.signal.aborted) throw error;
       if (this.checks.get(id) === trusted) this.checks.delete(id);
       await this.checked(voice);
       return this.pool.speak({ ...speech, recipe }, ticket);
@@ -83,8 +84,7 @@ export class CheckedVoices {
   }
 
   private async hear(request: SpeechRequest): Promise<void> {
-    const { samples, sampleRate } = await this.pool.speak(request, { accountId: 'checks', dueSec: 0 });
-    const seconds = samples.length / sampleRate;
+    const seconds = speechSecOf(await this.pool.speak(request, { ...dueNow(), dueSec: 0 }));
     const ratio = seconds / shortestSpokenSec(request.runs);
     if (ratio < PLAUSIBLE_LENGTH.least || ratio > PLAUSIBLE_LENGTH.most) {
       throw new Error(`A short sentence gave ${seconds.toFixed(1)} s of sound`);

@@ -1,11 +1,13 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { TextPlace } from '@earmark/contract';
-import type { SpokenRun, Utterance } from '../../narration/utterance';
+import type { Sentence } from '../../narration/narratedSentences';
+import type { SpokenRun } from '../../narration/utterance';
 import { shortestSpokenSec } from '../pool/spokenLength';
+import type { Silences } from '../sound/clip';
 
 const SENTENCE_GAP_SEC = 0.28;
 const CLAUSE_GAP_SEC = 0.15;
 const WORD_GAP_SEC = 0.03;
+/** Listening can begin at any sentence, and earphones that are still waking up would swallow its first consonant. */
+const LEAD_IN_SEC = 0.1;
 const CLAUSE_END = /[,;:،؛]\s+|\s[–—]\s+|[，、；：]/gu;
 /** Anything shorter, such as an item of a list, sounds clipped when it is spoken alone. */
 const SHORTEST_CLAUSE_SEC = 1.3;
@@ -13,11 +15,7 @@ const SHORTEST_CLAUSE_SEC = 1.3;
 /** The work that one process is given at a time. */
 export interface Phrase {
   runs: SpokenRun[];
-  place: TextPlace;
-  endsSentence: boolean;
-  pauseSec: number;
-  /** The earliest second of the recording at which it is likely to begin. */
-  earliestSec: number;
+  silences: Silences;
 }
 
 function sliceRuns(runs: SpokenRun[], from: number, to: number): SpokenRun[] {
@@ -29,16 +27,14 @@ function sliceRuns(runs: SpokenRun[], from: number, to: number): SpokenRun[] {
   });
 }
 
-/** Cuts clauses off the front until they cover `neededSec`, and leaves the rest whole. */
-function leadingClauses(runs: SpokenRun[], neededSec: number): SpokenRun[][] {
-  if (neededSec <= 0) return [runs];
+function clausesOf(runs: SpokenRun[]): SpokenRun[][] {
   const text = runs.map((run) => run.text).join('');
   for (const mark of text.matchAll(CLAUSE_END)) {
     const cut = mark.index + mark[0].length;
     const clause = sliceRuns(runs, 0, cut);
     const rest = sliceRuns(runs, cut, text.length);
     if (Math.min(shortestSpokenSec(clause), shortestSpokenSec(rest)) >= SHORTEST_CLAUSE_SEC) {
-      return [clause, ...leadingClauses(rest, neededSec - shortestSpokenSec(clause))];
+      return [clause, ...clausesOf(rest)];
     }
   }
   return [runs];
@@ -49,19 +45,22 @@ function gapAfter(runs: SpokenRun[], endsSentence: boolean): number {
   return /\p{P}\s*$/u.test(runs.at(-1)?.text ?? '') ? CLAUSE_GAP_SEC : WORD_GAP_SEC;
 }
 
-/** One phrase per utterance, except in the opening, which is cut into clauses so that all cores can work on it. */
-export function planPhrases(utterances: Utterance[], openingSec: number): Phrase[] {
-  const phrases: Phrase[] = [];
-  let earliestSec = 0;
-  utterances.forEach(({ place, breakMs, runs: whole }, index) => {
-    const clauses = leadingClauses(whole, openingSec - earliestSec);
-    for (const runs of clauses) {
-      const last = runs === clauses.at(-1);
-      const endsSentence = last && !isDeepStrictEqual(place, utterances[index + 1]?.place);
-      const pauseSec = last && breakMs > 0 ? breakMs / 1000 : gapAfter(runs, endsSentence);
-      phrases.push({ runs, place, endsSentence, pauseSec, earliestSec });
-      earliestSec += shortestSpokenSec(runs) + pauseSec;
-    }
+/** One phrase per utterance, or per clause when someone is waiting, so that several cores can share the sentence. */
+export function planPhrases(sentence: Sentence, { hurried }: { hurried: boolean }): Phrase[] {
+  const pieces = sentence.flatMap(({ runs: whole, breakMs }) => {
+    const clauses = hurried ? clausesOf(whole) : [whole];
+    return clauses.map((runs) => ({ runs, breakSec: runs === clauses.at(-1) ? breakMs / 1000 : 0 }));
   });
-  return phrases;
+  return pieces.map(({ runs, breakSec }, index) => {
+    const endsSentence = index === pieces.length - 1;
+    const pauseSec = breakSec || gapAfter(runs, endsSentence);
+    // The next sentence's lead-in is the last part of this one's pause.
+    const afterSec = endsSentence ? pauseSec - LEAD_IN_SEC : pauseSec;
+    return { runs, silences: { beforeSec: index === 0 ? LEAD_IN_SEC : 0, afterSec } };
+  });
+}
+
+/** A low guess at the length of a sentence with its pause. */
+export function shortestSentenceSec(sentence: Sentence): number {
+  return sentence.reduce((sum, { runs }) => sum + shortestSpokenSec(runs), SENTENCE_GAP_SEC);
 }

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_SPEED, REPORT_LAPSE_SEC } from '@earmark/contract';
+import { and, eq, isNull, ne } from 'drizzle-orm';
+import { ownArticle } from '../../articles/articleRows';
+import { findAudio, updateAudio } from '../../audio/audioRows';
+import { isComplete } from '../../audio/audioView';
+import type { AccountChange } from '../../platform/accountChange';
+import { articles, audios, sentenceClaims, users, type AudioRow } from '../../platform/schema';
+import { loadOutlook, type Materials } from './outlook';
+import { planBacklog, planForListener, planOpening, type Outlook, type RunPlan } from './runPlans';
+
+/** The audio that an account may have ahead of others each second, however many articles it claims to be hearing. */
+const PRIORITY_PACE = 1.5 * MAX_SPEED;
+
+/** A few sentences of one audio, which one job speaks. */
+export interface Run extends RunPlan {
+  id: string;
+  audio: AudioRow;
+}
+
+export type Planner = (change: AccountChange, audio: AudioRow, outlook: Outlook) => Promise<RunPlan | undefined>;
+
+export function isBeingHeard({ reportedAt }: AudioRow): boolean {
+  return Date.now() - Number(reportedAt) < REPORT_LAPSE_SEC * 1000;
+}
+
+export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
+  if (!isBeingHeard(audio)) return undefined;
+  const debtSec = Math.max(0, user.priorityUntilSec - outlook.nowSec);
+  const { run, moved } = planForListener(outlook, { reportedSec: Number(audio.reportedAt) / 1000, debtSec });
+  for (const { index, dueSec } of moved) {
+    const claim = and(eq(sentenceClaims.audioId, audio.id), eq(sentenceClaims.sentence, index));
+    await tx.update(sentenceClaims).set({ dueSec }).where(claim);
+  }
+  if (!run) return undefined;
+  const runSec = run.indexes.reduce((sum, index) => sum + (outlook.sentences[index]?.seconds ?? 0), 0);
+  const priorityUntilSec = outlook.nowSec + debtSec + runSec / PRIORITY_PACE;
+  await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
+  return run;
+};
+
+export const forOpening: Planner = async ({ tx, user }, audio, outlook) => {
+  const others = await tx
+    .select({ id: audios.id })
+    .from(audios)
+    .innerJoin(articles, and(eq(articles.id, audios.articleId), eq(articles.audioId, audios.id)))
+    .where(
+      and(eq(audios.userId, user.id), ne(audios.id, audio.id), isNull(audios.storagePath), isNull(audios.backlogFrom)),
+    );
+  return planOpening(outlook, others.length);
+};
+
+export const forBacklog: Planner = async ({ tx, user }, _audio, outlook) => {
+  await tx.update(users).set({ servedAtSec: outlook.nowSec }).where(eq(users.id, user.id));
+  return planBacklog(outlook);
+};
+
+interface ClaimOrder {
+  audioId: string;
+  jobId: string;
+  materials: Materials;
+  planner: Planner;
+}
+
+/** Plans an audio's next run and keeps other jobs off its sentences. */
+export async function claimRun(
+  change: AccountChange,
+  { audioId, jobId, materials, planner }: ClaimOrder,
+): Promise<Run | undefined> {
+  const { tx } = change;
+  const before = await findAudio(tx, { id: audioId });
+  if (isComplete(before) || (await ownArticle(change, before.articleId)).audioId !== audioId) {
+    await updateAudio(tx, audioId, { backlogFrom: null });
+    return undefined;
+  }
+
+  const outlook = await loadOutlook(change, before, materials);
+  const audio = await updateAudio(tx, audioId, {
+    reloadSec: outlook.reloadSec,
+    pace: outlook.cores * outlook.corePace,
+    expectedSec: outlook.sentences.reduce((sum, { seconds }) => sum + seconds, 0),
+    backlogFrom: before.backlogFrom ?? new Date(),
+  });
+  const plan = await planner(change, audio, outlook);
+  if (!plan) return undefined;
+
+  const run = { ...plan, id: randomUUID(), audio };
+  const claim = { audioId, jobId, runId: run.id, dueSec: plan.dueSec };
+  await tx.insert(sentenceClaims).values(plan.indexes.map((sentence) => ({ ...claim, sentence })));
+  return run;
+}

@@ -1,0 +1,147 @@
+import { minimumLeadSec, REPORT_LAPSE_SEC } from '@earmark/contract';
+
+// Work is ordered by the second at which it is due. These place each kind of work on that one scale.
+/** A listener in silence goes this far ahead of the opening of an article that was only saved. */
+const SILENCE_LEAD_SEC = 10;
+/** A listener's next sentence is wanted this long before they would reach it. */
+const SAFETY_SEC = 6;
+/** Each other opening that an account is waiting for delays this one, so that a lone save passes a batch. */
+const OPENING_DELAY = { eachSec: 2, mostSec: 20 };
+export const BACKLOG_DELAY_SEC = 24 * 3600;
+
+/** How far ahead, in time spent listening, a listener's sentences come before the backlog. It outlasts a report. */
+const HORIZON_SEC = REPORT_LAPSE_SEC + 15;
+/** Past these debts, an account's listening gets no more than its share of the backlog. */
+const MOST_DEBT_SEC = { ahead: 60, inSilence: 120 };
+/** A listener's voice gets cores enough to outrun them by this much. */
+const OUTRUN = 3;
+
+/** A run's time on one core: short enough to be fair, and long enough to be worth a job. */
+const RUN_COST_SEC = { listener: 1, backlog: 2.5 };
+const MOST_SENTENCES_IN_RUN = 24;
+
+export interface PlannedSentence {
+  index: number;
+  /** Measured once it is spoken, and forecast until then. */
+  seconds: number;
+  spoken: boolean;
+  /** Set while a run has claimed it. */
+  claimDueSec?: number;
+}
+
+export interface Outlook {
+  sentences: PlannedSentence[];
+  /** Where the listener is, or is expected to begin. */
+  from: number;
+  speed: number;
+  reloadSec: number;
+  cores: number;
+  corePace: number;
+  nowSec: number;
+}
+
+export interface RunPlan {
+  indexes: number[];
+  dueSec: number;
+  /** Whether its sentences are cut into clauses for several cores. */
+  hurried: boolean;
+}
+
+interface Upcoming extends PlannedSentence {
+  /** The audio between the listener and it. */
+  afterSec: number;
+}
+
+const isFree = ({ spoken, claimDueSec }: PlannedSentence): boolean => !spoken && claimDueSec === undefined;
+
+/** The sentences that begin within `seconds` of the start of the first. */
+function within(sentences: PlannedSentence[], seconds: number): Upcoming[] {
+  const upcoming: Upcoming[] = [];
+  let afterSec = 0;
+  for (const sentence of sentences) {
+    if (afterSec >= seconds) break;
+    upcoming.push({ ...sentence, afterSec });
+    afterSec += sentence.seconds;
+  }
+  return upcoming;
+}
+
+function runOf(sentences: PlannedSentence[], dueSec: number, hurried: boolean): RunPlan | undefined {
+  const indexes = sentences.slice(0, MOST_SENTENCES_IN_RUN).map(({ index }) => index);
+  return indexes.length > 0 ? { indexes, dueSec, hurried } : undefined;
+}
+
+/** What a player needs before it starts, with room for sentences that turn out shorter than forecast. */
+function openingSec({ reloadSec, speed }: Outlook): number {
+  return minimumLeadSec(reloadSec, speed) * 1.2;
+}
+
+export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | undefined {
+  const opening = within(outlook.sentences.slice(outlook.from), openingSec(outlook));
+  const delaySec = Math.min(OPENING_DELAY.mostSec, otherOpenings * OPENING_DELAY.eachSec);
+  return runOf(opening.filter(isFree), outlook.nowSec + delaySec, true);
+}
+
+/** Whether the listener could reach a sentence before one core had spoken it. */
+function needsSeveralCores(
+  { sentences, from, speed, reloadSec, corePace }: Outlook,
+  { index, seconds }: PlannedSentence,
+): boolean {
+  return within(sentences.slice(from), (seconds / corePace + reloadSec) * speed).some((near) => near.index === index);
+}
+
+/** Goes on from the listener's sentence to the end, and then fills in from the top. */
+export function planBacklog(outlook: Outlook): RunPlan | undefined {
+  const { sentences, from, corePace, nowSec } = outlook;
+  const free = [...sentences.slice(from), ...sentences.slice(0, from)].filter(isFree);
+  const run = within(free, corePace * RUN_COST_SEC.backlog);
+  return run[0] && runOf(run, nowSec + BACKLOG_DELAY_SEC, needsSeveralCores(outlook, run[0]));
+}
+
+export interface Listening {
+  reportedSec: number;
+  /** How long the quickest listener would need to hear what this account has lately had ahead of others. */
+  debtSec: number;
+}
+
+export interface ListenerPlan {
+  run: RunPlan | undefined;
+  /** Claimed sentences that the listener now needs sooner than they were due, or has moved away from. */
+  moved: { index: number; dueSec: number }[];
+}
+
+export function planForListener(outlook: Outlook, { reportedSec, debtSec }: Listening): ListenerPlan {
+  const { sentences, from, speed, reloadSec, cores, corePace, nowSec } = outlook;
+  const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
+  const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
+  const soonestSec = nowSec - SILENCE_LEAD_SEC + debtSec / 2;
+
+  function dueSecOf(sentence: Upcoming): number {
+    const reachedSec = reportedSec + sentence.afterSec / speed;
+    const neededSec = reachedSec - SAFETY_SEC - reloadSec - sentence.seconds / corePace;
+    return isAwaited(sentence) ? soonestSec : Math.max(soonestSec, neededSec);
+  }
+
+  function nextRun(): RunPlan | undefined {
+    const free = upcoming.filter(isFree);
+    const [next] = free;
+    if (!next) return undefined;
+    if (isAwaited(next))
+      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(free.filter(isAwaited), soonestSec, true) : undefined;
+
+    const inFlight = upcoming.filter(
+      ({ index, claimDueSec }) => claimDueSec !== undefined && index < next.index,
+    ).length;
+    if (debtSec >= MOST_DEBT_SEC.ahead || inFlight >= Math.min(cores + 1, (OUTRUN * speed) / corePace))
+      return undefined;
+    return runOf(within(free, corePace * RUN_COST_SEC.listener), dueSecOf(next), needsSeveralCores(outlook, next));
+  }
+
+  const moved = sentences.flatMap(({ index, claimDueSec }) => {
+    if (claimDueSec === undefined) return [];
+    const ahead = upcoming[index - from];
+    if (ahead) return dueSecOf(ahead) < claimDueSec ? [{ index, dueSec: dueSecOf(ahead) }] : [];
+    return claimDueSec < nowSec + HORIZON_SEC ? [{ index, dueSec: nowSec + BACKLOG_DELAY_SEC }] : [];
+  });
+  return { run: nextRun(), moved };
+}

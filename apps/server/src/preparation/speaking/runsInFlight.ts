@@ -1,0 +1,52 @@
+import { setMaxListeners } from 'node:events';
+import { Refusal } from '@earmark/contract';
+import { inArray, min } from 'drizzle-orm';
+import type { Platform } from '../../platform/platform';
+import { sentenceClaims } from '../../platform/schema';
+import type { Ticket } from '../../speech/pool/speechPool';
+import type { Run } from './claims';
+import { keepSentence } from './keepSentence';
+import type { Materials } from './outlook';
+
+/** The runs that this worker is speaking. */
+export class RunsInFlight {
+  private readonly runs = new Map<string, { ticket: Ticket; stopper: AbortController }>();
+
+  constructor(private readonly platform: Platform) {}
+
+  /** Keeps each sentence as soon as it is spoken. The first fault stops the rest, and is thrown. */
+  async speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): Promise<void> {
+    const stopper = new AbortController();
+    const stop = (reason: unknown): void => stopper.abort(reason);
+    const ticket = { dueSec: run.dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
+    setMaxListeners(Infinity, ticket.signal);
+    this.runs.set(run.id, { ticket, stopper });
+    await Promise.all(
+      run.indexes.map((index) =>
+        recorder
+          .record(sentences[index] ?? [], ticket, run)
+          .then((clip) => keepSentence(this.platform, run, index, clip))
+          .catch(stop),
+      ),
+    );
+    this.runs.delete(run.id);
+    stopper.signal.throwIfAborted();
+  }
+
+  /** Follows what any process has done to their claims: a listener may have moved, changed voice or deleted. */
+  async followClaims(): Promise<void> {
+    const runs = [...this.runs];
+    if (runs.length === 0) return;
+    const { runId, dueSec } = sentenceClaims;
+    const claims = await this.platform.db
+      .select({ runId, dueSec: min(dueSec) })
+      .from(sentenceClaims)
+      .where(inArray(runId, [...this.runs.keys()]))
+      .groupBy(runId);
+    for (const [id, { ticket, stopper }] of runs) {
+      const claim = claims.find((found) => found.runId === id);
+      if (claim?.dueSec) ticket.dueSec = claim.dueSec;
+      else stopper.abort(new Refusal('NOT_FOUND'));
+    }
+  }
+}
