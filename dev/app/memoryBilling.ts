@@ -1,4 +1,4 @@
-import { type Entitlement, type ErrorCode, Refusal, tierLimits, TRIAL_DAYS } from '@earmark/contract';
+import { type Entitlement, type ErrorCode, hasSubscription, Refusal, tierLimits, TRIAL_DAYS } from '@earmark/contract';
 import type { Billing } from '../../apps/mobile/src/billing/billingInterface';
 
 interface MemoryBilling extends Billing {
@@ -22,6 +22,8 @@ const free: Entitlement = {
   periodEnd: null,
   trialAvailable: true,
   checkoutAvailable: true,
+  payment: null,
+  prices: { premium: '€4.99', plus: '€9.99', unlimited: '€14.99' },
 };
 
 let entitlement = free;
@@ -53,12 +55,12 @@ export const billing: MemoryBilling = {
   refresh: () => answer(),
 
   async startTrial(tier) {
-    if (entitlement.tier !== 'free') throw new Refusal('ALREADY_SUBSCRIBED');
+    if (hasSubscription(entitlement)) throw new Refusal('ALREADY_SUBSCRIBED');
     await answer({ ...tierLimits[tier], tier, ...(entitlement.trialAvailable ? trialPeriod() : paidPeriod()) });
   },
 
   async manage() {
-    if (entitlement.tier === 'free') throw new Refusal('NOT_SUBSCRIBED');
+    if (!hasSubscription(entitlement)) throw new Refusal('NOT_SUBSCRIBED');
     await answer({ status: 'cancelled' });
   },
 

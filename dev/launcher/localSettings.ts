@@ -32,6 +32,9 @@ export function localSettings(environment: NodeJS.ProcessEnv, { phone }: { phone
     CHECKOUT_URL: PUBLIC_URL + CHECKOUT_PATH,
     MANAGE_URL: PUBLIC_URL + MANAGE_PATH,
     BILLING_SECRET: newSecret(),
+    PRICE_PREMIUM: given('PRICE_PREMIUM') ?? '€4.99',
+    PRICE_PLUS: given('PRICE_PLUS') ?? '€9.99',
+    PRICE_UNLIMITED: given('PRICE_UNLIMITED') ?? '€14.99',
   });
 }
 

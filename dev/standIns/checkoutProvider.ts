@@ -1,6 +1,7 @@
-import { paidTierSchema, type ProviderTicket, providerTicketSchema } from '@earmark/contract';
+import { hasSubscription, paidTierSchema, type ProviderTicket, providerTicketSchema } from '@earmark/contract';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { z } from 'zod';
+import { loadPlan } from '../../apps/server/src/billing/plan';
 import { readProviderMessage, signProviderMessage } from '../../apps/server/src/billing/providerMessages';
 import type { Api } from '../../apps/server/src/http/api';
 import { firstOrNotFound } from '../../apps/server/src/platform/database/database';
@@ -44,7 +45,9 @@ export function checkoutProvider(api: Api, { db, settings, clock, log }: Platfor
 
   api.post(CHECKOUT_PATH, { schema: { querystring, body } }, async (request, reply) => {
     const order = orderSchema.parse(await readTicket(request.query.token));
-    if (request.body.choice === 'confirm') await announce(subscribe(order, clock()));
+    // Checkout may have been open on two devices.
+    const subscribed = hasSubscription(await loadPlan(db, order.userId, clock()));
+    if (request.body.choice === 'confirm' && !subscribed) await announce(subscribe(order, clock()));
     return reply.redirect(order.returnUrl, 303);
   });
 

@@ -1,6 +1,7 @@
 import { keepCatchingUp } from './account/catchUp';
+import { resumeEndingSessions } from './account/formerSessions';
 import { sendPreferencesWhenSettled } from './account/preferences';
-import { dropToken } from './account/session';
+import { loseSession } from './account/session';
 import { connectApi } from './api';
 import { forgetDownloads, startDownloads } from './downloads/downloads';
 import { sweepDownloads } from './downloads/sweep';
@@ -54,9 +55,10 @@ function clearSubjects(): void {
 
 /** Call once, before the first screen. */
 export function startApp(): void {
-  connectApi({ token: () => useSessionStore.getState().token, onTokenRefused: dropToken, onOffline: setOffline });
+  connectApi({ token: () => useSessionStore.getState().token, onTokenRefused: loseSession, onOffline: setOffline });
   resetPlaylist();
   resumeInterruptedSaves();
+  resumeEndingSessions();
   void sweepDownloads();
 
   let stopSubjects = isSignedIn() ? startSubjects() : undefined;

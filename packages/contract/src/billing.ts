@@ -12,8 +12,18 @@ export const entitlementSchema = tierLimitsSchema.extend({
   periodEnd: z.iso.datetime().nullable(),
   trialAvailable: z.boolean().describe('False once the account has had its one trial'),
   checkoutAvailable: z.boolean().describe('False when the server has no checkout provider'),
+  payment: z
+    .enum(['pending', 'failed'])
+    .nullable()
+    .describe('Set while a subscription awaits a payment that is due, even once the tier has turned free'),
+  prices: z.partialRecord(paidTierSchema, z.string()).describe("Each tier's monthly price, as it is to be shown"),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** Such an account changes its plan on the manage page, since checkout would start a second subscription. */
+export function hasSubscription({ tier, payment }: Pick<Entitlement, 'tier' | 'payment'>): boolean {
+  return tier !== 'free' || payment !== null;
+}
 
 export const usageSchema = z.object({
   userId: z.uuid(),

@@ -26,9 +26,11 @@ export const errorMessages = {
   AUDIO_NOT_READY: 'The audio is still being prepared',
 
   SIGN_IN_FAILED: "Couldn't sign you in. Please try again",
+  SIGN_IN_UNAVAILABLE: "Couldn't reach Google. Please try again in a moment",
   WRONG_CODE: 'That code is wrong or has expired',
   MAIL_UNAVAILABLE: "This server can't send sign-in codes",
   UNAUTHORIZED: 'Please sign in again',
+  ACCOUNT_DELETED: 'Your account has been deleted',
 
   BILLING_UNAVAILABLE: "Subscriptions aren't available right now",
   ALREADY_SUBSCRIBED: 'You already have a subscription',
@@ -38,6 +40,8 @@ export const errorMessages = {
   INVALID_REQUEST: "That request couldn't be understood",
   NOT_FOUND: 'This item no longer exists',
   RATE_LIMITED: 'Too many requests. Please wait a moment',
+  SERVER_FULL: 'The server has run out of space. Please try again later',
+  NO_WORKER: 'No worker is running, so new articles have to wait',
   SERVER_ERROR: 'Something went wrong. Please try again',
 } as const;
 
@@ -45,6 +49,7 @@ export type ErrorCode = keyof typeof errorMessages;
 
 const statuses: Partial<Record<ErrorCode, number>> = {
   UNAUTHORIZED: 401,
+  ACCOUNT_DELETED: 401,
   SIGN_IN_FAILED: 401,
   WRONG_CODE: 401,
   PLAYLIST_FULL: 403,
@@ -61,6 +66,9 @@ const statuses: Partial<Record<ErrorCode, number>> = {
   SERVER_ERROR: 500,
   BILLING_UNAVAILABLE: 503,
   MAIL_UNAVAILABLE: 503,
+  SIGN_IN_UNAVAILABLE: 503,
+  SERVER_FULL: 503,
+  NO_WORKER: 503,
 };
 
 export function httpStatusOf(code: ErrorCode): number {

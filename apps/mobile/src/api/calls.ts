@@ -36,7 +36,7 @@ interface AudioOptions {
 export const api = {
   signInWithGoogle: (idToken: string): Promise<Session> =>
     request('POST', '/auth/google', sessionSchema, { body: { idToken } }),
-  endSession: (): Promise<unknown> => send('DELETE', '/auth/session'),
+  endSession: (formerToken: string): Promise<unknown> => send('DELETE', '/auth/session', { formerToken }),
 
   getAccount: (): Promise<Account> => request('GET', '/account', accountSchema),
   savePreferences: (body: Partial<Preferences>): Promise<Account> =>

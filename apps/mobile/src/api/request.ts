@@ -1,4 +1,4 @@
-import { errorCodeSchema, Refusal, refusalSchema } from '@earmark/contract';
+import { errorCodeSchema, Refusal, refusalSchema, type ErrorCode } from '@earmark/contract';
 import type { z } from 'zod';
 import { apiAddress } from './address';
 import { Unreachable } from './failures';
@@ -15,6 +15,8 @@ interface RequestOptions {
   query?: Record<string, string | number | undefined>;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Calls as a session that the app has left. */
+  formerToken?: string;
 }
 
 interface Answer {
@@ -25,7 +27,7 @@ interface Answer {
 
 interface ApiOwner {
   token(): string | null;
-  onTokenRefused(): void;
+  onTokenRefused(code: ErrorCode): void;
   /** After each call: whether it went without an answer from the server. */
   onOffline(offline: boolean): void;
 }
@@ -71,15 +73,15 @@ async function exchange(method: Method, path: string, token: string | null, opti
 
 /** Rejects with a Refusal when the server says no, and with Unreachable when it says nothing. */
 export async function send(method: Method, path: string, options: RequestOptions = {}): Promise<Answer> {
-  const token = owner.token();
+  const token = options.formerToken ?? owner.token();
   const answer = await exchange(method, path, token, options);
   const refusal = answer.ok ? undefined : anyRefusalSchema.safeParse(answer.content).data;
   const fromServer = answer.ok || refusal !== undefined;
   owner.onOffline(!fromServer);
   if (!fromServer) throw new Unreachable();
+  if (refusal && answer.status === 401 && token && token === owner.token()) owner.onTokenRefused(refusal.code);
   // An answer meant for an earlier session must not reach whoever is signed in now.
-  if (token !== owner.token()) throw new Refusal('UNAUTHORIZED');
-  if (answer.status === 401 && token) owner.onTokenRefused();
+  if (token !== owner.token() && !options.formerToken) throw new Refusal('UNAUTHORIZED');
   if (refusal) throw new Refusal(refusal.code, { message: refusal.message });
   return answer;
 }

@@ -1,10 +1,10 @@
-const KEY = 'earmark.token';
+import type { VaultEntry } from '../types/tokenVault';
 
-export function readToken(): string | null {
-  return localStorage.getItem(KEY);
+export function readVault(entry: VaultEntry): string | null {
+  return localStorage.getItem(`earmark.${entry}`);
 }
 
-export function writeToken(token: string | null): void {
-  if (token) localStorage.setItem(KEY, token);
-  else localStorage.removeItem(KEY);
+export function writeVault(entry: VaultEntry, value: string | null): void {
+  if (value) localStorage.setItem(`earmark.${entry}`, value);
+  else localStorage.removeItem(`earmark.${entry}`);
 }

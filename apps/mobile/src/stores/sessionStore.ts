@@ -1,6 +1,6 @@
 import type { Account } from '@earmark/contract';
 import { create } from 'zustand';
-import { readToken } from '../services/tokenVault';
+import { readVault } from '../services/tokenVault';
 import { createDeviceStore } from './createDeviceStore';
 
 /** Whose data is on this device. It outlasts an expired session, so that signing in again loses nothing. */
@@ -8,7 +8,7 @@ export const useAccountStore = createDeviceStore<{ account: Account | null }>('a
 
 // The iOS keychain outlives an uninstall, so a token without its account is ignored.
 export const useSessionStore = create<{ token: string | null }>(() => ({
-  token: useAccountStore.getState().account ? readToken() : null,
+  token: useAccountStore.getState().account ? readVault('token') : null,
 }));
 
 export function useSignedIn(): boolean {

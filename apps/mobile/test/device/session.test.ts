@@ -85,12 +85,20 @@ describe('signing out', () => {
     expectNothingOfTheAccount();
   });
 
-  it('works offline', async () => {
+  it('works offline, and ends the session with the next connection, even after a restart', async () => {
+    const [token] = secrets.values();
     await app.joinNetwork('none');
     await app.signOut();
     await pass();
     expect(app.isSignedIn()).toBe(false);
     expectNothingOfTheAccount();
+
+    app = await restart();
+    server.reach = 'answers';
+    await app.signIn();
+    await pass(60_000);
+    expect(server.calls('DELETE /auth/session')).toMatchObject([{ headers: { Authorization: `Bearer ${token}` } }]);
+    expect([app.isSignedIn(), [...secrets.keys()]]).toEqual([true, ['earmark.token']]);
   });
 
   it('keeps a late answer from the next listener', async () => {
@@ -110,6 +118,16 @@ describe('signing out', () => {
 });
 
 describe('deleting the account', () => {
+  function refuseEveryCall() {
+    for (const route of Object.keys(server.routes)) server.routes[route] = () => refusal('ACCOUNT_DELETED');
+  }
+
+  function expectConfirmedDeletion() {
+    expectNothingOfTheAccount();
+    expect([...rows.values()].join()).not.toContain(server.account.email);
+    expect(app.toast().message).toBe('Your account has been deleted');
+  }
+
   it('clears the device once the server has agreed, and not before', async () => {
     server.reach = 'down';
     await expect(app.deleteAccount()).rejects.toThrow('Needs connection');
@@ -118,6 +136,22 @@ describe('deleting the account', () => {
     server.reach = 'answers';
     await app.deleteAccount();
     await pass();
-    expectNothingOfTheAccount();
+    expectConfirmedDeletion();
+  });
+
+  it('on another device clears this one when it next reaches the server', async () => {
+    refuseEveryCall();
+    app = await restart();
+    expectConfirmedDeletion();
+  });
+
+  it('clears the device though the reply is lost', async () => {
+    server.routes['DELETE /account'] = () => {
+      refuseEveryCall();
+      throw new TypeError('Network request failed');
+    };
+    await expect(app.deleteAccount()).rejects.toThrow('Needs connection');
+    await pass(2000);
+    expectConfirmedDeletion();
   });
 });

@@ -19,6 +19,7 @@ describe("the device's storage", () => {
     const [{ id }] = app.usePlaylistStore.getState().all;
     expect(app.isSignedIn()).toBe(true);
     expect(await app.openDownload(id)).toMatchObject({ article: { title: 'Tides' } });
+    expect(app.useSubscriptionStore.getState().entitlement).toMatchObject({ tier: 'free', payment: null, prices: {} });
     expect(app.queue()).toMatchObject([{ url: 'https://harbour.example/queued' }]);
     expect(app.usePreferencesStore.getState()).toMatchObject({ theme: 'dark', defaultSpeed: 1.37 });
   });

@@ -124,7 +124,14 @@ export function startFakeServer() {
     'GET /entitlement': () =>
       answer({
         ...{ ...tierLimits.free, userId: server.account.id, tier: 'free', status: 'none' },
-        ...{ trialEndsAt: null, periodEnd: null, trialAvailable: true, checkoutAvailable: true },
+        ...{
+          trialEndsAt: null,
+          periodEnd: null,
+          trialAvailable: true,
+          checkoutAvailable: true,
+          payment: null,
+          prices: {},
+        },
       }),
   };
 

@@ -23,6 +23,8 @@ describe('Paywall', () => {
     await openScreen('Paywall');
 
     for (const text of [
+      '€4.99 a month',
+      '€14.99 a month',
       '300 minutes a month',
       '900 minutes a month',
       'Unlimited minutes',
@@ -31,6 +33,7 @@ describe('Paywall', () => {
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+    expect(screen.queryByText('Manage / cancel')).toBeNull();
     expect(screen.getAllByText('Unlimited playlist')).toHaveLength(3);
     expect(screen.getByRole('progressbar', { name: 'Minutes used' })).toHaveAccessibilityValue({ now: 50 });
   });
@@ -44,6 +47,21 @@ describe('Paywall', () => {
     await press('Manage / cancel');
     expect(screen.getByText(`Yours until ${inWords(13)}`)).toBeOnTheScreen();
     expect(screen.getByText('0 of 900 minutes used')).toBeOnTheScreen();
+    expect(screen.getByText('Then 30 a month on Free')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['plus', 'failed', `payment failed. .* before ${inWords(13)} to keep this plan`],
+    ['plus', 'pending', `hasn't been confirmed yet. Without it, this plan ends ${inWords(13)}`],
+    ['free', 'failed', 'payment failed. .* to get your plan back'],
+    ['free', 'pending', "hasn't been confirmed yet. Your plan returns"],
+  ])('on %s with a %s payment, says so and offers no checkout', async (tier, payment, words) => {
+    const status = tier === 'free' ? 'none' : 'past_due';
+    billing.reset({ tier, status, payment, periodEnd: new Date(2026, 2, 13).toISOString() });
+    await openScreen('Paywall');
+    expect(screen.getByText(new RegExp(words))).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Manage / cancel' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Subscribe$|Start trial/)).toBeNull();
   });
 
   it('shows the renewal date once the trial has converted', async () => {

@@ -23,7 +23,7 @@ export function billingRoutes(api: Api, platform: Platform): void {
     '/entitlement',
     { schema: { summary: 'The tier and its limits', response: { 200: entitlementSchema } } },
     async ({ user }) => {
-      const { tier, status, limits, periodEnd, trialAvailable } = await loadPlan(db, user.id, clock());
+      const { tier, status, limits, periodEnd, trialAvailable, payment } = await loadPlan(db, user.id, clock());
       return {
         userId: user.id,
         tier,
@@ -33,6 +33,8 @@ export function billingRoutes(api: Api, platform: Platform): void {
         periodEnd: status === 'none' ? null : periodEnd.toISOString(),
         trialAvailable,
         checkoutAvailable: settings.CHECKOUT_URL !== undefined,
+        payment,
+        prices: { premium: settings.PRICE_PREMIUM, plus: settings.PRICE_PLUS, unlimited: settings.PRICE_UNLIMITED },
       };
     },
   );

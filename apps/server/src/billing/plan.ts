@@ -1,4 +1,4 @@
-import { tierLimits, type EntitlementStatus, type Tier, type TierLimits } from '@earmark/contract';
+import { tierLimits, type Entitlement, type EntitlementStatus, type Tier, type TierLimits } from '@earmark/contract';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../platform/database/database';
 import { subscriptions, type SubscriptionRow } from '../platform/schema';
@@ -14,6 +14,7 @@ export interface Plan {
   periodStart: Date;
   periodEnd: Date;
   trialAvailable: boolean;
+  payment: Entitlement['payment'];
 }
 
 /** Time alone can end a tier; only the provider can extend one. */
@@ -25,15 +26,22 @@ function statusAt({ status, periodEnd, trialEndsAt }: SubscriptionRow, now: Date
   return now < shifted(periodEnd, GRACE_MS) ? 'past_due' : 'none';
 }
 
+/** The provider's word on a payment can come late, so its silence is believed only after the days of grace. */
+function paymentAt({ status, periodEnd }: SubscriptionRow, now: Date): Plan['payment'] {
+  if (status === 'past_due') return 'failed';
+  return status !== 'cancelled' && now >= periodEnd && now < shifted(periodEnd, GRACE_MS) ? 'pending' : null;
+}
+
 export async function loadPlan(db: Database, userId: string, now: Date): Promise<Plan> {
   const [subscription] = await db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
   const status = subscription ? statusAt(subscription, now) : 'none';
   const trialAvailable = !subscription?.trialEndsAt;
+  const payment = subscription ? paymentAt(subscription, now) : null;
 
   if (subscription && status !== 'none') {
     const { tier, periodStart } = subscription;
     const periodEnd = shifted(subscription.periodEnd, status === 'past_due' ? GRACE_MS : 0);
-    return { tier, status, limits: tierLimits[tier], periodStart, periodEnd, trialAvailable };
+    return { tier, status, limits: tierLimits[tier], periodStart, periodEnd, trialAvailable, payment };
   }
   const monthStart = (ahead: number): Date => new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + ahead));
   return {
@@ -43,5 +51,6 @@ export async function loadPlan(db: Database, userId: string, now: Date): Promise
     periodStart: monthStart(0),
     periodEnd: monthStart(1),
     trialAvailable,
+    payment,
   };
 }

@@ -1,4 +1,4 @@
-import { Refusal, TRIAL_DAYS, type PaidTier, type ProviderTicket } from '@earmark/contract';
+import { hasSubscription, Refusal, TRIAL_DAYS, type PaidTier, type ProviderTicket } from '@earmark/contract';
 import type { Platform } from '../platform/platform';
 import type { Settings } from '../platform/settings';
 import { loadPlan } from './plan';
@@ -25,13 +25,13 @@ export async function checkoutPage(
   order: ProviderTicket & { tier: PaidTier },
 ): Promise<string> {
   const plan = await loadPlan(db, order.userId, clock());
-  if (plan.tier !== 'free') throw new Refusal('ALREADY_SUBSCRIBED');
+  if (hasSubscription(plan)) throw new Refusal('ALREADY_SUBSCRIBED');
   return withTicket(settings, settings.CHECKOUT_URL, { ...order, trialDays: plan.trialAvailable ? TRIAL_DAYS : 0 });
 }
 
 export async function managePage({ db, settings, clock }: Platform, ticket: ProviderTicket): Promise<string> {
   const plan = await loadPlan(db, ticket.userId, clock());
-  // A lapsed subscriber may still need to mend a card or cancel.
-  if (plan.tier === 'free' && plan.trialAvailable) throw new Refusal('NOT_SUBSCRIBED');
+  // A former subscriber may still want to see to their card.
+  if (!hasSubscription(plan) && plan.trialAvailable) throw new Refusal('NOT_SUBSCRIBED');
   return withTicket(settings, settings.MANAGE_URL, ticket);
 }

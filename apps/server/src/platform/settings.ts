@@ -55,6 +55,9 @@ const fieldsSchema = speechSettingsSchema.extend({
   CHECKOUT_URL: webUrl.optional(),
   MANAGE_URL: webUrl.optional(),
   BILLING_SECRET: secret.optional(),
+  PRICE_PREMIUM: z.string().optional(),
+  PRICE_PLUS: z.string().optional(),
+  PRICE_UNLIMITED: z.string().optional(),
 });
 
 export type SpeechSettings = z.infer<typeof speechSettingsSchema>;
@@ -64,6 +67,7 @@ const setTogether: (keyof Settings)[][] = [
   ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['SMTP_URL', 'MAIL_FROM'],
   ['CHECKOUT_URL', 'MANAGE_URL', 'BILLING_SECRET'],
+  ['PRICE_PREMIUM', 'PRICE_PLUS', 'PRICE_UNLIMITED'],
 ];
 
 const settingsSchema = fieldsSchema.superRefine((settings, context) => {

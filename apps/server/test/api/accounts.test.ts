@@ -1,7 +1,7 @@
 import { is, sql } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { startMailCatcher } from '../../../../dev/standIns/mailCatcher';
 import { connect, newEmail } from '../../../../test/support/listener';
 import { startSite } from '../../../../test/support/site';
@@ -11,22 +11,24 @@ import { saveUntilPlayable, startTestServer } from '../support/testServer';
 
 vi.spyOn(console, 'log').mockReturnValue();
 const [google, stranger] = await Promise.all([generateKeyPair('RS256'), generateKeyPair('RS256')]);
-const keys = JSON.stringify({ keys: [await exportJWK(google.publicKey)] });
+const listKeys = async (kid, { publicKey }) => JSON.stringify({ keys: [{ ...(await exportJWK(publicKey)), kid }] });
+const usualKeys = await listKeys('usual', google);
+const answerForKeys = vi.fn((response) => response.end(usualKeys));
 const keyHost = await startSite();
 afterAll(keyHost.close);
 const mail = await startMailCatcher();
 const server = await startTestServer({
-  GOOGLE_KEYS_URL: keyHost.serve((_, response) => response.end(keys)),
+  GOOGLE_KEYS_URL: keyHost.serve((_, response) => answerForKeys(response)),
   SMTP_URL: mail.url,
   MAIL_FROM: 'earmark@example.com',
 });
 const open = connect(server.origin);
 
-async function signInWithGoogle(claims = {}, key = google.privateKey) {
+async function signInWithGoogle(claims = {}, key = google.privateKey, kid = 'usual') {
   const email = newEmail();
   const valid = { iss: 'https://accounts.google.com', aud: 'ios-client', exp: Date.now() / 1000 + 600 };
   const idToken = await new SignJWT({ ...valid, sub: email, email, email_verified: true, ...claims })
-    .setProtectedHeader({ alg: 'RS256' })
+    .setProtectedHeader({ alg: 'RS256', kid })
     .sign(key);
   return open.post('/auth/google', { idToken });
 }
@@ -183,5 +185,42 @@ describe('deleting an account', () => {
     await expect.poll(() => server.filesOf(leaving)).toEqual([]);
     await expect.poll(() => server.filesOf(staying)).toHaveLength(1);
     expect((await server.listener({ email: leaving.email })).account.id).not.toBe(leaving.account.id);
+  });
+});
+
+describe("Google's keys", () => {
+  // The server's copy of them ages by the real clock. Each test leaves it out of date for the next.
+  const wait = (milliseconds) => vi.setSystemTime(Date.now() + milliseconds);
+  afterEach(() => {
+    answerForKeys.mockReset();
+    wait(HOUR_MS);
+  });
+  afterAll(() => vi.useRealTimers());
+
+  it('are fetched again for a token signed with a new one, after which the withdrawn one is refused', async () => {
+    await signInWithGoogle();
+    const rotated = await listKeys('rotated', stranger);
+    answerForKeys.mockImplementation((response) => response.end(rotated));
+    wait(MINUTE_MS);
+
+    expect(await signInWithGoogle({}, stranger.privateKey, 'rotated')).toHaveProperty('token');
+    await expect(signInWithGoogle()).rejects.toThrow(/401.*SIGN_IN_FAILED/);
+  });
+
+  it.each([
+    ['a broken connection', (response) => response.destroy()],
+    ['an error', (response) => response.writeHead(503).end()],
+    ["a proxy's page", (response) => response.end('<html>')],
+  ])('are remembered for a while behind %s, which then stops only new sign-ins', async (_, fault) => {
+    await signInWithGoogle();
+    answerForKeys.mockImplementation(fault);
+    const { token, account } = await signInWithGoogle();
+
+    wait(HOUR_MS);
+    await expect(signInWithGoogle()).rejects.toThrow(/503.*SIGN_IN_UNAVAILABLE/);
+    expect(await connect(server.origin, token).get('/account')).toEqual(account);
+
+    answerForKeys.mockReset();
+    expect(await signInWithGoogle()).toHaveProperty('token');
   });
 });

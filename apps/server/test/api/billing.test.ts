@@ -11,6 +11,9 @@ const server = await startTestServer({
   CHECKOUT_URL: 'https://pay.example/new',
   MANAGE_URL: 'https://pay.example/manage',
   BILLING_SECRET,
+  PRICE_PREMIUM: '€4.99',
+  PRICE_PLUS: '€9.99',
+  PRICE_UNLIMITED: '€14.99',
 });
 const { site } = server;
 const returnUrl = 'earmark://subscription';
@@ -55,6 +58,11 @@ it.each([
 ])('gives the %s tier its limits', async (tier, limits) => {
   const { api } = await server.listener({ tier });
   expect(await api.get('/entitlement')).toMatchObject({ tier, ...limits });
+});
+
+it('gives the prices that its settings name', async () => {
+  const { api } = await server.listener();
+  expect((await api.get('/entitlement')).prices).toEqual({ premium: '€4.99', plus: '€9.99', unlimited: '€14.99' });
 });
 
 describe('a subscription', () => {
@@ -130,6 +138,7 @@ describe("the provider's pages", () => {
 
     await deliver(await signEvent(listener, { ...trial, occurredAt: day(4), periodEnd: day(7), trialEndsAt: day(7) }));
     expect(await standingOn(listener, 5)).toBe('free none');
+    travelTo(day(11));
     expect(await offer()).toMatchObject({ trialDays: 0 });
   });
 
@@ -142,6 +151,46 @@ describe("the provider's pages", () => {
       /400.*returnUrl/,
     );
     await expect(free.api.post('/billing/manage', { returnUrl })).rejects.toThrow('NOT_SUBSCRIBED');
+  });
+});
+
+describe('checkout', () => {
+  const failedPayment = { ...trial, occurredAt: day(3), status: 'past_due' };
+  const checkout = ({ api }) => api.post('/billing/checkout', { tier: 'plus', returnUrl });
+
+  it.each([
+    ['a trial has ended and no word has come', [trial], 3.01, 'pending'],
+    ['a renewal is due and no word has come', [firstPayment], 33.01, 'pending'],
+    ['the provider is still trying a failed payment', [trial, failedPayment], 20, 'failed'],
+  ])('starts no second subscription when %s', async (_, events, count, payment) => {
+    const listener = await subscriber(...events);
+    travelTo(day(count));
+    expect(await listener.api.get('/entitlement')).toMatchObject({ payment });
+    await expect(checkout(listener)).rejects.toThrow('ALREADY_SUBSCRIBED');
+    expect(await listener.api.post('/billing/manage', { returnUrl })).toHaveProperty('url');
+  });
+
+  it.each([
+    ['has been silent for three days', [trial], 6.1],
+    ['has given up', [trial, failedPayment, { ...trial, occurredAt: day(4), status: 'cancelled' }], 4.1],
+  ])('opens again once the provider %s', async (_, events, count) => {
+    const listener = await subscriber(...events);
+    travelTo(day(count));
+    expect(await checkout(listener)).toHaveProperty('url');
+  });
+
+  it('gives the plan back when the word comes late, and no new minutes when old words come again', async () => {
+    const listener = await server.listener();
+    const [begun, paid] = await Promise.all([trial, firstPayment].map((event) => signEvent(listener, event)));
+    await deliver(begun);
+    expect(await standingOn(listener, 4)).toBe('free none');
+
+    await Promise.all([deliver(paid), deliver(paid)]);
+    const { audio } = await listener.save(site.publish().url);
+    for (const token of [paid, begun]) await deliver(token);
+
+    expect(await standingOn(listener, 5)).toBe('premium active');
+    expect(await secondsUsed(listener)).toBe(audio.durationSec);
   });
 });
 

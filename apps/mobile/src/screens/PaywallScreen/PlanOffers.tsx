@@ -1,4 +1,11 @@
-import { type Entitlement, errorMessages, type PaidTier, paidTiers, TRIAL_DAYS } from '@earmark/contract';
+import {
+  type Entitlement,
+  errorMessages,
+  hasSubscription,
+  type PaidTier,
+  paidTiers,
+  TRIAL_DAYS,
+} from '@earmark/contract';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { explainFailure } from '../../api';
@@ -19,7 +26,7 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
   const [underway, setUnderway] = useState<PlanErrand>();
   const offline = useOffline();
   const { checkoutAvailable } = entitlement;
-  const subscribed = entitlement.tier !== 'free';
+  const subscribed = hasSubscription(entitlement);
   const offersTrial = checkoutAvailable && entitlement.trialAvailable && !subscribed;
 
   async function run(errand: PlanErrand): Promise<void> {
@@ -49,6 +56,13 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
 
   return (
     <View style={styles.stack}>
+      {checkoutAvailable && subscribed && (
+        <Button
+          label="Manage / cancel"
+          variant={entitlement.payment === 'failed' ? 'filled' : 'outlined'}
+          {...buttonFor('manage')}
+        />
+      )}
       <AppText variant="capitals" color="inkFaint" role="heading" aria-level={2} style={styles.summary}>
         {offersTrial ? `Try any plan free for ${TRIAL_DAYS} days` : 'All plans'}
       </AppText>
@@ -65,6 +79,7 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
           key={tier}
           tier={tier}
           current={tier === entitlement.tier}
+          price={entitlement.prices[tier]}
           voiceBenefit={benefit}
           action={checkoutAvailable ? offerOf(tier) : undefined}
         />
@@ -77,7 +92,6 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
             </AppText>
           ),
       )}
-      {checkoutAvailable && <Button label="Manage / cancel" variant="plain" {...buttonFor('manage')} />}
     </View>
   );
 }

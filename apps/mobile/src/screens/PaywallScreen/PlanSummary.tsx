@@ -1,7 +1,7 @@
 import type { Entitlement, Usage } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay, planName, planOutlook } from '../../billing/planWording';
+import { minutesOutlook, planName, planOutlook } from '../../billing/planWording';
 import { AppText, ProgressBar } from '../../components';
 import type { ColorName } from '../../theme';
 import { counted } from '../../utils/counted';
@@ -41,7 +41,7 @@ export function PlanSummary({ entitlement, usage }: PlanSummaryProps): ReactNode
           {cap === null ? `${counted(used, 'minute')} used` : `${used} of ${cap} minutes used`}
         </AppText>
         <AppText variant="supporting" color="inkSoft">
-          {cap === null ? 'No monthly limit' : `Resets ${formatDay(usage.resetsAt)}`}
+          {minutesOutlook(entitlement, usage)}
         </AppText>
       </View>
     </View>

@@ -7,11 +7,12 @@ import { useStyles } from './PaywallScreen.styles';
 interface TierCardProps {
   tier: PaidTier;
   current: boolean;
+  price?: string;
   voiceBenefit: string;
   action?: ButtonProps;
 }
 
-export function TierCard({ tier, current, voiceBenefit, action }: TierCardProps): ReactNode {
+export function TierCard({ tier, current, price, voiceBenefit, action }: TierCardProps): ReactNode {
   const styles = useStyles();
   const { monthlyMinutes, playlistLimit, ads } = tierLimits[tier];
   const benefits = [
@@ -25,11 +26,12 @@ export function TierCard({ tier, current, voiceBenefit, action }: TierCardProps)
         <AppText variant="headline" role="heading" aria-level={3}>
           {tierNames[tier]}
         </AppText>
+        {price !== undefined && <AppText variant="button">{price} a month</AppText>}
+      </View>
+      <View style={styles.lines}>
         <AppText variant="button" color="accent">
           {monthlyMinutes === null ? 'Unlimited minutes' : `${monthlyMinutes} minutes a month`}
         </AppText>
-      </View>
-      <View style={styles.lines}>
         {benefits.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
             <Icon name="tick" size={16} color="positive" />

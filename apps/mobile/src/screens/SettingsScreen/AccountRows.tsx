@@ -1,15 +1,16 @@
+import { hasSubscription } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { deleteAccount, signOut } from '../../account/session';
 import { OptionRow, RowGroup } from '../../components';
 import { useAccountStore, useSubscriptionStore } from '../../stores';
 import { AskFirstRow } from './AskFirstRow';
 
-const DELETION = "Your playlist, audio and settings will be erased from every device. This can't be undone.";
+const DELETION =
+  "Your playlist, audio and settings will be erased. Each of your other devices empties itself when it next reaches the server. This can't be undone.";
 
 export function AccountRows(): ReactNode {
   const { account } = useAccountStore();
-  const status = useSubscriptionStore(({ entitlement }) => entitlement?.status ?? 'none');
-  const renews = status !== 'none' && status !== 'cancelled';
+  const subscribed = useSubscriptionStore(({ entitlement }) => entitlement !== null && hasSubscription(entitlement));
   return (
     <RowGroup title="Account">
       <OptionRow icon="person" title="Signed in with Google" detail={account?.email} />
@@ -23,7 +24,7 @@ export function AccountRows(): ReactNode {
         destructive
         icon="alert"
         title="Delete account"
-        consequence={renews ? `${DELETION} Cancel your subscription first, so that it doesn't renew.` : DELETION}
+        consequence={subscribed ? `Your subscription will be cancelled. ${DELETION}` : DELETION}
         action={deleteAccount}
       />
     </RowGroup>

@@ -1,4 +1,4 @@
-import { errorMessages } from '@earmark/contract';
+import { errorMessages, Refusal } from '@earmark/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +25,8 @@ export function SignInScreen(): ReactNode {
       await signInWithGoogle();
     } catch (error) {
       reportUnexpected(error);
-      showToast(error instanceof Unreachable ? 'Signing in needs a connection' : errorMessages.SIGN_IN_FAILED);
+      if (error instanceof Unreachable) showToast('Signing in needs a connection');
+      else showToast(error instanceof Refusal ? error.message : errorMessages.SIGN_IN_FAILED);
       setSigningIn(false);
     }
   }
