@@ -41,7 +41,7 @@ const shortRun = { ...persistent, retryDelayMax: 30, policy: 'short' };
 /** A dead-letter queue is listed before the queue that feeds it, since it must exist first. */
 export const jobKinds: Record<JobName, JobKind> = {
   'give-up-article': { atOnce: 1, queue: persistent },
-  'read-article': { atOnce: 32, perAccount: 8, queue: { retryLimit: 3, deadLetter: 'give-up-article' } },
+  'read-article': { atOnce: 96, perAccount: 8, queue: { retryLimit: 3, deadLetter: 'give-up-article' } },
   // The speech pool orders open runs by when they are due, so there is a slot for every listener.
   'speak-for-listener': { atOnce: 200, queue: shortRun },
   'speak-opening': { atOnce: 32, perAccount: 2, queue: shortRun },
