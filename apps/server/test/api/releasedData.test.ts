@@ -6,6 +6,7 @@ import { extract } from 'tar';
 import { describe, expect, it } from 'vitest';
 import { temporaryFolder } from '../../../../test/support/serverProcess';
 import release from '../fixtures/format-1.json';
+import { expectSpokenOnce } from '../support/interruption';
 import { streamedMp3 } from '../support/streams';
 import { fetchBytes, startTestServer } from '../support/testServer';
 
@@ -13,13 +14,17 @@ import { fetchBytes, startTestServer } from '../support/testServer';
 const withoutTake = (answer) =>
   JSON.parse(JSON.stringify(answer), (key, value) => (key === 'take' ? undefined : value));
 
-// The fixture is a whole data folder as 1.0.0 wrote it, beside what the API then answered. Never regenerate it:
-// it must keep opening through every later migration, and every upgrade of PGlite and pg-boss.
-describe('a data folder of format 1', async () => {
+// Each fixture is a whole data folder as a release wrote it, some beside what the API then answered. Never regenerate
+// one: it must keep opening through every later migration, and every upgrade of PGlite and pg-boss.
+async function startOnFixture(name: string) {
   const folder = temporaryFolder();
-  const archive = createReadStream(new URL('../fixtures/format-1.tar.br', import.meta.url));
+  const archive = createReadStream(new URL(`../fixtures/${name}.tar.br`, import.meta.url));
   await pipeline(archive, createBrotliDecompress(), extract({ cwd: folder }));
-  const server = await startTestServer({ DATA_DIR: folder });
+  return startTestServer({ DATA_DIR: folder });
+}
+
+describe('a data folder of format 1', async () => {
+  const server = await startOnFixture('format-1');
   const listener = await server.listener({ email: release.email });
 
   it.each(Object.entries(release.answers))('answers %s as it did', async (path, answer) => {
@@ -42,5 +47,17 @@ describe('a data folder of format 1', async () => {
     expect(favourite).toBe(true);
     await listener.api.post(`/articles/${id}/audio`, { voiceId: 'espeak-en-female' });
     expect(await listener.settled(id)).toMatchObject({ state: 'ready', audio: { voiceId: 'espeak-en-female' } });
+  });
+});
+
+describe('a data folder of format 1 whose server was killed while speaking an article in two voices', async () => {
+  const server = await startOnFixture('format-1-killed');
+
+  it('finishes the chosen voice, charges only that, and clears away the broken-off audio', async () => {
+    server.advanceClock(Date.parse('2027-01-09T06:30:00Z') - Date.now());
+    const listener = await server.listener({ email: release.email });
+    const [{ id, audio }] = (await listener.api.get('/articles')).articles;
+    expect(audio.voiceId).toBe('espeak-en-male');
+    await expectSpokenOnce(server, listener, id);
   });
 });

@@ -1,0 +1,81 @@
+import { minimumLeadSec } from '@earmark/contract';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { planBacklog, planForListener, planOpening } from './runPlans';
+
+const NOW = 1000;
+
+/** Five-second sentences: "#" is spoken, "." is free, "c" is claimed by the backlog and "L" for a listener. */
+function outlook(picture: string, changes = {}) {
+  const sentences = [...picture].map((mark, index) => ({
+    index,
+    seconds: 5,
+    spoken: mark === '#',
+    claimDueSec: { c: NOW + 86_400, L: NOW - 10 }[mark],
+  }));
+  return { sentences, from: 0, speed: 1, reloadSec: 2, cores: 4, corePace: 10, nowSec: NOW, ...changes };
+}
+const forListener = (picture, changes?, debtSec = 0) => planForListener(outlook(picture, changes), { reportedSec: NOW, debtSec });
+
+describe('the order of work', () => {
+  it('is: a listener in silence, one about to run out, an opening, a batch of them, one well ahead, the backlog', () => {
+    const dues = [
+      forListener('..........').run,
+      forListener('##........', { speed: 1.5 }).run,
+      planOpening(outlook('....'), 0),
+      planOpening(outlook('....'), 19),
+      forListener('########..').run,
+      planBacklog(outlook('##..')),
+    ].map(({ dueSec }) => dueSec);
+    expect(dues).toEqual([...new Set(dues)].sort((first, second) => first - second));
+  });
+
+  it('puts an account that claims to hear more than anyone could behind openings, and then in the backlog', () => {
+    expect(forListener('....', {}, 30).run.dueSec).toBeGreaterThan(planOpening(outlook('....'), 0).dueSec);
+    expect(forListener('##..', {}, 60).run).toBeUndefined();
+    expect(forListener('....', {}, 120).run).toBeUndefined();
+  });
+});
+
+describe("a listener's runs", () => {
+  it('begin at their sentence, shared between cores', () => {
+    expect(forListener('##........', { from: 7 }).run).toMatchObject({ indexes: [7, 8], hurried: true });
+  });
+
+  it('stop once they are well ahead, which is further for a quick listener', () => {
+    expect(forListener('#########...').run).toBeUndefined();
+    expect(forListener('#########...', { speed: 2 }).run).toMatchObject({ indexes: [9, 10], hurried: false });
+  });
+
+  it('take one core for a fast voice, and as many as a slow one needs', () => {
+    expect(forListener('###L......', { speed: 2 }).run).toBeUndefined();
+    expect(forListener('###LLL....', { speed: 2, corePace: 1.5 }).run.indexes).toEqual([6]);
+  });
+
+  it('bring forward what the backlog has claimed ahead of them, and let go of what they have left', () => {
+    const [left, ahead] = forListener('L..#c', { from: 3 }).moved;
+    expect(left).toEqual({ index: 0, dueSec: NOW + 86_400 });
+    expect(ahead).toEqual({ index: 4, dueSec: NOW - 10 });
+  });
+});
+
+it('plans every sentence exactly once, wherever and however fast the listener goes', () => {
+  const moves = fc.array(fc.record({ from: fc.nat(59), speed: fc.double({ min: 0.5, max: 3, noNaN: true }) }));
+  const property = fc.property(moves, fc.constantFrom(0.5, 10, 300), (reports, corePace) => {
+    let state = outlook('.'.repeat(60), { corePace });
+    const planned = [];
+    function speak(run) {
+      for (const index of run?.indexes ?? []) state.sentences[index].spoken = planned.push(index) > 0;
+      return run;
+    }
+    for (const report of reports) {
+      state = { ...state, ...report };
+      speak(planForListener(state, { reportedSec: NOW, debtSec: 0 }).run);
+      const lead = state.sentences.slice(report.from).slice(0, Math.ceil(minimumLeadSec(2, report.speed) / 5));
+      expect(lead.filter(({ spoken }) => !spoken)).toEqual([]);
+    }
+    while (speak(planBacklog(state)));
+    expect(planned.sort((first, second) => first - second)).toEqual(state.sentences.map(({ index }) => index));
+  });
+  fc.assert(property, { seed: 13 });
+});
