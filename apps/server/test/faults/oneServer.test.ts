@@ -38,28 +38,32 @@ it('finishes what a killed server was speaking or fetching, whose children die w
   await expectSpokenOnce(setup, fetcher, fetching.id);
 });
 
-it('loses and moves no sentence through ten kills in one article, whose stream goes on', { timeout: 600_000 }, async () => {
-  let server = await start();
-  const { listener, audio } = await startLongRead(3 * LONG_READ_WORDS);
-  const opening = await streamedMp3(audio.streamUrl);
-  let kept = { sentences: [], durationSec: 0, complete: false };
+it(
+  'loses and moves no sentence through ten kills in one article, whose stream goes on',
+  { timeout: 600_000 },
+  async () => {
+    let server = await start();
+    const { listener, audio } = await startLongRead(3 * LONG_READ_WORDS);
+    const opening = await streamedMp3(audio.streamUrl);
+    let kept = { sentences: [], durationSec: 0, complete: false };
 
-  for (let kills = 0; kills < 10; kills++) {
-    const { durationSec: resumedSec, sentences } = await listener.api.get(`/audio/${audio.id}`);
+    for (let kills = 0; kills < 10; kills++) {
+      const { durationSec: resumedSec, sentences } = await listener.api.get(`/audio/${audio.id}`);
+      expect(sentences.slice(0, kept.sentences.length)).toEqual(kept.sentences);
+      expect(resumedSec).toBeGreaterThanOrEqual(kept.durationSec);
+      kept = await listener.api.get(`/audio/${audio.id}?beyondSec=${resumedSec}`);
+      expect(kept.complete).toBe(false);
+      await server.stop('SIGKILL');
+      server = await start();
+    }
+
+    const { sentences, fileUrl } = await expectSpokenOnce(setup, listener, audio.articleId);
+    const file = await fetchBytes(fileUrl);
     expect(sentences.slice(0, kept.sentences.length)).toEqual(kept.sentences);
-    expect(resumedSec).toBeGreaterThanOrEqual(kept.durationSec);
-    kept = await listener.api.get(`/audio/${audio.id}?beyondSec=${resumedSec}`);
-    expect(kept.complete).toBe(false);
-    await server.stop('SIGKILL');
-    server = await start();
-  }
-
-  const { sentences, fileUrl } = await expectSpokenOnce(setup, listener, audio.articleId);
-  const file = await fetchBytes(fileUrl);
-  expect(sentences.slice(0, kept.sentences.length)).toEqual(kept.sentences);
-  expect(file.subarray(0, opening.length).equals(opening)).toBe(true);
-  expect(String(await fetchBytes(audio.streamUrl))).toContain('#EXT-X-ENDLIST');
-});
+    expect(file.subarray(0, opening.length).equals(opening)).toBe(true);
+    expect(String(await fetchBytes(audio.streamUrl))).toContain('#EXT-X-ENDLIST');
+  },
+);
 
 it('carries on in the same stream when a speech process is killed', async () => {
   const server = await start();

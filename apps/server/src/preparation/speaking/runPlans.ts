@@ -1,8 +1,8 @@
 import { minimumLeadSec, REPORT_LAPSE_SEC } from '@earmark/contract';
 
 // Work is ordered by the second at which it is due. These place each kind of work on that one scale.
-/** A listener in silence goes this far ahead of the opening of an article that was only saved. */
-const SILENCE_LEAD_SEC = 10;
+/** A listener in silence is overdue by this much, and the opening of an article that was only saved can wait as long. */
+const GRACE_SEC = 2;
 /** A listener's next sentence is wanted this long before they would reach it. */
 const SAFETY_SEC = 6;
 /** Each other opening that an account is waiting for delays this one, so that a lone save passes a batch. */
@@ -11,6 +11,8 @@ export const BACKLOG_DELAY_SEC = 24 * 3600;
 
 /** How far ahead, in time spent listening, a listener's sentences come before the backlog. It outlasts a report. */
 const HORIZON_SEC = REPORT_LAPSE_SEC + 15;
+/** What filling the horizon costs the quickest listener. A greater debt makes an account's work later. */
+const HONEST_DEBT_SEC = 30;
 /** Past these debts, an account's listening gets no more than its share of the backlog. */
 const MOST_DEBT_SEC = { ahead: 60, inSilence: 120 };
 /** A listener's voice gets cores enough to outrun them by this much. */
@@ -79,7 +81,8 @@ function openingSec({ reloadSec, speed }: Outlook): number {
 export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | undefined {
   const opening = within(outlook.sentences.slice(outlook.from), openingSec(outlook));
   const delaySec = Math.min(OPENING_DELAY.mostSec, otherOpenings * OPENING_DELAY.eachSec);
-  return runOf(opening.filter(isFree), outlook.nowSec + delaySec, true);
+  const costSec = opening.reduce((sum, { seconds }) => sum + seconds, 0) / outlook.corePace;
+  return runOf(opening.filter(isFree), outlook.nowSec + GRACE_SEC + costSec + delaySec, true);
 }
 
 /** Whether the listener could reach a sentence before one core had spoken it. */
@@ -114,12 +117,15 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
   const { sentences, from, speed, reloadSec, cores, corePace, nowSec } = outlook;
   const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
   const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
-  const soonestSec = nowSec - SILENCE_LEAD_SEC + debtSec / 2;
+  const soonestSec = nowSec - GRACE_SEC + Math.max(0, debtSec - HONEST_DEBT_SEC) / 2;
 
   function dueSecOf(sentence: Upcoming): number {
     const reachedSec = reportedSec + sentence.afterSec / speed;
-    const neededSec = reachedSec - SAFETY_SEC - reloadSec - sentence.seconds / corePace;
-    return isAwaited(sentence) ? soonestSec : Math.max(soonestSec, neededSec);
+    const costSec = sentence.seconds / corePace;
+    // Never due before it could be done, or a slow voice would keep quick work waiting.
+    return isAwaited(sentence)
+      ? soonestSec
+      : Math.max(soonestSec + costSec, reachedSec - SAFETY_SEC - reloadSec - costSec);
   }
 
   function nextRun(): RunPlan | undefined {
