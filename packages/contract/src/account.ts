@@ -15,9 +15,12 @@ export const accountSchema = preferencesSchema.extend({
   id: z.uuid(),
   email: z.string(),
   createdAt: z.iso.datetime(),
-  voiceGender: genderSchema.describe('The gender last chosen; it applies to languages with no choice yet'),
+  voiceGender: genderSchema.describe('For the languages whose voice has not been chosen'),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const accountPatchSchema = preferencesSchema.extend({ voiceGender: genderSchema }).partial();
+export type AccountPatch = z.infer<typeof accountPatchSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), account: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;

@@ -45,3 +45,18 @@ export type Voice = z.infer<typeof voiceSchema>;
 export const voiceListSchema = z.object({ voices: z.array(voiceSchema) });
 
 export const voiceChoiceSchema = z.object({ voiceId: z.string().regex(/^[\w.-]{1,100}$/) });
+
+export const MOST_REVOICED = 100;
+
+export const revoicingQuerySchema = z.object({ articleIds: z.array(z.uuid()).max(MOST_REVOICED) });
+
+export const revoicingSchema = z.object({
+  orders: z.array(voiceChoiceSchema.extend({ articleId: z.uuid() })).max(MOST_REVOICED),
+});
+export type Revoicing = z.infer<typeof revoicingSchema>;
+
+export const revoicingQuoteSchema = revoicingSchema.extend({
+  minutes: z.int().describe('What the orders would reserve'),
+  unaffordable: z.int().describe('How many articles are left out for lack of minutes'),
+});
+export type RevoicingQuote = z.infer<typeof revoicingQuoteSchema>;

@@ -1,4 +1,4 @@
-import { accountSchema, preferencesSchema, voiceChoiceSchema } from '@earmark/contract';
+import { accountPatchSchema, accountSchema, voiceChoiceSchema } from '@earmark/contract';
 import { noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';
@@ -16,7 +16,7 @@ export function accountRoutes(api: Api, platform: Platform): void {
 
   api.patch(
     '/account',
-    { schema: { summary: 'Change preferences', body: preferencesSchema.partial(), response } },
+    { schema: { summary: 'Change preferences', body: accountPatchSchema, response } },
     async ({ user, body }) =>
       toAccount(await changeAccount(platform, user.id, (change) => savePreferences(change, body))),
   );

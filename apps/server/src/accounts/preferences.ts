@@ -1,10 +1,10 @@
-import { clampSpeed, type Preferences } from '@earmark/contract';
+import { clampSpeed, type AccountPatch } from '@earmark/contract';
 import { eq } from 'drizzle-orm';
 import type { AccountChange } from '../platform/accountChange';
 import { firstOrNotFound } from '../platform/database/database';
 import { users, type UserRow } from '../platform/schema';
 
-export async function savePreferences({ tx, user }: AccountChange, changed: Partial<Preferences>): Promise<UserRow> {
+export async function savePreferences({ tx, user }: AccountChange, changed: AccountPatch): Promise<UserRow> {
   const defaultSpeed = clampSpeed(changed.defaultSpeed ?? user.defaultSpeed);
   return firstOrNotFound(
     await tx

@@ -7,6 +7,8 @@ import { loadPlan } from './plan';
 
 type Charge = Pick<AudioRow, 'chargedSec' | 'chargedPeriod'>;
 
+export const noCharge: Charge = { chargedSec: 0, chargedPeriod: null };
+
 export async function secondsUsed(db: Database, userId: string, periodStart: Date): Promise<number> {
   const [row] = await db
     .select()
@@ -37,6 +39,6 @@ export async function reserveQuota(change: AccountChange, estimateSec: number, p
 }
 
 /** Replaces a reservation with what is really owed, in the period in which it was made. */
-export function settleQuota(change: AccountChange, reserved: Charge, owedSec: number): Promise<void> {
-  return addUsage(change, reserved.chargedPeriod, owedSec - reserved.chargedSec);
+export async function settleQuota(change: AccountChange, reserved: Charge, owedSec: number): Promise<void> {
+  if (reserved.chargedPeriod) await addUsage(change, reserved.chargedPeriod, owedSec - reserved.chargedSec);
 }

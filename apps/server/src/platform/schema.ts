@@ -205,7 +205,8 @@ export const audios = pgTable(
     reloadSec: integer('reload_sec').notNull().default(0),
     pace: doublePrecision('pace'),
     chargedSec: integer('charged_sec').notNull(),
-    chargedPeriod: timestamp('charged_period', zoned).notNull(),
+    /** Null for an audio that costs no minutes. */
+    chargedPeriod: timestamp('charged_period', zoned),
     createdAt: timestamp('created_at', zoned).notNull(),
   },
   (table) => [unique().on(table.articleId, table.voiceId), index().on(table.userId), index().on(table.backlogFrom)],

@@ -4,6 +4,9 @@ import {
   audioSchema,
   listenerReportSchema,
   MAX_PAGE_BYTES,
+  revoicingQuerySchema,
+  revoicingQuoteSchema,
+  revoicingSchema,
   saveRequestSchema,
   soundSourceSchema,
 } from '@earmark/contract';
@@ -11,12 +14,13 @@ import { ownArticle } from '../articles/articleRows';
 import { withAudio } from '../articles/articleView';
 import { toAudio } from '../audio/audioView';
 import { findSoundSource } from '../audio/soundSource';
-import { idParams as params, type Api } from '../http/api';
+import { idParams as params, noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';
 import { retryIfFailed, saveArticle } from './saveArticle';
 import { changeVoice } from './speaking/changeVoice';
 import { noteListener } from './speaking/noteListener';
+import { quoteRevoicing, revoice } from './speaking/revoicing';
 
 export function preparationRoutes(api: Api, platform: Platform): void {
   const response = { 200: articleSchema };
@@ -61,6 +65,27 @@ export function preparationRoutes(api: Api, platform: Platform): void {
     },
     async ({ user, params: { id }, body }) =>
       toAudio(platform, await changeAccount(platform, user.id, (change) => changeVoice(change, id, body))),
+  );
+
+  api.post(
+    '/revoicing/quote',
+    {
+      schema: {
+        summary: "What it would cost for these articles to be read by their languages' default voices",
+        body: revoicingQuerySchema,
+        response: { 200: revoicingQuoteSchema },
+      },
+    },
+    ({ user, body }) => changeAccount(platform, user.id, (change) => quoteRevoicing(change, body.articleIds)),
+  );
+
+  api.post(
+    '/revoicing',
+    { schema: { summary: "Carry out a quote's orders", body: revoicingSchema, response: { 204: noContent } } },
+    async ({ user, body }, reply) => {
+      await revoice(platform, user.id, body);
+      return reply.code(204).send();
+    },
   );
 
   api.put(

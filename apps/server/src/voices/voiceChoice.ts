@@ -37,10 +37,10 @@ export async function unlockedVoice({ tx, user, now }: AccountChange, voiceId: s
   return voice;
 }
 
-/** Makes the voice its language's default, and its gender the default of languages with no choice. */
+/** Makes the voice its language's default. No other language changes. */
 export async function chooseVoice(change: AccountChange, voiceId: string): Promise<UserRow> {
   const { tx, user } = change;
   const { id, gender, language } = await unlockedVoice(change, voiceId);
-  const choice = { voiceGender: gender, voiceChoices: { ...user.voiceChoices, [language]: { id, gender } } };
-  return firstOrNotFound(await tx.update(users).set(choice).where(eq(users.id, user.id)).returning());
+  const voiceChoices = { ...user.voiceChoices, [language]: { id, gender } };
+  return firstOrNotFound(await tx.update(users).set({ voiceChoices }).where(eq(users.id, user.id)).returning());
 }

@@ -1,5 +1,7 @@
 import { languages, voiceListSchema } from '@earmark/contract';
+import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it } from 'vitest';
+import { audios } from '../../src/platform/schema';
 import { DAY_MS } from '../../src/platform/time';
 import { offeredVoices, publishVoices } from '../../src/voices/offeredVoices';
 import { decodeMp3 } from '../support/sound';
@@ -62,11 +64,20 @@ describe('the voice list', () => {
 });
 
 describe('the default voice', () => {
-  it('reads new articles, and its gender carries to languages with no choice', async () => {
+  it('of one language changes no other', async () => {
+    const listener = await server.listener();
+    const account = await listener.api.put('/account/voice', { voiceId: 'espeak-de-male' });
+    expect(account.voiceGender).toBe('female');
+    expect((await chosenIn(listener, '')).filter(({ gender }) => gender === 'male')).toMatchObject([
+      { language: 'de' },
+    ]);
+  });
+
+  it('reads new articles, and follows the female or male preference where none was chosen', async () => {
     const listener = await server.listener();
     const [french] = await chosenIn(listener, 'fr');
     await listener.api.put('/account/voice', { voiceId: french.id });
-    await listener.api.put('/account/voice', { voiceId: male.id });
+    await listener.api.patch('/account', { voiceGender: 'male' });
 
     const [german] = await chosenIn(listener, 'de');
     expect(german.gender).toBe('male');
@@ -139,5 +150,48 @@ describe("changing an article's voice", () => {
     expect(await voicesOf(listener, 'en')).toContainEqual(expect.objectContaining({ id: male.id, locked: true }));
     expect(await speakIn(listener, article, male)).toMatchObject({ id, complete: true });
     expect(await chosenIn(listener, 'en')).toMatchObject([{ id: female.id }]);
+  });
+});
+
+describe('re-voicing', () => {
+  const quoteFor = ({ api }, ...articles) => api.post('/revoicing/quote', { articleIds: articles.map(({ id }) => id) });
+
+  it('quotes as many of the articles as the minutes cover, and speaks those', async () => {
+    const [listener, first] = await listenerWithArticle({ secondsUsed: 27.5 * 60 });
+    const second = await listener.save(server.site.publish().url);
+    const [, strangers] = await listenerWithArticle();
+    expect(await quoteFor(listener, first, second)).toEqual({ orders: [], minutes: 0, unaffordable: 0 });
+
+    await listener.api.put('/account/voice', { voiceId: male.id });
+    const used = await secondsUsed(listener);
+    const quote = await quoteFor(listener, strangers, second, first);
+    expect(quote).toEqual({ orders: [{ articleId: second.id, voiceId: male.id }], minutes: 1, unaffordable: 1 });
+    expect(await secondsUsed(listener)).toBe(used);
+
+    await listener.api.post('/revoicing', quote);
+    expect(await listener.settled(second.id)).toMatchObject({ audio: { voiceId: male.id } });
+    await listener.api.put('/account/voice', { voiceId: female.id });
+    expect(await quoteFor(listener, first, second)).toMatchObject({ orders: [{ voiceId: female.id }], minutes: 0 });
+  });
+
+  it('from a basic voice to a native one is free, once, even with no minutes left', async () => {
+    const [listener, article] = await listenerWithArticle({ secondsUsed: 29 * 60 });
+    const [linda, john] = [
+      { ...female, id: 'linda' },
+      { ...male, id: 'john' },
+    ];
+    await publishVoices(db, [linda, john, ...offered]);
+    const used = await secondsUsed(listener);
+    expect(await quoteFor(listener, article)).toMatchObject({ orders: [{ voiceId: 'linda' }], minutes: 0 });
+
+    const { id } = await speakIn(listener, article, linda);
+    // This server has no native voice, so a basic one speaks under its name.
+    const rename = (voiceId) => db.update(audios).set({ voiceId }).where(eq(audios.id, id));
+    await rename(male.id);
+    expect(await listener.settled(article.id)).toMatchObject({ audio: { id, complete: true } });
+    await rename(linda.id);
+
+    expect(await secondsUsed(listener)).toBe(used);
+    await expect(speakIn(listener, article, john)).rejects.toThrow('QUOTA_EXCEEDED');
   });
 });

@@ -1,9 +1,9 @@
-import { estimateMinutes, Refusal, WORDS_PER_MINUTE } from '@earmark/contract';
+import { estimateMinutes, improvesOn, Refusal, WORDS_PER_MINUTE } from '@earmark/contract';
 import { and, eq } from 'drizzle-orm';
 import { loadText } from '../../articles/articleRows';
 import { findAudio, updateAudio } from '../../audio/audioRows';
 import { isComplete, wholeSeconds } from '../../audio/audioView';
-import { reserveQuota, settleQuota } from '../../billing/quota';
+import { noCharge, reserveQuota, settleQuota } from '../../billing/quota';
 import { countWords } from '../../extraction/countWords';
 import { narratedBody, sentencePlaces } from '../../narration/narratedSentences';
 import type { AccountChange } from '../../platform/accountChange';
@@ -21,6 +21,13 @@ export async function audioInVoice(
     .from(audios)
     .where(and(eq(audios.articleId, articleId), eq(audios.voiceId, voiceId)));
   return audio;
+}
+
+/** An article that was paid for in a basic or accented voice is spoken again for nothing by a more fluent one. */
+export async function isFreeImprovement({ tx }: AccountChange, articleId: string, voiceId: string): Promise<boolean> {
+  const ordered = await tx.select().from(audios).where(eq(audios.articleId, articleId));
+  const spokenVoiceIds = ordered.filter(isComplete).map((audio) => audio.voiceId);
+  return improvesOn(voiceId, spokenVoiceIds);
 }
 
 export function checkSentence(sentence: number, sentenceCount: number): void {
@@ -54,7 +61,8 @@ export async function orderAudio(
   const sentenceCount = sentencePlaces(ssml).length;
   checkSentence(sentence, sentenceCount);
   const words = Math.max(article.wordCount, countWords(narratedBody(ssml)));
-  const reserved = isCurrent ? known : await reserveQuota(change, estimateMinutes(words) * 60, known?.chargedSec);
+  const covered = isCurrent ? known : (await isFreeImprovement(change, article.id, voiceId)) ? noCharge : undefined;
+  const reserved = covered ?? (await reserveQuota(change, estimateMinutes(words) * 60, known?.chargedSec));
 
   const { chargedSec, chargedPeriod } = reserved;
   const order = {

@@ -1,0 +1,1 @@
+ALTER TABLE "audios" ALTER COLUMN "charged_period" DROP NOT NULL;
