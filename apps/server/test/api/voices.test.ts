@@ -112,7 +112,7 @@ describe("changing an article's voice", () => {
     expect(await chosenIn(listener, 'en')).toMatchObject([{ id: female.id }]);
   });
 
-  it('returns to the old audio, with the minutes, when the new voice cannot speak', async () => {
+  it('returns to the old audio, with the minutes, when the new voice is withdrawn', async () => {
     const broken = { ...male, id: 'unobtainable', premium: true };
     await publishVoices(db, [...offered, broken]);
     const [listener, article] = await listenerWithArticle({ tier: 'premium' });
@@ -122,6 +122,7 @@ describe("changing an article's voice", () => {
     const charged = await secondsUsed(listener);
 
     await speakIn(listener, article, broken);
+    await publishVoices(db, offered);
 
     expect(await listener.settled(article.id)).toMatchObject({ state: 'ready', audio: { id: article.audio.id } });
     expect(await secondsUsed(listener)).toBe(charged);
