@@ -51,6 +51,10 @@ export const users = pgTable(
       .default({}),
     /** Counts the changes to this account's articles. */
     revision: integer('revision').notNull().default(0),
+    /** A random number for each recent revision, the latest first. A restored backup counts again with other ones. */
+    revisionMarks: integer('revision_marks').array().notNull().default([]),
+    /** Whether the same person had the trial on an account that they deleted. */
+    hadEarlierTrial: boolean('had_earlier_trial').notNull().default(false),
     /** When its last turn in the speech backlog began, in seconds since 1970. */
     servedAtSec: doublePrecision('served_at_sec').notNull().default(0),
     /** When its listening will have used up what was spoken for it ahead of others. */
@@ -72,6 +76,21 @@ export const sessions = pgTable(
   { tokenHash: text('token_hash').primaryKey(), ...owner, expiresAt: timestamp('expires_at', zoned).notNull() },
   (table) => [index().on(table.userId)],
 );
+
+/** The sessions of deleted accounts, kept to tell their devices so. */
+export const orphanedSessions = pgTable('orphaned_sessions', {
+  tokenHash: text('token_hash').primaryKey(),
+  expiresAt: timestamp('expires_at', zoned).notNull(),
+});
+
+/** What a deleted account had spent, under a keyed hash of its Google subject. */
+export const formerAccounts = pgTable('former_accounts', {
+  subjectHash: text('subject_hash').primaryKey(),
+  hadTrial: boolean('had_trial').notNull(),
+  periodStart: timestamp('period_start', zoned).notNull(),
+  secondsSynthesized: integer('seconds_synthesized').notNull(),
+  expiresAt: timestamp('expires_at', zoned).notNull(),
+});
 
 export const signInCodes = pgTable(
   'sign_in_codes',
@@ -166,6 +185,12 @@ export const articleAddresses = pgTable(
   { ...owner, addressKey: text('address_key').notNull(), ...ofArticle },
   (table) => [primaryKey({ columns: [table.userId, table.addressKey] }), index().on(table.articleId)],
 );
+
+export const workers = pgTable('workers', {
+  id: uuid('id').primaryKey(),
+  voiceIds: text('voice_ids').array().notNull(),
+  seenAt: timestamp('seen_at', zoned).notNull(),
+});
 
 /** What the workers can speak, published for API processes, which hold no models. */
 export const voices = pgTable('voices', {
