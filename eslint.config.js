@@ -73,7 +73,7 @@ export default defineConfig(
     'components',
     'hooks',
     ['account', 'playback'],
-    'downloads',
+    ['downloads', 'queue'],
     ['playlist', 'voices', 'billing', 'ads'],
     ['api', 'stores'],
     ['services', 'theme'],

@@ -5,35 +5,52 @@ import { addUrl, button, openArticle, row, rows } from './support/playlistPage';
 
 const secondsOf = async (page) => (await readClock(page))?.seconds;
 
-test('a processing article plays from its stream, then moves to the file at the same place', async ({
+/** Taps the row of a new save while it is still being spoken. */
+async function listenToNewSave(page, site, words) {
+  const { url, title } = site.publish({ words });
+  await page.goto('/');
+  await addUrl(page, url);
+  await rows(page).getByText('Processing').click();
+  await expectSound(page, title);
+}
+
+test('a processing article can be scrubbed far past what is spoken, and back before that', async ({
   page,
   signIn,
   site,
 }) => {
-  const listener = await signIn();
-  await page.goto('/');
-  await page.evaluate(() => {
-    const heard = (globalThis.heard = []);
-    const note = ({ target }) => target.paused || heard.push({ source: target.currentSrc, sec: target.currentTime });
-    document.addEventListener('timeupdate', note, { capture: true });
-  });
-  const { url, title } = site.publish({ words: 700 });
-  await addUrl(page, url);
-  await rows(page).getByText('Processing').click();
+  const listener = await signIn({ tier: 'unlimited' });
+  await listenToNewSave(page, site, 20_000);
+  const slider = page.getByRole('slider', { name: 'Position' });
+  const share = () => slider.evaluate(({ ariaValueNow, ariaValueMax }) => Number(ariaValueNow) / Number(ariaValueMax));
+  const { width, height } = await slider.boundingBox();
 
-  await expectSound(page, title);
-  await expect(page.getByText(/\d:\d\d prepared/)).toBeVisible();
-
+  for (const target of [0.8, 0.6]) {
+    await slider.click({ position: { x: width * target, y: height / 2 } });
+    await expectSound(page);
+    expect(await share()).toBeCloseTo(target, 1);
+    expect(await readClock(page)).toMatchObject({ source: expect.stringMatching(/^blob:/) });
+  }
   const { articles } = await listener.api.get('/articles');
-  await listener.settled(articles[0].id);
-  await expect.poll(async () => (await readClock(page)).source).toContain('/file');
-  await expectSound(page);
-  await expect(page.getByText(/prepared/)).toBeHidden();
+  await listener.api.delete(`/articles/${articles[0].id}`);
+});
 
-  const heard = await page.evaluate(() => globalThis.heard);
-  const move = heard.findIndex(({ source }) => source.includes('/file'));
-  expect(heard[move - 1].source).toMatch(/^blob:/);
-  expect(Math.abs(heard[move].sec - heard[move - 1].sec)).toBeLessThan(1.5);
+test('a stream plays on when its file is complete, and through a cut connection', async ({
+  page,
+  context,
+  signIn,
+  site,
+}) => {
+  await signIn();
+  await listenToNewSave(page, site, 700);
+  const { source } = await readClock(page);
+  expect(source).toMatch(/^blob:/);
+  await expect(page.getByText(/prepared/)).toBeHidden({ timeout: 180_000 });
+
+  await context.setOffline(true);
+  const cutAt = await secondsOf(page);
+  await expect.poll(() => secondsOf(page)).toBeGreaterThan(cutAt + 5);
+  expect(await readClock(page)).toMatchObject({ source, paused: false });
 });
 
 test('Read text tints and follows the spoken sentence, and plays from a tapped one', async ({ page, signIn, site }) => {

@@ -5,8 +5,8 @@ import { loseSession } from './account/session';
 import { connectApi } from './api';
 import { forgetDownloads, startDownloads } from './downloads/downloads';
 import { sweepDownloads } from './downloads/sweep';
-import { startPlayback } from './playback/listening';
 import { endPreviewsOnPlay } from './playback/previews';
+import { startPlayback } from './playback/startPlayback';
 import { withdrawUndo } from './playlist/deleting';
 import { rememberPlaylistSize, resetPlaylist } from './playlist/playlistSync';
 import { pollPlaylist } from './playlist/polling';
@@ -14,6 +14,7 @@ import { forgetQueuedSaves, resumeInterruptedSaves } from './playlist/saveQueue'
 import {
   accountDefaults,
   dismissToast,
+  emptyQueue,
   isSignedIn,
   noArticles,
   setOffline,
@@ -22,6 +23,7 @@ import {
   usePlaylistSizeStore,
   usePositionsStore,
   usePreferencesStore,
+  useQueueStore,
   useSessionStore,
   useSubscriptionStore,
   useVoicesStore,
@@ -47,6 +49,7 @@ function clearSubjects(): void {
   dismissToast();
   usePlaylistSizeStore.setState(noArticles);
   usePositionsStore.setState({}, true);
+  useQueueStore.setState(emptyQueue);
   useSubscriptionStore.setState(unknownPlan);
   useVoicesStore.setState({ voices: [] });
   // The theme stays, so that signing out at night does not light up the screen.

@@ -8,6 +8,7 @@ import {
   MAX_WAIT_SEC,
   providerPageSchema,
   sessionSchema,
+  soundSourceSchema,
   timedAudioSchema,
   usageSchema,
   voiceListSchema,
@@ -16,22 +17,19 @@ import {
   type ArticleChanges,
   type ArticleWithText,
   type Audio,
+  type AudioOrder,
   type Entitlement,
+  type ListenerReport,
   type PaidTier,
   type Preferences,
   type SaveSource,
   type Session,
+  type SoundSource,
   type TimedAudio,
   type Usage,
   type Voice,
 } from '@earmark/contract';
 import { ANSWER_WITHIN_MS, request, send } from './request';
-
-interface AudioOptions {
-  sentencesFrom?: number;
-  beyondSec?: number;
-  signal?: AbortSignal;
-}
 
 export const api = {
   signInWithGoogle: (idToken: string): Promise<Session> =>
@@ -60,13 +58,14 @@ export const api = {
 
   listVoices: async (language?: string): Promise<Voice[]> =>
     (await request('GET', '/voices', voiceListSchema, { query: { language } })).voices,
-  requestAudio: (articleId: string, voiceId: string): Promise<Audio> =>
-    request('POST', `/articles/${articleId}/audio`, audioSchema, { body: { voiceId } }),
-  getAudio: (id: string, { signal, ...query }: AudioOptions = {}): Promise<TimedAudio> =>
-    request('GET', `/audio/${id}`, timedAudioSchema, {
-      query,
+  requestAudio: (articleId: string, body: Partial<AudioOrder> & { voiceId: string }): Promise<Audio> =>
+    request('POST', `/articles/${articleId}/audio`, audioSchema, { body }),
+  getAudio: (id: string): Promise<TimedAudio> => request('GET', `/audio/${id}`, timedAudioSchema),
+  reportListener: (audioId: string, body: ListenerReport, signal: AbortSignal): Promise<SoundSource> =>
+    request('PUT', `/audio/${audioId}/listener`, soundSourceSchema, {
+      body,
       signal,
-      timeoutMs: ANSWER_WITHIN_MS + (query.beyondSec === undefined ? 0 : MAX_WAIT_SEC * 1000),
+      timeoutMs: ANSWER_WITHIN_MS + MAX_WAIT_SEC * 1000,
     }),
 
   getUsage: (): Promise<Usage> => request('GET', '/usage', usageSchema),

@@ -1,9 +1,12 @@
 import { errorCodeSchema, Refusal, refusalSchema, type ErrorCode } from '@earmark/contract';
 import type { z } from 'zod';
+import { after } from '../services/clock';
 import { apiAddress } from './address';
 import { Unreachable } from './failures';
 
 export const ANSWER_WITHIN_MS = 8000;
+// A long article's text on a slow line.
+const BODY_WITHIN_MS = 60_000;
 
 // A code from a newer server still comes with a sentence to show.
 const anyRefusalSchema = refusalSchema.extend({ code: errorCodeSchema.catch('SERVER_ERROR') });
@@ -47,7 +50,7 @@ function withQuery(path: string, query: RequestOptions['query'] = {}): string {
 async function exchange(method: Method, path: string, token: string | null, options: RequestOptions): Promise<Answer> {
   const { body, query, signal, timeoutMs = ANSWER_WITHIN_MS } = options;
   const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), timeoutMs);
+  let stopTimer = after(timeoutMs, () => deadline.abort());
   try {
     const response = await fetch(apiAddress(withQuery(path, query)), {
       method,
@@ -60,6 +63,8 @@ async function exchange(method: Method, path: string, token: string | null, opti
       keepalive: method === 'DELETE',
       signal: signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal,
     });
+    stopTimer();
+    stopTimer = after(BODY_WITHIN_MS, () => deadline.abort());
     const text = await response.text();
     return { status: response.status, ok: response.ok, content: text ? JSON.parse(text) : undefined };
   } catch (error) {
@@ -67,7 +72,7 @@ async function exchange(method: Method, path: string, token: string | null, opti
     owner.onOffline(true);
     throw new Unreachable(error);
   } finally {
-    clearTimeout(timer);
+    stopTimer();
   }
 }
 

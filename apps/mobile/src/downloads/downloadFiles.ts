@@ -13,7 +13,10 @@ export class LowSpace extends Error {
   override readonly message = 'Not enough space on this device to download';
 }
 
-const storedTextSchema = z.object({ article: articleWithTextSchema, audio: timedAudioSchema });
+const storedTextSchema = z.object({
+  article: articleWithTextSchema.omit({ sentences: true, audios: true }),
+  audio: timedAudioSchema,
+});
 
 export type OpenedDownload = z.infer<typeof storedTextSchema> & { uri: string };
 

@@ -37,7 +37,7 @@ export function RootNavigator(): ReactNode {
         {signedIn ? (
           <>
             <Stack.Screen name="Playlist" component={PlaylistScreen} />
-            <Stack.Screen name="Player" component={PlayerScreen} initialParams={{ list: 'all' }} />
+            <Stack.Screen name="Player" component={PlayerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="DefaultVoices" component={DefaultVoicesScreen} />
             <Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />

@@ -8,7 +8,7 @@ export const linking: LinkingOptions<Routes> = {
     screens: {
       SignIn: 'sign-in',
       Playlist: '',
-      Player: { path: 'player/:articleId', parse: { list: (list: string) => (list === 'favourites' ? list : 'all') } },
+      Player: 'player/:articleId',
       Settings: 'settings',
       DefaultVoices: 'settings/voices',
       Privacy: 'settings/privacy',

@@ -1,177 +1,229 @@
-import { SEGMENT_SEC, type TimedAudio } from '@earmark/contract';
+import { SEGMENT_SEC } from '@earmark/contract';
+import { explainFailure, isRefusal } from '../api';
 import { reportError } from '../services/crashReports';
-import { usePlaybackStore, type Place } from '../stores';
-import type { SoundStatus, TrackLabel } from './soundPlayer';
-import { missingLeadSec, placeIn, preparedSec, secondOf } from './timeline';
-import { TrackPlayer } from './trackPlayer';
+import { awaitsSound, findArticle, isOffline, TOP, usePlaybackStore, type Place } from '../stores';
+import { siteNameOf } from '../utils/siteName';
+import type { SoundStatus } from './soundPlayer';
+import { beginningSec, leadSec, secondIn, secondsToWait, type Source } from './source';
+import { Supply } from './supply';
+import type { TrackPlayer } from './trackPlayer';
 
 const { getState, setState } = usePlaybackStore;
 
 const MOST_FAILURES_IN_A_ROW = 3;
+// A player is slow to give up on a dead connection.
+const LONGEST_STALL_MS = 20_000;
 // After a longer silence the headphones may be off, so the listener has to press play.
-const LONGEST_OUTAGE_MS = 10 * 60_000;
-// Lengths are whole seconds, and landing on the very end would finish the article.
-const END_MARGIN_SEC = 1;
+const LONGEST_SILENCE_MS = 10 * 60_000;
+// Every sentence ends in at least this much pause, in which a change of track goes unnoticed.
+const SENTENCE_PAUSE_SEC = 0.2;
+// A new voice that comes this late says the sentence again, instead of waiting for the next.
+const REPEATABLE_SEC = 1.5;
+// A voice that gains less than this on the listener would never overtake the old one.
+const OVERTAKING_RATIO = 1.5;
 
-interface ArticlePlayerOwner {
-  label(): TrackLabel | undefined;
-  onEnded(): void;
-  onStalled(): void;
-  /** The audio's addresses may have expired, so it should be offered again. */
-  onBroken(): void;
-}
-
-/** Decides which audio of the open article is heard, from where, and when it may start. */
+/** The open article's state machine. Each event changes a fact, and `settle` brings the sound in line with them all. */
 export class ArticlePlayer {
-  private readonly owner: ArticlePlayerOwner;
+  private readonly articleId: string;
   private readonly track: TrackPlayer;
-  /** Takes over as soon as it has reached the listener's place. */
-  private incoming?: TimedAudio;
-  /** The listener's place while there is no audio to hold it. */
-  private bookmark?: Place;
-  private brokenAt?: number;
+  private readonly supply: Supply;
+  private readonly notBefore: number;
+  private heard?: Source;
+  /** Another voice, or a better medium, that waits for its moment. */
+  private incoming?: Source;
+  /** The sentence that a better medium waits out, while it is preloaded. */
+  private swapAfter?: number;
+  /** Holding back until enough is spoken to reach the end without stopping. */
+  private gathering = false;
   private failures = { count: 0, atSec: 0 };
+  private silentSince = Date.now();
+  private triedSince = Date.now();
 
-  constructor(owner: ArticlePlayerOwner) {
-    this.owner = owner;
-    this.track = new TrackPlayer({
-      label: () => owner.label(),
-      onStatus: (status) => this.advance(status),
-      onToggledOutside: (wantsSound) => setState({ wantsSound, gathering: false }),
-      onRanDry: () => this.weighStall(),
-      onEnded: () => owner.onEnded(),
-      onFailed: (cause) => this.recover(cause),
+  constructor(articleId: string, track: TrackPlayer, delayMs: number) {
+    this.articleId = articleId;
+    this.track = track;
+    this.notBefore = Date.now() + delayMs;
+    this.supply = new Supply(articleId, {
+      speed: () => track.growingSpeed,
+      onSource: (source) => this.receive(source),
+      onDone: () => this.settle(),
+      onFailed: (error) => this.meetRefusal(error),
     });
   }
 
-  /** Forgets the previous article. */
-  startAt(bookmark: Place | undefined): void {
-    this.track.eject();
-    this.incoming = undefined;
-    this.bookmark = bookmark;
-    this.failures.count = 0;
-  }
-
   close(): void {
-    this.startAt(undefined);
-    this.track.close();
-  }
-
-  /** Takes news of the audio being heard, or another audio that is to replace it. */
-  offer(audio: TimedAudio): void {
-    const heard = getState().audio;
-    if (heard?.id === audio.id && heard.take === audio.take) {
-      if (this.brokenAt && Date.now() - this.brokenAt > LONGEST_OUTAGE_MS) setState({ wantsSound: false });
-      this.brokenAt = undefined;
-      setState({ audio });
-    } else {
-      this.withdraw(audio.id);
-      this.incoming = audio;
-    }
-    this.settle();
-  }
-
-  /** For an audio that is gone or no longer wanted. The listener's place is kept. */
-  withdraw(audioId: string): void {
-    const { audio, positionSec } = getState();
-    if (this.incoming?.id === audioId) this.incoming = undefined;
-    if (audio?.id !== audioId) return;
-    this.bookmark = placeIn(audio, positionSec);
-    this.eject();
-    setState({ audio: null, gathering: false });
-  }
-
-  /** Stays silent until the audio is offered again. */
-  distrust(): void {
-    this.brokenAt ??= Date.now();
-    this.eject();
+    this.supply.close();
+    this.track.eject();
   }
 
   want(wantsSound: boolean): void {
     this.failures.count = 0;
-    this.brokenAt &&= Date.now();
-    setState({ wantsSound });
+    this.silentSince = this.triedSince = Date.now();
+    if (wantsSound && getState().problem) this.supply.hurry();
+    setState(wantsSound ? { wantsSound, problem: null } : { wantsSound, sounding: false });
     this.settle();
   }
 
   skipWait(): void {
-    setState({ gathering: false });
+    this.gathering = false;
     this.want(true);
   }
 
-  seek(targetSec: number): void {
-    const { audio } = getState();
-    if (!audio) return;
-    const positionSec = Math.max(0, Math.min(targetSec, preparedSec(audio) - END_MARGIN_SEC));
-    if (!this.track.seek(positionSec)) this.eject();
-    setState({ positionSec });
+  seek(positionSec: number): void {
+    if (this.heard) this.moveTo(this.heard.timeline.placeAt(positionSec));
+  }
+
+  moveTo(place: Place): void {
+    const second = secondIn(this.heard, place);
+    if (second === undefined) this.dropMedium();
+    else this.track.seek(second);
+    setState({ place });
+    this.reconsider();
+  }
+
+  reconnect(): void {
+    this.failures.count = 0;
+    if (awaitsSound(getState()) && this.heard?.medium?.kind !== 'download') this.dropMedium();
+    this.reconsider();
+  }
+
+  advance({ state, positionSec, knownSec = 0 }: SoundStatus): void {
+    const { heard } = this;
+    if (!heard?.medium) return;
+    heard.medium.knownSec = Math.max(heard.medium.knownSec, knownSec, positionSec + SENTENCE_PAUSE_SEC);
+    const place = heard.timeline.placeReached(heard.medium.firstSentence, beginningSec(heard) + positionSec);
+    this.gathering ||= getState().sounding && state === 'waiting' && leadSec(heard, place) <= 2 * SEGMENT_SEC;
+    setState({ place, sounding: state === 'playing' && getState().wantsSound });
     this.settle();
   }
 
-  setSpeed(speed: number): void {
-    this.track.setSpeed(speed);
-    this.settle();
-  }
-
-  /** Brings the sound in line with the state. Safe to call at any time. */
-  settle(): void {
-    this.handOver();
-    const { audio, positionSec, wantsSound, gathering: wasGathering, speedLimit } = getState();
-    if (!audio || this.brokenAt) return;
-    const gathering = wasGathering && this.mustWait(audio, positionSec);
-    if (!gathering) this.track.hold(audio, positionSec);
-    this.track.run(wantsSound && !gathering);
-    if (gathering !== wasGathering || speedLimit !== this.track.speedLimit) {
-      setState({ gathering, speedLimit: this.track.speedLimit });
-    }
-  }
-
-  private lacksLead(audio: TimedAudio, positionSec: number): boolean {
-    return missingLeadSec(audio, positionSec, this.track.growingSpeed) > 0;
-  }
-
-  private mustWait(audio: TimedAudio, positionSec: number): boolean {
-    return this.lacksLead(audio, positionSec) && (this.track.canIdle() || preparedSec(audio) <= positionSec);
-  }
-
-  private handOver(): void {
-    const { incoming } = this;
-    if (!incoming) return;
-    const { audio, positionSec } = getState();
-    const startSec = secondOf(audio ? placeIn(audio, positionSec) : this.bookmark, incoming);
-    if (startSec === undefined || (audio && this.lacksLead(incoming, startSec))) return;
-    this.incoming = undefined;
-    this.brokenAt = undefined;
-    this.eject();
-    if (!incoming.complete) this.track.warmUp();
-    setState({ audio: incoming, positionSec: startSec, gathering: !incoming.complete });
-  }
-
-  private advance({ state, positionSec }: SoundStatus): void {
-    setState({ positionSec, sounding: state === 'playing' });
-    this.settle();
-  }
-
-  private weighStall(): void {
-    const { audio, positionSec } = getState();
-    const caughtUp = audio && !audio.complete && preparedSec(audio) - positionSec <= SEGMENT_SEC * 2;
-    if (!caughtUp) return this.owner.onStalled();
-    setState({ gathering: this.track.canIdle() });
-    this.settle();
-  }
-
-  private recover(cause: Error): void {
+  recover(cause: Error): void {
     const atSec = getState().positionSec;
     const again = Math.abs(atSec - this.failures.atSec) < SEGMENT_SEC;
     this.failures = { count: again ? this.failures.count + 1 : 1, atSec };
-    this.distrust();
-    if (this.failures.count < MOST_FAILURES_IN_A_ROW) return this.owner.onBroken();
+    this.dropMedium();
+    if (this.failures.count < MOST_FAILURES_IN_A_ROW) return this.reconsider();
     reportError(cause);
-    setState({ wantsSound: false, problem: "Couldn't play this audio" });
+    this.giveUp("Couldn't play this audio");
   }
 
-  private eject(): void {
+  /** Safe to call at any time. */
+  settle(): void {
+    this.limitSilence();
+    this.handOver();
+    if (!getState().problem) this.supply.replenish(this.heard, this.incoming);
+    this.label();
+    if (this.heard) this.drive(this.heard);
+  }
+
+  /** After a change that the server should hear of at once. */
+  private reconsider(): void {
+    this.supply.hurry();
+    this.settle();
+  }
+
+  private limitSilence(): void {
+    const now = Date.now();
+    const announced = Boolean(getState().waitSec) && !isOffline();
+    if (!awaitsSound(getState()) || announced) this.silentSince = this.triedSince = now;
+    if (now - this.triedSince > LONGEST_STALL_MS) this.dropMedium();
+    if (now - this.silentSince > LONGEST_SILENCE_MS) setState({ wantsSound: false });
+  }
+
+  private receive(source: Source): void {
+    const { heard } = this;
+    const wanted = this.isWanted(source);
+    if (!heard?.medium) {
+      if (wanted || source.medium) this.adopt(source, getState().place);
+    } else if (heard.audio.id === source.audio.id) {
+      this.heard = { ...source, medium: heard.medium };
+      if (wanted && source.audio.complete) this.incoming = source;
+    } else if (wanted) {
+      this.incoming = source;
+    }
+  }
+
+  private handOver(): void {
+    const { heard, incoming, track } = this;
+    if (!heard || !incoming || !this.isWanted(incoming)) return;
+    const { place, sounding } = getState();
+    if (!heard.medium) return this.adopt(incoming, place);
+
+    const soonSec = heard.timeline.secondOf(place) + SENTENCE_PAUSE_SEC;
+    const { sentence, offsetSec } = heard.timeline.placeReached(place.sentence, soonSec);
+    if (incoming.audio.id === heard.audio.id) {
+      const gains = incoming.medium?.kind === 'download' || track.speed > track.speedLimit;
+      this.swapAfter = gains ? (this.swapAfter ?? sentence) : undefined;
+      if (gains && (!sounding || sentence !== this.swapAfter)) this.adopt(incoming, place);
+    } else if (!sounding || offsetSec < REPEATABLE_SEC) {
+      const start = { sentence, offsetSec: 0 };
+      const tooSlow = (incoming.audio.pace ?? Infinity) < OVERTAKING_RATIO * track.growingSpeed;
+      if (tooSlow || secondIn(incoming, start) !== undefined) this.adopt(incoming, start);
+    }
+  }
+
+  private adopt(source: Source, { sentence, offsetSec }: Place): void {
+    const { audio, timeline } = source;
+    const second = timeline.secondOf({ sentence, offsetSec: audio.voiceId === getState().voiceId ? offsetSec : 0 });
+    const place = timeline.placeReached(sentence, second);
+    this.track.eject();
+    this.heard = secondIn(source, place) === undefined ? { audio, timeline } : source;
+    this.incoming = this.swapAfter = undefined;
+    this.gathering = true;
+    this.triedSince = Date.now();
+    setState({ voiceId: audio.voiceId, place, sounding: false });
+  }
+
+  private drive(heard: Source): void {
+    const { audio, timeline, medium } = heard;
+    const { place, wantsSound } = getState();
+    const waitSec = this.isWanted(heard) ? secondsToWait(heard, place, this.track.growingSpeed) : 0;
+    this.gathering &&= waitSec > 0;
+    const startSec = secondIn(heard, place);
+    const due = wantsSound && !this.gathering;
+    if (due && medium && startSec !== undefined) {
+      this.track.hold({ uri: medium.uri, growing: medium.kind === 'stream', startSec });
+    }
+    this.track.run(due && Date.now() >= this.notBefore);
+    setState({
+      positionSec: timeline.secondOf(place),
+      lengthSec: timeline.lengthSec,
+      preparedSec: audio.complete ? null : timeline.preparedSec(place.sentence),
+      waitSec: this.gathering || (!medium && !audio.complete) ? waitSec : null,
+      speedLimit: this.track.speedLimit,
+    });
+  }
+
+  // From the first tap on, since a phone lets only an app on screen take the lock screen.
+  private label(): void {
+    const { heard, incoming } = this;
+    const article = findArticle(this.articleId);
+    if (!article || !getState().wantsSound) return;
+    const span = { beginningSec: heard ? beginningSec(heard) : 0, lengthSec: heard?.timeline.lengthSec ?? 0 };
+    this.track.player.describe({ title: article.title, site: siteNameOf(article), ...span });
+    const awaitsFile = incoming?.medium?.kind === 'file' && this.track.speed > this.track.speedLimit;
+    if (awaitsFile && incoming.medium) this.track.player.preload(incoming.medium.uri);
+  }
+
+  private isWanted({ audio }: Source): boolean {
+    return audio.id === findArticle(this.articleId)?.audio?.id;
+  }
+
+  private dropMedium(): void {
+    this.heard &&= { ...this.heard, medium: undefined };
     this.track.eject();
     setState({ sounding: false });
+  }
+
+  private meetRefusal(error: unknown): void {
+    const { place, sounding } = getState();
+    // A page that was read again may have become shorter than the place.
+    if (isRefusal(error, 'INVALID_REQUEST') && place.sentence > 0) this.moveTo(TOP);
+    else if (!sounding) this.giveUp(explainFailure(error));
+  }
+
+  private giveUp(problem: string): void {
+    setState({ problem });
+    this.want(false);
   }
 }

@@ -1,17 +1,21 @@
 import { api } from '../api';
 import { refreshSubscription } from '../billing/subscription';
 import { syncPlaylist } from '../playlist/playlistSync';
-import { usePlaybackStore } from '../stores';
+import { usePlaybackStore, usePositionsStore } from '../stores';
+import { takeoverSentence } from './supply';
 
-/** The list that came with the text, or with a download, may have grown since. */
-export async function refreshSpokenVoices(articleId: string): Promise<void> {
-  const { spokenVoiceIds } = await api.getArticle(articleId);
-  if (usePlaybackStore.getState().articleId === articleId) usePlaybackStore.setState({ spokenVoiceIds });
-}
-
-/** The open article follows the playlist, so the new voice takes over by itself once it reaches the listener. */
-export async function changeVoice(articleId: string, voiceId: string): Promise<void> {
-  await api.requestAudio(articleId, voiceId);
+/** The open article follows the playlist, so the new voice takes over by itself. */
+export async function changeVoice(
+  articleId: string,
+  voiceId: string,
+  { makeDefault }: { makeDefault?: boolean } = {},
+): Promise<void> {
+  const { text } = usePlaybackStore.getState();
+  const sentence =
+    text?.id === articleId
+      ? Math.min(takeoverSentence(), text.sentences.length - 1)
+      : usePositionsStore.getState()[articleId]?.sentence;
+  await api.requestAudio(articleId, { voiceId, sentence, makeDefault });
   void refreshSubscription();
   await syncPlaylist();
 }

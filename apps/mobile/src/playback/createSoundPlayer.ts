@@ -1,11 +1,29 @@
 import { MAX_SPEED, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import {
+  clearAllPreloadedSources,
+  createAudioPlayer,
+  preload,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioStatus,
+} from 'expo-audio';
 import { AppState, Platform } from 'react-native';
+import { tickClock } from '../services/clock';
 import { reportError } from '../services/crashReports';
-import { lockScreenOptions, toMetadata } from './lockScreen';
-import { type SoundEvents, type SoundPlayer, type SoundStatus, type Track, type TrackLabel } from './soundPlayer';
+import { lockScreenOptions, toMetadata, type PatchedStatus } from './lockScreen';
+import {
+  looksSame,
+  type SoundEvents,
+  type SoundPlayer,
+  type SoundStatus,
+  type Track,
+  type TrackLabel,
+} from './soundPlayer';
+import { Vigil } from './vigil';
 
-const STATUS_INTERVAL_MS = 100;
+// iOS rewrites Now Playing on each report, so the finer positions that the text needs are read while it is on screen.
+const STATUS_INTERVAL_MS = 1000;
+const READING_INTERVAL_MS = 100;
 // Apple promises higher speeds only for files.
 const IOS_MAX_STREAM_SPEED = 2;
 const IOS_STALLED = 'waitingToPlayAtSpecifiedRate';
@@ -15,11 +33,17 @@ function stateOf({ playing, isBuffering, timeControlStatus }: AudioStatus): Soun
   return playing ? 'playing' : 'paused';
 }
 
-class PhonePlayer implements SoundPlayer {
-  readonly maxGrowingSpeed = Platform.OS === 'ios' ? IOS_MAX_STREAM_SPEED : MAX_SPEED;
+// iOS may report the stop at the end of a track before it reports the end.
+function hasEnded({ didJustFinish, playing, isBuffering, isLive, currentTime, duration }: AudioStatus): boolean {
+  return didJustFinish || (!playing && !isBuffering && !isLive && duration > 0 && duration - currentTime < 0.05);
+}
 
+class PhonePlayer implements SoundPlayer {
   private readonly events: SoundEvents;
   private native?: AudioPlayer;
+  private vigil?: Vigil;
+  private track?: Track;
+  private preloadedUri?: string;
   /** A track makes no sound until it has loaded and been placed at its start. */
   private stage: 'empty' | 'loading' | 'placing' | 'ready' = 'empty';
   private targetSec = 0;
@@ -27,32 +51,54 @@ class PhonePlayer implements SoundPlayer {
   private speed = NORMAL_SPEED;
   private playWhenPlaced = false;
   private stalled = false;
-  private onLockScreen = false;
+  private label?: TrackLabel;
+  private reading?: ReturnType<typeof setTimeout>;
 
   constructor(events: SoundEvents) {
     this.events = events;
   }
 
-  canIdle(): boolean {
-    return Platform.OS !== 'ios' || AppState.currentState === 'active';
+  get maxGrowingSpeed(): number {
+    return Platform.OS === 'ios' ? IOS_MAX_STREAM_SPEED : MAX_SPEED;
   }
 
-  warmUp(): void {
+  // Each activation rebuilds Android's media session, so later labels only change the text.
+  describe(label: TrackLabel): void {
+    if (looksSame(label, this.label)) return;
     this.native ??= this.createNative();
+    if (this.label) this.native.updateLockScreenMetadata(toMetadata(label));
+    else this.native.setActiveForLockScreen(true, toMetadata(label), lockScreenOptions);
+    this.label = label;
   }
 
-  load({ uri, startSec, label }: Track): void {
+  stayAwake(awake: boolean): void {
+    this.native ??= this.createNative();
+    this.vigil ??= new Vigil((playing) => this.events.onCommand?.({ name: playing ? 'play' : 'pause' }));
+    this.vigil.keep(awake);
+  }
+
+  preload(uri: string): void {
+    if (uri !== this.preloadedUri) preload({ uri }).catch(reportError);
+    this.preloadedUri = uri;
+  }
+
+  load(track: Track): void {
     this.native ??= this.createNative();
     // Left playing, the native player would start the new track from its beginning.
     this.pause();
+    this.track = track;
     this.stage = 'loading';
-    this.targetSec = startSec;
+    this.targetSec = track.startSec;
     this.pendingSeek = undefined;
-    this.native.replace({ uri });
-    if (label) this.showOnLockScreen(this.native, label);
+    this.native.replace({ uri: track.uri });
   }
 
   play(): void {
+    const status = this.stage === 'ready' ? this.native?.currentStatus : undefined;
+    // After Android's Stop the player is idle, and only a load prepares it again.
+    if (this.track && status?.playbackState === 'idle') {
+      this.load({ ...this.track, startSec: this.pendingSeek ? this.targetSec : status.currentTime });
+    }
     this.playWhenPlaced = this.stage !== 'ready' || this.pendingSeek !== undefined;
     if (!this.playWhenPlaced) this.native?.play();
   }
@@ -78,9 +124,10 @@ class PhonePlayer implements SoundPlayer {
     const { native } = this;
     if (!native) return;
     this.pause();
-    this.native = this.pendingSeek = undefined;
+    this.vigil?.release();
+    if (this.preloadedUri) clearAllPreloadedSources().catch(reportError);
+    this.native = this.vigil = this.label = this.preloadedUri = this.pendingSeek = undefined;
     this.stage = 'empty';
-    this.onLockScreen = false;
     native.removeAllListeners('playbackStatusUpdate');
     native.clearLockScreenControls();
     native.release();
@@ -94,15 +141,12 @@ class PhonePlayer implements SoundPlayer {
       interruptionMode: 'doNotMixPersistent',
     }).catch(reportError);
     const native = createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
-    native.addListener('playbackStatusUpdate', (status) => this.receive(status));
+    native.addListener('playbackStatusUpdate', (status: PatchedStatus) => {
+      if (status.remoteCommand) this.events.onCommand?.(status.remoteCommand);
+      else this.receive(status);
+      tickClock();
+    });
     return native;
-  }
-
-  // Each activation rebuilds Android's media session, so later tracks only change the text.
-  private showOnLockScreen(native: AudioPlayer, label: TrackLabel): void {
-    if (this.onLockScreen) native.updateLockScreenMetadata(toMetadata(label));
-    else native.setActiveForLockScreen(true, toMetadata(label), lockScreenOptions);
-    this.onLockScreen = true;
   }
 
   private async place(positionSec: number): Promise<void> {
@@ -116,6 +160,7 @@ class PhonePlayer implements SoundPlayer {
   }
 
   private receive(status: AudioStatus): void {
+    clearTimeout(this.reading);
     if (this.stage === 'empty') return;
     const state = stateOf(status);
     // When iOS gives up on a dead connection it only pauses, with nothing buffered.
@@ -131,13 +176,24 @@ class PhonePlayer implements SoundPlayer {
       this.stage = 'placing';
       this.setSpeed(this.speed);
       this.seek(this.targetSec);
-    } else if (status.didJustFinish && this.stage === 'ready') {
+    } else if (hasEnded(status) && this.stage === 'ready') {
+      this.stage = 'empty';
       this.events.onEnded();
     } else if (this.stage === 'ready') {
       // After a call, iOS resumes at normal speed.
       if (state === 'playing' && Math.abs(status.playbackRate - this.speed) > SPEED_STEP / 2) this.setSpeed(this.speed);
-      this.events.onStatus({ state, positionSec: this.pendingSeek ? this.targetSec : status.currentTime });
+      if (state === 'playing' && AppState.currentState === 'active') {
+        this.reading = setTimeout(() => this.readPosition(), READING_INTERVAL_MS);
+      }
+      const positionSec = this.pendingSeek ? this.targetSec : status.currentTime;
+      this.events.onStatus({ state, positionSec, knownSec: status.duration });
     }
+  }
+
+  // Any other change comes as a report, which alone tells an ending or an error from a pause.
+  private readPosition(): void {
+    const status = this.native?.currentStatus;
+    if (status?.playing) this.receive(status);
   }
 }
 

@@ -1,8 +1,8 @@
 import { MAX_SPEED } from '@earmark/contract';
 import type Hls from 'hls.js';
 import { reportError } from '../services/crashReports';
-import { hideMediaKeys, showMediaKeys } from './lockScreen.web';
-import type { SoundEvents, SoundPlayer, Track } from './soundPlayer';
+import { hideMediaKeys, showMediaKeys, showMediaPosition } from './lockScreen.web';
+import { looksSame, type SoundEvents, type SoundPlayer, type Track, type TrackLabel } from './soundPlayer';
 
 // The element's own 'timeupdate' is too rare for read-along, but it alone keeps coming in a hidden tab.
 const STATUS_INTERVAL_MS = 50;
@@ -13,7 +13,10 @@ class BrowserPlayer implements SoundPlayer {
   private readonly events: SoundEvents;
   private readonly element = new Audio();
   private track?: Track;
+  private label?: TrackLabel;
   private stream?: Hls;
+  /** Why the stream stopped arriving. What it has buffered plays first. */
+  private cutOff?: Error;
   private placed = false;
   private wanted = false;
   private ticker?: number;
@@ -24,24 +27,35 @@ class BrowserPlayer implements SoundPlayer {
     for (const change of ['playing', 'waiting', 'pause', 'timeupdate']) {
       element.addEventListener(change, () => this.report());
     }
+    for (const jump of ['playing', 'seeked', 'ratechange']) {
+      element.addEventListener(jump, () => this.label && showMediaPosition(element, this.label));
+    }
     element.addEventListener('loadedmetadata', () => this.place());
     element.addEventListener('ended', () => this.placed && events.onEnded());
     element.addEventListener('error', () => this.fail(new Error(element.error?.message)));
   }
 
-  canIdle(): boolean {
-    return true;
+  describe(label: TrackLabel): void {
+    if (looksSame(label, this.label)) return;
+    // A stream may be next, and its opening is being spoken meanwhile.
+    if (!this.label && navigator.onLine) import('hls.js').catch(reportError);
+    this.label = label;
+    showMediaKeys(this.element, label, (command) => this.events.onCommand?.(command));
   }
 
-  warmUp(): void {
-    import('hls.js').catch(reportError);
+  stayAwake(): void {
+    // A browser keeps a hidden page's timers running.
+  }
+
+  preload(): void {
+    // A browser plays a stream at any speed, and so never leaves one for its file.
   }
 
   load(track: Track): void {
     this.empty();
     this.track = { ...track };
     document.body.append(this.element);
-    if (track.label) showMediaKeys(this.element, track.label);
+    if (this.label) this.element.title = this.label.title;
     if (track.growing) this.attachStream(this.track).catch((cause: Error) => this.fail(cause));
     else this.element.src = track.uri;
   }
@@ -73,7 +87,8 @@ class BrowserPlayer implements SoundPlayer {
 
   unload(): void {
     this.empty();
-    hideMediaKeys(this.element);
+    if (this.label) hideMediaKeys();
+    this.label = undefined;
     this.element.remove();
   }
 
@@ -86,7 +101,11 @@ class BrowserPlayer implements SoundPlayer {
       return;
     }
     this.stream = new Hls({ startPosition: track.startSec, lowLatencyMode: false, enableWorker: false });
-    this.stream.on(Hls.Events.ERROR, (_, { fatal, error }) => fatal && this.fail(error));
+    this.stream.on(Hls.Events.ERROR, (_, { fatal, type, error }) => {
+      if (!fatal) return;
+      if (this.placed && type === Hls.ErrorTypes.NETWORK_ERROR) this.cutOff = error;
+      else this.fail(error);
+    });
     this.stream.loadSource(track.uri);
     this.stream.attachMedia(this.element);
   }
@@ -99,12 +118,13 @@ class BrowserPlayer implements SoundPlayer {
   }
 
   private report(): void {
-    const { paused, ended, readyState, currentTime } = this.element;
+    const { paused, ended, readyState, currentTime, duration } = this.element;
     clearTimeout(this.ticker);
     if (!this.placed || ended) return;
     if (!paused) this.ticker = window.setTimeout(() => this.report(), STATUS_INTERVAL_MS);
     const moving = readyState >= HTMLMediaElement.HAVE_FUTURE_DATA ? 'playing' : 'waiting';
-    this.events.onStatus({ state: paused ? 'paused' : moving, positionSec: currentTime });
+    if (this.cutOff && moving === 'waiting') return this.fail(this.cutOff);
+    this.events.onStatus({ state: paused ? 'paused' : moving, positionSec: currentTime, knownSec: duration || 0 });
   }
 
   private fail(cause: Error): void {
@@ -117,7 +137,7 @@ class BrowserPlayer implements SoundPlayer {
     this.pause();
     this.placed = false;
     this.stream?.destroy();
-    this.stream = this.track = undefined;
+    this.stream = this.track = this.cutOff = undefined;
     this.element.removeAttribute('src');
     this.element.load();
   }

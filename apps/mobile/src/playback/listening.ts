@@ -1,131 +1,158 @@
 import { AppState } from 'react-native';
-import { isPlayable } from '../playlist/articles';
-import { articleHidden, articleRemoved } from '../playlist/events';
-import { reportError } from '../services/crashReports';
-import {
-  findArticle,
-  nothingOpen,
-  onReconnect,
-  useConnectionStore,
-  usePlaybackStore,
-  usePlaylistStore,
-  usePreferencesStore,
-} from '../stores';
-import type { ListName } from '../types/routes';
-import { siteNameOf } from '../utils/siteName';
-import { stopAll } from '../utils/stopAll';
-import { ArticleLoader } from './articleLoader';
+import { findNext, findPrevious, isOutOfReach, moveQueueTo } from '../queue/queue';
+import { findArticle, nothingOpen, TOP, usePlaybackStore } from '../stores';
+import type { ListView } from '../types/listView';
 import { ArticlePlayer } from './articlePlayer';
-import { unpackArtwork } from './lockScreen';
-import { isAtEnd, keepPosition, rememberPosition } from './positionKeeper';
-import { findResumePlace, forgetPosition } from './positions';
+import { CLOSING_SEC, forgetPosition, markFinished, recallPosition, rememberPosition } from './positions';
 import { countDownToSleep } from './sleep';
-import type { TrackLabel } from './soundPlayer';
+import type { RemoteCommand } from './soundPlayer';
+import { TrackPlayer } from './trackPlayer';
 
 const { getState, setState } = usePlaybackStore;
 
-let loader: ArticleLoader | undefined;
-const player = new ArticlePlayer({
-  label,
+const BETWEEN_ARTICLES_MS = 1000;
+
+let player: ArticlePlayer | undefined;
+/** The queue chose the open article, and may pass over it if it cannot be heard. */
+let queued = false;
+
+export const track: TrackPlayer = new TrackPlayer({
+  onStatus(status) {
+    if (countDownToSleep()) pause();
+    player?.advance(status);
+  },
   onEnded: finishArticle,
-  onStalled: () => loader?.relieveStall({ reconnected: false }),
-  onBroken: () => loader?.refresh(),
+  onFailed: (cause) => player?.recover(cause),
+  onCommand: obey,
 });
 
-function label(): TrackLabel | undefined {
-  const article = findArticle(getState().articleId ?? '');
-  return article && { title: article.title, site: siteNameOf(article) };
+function obey(command: RemoteCommand): void {
+  if (command.name === 'seek') seekTo(command.positionSec);
+  else ({ play, pause, next: goToNext, previous: goToPrevious })[command.name]();
 }
 
-// The whole playlist gives the order, because the article may have lost its star while it played.
-function findNextId(articleId: string | null, list: ListName): string | undefined {
-  const { all } = usePlaylistStore.getState();
-  const below = all.slice(all.findIndex(({ id }) => id === articleId) + 1);
-  return below.find((article) => (list === 'all' || article.favourite) && isPlayable(article))?.id;
+/** Opens an article where it was left. The caller says what the listener wants of it. */
+function open(articleId: string, { byQueue = false, delayMs = 0 } = {}): ArticlePlayer {
+  if (getState().sounding) rememberPosition(getState());
+  player?.close();
+  queued = byQueue;
+  player = new ArticlePlayer(articleId, track, delayMs);
+  const { wantsSound, sleep } = getState();
+  setState({ ...nothingOpen, ...recallPosition(articleId), articleId, wantsSound, sleep });
+  return player;
 }
 
-function finishArticle(): void {
-  const { articleId, list, audio, sleep } = getState();
-  setState({ positionSec: audio?.durationSec ?? 0, sounding: false });
-  player.want(false);
-  rememberPosition();
-  if (sleep?.until === 'articleEnd') return setState({ sleep: null });
-  const nextId = findNextId(articleId, list);
-  if (nextId) openArticle(nextId, list);
+/** Puts an article in the player without starting it. */
+export function cueArticle(articleId: string): void {
+  if (articleId !== getState().articleId) open(articleId).want(false);
 }
 
-/** Plays an article from where it was left, as soon as it can be played. The open article carries on as it is. */
-export function openArticle(articleId: string, list: ListName): void {
-  if (articleId === getState().articleId) return setState({ list });
-  rememberPosition();
-  loader?.close();
-  player.startAt(findResumePlace(articleId));
-  setState({ ...nothingOpen, articleId, list, wantsSound: true, sleep: getState().sleep });
-  player.setSpeed(usePreferencesStore.getState().defaultSpeed);
-  loader = new ArticleLoader(articleId, player);
-  loader.open();
-}
-
-function discardArticle(): void {
-  loader?.close();
-  loader = undefined;
-  player.close();
-  setState(nothingOpen);
-}
-
-export function closeArticle(): void {
-  rememberPosition();
-  discardArticle();
+/** Plays from its place or the given sentence, and then on through the list. A failed article disturbs nothing. */
+export function playArticle(articleId: string, { view, sentence }: { view?: ListView; sentence?: number } = {}): void {
+  if (findArticle(articleId)?.state === 'failed') return;
+  const leftId = getState().articleId;
+  if (articleId !== leftId) open(articleId);
+  if (articleId !== leftId || view) moveQueueTo(articleId, { leftId, view });
+  if (sentence !== undefined) player?.moveTo({ sentence, offsetSec: 0 });
+  play();
 }
 
 export function play(): void {
-  if (isAtEnd(getState())) player.seek(0);
-  if (getState().problem) {
-    setState({ problem: null });
-    loader?.refresh();
-  }
-  player.want(true);
+  player?.want(true);
+  rememberPosition(getState());
 }
 
 export function pause(): void {
-  player.want(false);
+  player?.want(false);
 }
 
 /** Starts with what is prepared, at the risk of catching up. */
 export function playWithoutWaiting(): void {
-  player.skipWait();
+  player?.skipWait();
 }
 
 export function seekTo(positionSec: number): void {
-  player.seek(positionSec);
+  const { lengthSec } = getState();
+  if (lengthSec > 0 && positionSec >= lengthSec - CLOSING_SEC) return finishArticle();
+  player?.seek(positionSec);
+  rememberPosition(getState());
 }
 
 export function skipBy(seconds: number): void {
-  player.seek(getState().positionSec + seconds);
+  seekTo(getState().positionSec + seconds);
 }
 
-/** Stopping it closes the open article. */
-export function startPlayback(): () => void {
-  unpackArtwork().catch(reportError);
-  const appState = AppState.addEventListener('change', () => {
-    rememberPosition();
-    player.settle();
-  });
-  return stopAll(
-    closeArticle,
-    () => appState.remove(),
-    usePlaybackStore.subscribe(keepPosition),
-    usePlaybackStore.subscribe((now, before) => countDownToSleep(now, before) && pause()),
-    usePlaylistStore.subscribe(() => loader?.update()),
-    useConnectionStore.subscribe(() => loader?.update()),
-    onReconnect(() => loader?.relieveStall({ reconnected: true })),
-    usePreferencesStore.subscribe(({ defaultSpeed }) => player.setSpeed(defaultSpeed)),
-    articleHidden.listen(({ articleId }) => articleId === getState().articleId && closeArticle()),
-    articleRemoved.listen(({ articleId, mergedInto }) => {
-      forgetPosition(articleId);
-      if (articleId !== getState().articleId) return;
-      if (mergedInto) openArticle(mergedInto, getState().list);
-      else discardArticle();
-    }),
-  );
+function openNext(delayMs: number): boolean {
+  const leftId = getState().articleId;
+  const next = findNext(leftId);
+  if (!next) return false;
+  open(next.id, { byQueue: true, delayMs });
+  moveQueueTo(next.id, { leftId });
+  play();
+  return true;
+}
+
+export function goToNext(): void {
+  openNext(0);
+}
+
+export function goToPrevious(): void {
+  const previous = findPrevious(getState().articleId ?? '');
+  if (!previous) return;
+  open(previous.id);
+  moveQueueTo(previous.id, {});
+  play();
+}
+
+function finishArticle(): void {
+  const { articleId, wantsSound, sleep } = getState();
+  if (!articleId) return;
+  const goesOn = wantsSound && sleep?.until !== 'articleEnd' && openNext(BETWEEN_ARTICLES_MS);
+  if (!goesOn) {
+    setState({ sleep: null });
+    pause();
+    track.eject();
+    player?.moveTo(TOP);
+  }
+  markFinished(articleId);
+}
+
+export function markHeard(articleId: string, heard: boolean): void {
+  const isOpen = articleId === getState().articleId;
+  if (heard) return isOpen ? finishArticle() : markFinished(articleId);
+  if (isOpen) player?.moveTo(TOP);
+  forgetPosition(articleId);
+}
+
+export function closeArticle(): void {
+  pause();
+  player?.close();
+  player = undefined;
+  setState(nothingOpen);
+  track.player.unload();
+}
+
+/** Catches up with the playlist, the downloads and the time. */
+export function review(): void {
+  const { articleId, wantsSound, lengthSec } = getState();
+  const article = findArticle(articleId ?? '');
+  if (article?.state === 'failed') {
+    // Whoever chose it and is watching stays to read why.
+    const handsFree = wantsSound && (queued || AppState.currentState === 'background');
+    if (!handsFree || !openNext(0)) closeArticle();
+    return;
+  }
+  const stuck = article && queued && wantsSound && lengthSec === 0 && isOutOfReach(article);
+  const next = stuck && findNext(articleId);
+  if (next && !isOutOfReach(next)) goToNext();
+  else player?.settle();
+}
+
+export function followSpeed(): void {
+  track.applySpeed();
+  player?.settle();
+}
+
+export function reconnect(): void {
+  player?.reconnect();
 }

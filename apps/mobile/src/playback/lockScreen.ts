@@ -1,14 +1,20 @@
 import { Asset } from 'expo-asset';
-import type { AudioLockScreenOptions, AudioMetadata } from 'expo-audio';
+import type { AudioLockScreenOptions, AudioMetadata, AudioStatus } from 'expo-audio';
 import artwork from '../../assets/lock-screen.png';
-import { SKIP_SEC, type TrackLabel } from './soundPlayer';
+import { SKIP_SEC, type RemoteCommand, type TrackLabel } from './soundPlayer';
+
+// These fields come from our patch to expo-audio.
+export type PatchedStatus = AudioStatus & { remoteCommand?: RemoteCommand };
+type PatchedMetadata = AudioMetadata & { timeOffset: number; duration: number };
 
 export const lockScreenOptions: AudioLockScreenOptions = {
+  showPreviousTrack: true,
+  showNextTrack: true,
   showSeekBackward: true,
   showSeekForward: true,
   seekBackwardIntervalSeconds: SKIP_SEC,
   seekForwardIntervalSeconds: SKIP_SEC,
-  // Both phones would take a growing stream for a live one and hide the skip buttons.
+  // Both phones would take a growing stream for a live one and hide its progress.
   isLiveStream: false,
 };
 
@@ -20,6 +26,6 @@ export async function unpackArtwork(): Promise<void> {
   artworkUrl = localUri ?? undefined;
 }
 
-export function toMetadata({ title, site }: TrackLabel): AudioMetadata {
-  return { title, artist: site, artworkUrl };
+export function toMetadata({ title, site, beginningSec, lengthSec }: TrackLabel): PatchedMetadata {
+  return { title, artist: site, artworkUrl, timeOffset: beginningSec, duration: lengthSec };
 }

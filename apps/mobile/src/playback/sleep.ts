@@ -1,6 +1,8 @@
 import { usePlaybackStore, type Playback } from '../stores';
 
 const MINUTE_MS = 60_000;
+// Last night's timer must not end this morning's commute.
+const LONGEST_BREAK_MS = 30 * MINUTE_MS;
 
 export type SleepChoice = number | 'articleEnd' | 'off';
 
@@ -25,12 +27,13 @@ export function sleepMinutesOf({ sleep }: Playback): number | undefined {
 }
 
 /** Counts down on the player's reports, since Android stops timers in the background. True when the time is up. */
-export function countDownToSleep({ sleep, positionSec }: Playback, before: Playback): boolean {
-  if (sleep?.until !== 'timeUp') return false;
-  if (!before.sounding) countedAt = Date.now();
-  if (positionSec === before.positionSec) return false;
-  const leftMs = sleep.leftMs - (Date.now() - countedAt);
+export function countDownToSleep(): boolean {
+  const { sleep, sounding } = usePlaybackStore.getState();
+  const passedMs = Date.now() - countedAt;
   countedAt = Date.now();
+  if (sleep && passedMs > LONGEST_BREAK_MS) usePlaybackStore.setState({ sleep: null });
+  if (sleep?.until !== 'timeUp' || !sounding || passedMs > LONGEST_BREAK_MS) return false;
+  const leftMs = sleep.leftMs - passedMs;
   usePlaybackStore.setState({ sleep: leftMs > 0 ? { ...sleep, leftMs } : null });
   return leftMs <= 0;
 }

@@ -1,46 +1,56 @@
-import { headStartSec, type Audio, type TimedAudio, type TimedSentence } from '@earmark/contract';
-import type { Place, Playback } from '../stores';
+import type { Place } from '../stores';
 import { countLeading } from '../utils/countLeading';
 
 // A player lands a hair before the second it was sent to.
 const SEEK_SLACK_SEC = 0.02;
 
-/** The index of the last sentence that has begun, or 0 before any has. */
-function sentenceAt(sentences: TimedSentence[], positionSec: number): number {
-  return Math.max(0, countLeading(sentences, ({ startSec }) => startSec <= positionSec + SEEK_SLACK_SEC) - 1);
-}
+/** When each sentence of one audio begins. The unspoken ones share what is left of the expected length. */
+export class Timeline {
+  readonly lastSentence: number;
+  private readonly lengthsSec: (number | null)[];
+  private readonly startsSec = [0];
 
-export function spokenSentenceOf({
-  audio,
-  positionSec,
-}: Pick<Playback, 'audio' | 'positionSec'>): TimedSentence | undefined {
-  return audio?.sentences[sentenceAt(audio.sentences, positionSec)];
-}
+  constructor(lengthsSec: (number | null)[], expectedSec: number) {
+    const spoken = lengthsSec.filter((length) => length !== null);
+    const leftSec = spoken.reduce((left, length) => left - length, expectedSec);
+    const likelySec = Math.max(1, leftSec / (lengthsSec.length - spoken.length));
+    for (const length of lengthsSec) this.startsSec.push(this.lengthSec + (length ?? likelySec));
+    this.lengthsSec = lengthsSec;
+    this.lastSentence = lengthsSec.length - 1;
+  }
 
-export function placeIn({ voiceId, take, sentences }: TimedAudio, positionSec: number): Place {
-  return { voiceId, take, positionSec, sentence: sentenceAt(sentences, positionSec) };
-}
+  get lengthSec(): number {
+    return this.startsSec.at(-1) ?? 0;
+  }
 
-/** The second of an audio that matches a place; undefined until that sentence has been spoken. */
-export function secondOf(place: Place | undefined, audio: TimedAudio): number | undefined {
-  if (!place) return 0;
-  if (place.voiceId === audio.voiceId && place.take === audio.take) return place.positionSec;
-  const noMoreToCome = audio.complete && audio.sentences.length > 0;
-  return audio.sentences[place.sentence]?.startSec ?? (noMoreToCome ? 0 : undefined);
-}
+  secondOf({ sentence, offsetSec }: Place): number {
+    return (this.startsSec[sentence] ?? this.lengthSec) + offsetSec;
+  }
 
-export function preparedSec({ complete, streamUrl, durationSec }: Audio): number {
-  return complete || streamUrl ? durationSec : 0;
-}
+  /** Where a seek lands: an unspoken sentence can be entered only at its start. */
+  placeAt(second: number): Place {
+    const place = this.placeUpTo(this.lastSentence, second);
+    return this.lengthsSec[place.sentence] === null ? { ...place, offsetSec: 0 } : place;
+  }
 
-export function lengthSec({ expectedSec, durationSec }: Audio): number {
-  return Math.max(expectedSec, durationSec);
-}
+  /** Where sound that began at `from` has got to. Past the known lengths, the offset grows and nothing is guessed. */
+  placeReached(from: number, second: number): Place {
+    return this.placeUpTo(Math.min(this.firstUnspoken(from), this.lastSentence), second);
+  }
 
-/** How much more must be prepared before a listener can go on to the end without catching up. */
-export function missingLeadSec(audio: Audio, positionSec: number, speed: number): number {
-  if (audio.complete) return 0;
-  const remainingSec = lengthSec(audio) - positionSec;
-  const neededSec = audio.pace ? headStartSec({ pace: audio.pace, speed, remainingSec }) : 0;
-  return Math.max(0, Math.floor(positionSec + Math.max(1, neededSec)) - preparedSec(audio));
+  /** The second at which the unbroken sound from this sentence ends. */
+  preparedSec(from: number): number {
+    return this.secondOf({ sentence: this.firstUnspoken(from), offsetSec: 0 });
+  }
+
+  private firstUnspoken(from: number): number {
+    const sentence = this.lengthsSec.indexOf(null, from);
+    return sentence < 0 ? this.lengthsSec.length : sentence;
+  }
+
+  private placeUpTo(latest: number, second: number): Place {
+    const begun = countLeading(this.startsSec, (startSec) => startSec <= second + SEEK_SLACK_SEC);
+    const sentence = Math.max(0, Math.min(begun - 1, latest));
+    return { sentence, offsetSec: Math.max(0, second - this.secondOf({ sentence, offsetSec: 0 })) };
+  }
 }

@@ -1,39 +1,28 @@
-import { MAX_SPEED, NORMAL_SPEED, type TimedAudio } from '@earmark/contract';
+import { MAX_SPEED } from '@earmark/contract';
+import { usePreferencesStore } from '../stores';
 import { createSoundPlayer } from './createSoundPlayer';
-import type { SoundEvents, SoundPlayer, SoundStatus, TrackLabel } from './soundPlayer';
-import { preparedSec, spokenSentenceOf } from './timeline';
+import type { SoundEvents, SoundPlayer, SoundStatus, Track } from './soundPlayer';
 
-interface TrackPlayerOwner extends SoundEvents {
-  label(): TrackLabel | undefined;
-  /** The lock screen, a call or the headphones started or stopped the sound. */
-  onToggledOutside(running: boolean): void;
-  onRanDry(): void;
-}
-
-interface Loaded {
-  growing: boolean;
-  /** How far the player is sure to know the audio. It may clamp a seek beyond that. */
-  seekableSec: number;
-  /** Set once the file is there: the end of the sentence that was being spoken. */
-  leaveAtSec?: number;
-}
-
-/** Holds one audio in the sound player, as its stream or its file, and moves from the one to the other. */
+/** Remembers what the sound player was told, so that nothing is said twice and a change from outside stands out. */
 export class TrackPlayer {
-  private readonly owner: TrackPlayerOwner;
-  private readonly player: SoundPlayer;
-  private loaded?: Loaded;
+  readonly player: SoundPlayer;
+  private readonly events: Required<SoundEvents>;
+  private loaded?: Track;
   private running = false;
   private state: SoundStatus['state'] = 'paused';
-  private speed = NORMAL_SPEED;
 
-  constructor(owner: TrackPlayerOwner) {
-    this.owner = owner;
+  constructor(events: Required<SoundEvents>) {
+    this.events = events;
     this.player = createSoundPlayer({
+      ...events,
       onStatus: (status) => this.receive(status),
-      onEnded: () => this.loaded && owner.onEnded(),
-      onFailed: (cause) => this.loaded && owner.onFailed(cause),
+      onEnded: () => this.loaded && events.onEnded(),
+      onFailed: (cause) => this.loaded && events.onFailed(cause),
     });
+  }
+
+  get speed(): number {
+    return usePreferencesStore.getState().defaultSpeed;
   }
 
   get speedLimit(): number {
@@ -44,28 +33,13 @@ export class TrackPlayer {
     return Math.min(this.speed, this.player.maxGrowingSpeed);
   }
 
-  canIdle(): boolean {
-    return this.player.canIdle();
-  }
-
-  warmUp(): void {
-    this.player.warmUp();
-  }
-
-  /** Loads the audio unless the player holds the right form of it already. */
-  hold(audio: TimedAudio, positionSec: number): void {
-    if (this.loaded && !this.isTimeForFile(this.loaded, audio, positionSec)) return;
-    const uri = audio.fileUrl ?? audio.streamUrl;
-    if (!uri) return;
-    const growing = !audio.fileUrl;
-    // The status that ends a stream may lie a syllable into the next sentence.
-    const overshootSec = positionSec - (this.loaded?.leaveAtSec ?? positionSec);
-    const startSec = overshootSec > 0 && overshootSec < 1 ? positionSec - overshootSec : positionSec;
-    this.loaded = { growing, seekableSec: growing ? preparedSec(audio) : Infinity };
-    this.running = false;
+  /** Loads the track unless one is loaded. */
+  hold(track: Track): void {
+    if (this.loaded) return;
+    this.loaded = track;
     this.state = 'paused';
-    this.player.load({ uri, growing, startSec, label: this.owner.label() });
-    this.setSpeed(this.speed);
+    this.player.load(track);
+    this.applySpeed();
   }
 
   run(running: boolean): void {
@@ -75,16 +49,12 @@ export class TrackPlayer {
     else this.player.pause();
   }
 
-  /** False when the audio has to be loaded afresh to get there. */
-  seek(positionSec: number): boolean {
-    if (!this.loaded || positionSec >= this.loaded.seekableSec || this.loaded.leaveAtSec !== undefined) return false;
-    this.player.seek(positionSec);
-    return true;
+  seek(positionSec: number): void {
+    if (this.loaded) this.player.seek(positionSec);
   }
 
-  setSpeed(speed: number): void {
-    this.speed = speed;
-    this.player.setSpeed(Math.min(speed, this.speedLimit));
+  applySpeed(): void {
+    this.player.setSpeed(Math.min(this.speed, this.speedLimit));
   }
 
   /** Falls silent but keeps the lock screen, without which a phone would not let the next track start. */
@@ -93,33 +63,16 @@ export class TrackPlayer {
     this.loaded = undefined;
   }
 
-  close(): void {
-    this.eject();
-    this.player.unload();
-  }
-
-  // Changing tracks takes a moment, which goes unnoticed between two sentences.
-  private isTimeForFile(loaded: Loaded, audio: TimedAudio, positionSec: number): boolean {
-    if (!loaded.growing || !audio.fileUrl) return false;
-    loaded.leaveAtSec ??= spokenSentenceOf({ audio, positionSec })?.endSec ?? positionSec;
-    return this.state !== 'playing' || positionSec >= loaded.leaveAtSec;
-  }
-
   // A status is never answered with a command: it may be a late echo of one, and the two would chase each other.
   private receive(status: SoundStatus): void {
-    const before = this.state;
     const { state } = status;
+    const toggled = state !== this.state && state === (this.running ? 'paused' : 'playing');
+    const { loaded } = this;
     this.state = state;
-    if (!this.loaded) {
-      // The lock screen started a track that is no longer wanted.
-      if (state === 'playing') this.player.pause();
-      return;
-    }
-    if (state !== before && state === (this.running ? 'paused' : 'playing')) {
-      this.running = !this.running;
-      this.owner.onToggledOutside(this.running);
-    }
-    this.owner.onStatus(status);
-    if (before === 'playing' && this.state === 'waiting') this.owner.onRanDry();
+    // The system has resumed a track that is no longer wanted.
+    if (!loaded && state === 'playing') this.player.pause();
+    if (toggled && loaded) this.running = !this.running;
+    if (toggled) this.events.onCommand({ name: state === 'playing' ? 'play' : 'pause' });
+    if (loaded && loaded === this.loaded) this.events.onStatus(status);
   }
 }

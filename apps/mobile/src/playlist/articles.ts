@@ -1,5 +1,5 @@
 import type { Article } from '@earmark/contract';
-import { findDownload, isOffline, usePlaylistStore, type Edit, type Playlist } from '../stores';
+import { usePlaylistStore, type Edit, type Playlist } from '../stores';
 import { articleRemoved } from './events';
 
 function newestFirst(first: Article, second: Article): number {
@@ -14,16 +14,11 @@ function arrange({ received, edits }: Pick<Playlist, 'received' | 'edits'>): Pla
       return favourite === undefined ? article : { ...article, favourite };
     })
     .sort(newestFirst);
-  return { received, edits, all, favourites: all.filter((article) => article.favourite) };
+  return { received, edits, all };
 }
 
 export function isProcessing({ state }: Article): boolean {
   return state !== 'ready' && state !== 'failed';
-}
-
-/** Whether sound can start at this moment, from a download or from the server. */
-export function isPlayable({ id, audio }: Article): boolean {
-  return findDownload(id) !== undefined || (!isOffline() && Boolean(audio?.complete || audio?.streamUrl));
 }
 
 /** Takes articles from any answer of the server. A slow answer never replaces a newer one. */

@@ -1,18 +1,14 @@
 import type { Article } from '@earmark/contract';
-import { FINISHED_PERCENT, usePlaylistStore, usePositionsStore } from '../stores';
+import { isFinished, usePlaylistStore } from '../stores';
 import type { ListSort, ListTab, ListView } from '../types/listView';
 import { lengthOf } from './listeningTime';
 import { matching } from './search';
 
-function finished({ id }: Article): boolean {
-  return usePositionsStore.getState()[id]?.heardPercent === FINISHED_PERCENT;
-}
-
 const tabs: Record<ListTab, (article: Article) => boolean> = {
   all: () => true,
   favourites: ({ favourite }) => favourite,
-  toHear: (article) => article.state !== 'failed' && !finished(article),
-  finished,
+  toHear: ({ id, state }) => state !== 'failed' && !isFinished(id),
+  finished: ({ id }) => isFinished(id),
 };
 
 // A page that has not been read has no length yet, and goes last.

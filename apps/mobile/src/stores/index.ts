@@ -9,6 +9,7 @@ export * from './positionsStore';
 export * from './preferencesStore';
 export * from './previewStore';
 export * from './queuedSavesStore';
+export * from './queueStore';
 export * from './sessionStore';
 export * from './shareStore';
 export * from './subscriptionStore';

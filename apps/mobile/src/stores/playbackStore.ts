@@ -1,25 +1,26 @@
-import { MAX_SPEED, type TextBlock, type TimedAudio } from '@earmark/contract';
+import { MAX_SPEED, type ArticleWithText } from '@earmark/contract';
 import { create } from 'zustand';
-import type { ListName } from '../types/routes';
+import { TOP, type Place } from './positionsStore';
 
 /** Minutes count listening time, so they stand still during a pause. */
 export type SleepPlan = { until: 'articleEnd' } | { until: 'timeUp'; minutes: number; leftMs: number };
 
 export interface Playback {
   articleId: string | null;
-  /** The list that supplies the next article. */
-  list: ListName;
-  blocks: TextBlock[] | null;
-  /** Voices in which the article exists already. */
-  spokenVoiceIds: string[];
+  text: ArticleWithText | null;
   /** What is heard. During a change of voice this is still the old one. */
-  audio: TimedAudio | null;
+  voiceId: string | null;
+  place: Place;
+  /** These three count unspoken sentences at their likely length. The length is 0 until the server has given one. */
   positionSec: number;
+  lengthSec: number;
+  /** How far the sound reaches from the place; null once the audio is complete. */
+  preparedSec: number | null;
   /** What the listener asked for; `sounding` is what they get. */
   wantsSound: boolean;
   sounding: boolean;
-  /** Waiting until enough is prepared ahead of the listener. */
-  gathering: boolean;
+  /** The likely wait until enough is spoken ahead of the listener; null when there is enough. */
+  waitSec: number | null;
   /** The highest speed at which the present track can play. */
   speedLimit: number;
   problem: string | null;
@@ -28,14 +29,15 @@ export interface Playback {
 
 export const nothingOpen: Playback = {
   articleId: null,
-  list: 'all',
-  blocks: null,
-  spokenVoiceIds: [],
-  audio: null,
+  text: null,
+  voiceId: null,
+  place: TOP,
   positionSec: 0,
+  lengthSec: 0,
+  preparedSec: null,
   wantsSound: false,
   sounding: false,
-  gathering: false,
+  waitSec: null,
   speedLimit: MAX_SPEED,
   problem: null,
   sleep: null,
@@ -43,3 +45,7 @@ export const nothingOpen: Playback = {
 
 /** Written only by src/playback. The position changes many times a second, so select narrowly. */
 export const usePlaybackStore = create<Playback>(() => nothingOpen);
+
+export function awaitsSound({ wantsSound, sounding }: Playback): boolean {
+  return wantsSound && !sounding;
+}

@@ -1,6 +1,5 @@
 import type { Article } from '@earmark/contract';
 import { create } from 'zustand';
-import type { ListName } from '../types/routes';
 
 /** What the listener did to an article, shown before the server has agreed. */
 export interface Edit {
@@ -8,7 +7,8 @@ export interface Edit {
   hidden?: boolean;
 }
 
-export interface Playlist extends Record<ListName, Article[]> {
+export interface Playlist {
+  all: Article[];
   received: ReadonlyMap<string, Article>;
   edits: ReadonlyMap<string, Edit>;
   /** Where the next sync continues; undefined until the first page has arrived. */
@@ -17,7 +17,7 @@ export interface Playlist extends Record<ListName, Article[]> {
   failure?: string;
 }
 
-export const emptyPlaylist: Playlist = { received: new Map(), edits: new Map(), all: [], favourites: [] };
+export const emptyPlaylist: Playlist = { received: new Map(), edits: new Map(), all: [] };
 
 /** Held in memory only. */
 export const usePlaylistStore = create(() => emptyPlaylist);

@@ -1,15 +1,18 @@
 import { createDeviceStore } from './createDeviceStore';
 
-/** A point in an article. The second holds for one voice and take, the sentence for all. */
+/** A point in an article. The sentence holds for every voice, the seconds since its start for one. */
 export interface Place {
-  voiceId: string;
-  take: number;
-  positionSec: number;
   sentence: number;
+  offsetSec: number;
 }
 
-export interface PlaybackState extends Place {
-  speed: number;
+export const TOP: Place = { sentence: 0, offsetSec: 0 };
+
+/** A finished article keeps only its percentage. Format 1 has no `offsetSec`. */
+export interface PlaybackState extends Partial<Place> {
+  voiceId?: string | null;
+  positionSec?: number;
+  speed?: number;
   heardPercent: number;
 }
 
@@ -21,4 +24,8 @@ export const usePositionsStore = createDeviceStore<Record<string, PlaybackState>
 /** A whole number: 0 for an unplayed article, and 100 only for a finished one. */
 export function useHeardPercent(articleId: string): number {
   return usePositionsStore((positions) => positions[articleId]?.heardPercent ?? 0);
+}
+
+export function isFinished(articleId: string): boolean {
+  return usePositionsStore.getState()[articleId]?.heardPercent === FINISHED_PERCENT;
 }

@@ -1,5 +1,6 @@
 export { type ColorName, type Tone, tones } from './colors';
 export { fontFiles } from './fontFiles';
+export { headlineScale } from './headlineScale';
 export { COLUMN_WIDTH, radii, spacing, TOUCH_SIZE } from './sizes';
 export { isRightToLeft, textStyle, type TextVariant } from './textStyles';
 export { themedStyles } from './themedStyles';

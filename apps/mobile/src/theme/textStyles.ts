@@ -49,14 +49,17 @@ export function isRightToLeft(language: string): boolean {
 }
 
 /** A variant's type, in the system font where ours cannot write the given BCP-47 language. */
-export function textStyle(variant: TextVariant, languageTag?: string): TextStyle {
+export function textStyle(variant: TextVariant, languageTag?: string, scale = 1): TextStyle & { lineHeight: number } {
   const { face, ...measures } = variants[variant];
+  const fontSize = Math.round(measures.fontSize * scale);
+  const lineHeight = Math.round(measures.lineHeight * scale);
   const language = languageTag && toLanguage(languageTag);
-  if (!language || !face.lacks.includes(language)) return { ...measures, fontFamily: face.family };
+  if (!language || !face.lacks.includes(language))
+    return { ...measures, fontSize, lineHeight, fontFamily: face.family };
   return {
-    fontSize: measures.fontSize,
+    fontSize,
     fontWeight: face.weight,
-    lineHeight: Math.max(measures.lineHeight, Math.round(measures.fontSize * SYSTEM_LINE_RATIO)),
+    lineHeight: Math.max(lineHeight, Math.round(fontSize * SYSTEM_LINE_RATIO)),
     ...(isRightToLeft(language) && { writingDirection: 'rtl', textAlign: 'right' }),
   };
 }

@@ -1,11 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type ListName = 'all' | 'favourites';
-
 export type Routes = {
   SignIn: undefined;
   Playlist: undefined;
-  Player: { articleId: string; list: ListName };
+  Player: { articleId: string };
   Settings: undefined;
   Paywall: undefined;
   DefaultVoices: undefined;

@@ -30,7 +30,6 @@ const spoken = (articleId) => ({
   streamUrl: `${ORIGIN}/stream.m3u8`,
   fileUrl: `${ORIGIN}/file?signature=secret`,
   pace: null,
-  take: 1,
 });
 
 export const answer = (content, status = 200) => ({
@@ -101,7 +100,7 @@ export function startFakeServer() {
     'GET /articles': ({ query }) => answer(list(query.get('since'))),
     'POST /articles': ({ body }) => save(body),
     'GET /articles/:id': ifLive(({ id }) =>
-      answer({ ...articles.get(id), text: blocks[0].text, blocks, spokenVoiceIds: ['linda'] }),
+      answer({ ...articles.get(id), text: blocks[0].text, blocks, sentences, audios: [], spokenVoiceIds: ['linda'] }),
     ),
     'PATCH /articles/:id': ifLive(({ id, body }) => answer(change(id, body))),
     'POST /articles/:id/retry': ifLive(({ id }) =>
@@ -111,6 +110,10 @@ export function startFakeServer() {
     'GET /audio/:id': ({ id }) => {
       const article = live().find(({ audio }) => audio?.id === id);
       return article ? answer({ ...article.audio, sentences }) : refusal('NOT_FOUND');
+    },
+    'PUT /audio/:id/listener': ({ id }) => {
+      const audio = live().find((article) => article.audio?.id === id)?.audio;
+      return audio ? answer({ url: audio.fileUrl, startSec: 0, lengthsSec: [180], audio }) : refusal('NOT_FOUND');
     },
     'GET /file': ({ headers }) => {
       const from = /\d+/.exec(headers.Range)?.[0];

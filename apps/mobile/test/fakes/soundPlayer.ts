@@ -7,16 +7,18 @@ export const players = [];
 export function createSoundPlayer(events) {
   const player = {
     maxGrowingSpeed: 3,
-    suspendedBySilence: false,
+    label: undefined,
     track: undefined,
     loads: [],
     playing: false,
     positionSec: 0,
     speed: 1,
 
-    canIdle: () => !player.suspendedBySilence,
-    warmUp() {},
-    load(track) {
+    describe: (label) => (player.label = label),
+    stayAwake() {},
+    preload() {},
+    load(given) {
+      const track = { ...given, label: player.label };
       Object.assign(player, { track, playing: false, positionSec: track.startSec });
       player.loads.push(track);
     },
@@ -24,7 +26,7 @@ export function createSoundPlayer(events) {
     pause: () => (player.playing = false),
     seek: (positionSec) => (player.positionSec = positionSec),
     setSpeed: (speed) => (player.speed = speed),
-    unload: () => Object.assign(player, { track: undefined, playing: false }),
+    unload: () => Object.assign(player, { label: undefined, track: undefined, playing: false }),
 
     report: (state = player.playing ? 'playing' : 'paused') =>
       events.onStatus({ state, positionSec: player.positionSec }),
@@ -43,6 +45,7 @@ export function createSoundPlayer(events) {
       player.playing = !player.playing;
       player.report();
     },
+    command: (command) => events.onCommand(command),
     end() {
       player.playing = false;
       events.onEnded();

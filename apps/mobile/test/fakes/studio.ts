@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_WAIT_SEC } from '@earmark/contract';
 import { answer, ORIGIN, refusal, SOUND } from './server';
 
 const SENTENCES = 60;
@@ -11,6 +12,8 @@ const blocks = Array.from({ length: SENTENCES }, (_, index) => ({
   text: `This is sentence ${index}.`,
   bold: [],
 }));
+
+const sentences = blocks.map(({ text }, block) => ({ block, from: 0, to: text.length }));
 
 const voices = [
   { id: 'linda', name: 'Linda', gender: 'female' },
@@ -29,42 +32,50 @@ export function openStudio(server) {
   let signatures = 0;
   let chosenId = 'linda';
 
-  function view({ id, articleId, voiceId, take, pace, spoken }) {
-    const complete = spoken === SENTENCES;
+  const streamUrl = ({ id, voiceId }, sentence) => `${ORIGIN}/${voiceId}/from-${sentence}.m3u8?audio=${id}`;
+  const isComplete = ({ spoken }) => spoken.every(Boolean);
+  const unbrokenFrom = ({ spoken }, sentence) => [...spoken, false].indexOf(false, sentence) - sentence;
+
+  function view(audio) {
+    const { id, articleId, voiceId, pace, spoken } = audio;
+    const complete = isComplete(audio);
     return {
-      ...{ id, articleId, voiceId, take, complete, bytes: SOUND.join('').length, pace: complete ? null : pace },
-      durationSec: spoken * sentenceSec[voiceId],
+      ...{ id, articleId, voiceId, complete, bytes: SOUND.join('').length, pace: complete ? null : pace },
+      durationSec: spoken.filter(Boolean).length * sentenceSec[voiceId],
       expectedSec: SENTENCES * sentenceSec[voiceId],
-      streamUrl: spoken > 0 ? `${ORIGIN}/${voiceId}/take-${take}.m3u8` : null,
-      fileUrl: complete ? `${ORIGIN}/file?voice=${voiceId}&signature=${(signatures += 1)}` : null,
+      streamUrl: spoken[0] ? streamUrl(audio, 0) : null,
+      fileUrl: complete ? `${ORIGIN}/file?voice=${voiceId}&audio=${id}&signature=${(signatures += 1)}` : null,
     };
   }
 
-  function timings({ voiceId, spoken }) {
-    return blocks.slice(0, spoken).map(({ text }, block) => {
-      const startSec = block * sentenceSec[voiceId];
-      return { block, from: 0, to: text.length, startSec, endSec: startSec + sentenceSec[voiceId] - PAUSE_SEC };
+  function timings(audio) {
+    const lengthSec = sentenceSec[audio.voiceId];
+    return sentences.slice(0, unbrokenFrom(audio, 0)).map((place, index) => {
+      return { ...place, startSec: index * lengthSec, endSec: (index + 1) * lengthSec - PAUSE_SEC };
     });
   }
 
-  function publish(audio) {
+  function soundSource(audio, sentence) {
+    const lengthSec = sentenceSec[audio.voiceId];
+    const news = { audio: view(audio), lengthsSec: audio.spoken.map((spoken) => (spoken ? lengthSec : null)) };
+    if (isComplete(audio)) return { ...news, url: news.audio.fileUrl, startSec: sentence * lengthSec };
+    return { ...news, url: audio.spoken[sentence] ? streamUrl(audio, sentence) : null, startSec: 0 };
+  }
+
+  function publish(audio, upTo = 0, from = 0) {
+    audio.spoken.fill(true, from, upTo);
     audios.set(audio.id, audio);
     heldAnswers.forEach((release) => release());
     heldAnswers = [];
-    const state = audio.spoken === SENTENCES ? 'ready' : 'synthesizing';
-    return server.change(audio.articleId, { audio: view(audio), state });
+    return server.change(audio.articleId, { audio: view(audio), state: isComplete(audio) ? 'ready' : 'synthesizing' });
   }
 
   const articleOf = (id) => server.live().find((article) => article.id === id);
   const currentAudio = ({ id }) => audios.get(articleOf(id).audio?.id) ?? newAudio(id);
   const audiosOf = (id) => [...audios.values()].filter(({ articleId }) => articleId === id);
   const newAudio = (articleId, voiceId = 'linda') => ({
-    id: randomUUID(),
-    articleId,
-    voiceId,
-    take: 1,
-    pace: 20,
-    spoken: 0,
+    ...{ id: randomUUID(), articleId, voiceId, pace: studio.pace },
+    spoken: sentences.map(() => false),
   });
 
   Object.assign(server.routes, {
@@ -72,30 +83,39 @@ export function openStudio(server) {
     'PUT /account/voice': ({ body }) => (chosenId = body.voiceId) && answer(server.account),
     'GET /articles/:id': ({ id }) => {
       const spokenVoiceIds = audiosOf(id).map(({ voiceId }) => voiceId);
-      return articleOf(id) ? answer({ ...articleOf(id), text: '', blocks, spokenVoiceIds }) : refusal('NOT_FOUND');
+      const text = { text: '', blocks, sentences, audios: audiosOf(id).map(view), spokenVoiceIds };
+      return articleOf(id) ? answer({ ...articleOf(id), ...text }) : refusal('NOT_FOUND');
     },
     'POST /articles/:id/audio': ({ id, body: { voiceId } }) =>
       answer(publish(audiosOf(id).find((audio) => audio.voiceId === voiceId) ?? newAudio(id, voiceId)).audio),
-    async 'GET /audio/:id'({ id, query }) {
-      const { complete, durationSec } = audios.has(id) ? view(audios.get(id)) : { complete: true };
-      if (!complete && durationSec <= Number(query.get('beyondSec') ?? -1)) {
-        await new Promise((release) => heldAnswers.push(release));
+    'GET /audio/:id': ({ id }) =>
+      audios.has(id) ? answer({ ...view(audios.get(id)), sentences: timings(audios.get(id)) }) : refusal('NOT_FOUND'),
+    async 'PUT /audio/:id/listener'({ id, body: { sentence } }) {
+      if (audios.get(id)?.spoken[sentence] === false) {
+        await new Promise((release) => heldAnswers.push(release) && setTimeout(release, MAX_WAIT_SEC * 1000));
       }
-      const audio = audios.get(id);
-      if (!audio) return refusal('NOT_FOUND');
-      return answer({ ...view(audio), sentences: timings(audio).slice(Number(query.get('sentencesFrom'))) });
+      return audios.has(id) ? answer(soundSource(audios.get(id), sentence)) : refusal('NOT_FOUND');
     },
   });
 
-  return {
+  const studio = {
+    /** That of audio ordered from now on. */
+    pace: 20,
     /** `spoken` counts sentences; all of them by default. */
     add: (title, { spoken = SENTENCES, pace = 20, ...fields } = {}) =>
-      publish({ ...newAudio(server.add(title, fields).id), spoken, pace }),
-    speak: (article, spoken = SENTENCES) => publish({ ...currentAudio(article), spoken }),
-    crash: (article) => publish({ ...currentAudio(article), take: 2, spoken: 0 }),
+      publish({ ...newAudio(server.add(title, fields).id), pace }, spoken),
+    speak: (article, upTo = SENTENCES, from = 0) => publish(currentAudio(article), upTo, from),
     failNewVoice(article) {
       audios.delete(currentAudio(article).id);
       publish(audiosOf(article.id)[0]);
     },
+    /** What a player finds at the address of a stream or a file. */
+    mediaAt(uri) {
+      const audio = audios.get(/audio=([^&]+)/.exec(uri)[1]);
+      const from = Number(/from-(\d+)/.exec(uri)?.[1] ?? 0);
+      const count = unbrokenFrom(audio, from);
+      return { lengthSec: count * sentenceSec[audio.voiceId], growing: from + count < SENTENCES };
+    },
   };
+  return studio;
 }

@@ -15,7 +15,9 @@ const modules = [
   'previews',
   'playbackNotice',
   'positions',
+  '../queue/queue',
   '../stores/playbackStore',
+  '../stores/positionsStore',
 ];
 
 async function addPlayback(launch) {
@@ -33,11 +35,26 @@ export const killAndRestart = () => addPlayback(restart);
 
 export const playback = () => app.usePlaybackStore.getState();
 
-export async function listenTo({ id }, list = 'all') {
+export async function listenTo({ id }, view = {}) {
   await app.syncNow();
-  app.openArticle(id, list);
+  app.playArticle(id, { view: { tab: 'all', search: '', sort: 'newest', ...view } });
   await pass();
-  if (player.track) player.report();
+  if (player.playing) player.report();
+}
+
+/** Listens for some seconds, during which the server's answers arrive. */
+export async function listenFor(seconds) {
+  for (let tenths = 0; tenths < seconds * 10; tenths += 1) {
+    player.elapse(0.1);
+    await pass();
+  }
+}
+
+/** Lets the article end, and the pause after it pass. */
+export async function hearOut() {
+  player.end();
+  await pass(1000);
+  if (player.playing) player.report();
 }
 
 /** What the Player tells the listener. */

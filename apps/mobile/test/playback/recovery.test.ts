@@ -24,7 +24,7 @@ it('replaces an expired address and resumes at the same place and speed', async 
 it('resumes when a dropped connection returns, with no timer running', async () => {
   await app.joinNetwork('none');
   await fail();
-  expect(notice().message).toBe('No connection. Continues from here when it returns');
+  expect(notice().message).toBe('Needs connection. Continues when it returns');
   await app.joinNetwork('cellular');
   expect(player).toMatchObject({ playing: true, positionSec: 42 });
 });
@@ -42,7 +42,7 @@ it('stays paused when the connection returns, if the listener gave up', async ()
   await fail();
   app.pause();
   await app.joinNetwork('wifi');
-  expect(player).toMatchObject({ playing: false, positionSec: 42 });
+  expect([player.playing, playback().positionSec]).toEqual([false, 42]);
 });
 
 it('keeps the place but does not start by itself after a long outage', async () => {
@@ -86,9 +86,9 @@ it('says that an article which is not downloaded needs a connection, and starts 
   await app.syncNow();
   await app.joinNetwork('none');
   await listenTo(other);
-  expect(notice().message).toBe('Needs connection');
+  expect(notice().message).toBe('Needs connection. Starts when it returns');
   server.reach = 'answers';
   await pass(2000);
-  expect(playback().blocks).toHaveLength(60);
+  expect(playback().text.blocks).toHaveLength(60);
   expect(player).toMatchObject({ playing: true, track: { label: { title: 'Other' } } });
 });

@@ -1,6 +1,6 @@
 import { players } from '../fakes/soundPlayer';
-import { pass } from '../support/launch';
-import { app, notice, listenTo, playback, player, studio } from './listen';
+import { pass, server } from '../support/launch';
+import { app, hearOut, killAndRestart, listenFor, listenTo, notice, playback, player, studio } from './listen';
 
 let article;
 beforeEach(async () => {
@@ -15,37 +15,81 @@ async function changeTo(voiceId) {
   await pass();
 }
 
-async function speak(sentences?) {
-  studio.speak(article, sentences);
+async function speak(...range) {
+  studio.speak(article, ...range);
   await pass();
 }
 
-const heard = () => [playback().audio.voiceId, player.positionSec, player.playing];
+const heard = () => [playback().voiceId, playback().positionSec, player.playing];
 
 describe('a change of voice', () => {
-  it('keeps the old voice playing until the new one has reached the sentence', async () => {
+  it('has the new voice begin at the next sentence, and the old one read until then', async () => {
     await changeTo('john');
-    await speak(5);
-    expect(heard()).toEqual(['linda', 55, true]);
-    expect(notice().message).toBe('The new voice takes over when it reaches this sentence');
-    await speak(7);
-    expect(heard()).toEqual(['john', 60, true]);
+    expect(server.calls('POST /articles/:id/audio')).toMatchObject([{ body: { voiceId: 'john', sentence: 6 } }]);
+    await speak(8, 6);
+    player.elapse(4);
+    expect(heard()).toEqual(['linda', 59, true]);
+    expect(notice().message).toBe('The new voice takes over at the next sentence');
+    player.elapse(0.8);
+    expect(heard()).toEqual(['john', 72, true]);
     expect(notice()).toBeUndefined();
   });
 
-  it('is immediate for a voice whose audio exists, and the abandoned voice stays away', async () => {
+  it('lets the old voice read on when the new one is late', async () => {
     await changeTo('john');
-    await speak(7);
+    await listenFor(8);
+    await speak(9, 6);
+    expect(heard()).toEqual(['linda', 63, true]);
+    await listenFor(7);
+    expect(playback()).toMatchObject({ voiceId: 'john', place: { sentence: 7 } });
+  });
+
+  it('waits openly for a voice too slow ever to overtake the old one', async () => {
+    studio.pace = 0.8;
+    await changeTo('john');
+    await speak(7, 6);
+    await listenFor(5);
+    expect(heard()).toEqual(['john', 72, false]);
+    expect(notice()).toMatchObject({ message: expect.stringMatching(/^Continues in about/), remedy: 'playNow' });
+  });
+
+  it.each([
+    ['reopening', () => app.closeArticle()],
+    ['a restart', () => (app.pause(), killAndRestart())],
+  ])('still has the old voice read after %s', async (_, interrupt) => {
+    await changeTo('john');
+    await interrupt();
+    await listenTo(article);
+    expect(heard()).toEqual(['linda', 55, true]);
+    await speak(8, 5);
+    await listenFor(5);
+    expect(playback()).toMatchObject({ voiceId: 'john', place: { sentence: 6 }, sounding: true });
+  });
+
+  it('leaves a finished article finished, and Play starts from the top', async () => {
+    await hearOut();
+    await changeTo('john');
+    await speak(3);
+    expect([app.isFinished(article.id), player.playing]).toEqual([true, false]);
+    app.play();
+    expect(heard()).toEqual(['john', 0, true]);
+  });
+
+  it('goes back to a voice whose audio exists, and the abandoned voice stays away', async () => {
+    await changeTo('john');
+    await speak(8, 6);
+    await listenFor(8);
     await changeTo('linda');
-    await speak();
-    expect(heard()).toEqual(['linda', 50, true]);
+    await listenFor(20);
+    expect(player.loads.map(({ uri }) => /linda|john/.exec(uri)[0])).toEqual(['linda', 'john', 'linda']);
+    expect(player.track.startSec).toBe(70);
   });
 
   it('can be called off before the new voice has taken over', async () => {
     await changeTo('john');
-    await speak(3);
+    await speak(8, 6);
     await changeTo('linda');
-    app.seekTo(0);
+    await listenFor(10);
     expect(player.loads).toHaveLength(1);
   });
 

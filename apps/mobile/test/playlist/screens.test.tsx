@@ -8,8 +8,8 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../../App';
 import { beginSession, forgetAccount } from '../../src/account/session';
 import { ArticleList } from '../../src/components';
-import { savePosition } from '../../src/playback/positions';
 import { setOffline } from '../../src/stores/connectionStore';
+import { usePositionsStore } from '../../src/stores/positionsStore';
 import { dismissShare } from '../../src/stores/shareStore';
 import { dismissToast } from '../../src/stores/toastStore';
 import { wholeList } from '../../src/types/listView';
@@ -135,7 +135,8 @@ describe('the Playlist screen', () => {
         </NavigationContainer>
       </GestureHandlerRootView>,
     );
-    const hear = (positionSec, heardPercent) => after(() => savePosition(id, { positionSec, heardPercent }));
+    const hear = (positionSec, heardPercent) =>
+      after(() => usePositionsStore.setState({ [id]: { positionSec, heardPercent } }));
 
     await hear(72, 40);
     expect(screen.getByTestId('heard-part')).toHaveStyle({ width: '40%' });

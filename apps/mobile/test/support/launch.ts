@@ -52,7 +52,11 @@ export async function restart() {
   await pass();
 
   return Object.assign(app, {
-    titles: (list = 'all') => app.usePlaylistStore.getState()[list].map(({ title }) => title),
+    titles: (tab = 'all') =>
+      app.usePlaylistStore
+        .getState()
+        .all.filter(({ favourite }) => tab === 'all' || favourite)
+        .map(({ title }) => title),
     queue: () => app.useQueuedSavesStore.getState().saves,
     toast: () => app.useToastStore.getState().toast,
     async signIn() {

@@ -7,6 +7,8 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
   /** The BCP-47 tag of text from an article. It chooses the font, the direction and the screen reader's voice. */
   language?: string;
+  /** Multiplies the variant's size. */
+  scale?: number;
   centred?: boolean;
 }
 
@@ -19,6 +21,7 @@ export function AppText({
   variant = 'body',
   color = 'ink',
   language,
+  scale,
   centred,
   style,
   ...rest
@@ -29,7 +32,7 @@ export function AppText({
       {...(language && language !== 'und' && { [languageProp]: language })}
       maxFontSizeMultiplier={variant === 'display' ? LARGEST_DISPLAY_SCALE : undefined}
       {...rest}
-      style={[textStyle(variant, language), { color: colors[color] }, centred && { textAlign: 'center' }, style]}
+      style={[textStyle(variant, language, scale), { color: colors[color] }, centred && { textAlign: 'center' }, style]}
     />
   );
 }

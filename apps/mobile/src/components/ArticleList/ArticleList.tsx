@@ -4,7 +4,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, RefreshControl } from 'react-native';
 import { useListedArticles } from '../../hooks/useListedArticles';
-import { openArticle, play } from '../../playback/listening';
+import { playArticle } from '../../playback/listening';
 import { addressSaved } from '../../playlist/events';
 import { syncNow } from '../../playlist/polling';
 import {
@@ -67,20 +67,15 @@ export function ArticleList({ view, bottomRoom }: ArticleListProps): ReactNode {
     shown.current = { view, count: rows.length };
   }, [view, rows.length, navigation]);
 
-  const start = useCallback(({ id }: Article) => {
-    openArticle(id, 'all');
-    play();
-  }, []);
+  const start = useCallback(({ id }: Article) => playArticle(id, { view: shown.current.view }), []);
   const open = useCallback(
     (article: Article) => {
       if (isOffline() && !findDownload(article.id))
         return showToast("This article isn't downloaded, so it can't play offline");
       Keyboard.dismiss();
+      raiseTapShield();
       start(article);
-      navigation.navigate('Player', {
-        articleId: article.id,
-        list: shown.current.view.tab === 'favourites' ? 'favourites' : 'all',
-      });
+      navigation.navigate('Player', { articleId: article.id });
     },
     [navigation, start],
   );

@@ -1,15 +1,11 @@
 import type { Article } from '@earmark/contract';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { downloadArticle, removeDownloads } from '../../downloads/downloads';
-import { toggleFavourite } from '../../playlist/articleActions';
-import { deleteWithUndo } from '../../playlist/deleting';
-import { useDownload } from '../../stores';
+import { useState, type ReactNode } from 'react';
 import { siteNameOf } from '../../utils/siteName';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { OptionRow } from '../OptionRow';
 import { styles } from './ArticleMenu.styles';
+import { choicesFor } from './choicesFor';
 
 interface ArticleMenuProps {
   article: Article;
@@ -17,40 +13,29 @@ interface ArticleMenuProps {
   onClose: () => void;
 }
 
-/** A row's actions, for anyone who would rather not swipe. */
+function Choices({ article, onClose }: Omit<ArticleMenuProps, 'visible'>): ReactNode {
+  // Fixed while the sheet is up, so that no choice moves or turns into its opposite under a finger.
+  const [choices] = useState(() => choicesFor(article));
+  return choices.map(({ act, ...row }) => (
+    <OptionRow
+      key={row.title}
+      kind="action"
+      {...row}
+      onPress={() => {
+        onClose();
+        act();
+      }}
+    />
+  ));
+}
+
 export function ArticleMenu({ article, visible, onClose }: ArticleMenuProps): ReactNode {
-  const { id, title, language, favourite, state } = article;
-  const downloaded = useDownload(id) !== undefined;
-
-  function closing(action: () => unknown): () => void {
-    return () => {
-      onClose();
-      action();
-    };
-  }
-
   return (
-    <BottomSheet visible={visible} onClose={onClose} title={siteNameOf(article)}>
-      <AppText variant="rowTitle" language={language} numberOfLines={4}>
-        {title}
+    <BottomSheet rows visible={visible} onClose={onClose} title={siteNameOf(article)}>
+      <AppText variant="rowTitle" language={article.language} numberOfLines={3} style={styles.title}>
+        {article.title}
       </AppText>
-      <View style={styles.options}>
-        <OptionRow
-          kind="action"
-          icon="star"
-          title={favourite ? 'Remove from favourites' : 'Add to favourites'}
-          onPress={closing(() => toggleFavourite(id))}
-        />
-        {(downloaded || state === 'ready') && (
-          <OptionRow
-            kind="action"
-            icon="download"
-            title={downloaded ? 'Remove download' : 'Download'}
-            onPress={closing(() => (downloaded ? removeDownloads(id) : downloadArticle(id)))}
-          />
-        )}
-        <OptionRow kind="destructive" icon="trash" title="Delete" onPress={closing(() => deleteWithUndo(article))} />
-      </View>
+      <Choices key={article.id} article={article} onClose={onClose} />
     </BottomSheet>
   );
 }

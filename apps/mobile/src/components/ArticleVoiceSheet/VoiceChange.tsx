@@ -1,10 +1,10 @@
 import { Refusal, type Article, type Language, type Voice } from '@earmark/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { explainFailure, reportUnexpected } from '../../api';
+import { api, explainFailure, reportUnexpected } from '../../api';
 import { refreshSubscription } from '../../billing/subscription';
-import { changeVoice, refreshSpokenVoices } from '../../playback/changeVoice';
-import { usePlaybackStore, useSubscriptionStore } from '../../stores';
+import { changeVoice } from '../../playback/changeVoice';
+import { useSubscriptionStore } from '../../stores';
 import { upgradeCanHelp } from '../../utils/remedies';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -35,12 +35,14 @@ function useCost({ estMinutes }: Article): string {
 
 /** A voice that costs minutes is proposed first, and one that costs nothing applies at once. */
 export function VoiceChange({ article, language, onDone, onUpgrade }: VoiceChangeProps): ReactNode {
-  const freeIds = usePlaybackStore(({ spokenVoiceIds }) => spokenVoiceIds);
+  const [freeIds, setFreeIds] = useState<string[]>([]);
   const cost = useCost(article);
   const [proposal, setProposal] = useState<Proposal>();
   const costly = proposal && !freeIds.includes(proposal.voice.id) ? proposal : undefined;
 
-  useEffect(() => void refreshSpokenVoices(article.id).catch(reportUnexpected), [article.id]);
+  useEffect(() => {
+    api.getArticle(article.id).then(({ spokenVoiceIds }) => setFreeIds(spokenVoiceIds), reportUnexpected);
+  }, [article.id]);
 
   function apply(voice: Voice): void {
     setProposal({ voice, busy: true });

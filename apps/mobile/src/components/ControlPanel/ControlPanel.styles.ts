@@ -8,11 +8,13 @@ export const useStyles = themedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.paperRaised,
     boxShadow: shadows.panel,
   },
-  playButtons: {
+  transport: {
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxl,
+    justifyContent: 'space-evenly',
     paddingVertical: spacing.sm,
   },
   chips: { flexDirection: 'row', justifyContent: 'space-evenly', columnGap: spacing.xs },

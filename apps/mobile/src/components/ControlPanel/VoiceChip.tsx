@@ -12,7 +12,7 @@ export function VoiceChip({ article, withIcon }: { article: Article; withIcon: b
   const styles = useStyles();
   const language = toLanguage(article.language);
   const offline = useOffline();
-  const voiceId = usePlaybackStore(({ audio }) => audio?.voiceId ?? article.audio?.voiceId);
+  const voiceId = usePlaybackStore((playback) => playback.voiceId ?? article.audio?.voiceId);
   const name = useVoicesStore(({ voices }) => voices.find(({ id }) => id === voiceId)?.name);
   const [choosing, setChoosing] = useState(false);
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePlaybackNotice } from '../../hooks/usePlaybackNotice';
 import { closeArticle } from '../../playback/listening';
-import { useArticle, useHeardPercent, usePlaybackStore } from '../../stores';
+import { raiseTapShield, useArticle, useHeardPercent, usePlaybackStore } from '../../stores';
 import { spacing, TOUCH_SIZE } from '../../theme';
 import type { Navigation } from '../../types/routes';
 import { siteNameOf } from '../../utils/siteName';
@@ -18,8 +18,13 @@ import { CARD_HEIGHT, useStyles } from './FloatingPlayer.styles';
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 function useOpenArticle(): Article | undefined {
-  const article = useArticle(usePlaybackStore(({ articleId }) => articleId ?? ''));
-  return article?.state === 'failed' ? undefined : article;
+  return useArticle(usePlaybackStore(({ articleId }) => articleId ?? ''));
+}
+
+// A second tap would land on the row beneath.
+function close(): void {
+  raiseTapShield();
+  closeArticle();
 }
 
 /** The height that content beneath the floating player must leave free. */
@@ -36,7 +41,6 @@ export function FloatingPlayer({ bottom }: { bottom: number }): ReactNode {
 function Card({ article, bottom }: { article: Article; bottom: number }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();
-  const list = usePlaybackStore((playback) => playback.list);
   const heardPercent = useHeardPercent(article.id);
   const notice = usePlaybackNotice(article);
   const site = siteNameOf(article);
@@ -45,7 +49,7 @@ function Card({ article, bottom }: { article: Article; bottom: number }): ReactN
       <Pressable
         role="button"
         aria-label={`Open player, ${article.title}`}
-        onPress={() => navigation.navigate('Player', { articleId: article.id, list }, { pop: true })}
+        onPress={() => navigation.navigate('Player', { articleId: article.id }, { pop: true })}
         style={({ pressed }) => [styles.opener, pressed && styles.pressed]}
       >
         <SiteTile site={site} size="small" />
@@ -59,7 +63,7 @@ function Card({ article, bottom }: { article: Article; bottom: number }): ReactN
         </View>
       </Pressable>
       <PlayButton size={TOUCH_SIZE} />
-      <IconButton icon="close" label="Stop and close" color="inkSoft" iconSize={20} onPress={closeArticle} />
+      <IconButton icon="close" label="Stop and close" color="inkSoft" iconSize={20} onPress={close} />
       <View style={styles.track}>
         <View style={[styles.heard, { width: `${heardPercent}%` }]} />
       </View>

@@ -9,6 +9,8 @@ import { SwitchMark } from './SwitchMark';
 
 interface OptionRowProps {
   title: string;
+  /** For a title that comes from an article. */
+  language?: string;
   icon?: IconName;
   /** A second line, under the title. */
   detail?: string;
@@ -25,6 +27,7 @@ interface OptionRowProps {
 
 export function OptionRow({
   title,
+  language,
   icon,
   detail,
   value,
@@ -41,7 +44,7 @@ export function OptionRow({
     <>
       {icon && !largeText && <IconDisc icon={icon} size={36} tone={destructive ? 'critical' : 'neutral'} />}
       <View style={styles.words}>
-        <AppText variant="bodyStrong" color={destructive ? 'critical' : 'ink'}>
+        <AppText variant="bodyStrong" language={language} color={destructive ? 'critical' : 'ink'}>
           {title}
         </AppText>
         {detail ? (

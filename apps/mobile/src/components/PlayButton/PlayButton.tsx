@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { pause, play } from '../../playback/listening';
-import { usePlaybackStore } from '../../stores';
+import { awaitsSound, usePlaybackStore } from '../../stores';
 import { IconButton } from '../IconButton';
 
 // Every seek is a short wait, which should not flash a spinner.
@@ -8,7 +8,7 @@ const PATIENCE_MS = 400;
 
 export function PlayButton({ size }: { size: number }): ReactNode {
   const wantsSound = usePlaybackStore((playback) => playback.wantsSound);
-  const waiting = usePlaybackStore((playback) => playback.wantsSound && !playback.sounding && !playback.problem);
+  const waiting = usePlaybackStore(awaitsSound);
   const [overdue, setOverdue] = useState(false);
 
   useEffect(() => {

@@ -1,68 +1,86 @@
-import { TITLE_BLOCK, type TimedSentence } from '@earmark/contract';
+import { TITLE_BLOCK, type ArticleWithText, type Omission, type TextPlace } from '@earmark/contract';
 import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { play, seekTo } from '../../playback/listening';
-import { spokenSentenceOf } from '../../playback/timeline';
-import { usePlaybackStore } from '../../stores';
-import { isRightToLeft, textStyle } from '../../theme';
+import { useRoom } from '../../hooks/useRoom';
+import { useDisplayStore, usePlaybackStore } from '../../stores';
+import { headlineScale, isRightToLeft, textStyle } from '../../theme';
 import { AppText } from '../AppText';
-import { sentencesIn, toStretches, type Passage } from './passages';
-import { useStyles } from './ReadAlong.styles';
+import { sentencesIn, spokenIn, toStretches, type Passage } from './passages';
+import { MARGINS, useStyles } from './ReadAlong.styles';
 
 interface PassageTextProps {
   passage: Passage;
-  language: string;
+  text: ArticleWithText;
+  /** Left out for an article that has no audio. */
+  onPlayFrom?: (sentence: TextPlace) => void;
 }
 
-function playFrom({ startSec }: TimedSentence): void {
-  seekTo(startSec);
-  play();
-}
+const omissionNotes: Record<Omission, string> = {
+  code: 'Code left out',
+  table: 'Table left out',
+  pages: 'Further pages left out',
+};
 
-export const PassageText = memo(function PassageText({ passage, language }: PassageTextProps): ReactNode {
+export const PassageText = memo(function PassageText({ passage, text, onPlayFrom }: PassageTextProps): ReactNode {
   const styles = useStyles();
-  const sentences = usePlaybackStore(useShallow(({ audio }) => sentencesIn(passage, audio?.sentences ?? [])));
+  const { width } = useRoom();
+  const textScale = useDisplayStore((display) => display.textScale);
+  const sentences = sentencesIn(passage, text.sentences);
   const spoken = usePlaybackStore((playback) => {
-    const sentence = spokenSentenceOf(playback);
+    const sentence = spokenIn(text, playback);
     return sentence && sentences.includes(sentence) ? sentence : null;
   });
-  const { kind } = passage.source;
-  const heading = kind === 'heading';
-  const headingVariant = passage.block === TITLE_BLOCK ? 'display' : 'headline';
+  const { language, author } = text;
+  const { source } = passage;
+  const heading = source.kind === 'heading';
+  const isTitle = passage.block === TITLE_BLOCK;
+  const omissions = passage.to === source.text.length ? source.omittedAfter : undefined;
 
   return (
-    <View style={[styles.passage, heading && styles.heading, isRightToLeft(language) && styles.rightToLeft]}>
-      {kind === 'quote' && <View style={styles.quoteRule} />}
-      {kind === 'item' && (
-        <AppText variant="article" color="inkFaint" aria-hidden>
-          •
+    <View style={[styles.passage, heading && styles.heading]}>
+      <View style={[styles.marked, isRightToLeft(language) && styles.rightToLeft]}>
+        {source.kind === 'quote' && <View style={styles.quoteRule} />}
+        {source.kind === 'item' && (
+          <AppText variant="article" scale={textScale} color="inkFaint" aria-hidden>
+            •
+          </AppText>
+        )}
+        <AppText
+          variant={isTitle ? 'display' : heading ? 'headline' : 'article'}
+          scale={textScale * (isTitle ? headlineScale(source.text, (width - MARGINS) / textScale) : 1)}
+          role={heading ? 'heading' : undefined}
+          language={language}
+          style={styles.words}
+        >
+          {toStretches(passage, sentences).map(({ sentence, runs }, index) => (
+            <Text
+              key={index}
+              onPress={sentence && onPlayFrom && (() => onPlayFrom(sentence))}
+              {...(sentence === spoken && { testID: 'spoken-sentence', style: styles.spoken })}
+            >
+              {runs.map((run, place) =>
+                run.bold && !heading ? (
+                  <Text key={place} style={textStyle('articleBold', language, textScale)}>
+                    {run.text}
+                  </Text>
+                ) : (
+                  run.text
+                ),
+              )}
+            </Text>
+          ))}
         </AppText>
-      )}
-      <AppText
-        variant={heading ? headingVariant : 'article'}
-        role={heading ? 'heading' : undefined}
-        language={language}
-        style={styles.words}
-      >
-        {toStretches(passage, sentences).map(({ sentence, runs }, index) => (
-          <Text
-            key={index}
-            onPress={sentence && (() => playFrom(sentence))}
-            {...(sentence === spoken && { testID: 'spoken-sentence', style: styles.spoken })}
-          >
-            {runs.map(({ text, bold }, run) =>
-              bold && !heading ? (
-                <Text key={run} style={textStyle('articleBold', language)}>
-                  {text}
-                </Text>
-              ) : (
-                text
-              ),
-            )}
-          </Text>
-        ))}
-      </AppText>
+      </View>
+      {isTitle && author ? (
+        <AppText color="inkSoft" language={language}>
+          {author}
+        </AppText>
+      ) : null}
+      {omissions?.map((omission) => (
+        <AppText key={omission} variant="supporting" color="inkSoft" centred style={styles.omission}>
+          {omissionNotes[omission]}
+        </AppText>
+      ))}
     </View>
   );
 });

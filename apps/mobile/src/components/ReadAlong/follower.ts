@@ -6,18 +6,32 @@ import { indexOfPassage, type Passage } from './passages';
 const HIGHEST = 0.05;
 const REST = 0.2;
 const LOWEST = 0.85;
+const NEAR = 1.5;
+
 const GLIDE_MS = 700;
+const CHECK_MS = 60;
+const MOST_CHECKS = 30;
+const STEADY_CHECKS = 4;
+
+/** Where a place lies, from 0 at the top of the view to 1 at its bottom. */
+interface Sighting {
+  index: number;
+  top: number;
+  bottom: number;
+  /** The scroll offset that would bring it to REST. */
+  restingOffset: number;
+}
 
 /** Keeps the spoken sentence in view, until the listener scrolls it out of sight. */
 export class Follower {
   private readonly list: FlashListRef<Passage>;
   private readonly onAway: (away: boolean) => void;
   private readonly animated: boolean;
-  private target?: { index: number; top: number; bottom: number };
+  private spoken?: TextPlace;
   private away = false;
   private dragging = false;
   /** Set while the list moves on our own account, so that the movement is not taken for the listener's. */
-  private glide?: ReturnType<typeof setTimeout>;
+  private move?: { timer?: ReturnType<typeof setTimeout> };
 
   constructor(list: FlashListRef<Passage>, onAway: (away: boolean) => void, animated: boolean) {
     this.list = list;
@@ -25,23 +39,32 @@ export class Follower {
     this.animated = animated;
   }
 
-  aimAt(sentence: TextPlace, passages: Passage[]): void {
-    const index = indexOfPassage(passages, sentence);
-    const passage = passages[index];
-    if (!passage) return;
-    // Nested text cannot be measured, so its share of the characters stands for its share of the height.
-    const share = (offset: number): number => Math.min(1, (offset - passage.from) / (passage.to - passage.from));
-    this.target = { index, top: share(sentence.from), bottom: share(sentence.to) };
-    if (!this.away && !this.dragging) void this.steer();
+  aimAt(sentence: TextPlace): void {
+    this.spoken = sentence;
+    const seen = this.sight(sentence);
+    if (this.away || this.dragging || !seen || (seen.top >= HIGHEST && seen.bottom <= LOWEST)) return;
+    if (Math.abs(seen.top) > NEAR || this.move) return void this.jumpTo(sentence);
+    this.after(GLIDE_MS, () => this.review());
+    this.list.scrollToOffset({ offset: seen.restingOffset, animated: this.animated });
   }
 
-  comeBack(): void {
+  comeBack(sentence: TextPlace): void {
     this.setAway(false);
-    void this.steer();
+    this.aimAt(sentence);
+  }
+
+  /** Shows another place, whatever the voice is at. */
+  visit(place: TextPlace): void {
+    void this.jumpTo(place);
+  }
+
+  /** Keeps hold of the spoken sentence while the text is laid out anew. */
+  holdOn(): void {
+    if (this.spoken && !this.away) void this.jumpTo(this.spoken);
   }
 
   review(): void {
-    const seen = !this.glide && this.measure();
+    const seen = !this.move && this.spoken && this.sight(this.spoken);
     if (seen) this.setAway(seen.bottom < 0 || seen.top > 1);
   }
 
@@ -50,42 +73,56 @@ export class Follower {
     this.rest();
   }
 
-  /** Where the sentence lies, from 0 at the top of the view to 1 at its bottom. */
-  private measure(): { top: number; bottom: number; restingOffset: number } | undefined {
-    const { list, target } = this;
-    const row = target && list.getLayout(target.index);
-    if (!target || !row) return undefined;
-    const { height } = list.getWindowSize();
-    const rowTop = list.getFirstItemOffset() + row.y;
-    const inView = (share: number): number =>
-      (rowTop + share * row.height - list.getAbsoluteLastScrollOffset()) / height;
-    const restingOffset = Math.max(0, rowTop + target.top * row.height - REST * height);
-    return { top: inView(target.top), bottom: inView(target.bottom), restingOffset };
-  }
-
-  private async steer(): Promise<void> {
-    const seen = this.measure();
-    if (!seen || !this.target || (seen.top >= HIGHEST && seen.bottom <= LOWEST)) return;
-    const near = Math.abs(seen.top) < 1.5;
-    this.beginGlide();
-    // The heights of distant rows are guesses until the list has been there.
-    if (!near) await this.list.scrollToIndex({ index: this.target.index });
-    this.beginGlide();
-    this.setAway(false);
-    this.list.scrollToOffset({ offset: (this.measure() ?? seen).restingOffset, animated: near && this.animated });
-  }
-
-  private beginGlide(): void {
-    this.rest();
-    this.glide = setTimeout(() => {
-      this.rest();
-      this.review();
-    }, GLIDE_MS);
-  }
-
   rest(): void {
-    clearTimeout(this.glide);
-    this.glide = undefined;
+    clearTimeout(this.move?.timer);
+    this.move = undefined;
+  }
+
+  private sight(place: TextPlace): Sighting | undefined {
+    const { list } = this;
+    const passages = list.props.data ?? [];
+    const index = indexOfPassage(passages, place);
+    const [passage, row] = [passages[index], list.getLayout(index)];
+    if (!passage || !row) return undefined;
+    const { height } = list.getWindowSize();
+    // Nested text cannot be measured, so its share of the characters stands for its share of the height.
+    const depthOf = (offset: number): number =>
+      list.getFirstItemOffset() +
+      row.y +
+      row.height * Math.min(1, (offset - passage.from) / (passage.to - passage.from));
+    const inView = (offset: number): number => (depthOf(offset) - list.getAbsoluteLastScrollOffset()) / height;
+    const restingOffset = Math.max(0, depthOf(place.from) - REST * height);
+    return { index, top: inView(place.from), bottom: inView(place.to), restingOffset };
+  }
+
+  private async jumpTo(place: TextPlace): Promise<void> {
+    const seen = this.sight(place);
+    if (!seen) return;
+    this.rest();
+    const move = (this.move = {});
+    if (Math.abs(seen.top) > NEAR) await this.list.scrollToIndex({ index: seen.index });
+    if (move === this.move) this.settleOn(place, MOST_CHECKS, 0);
+  }
+
+  /** The heights of distant rows are guesses, which the list goes on correcting for a while after it gets there. */
+  private settleOn(place: TextPlace, checksLeft: number, steadyChecks: number): void {
+    const before = this.sight(place);
+    if (before) this.list.scrollToOffset({ offset: before.restingOffset, animated: false });
+    this.after(CHECK_MS, () => {
+      const top = this.sight(place)?.top ?? 0;
+      const steady = top === before?.top && top >= 0 && top < 1 ? steadyChecks + 1 : 0;
+      if (steady < STEADY_CHECKS && checksLeft > 0) this.settleOn(place, checksLeft - 1, steady);
+      else this.review();
+    });
+  }
+
+  private after(delayMs: number, goOn: () => void): void {
+    this.rest();
+    const timer = setTimeout(() => {
+      this.move = undefined;
+      goOn();
+    }, delayMs);
+    this.move = { timer };
   }
 
   private setAway(away: boolean): void {

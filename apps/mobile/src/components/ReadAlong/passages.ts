@@ -1,4 +1,5 @@
-import { TITLE_BLOCK, type TextBlock, type TextPlace, type TimedSentence } from '@earmark/contract';
+import { TITLE_BLOCK, type ArticleWithText, type TextBlock, type TextPlace } from '@earmark/contract';
+import type { Playback } from '../../stores';
 import { countLeading } from '../../utils/countLeading';
 
 /** One row of the text: a block, or a part of a very long one. */
@@ -6,9 +7,9 @@ export interface Passage extends TextPlace {
   source: TextBlock;
 }
 
-/** A stretch of a passage that is one sentence, or lies between two, or is not spoken yet. */
+/** A stretch of a passage that is one sentence, or lies between two. */
 export interface Stretch {
-  sentence?: TimedSentence;
+  sentence?: TextPlace;
   runs: { text: string; bold: boolean }[];
 }
 
@@ -44,15 +45,20 @@ function endsBefore(first: TextPlace, second: TextPlace): boolean {
   return first.block < second.block || (first.block === second.block && first.to <= second.from);
 }
 
-export function indexOfPassage(passages: Passage[], sentence: TextPlace): number {
+export function indexOfPassage(passages: readonly Passage[], sentence: TextPlace): number {
   return countLeading(passages, (passage) => endsBefore(passage, sentence));
 }
 
-export function sentencesIn(passage: Passage, sentences: TimedSentence[]): TimedSentence[] {
+export function sentencesIn(passage: Passage, sentences: TextPlace[]): TextPlace[] {
   return sentences.slice(
     countLeading(sentences, (sentence) => endsBefore(sentence, passage)),
     countLeading(sentences, (sentence) => !endsBefore(passage, sentence)),
   );
+}
+
+/** Undefined unless the text is the open article's. */
+export function spokenIn({ id, sentences }: ArticleWithText, { articleId, place }: Playback): TextPlace | undefined {
+  return id === articleId ? sentences[place.sentence] : undefined;
 }
 
 /** Covers a range with the ordered marks that lie in it and the gaps between them. */
@@ -69,7 +75,7 @@ function cut<Mark extends Range>(whole: Range, marks: Mark[]): (Range & { mark?:
   return [...pieces, { from: reached, to: whole.to }].filter(({ from, to }) => from < to);
 }
 
-export function toStretches(passage: Passage, sentences: TimedSentence[]): Stretch[] {
+export function toStretches(passage: Passage, sentences: TextPlace[]): Stretch[] {
   const { text, bold } = passage.source;
   return cut(passage, sentences).map((piece) => ({
     sentence: piece.mark,

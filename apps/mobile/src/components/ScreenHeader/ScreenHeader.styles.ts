@@ -5,6 +5,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   large: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   title: { padding: spacing.xs },
+  gap: { flex: 1 },
   subtitle: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'none' },
   atGutter: { paddingLeft: spacing.md },
 }));

@@ -5,7 +5,7 @@ import { IconButton } from '../IconButton';
 import { TitleBlock, type Titles } from '../TitleBlock';
 import { useStyles } from './ScreenHeader.styles';
 
-interface ScreenHeaderProps extends Titles {
+interface ScreenHeaderProps extends Partial<Titles> {
   onBack?: () => void;
   /** Sets the title as a masthead. */
   large?: boolean;
@@ -19,7 +19,11 @@ export function ScreenHeader({ title, subtitle, onBack, large, children }: Scree
     <View style={large ? styles.large : styles.ruled}>
       <View style={styles.bar}>
         {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
-        <TitleBlock title={title} large={large} style={[styles.title, !onBack && styles.atGutter]} />
+        {title ? (
+          <TitleBlock title={title} large={large} style={[styles.title, !onBack && styles.atGutter]} />
+        ) : (
+          <View style={styles.gap} />
+        )}
         {children}
       </View>
       {subtitle ? (

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { seekTo } from '../../playback/listening';
 import { SKIP_SEC } from '../../playback/soundPlayer';
-import { lengthSec, preparedSec } from '../../playback/timeline';
 import { usePlaybackStore, usePreferencesStore } from '../../stores';
 import { formatClock, speakClock } from '../../utils/clock';
 import { AppText } from '../AppText';
@@ -14,10 +13,10 @@ import { styles } from './Scrubber.styles';
 export function Scrubber(): ReactNode {
   const speed = usePreferencesStore(({ defaultSpeed }) => defaultSpeed);
   const { position, length, prepared } = usePlaybackStore(
-    useShallow(({ audio, positionSec }) => ({
+    useShallow(({ positionSec, lengthSec, preparedSec }) => ({
       position: Math.floor(positionSec),
-      length: audio ? lengthSec(audio) : 0,
-      prepared: audio && !audio.complete ? preparedSec(audio) : undefined,
+      length: Math.round(lengthSec),
+      prepared: preparedSec === null ? undefined : Math.floor(preparedSec),
     })),
   );
   const [dragged, setDragged] = useState<number>();

@@ -34,9 +34,7 @@ function cardFor({ url, outcome }: Share, navigation: Navigation): Card {
         title: 'Saved to playlist',
         message: outcome.kind === 'saved' ? site : 'It was already there, so it moved to the top.',
         actions: [
-          leaving('Listen now', () =>
-            navigation.navigate('Player', { articleId: outcome.articleId, list: 'all' }, { pop: true }),
-          ),
+          leaving('Listen now', () => navigation.navigate('Player', { articleId: outcome.articleId }, { pop: true })),
           { ...done, variant: 'plain' },
         ],
       };

@@ -1,31 +1,39 @@
+import type { Article } from '@earmark/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
-import { closeArticle, openArticle } from '../../playback/listening';
-import { findArticle, usePlaybackStore } from '../../stores';
+import { playArticle } from '../../playback/listening';
+import { articleRemoved } from '../../playlist/events';
+import { useArticle, usePlaybackStore } from '../../stores';
 import type { ScreenProps } from '../../types/routes';
+import { stopAll } from '../../utils/stopAll';
 
-// Left open, it would start to speak by itself after a later Retry.
-function closeIfFailed(): void {
-  if (findArticle(usePlaybackStore.getState().articleId ?? '')?.state === 'failed') closeArticle();
-}
+const isOpen = (articleId: string): boolean => usePlaybackStore.getState().articleId === articleId;
 
-/** Opens the route's article, then keeps the route on whichever article plays. True while the two agree. */
-export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): boolean {
+/** Starts the route's article, and moves the route along when the sound goes on from it to another. */
+export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): Article | undefined {
   const { articleId } = route.params;
-  // A web address may name no list.
-  const list = route.params.list === 'favourites' ? 'favourites' : 'all';
-  const focused = useIsFocused();
+  const article = useArticle(articleId);
   const openId = usePlaybackStore((playback) => playback.articleId);
+  const focused = useIsFocused();
 
-  useLayoutEffect(() => openArticle(articleId, list), [articleId, list]);
-  useEffect(() => closeIfFailed, []);
+  useLayoutEffect(() => {
+    if (!isOpen(articleId)) playArticle(articleId);
+
+    let shownId = articleId;
+    function follow(fromId: string | null, toId: string | null): void {
+      if (fromId !== shownId || !toId || toId === fromId) return;
+      shownId = toId;
+      navigation.setParams({ articleId: toId });
+    }
+    return stopAll(
+      usePlaybackStore.subscribe((now, before) => follow(before.articleId, now.articleId)),
+      articleRemoved.listen((removed) => follow(removed.articleId, removed.mergedInto)),
+    );
+  }, [articleId, navigation]);
 
   useEffect(() => {
-    // The rendered id is out of date when the effect above has just run.
-    const latestId = usePlaybackStore.getState().articleId;
-    if (latestId && latestId !== articleId) navigation.setParams({ articleId: latestId });
-    if (!latestId && focused) navigation.popTo('Playlist');
-  }, [articleId, openId, focused, navigation]);
+    if (focused && !article && !isOpen(articleId)) navigation.popTo('Playlist');
+  }, [article, articleId, openId, focused, navigation]);
 
-  return openId === articleId;
+  return article;
 }

@@ -9,7 +9,7 @@ const folderOf = (name) => dirname(require.resolve(`${name}/package.json`));
 describe("expo-audio's speed limit", () => {
   it('has a patch for the installed version', () => {
     const { version } = require('expo-audio/package.json');
-    expect(existsSync(join(app, `../../patches/expo-audio+${version}.patch`))).toBe(true);
+    expect(existsSync(join(app, `../../patches/expo-audio+${version}+001+speed.patch`))).toBe(true);
   });
 
   it.each([

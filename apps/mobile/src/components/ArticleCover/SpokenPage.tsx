@@ -1,0 +1,82 @@
+import { TITLE_BLOCK, type Article, type TextPlace } from '@earmark/contract';
+import { useState, type ReactNode } from 'react';
+import { Pressable, Text, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
+import { usePlaybackStore, type Playback } from '../../stores';
+import { textStyle, useTheme, useTint } from '../../theme';
+import { siteNameOf } from '../../utils/siteName';
+import { AppText } from '../AppText';
+import { FOLD_SIZE, useStyles } from './ArticleCover.styles';
+
+const FEWEST_LINES = 3;
+const SENTENCES_AHEAD = 6;
+// What one letter of the larger type takes up, with the ragged ends of lines.
+const LARGE_LETTER_AREA = 330;
+
+/** The title stands above the page already, so its sentences count as none. */
+function wordsAround({ text, place }: Playback): { spoken: string; coming: string } {
+  const wordsOf = ({ block, from, to }: TextPlace): string =>
+    block === TITLE_BLOCK ? '' : (text?.blocks[block]?.text.slice(from, to) ?? '');
+  const [spoken = '', ...coming] =
+    text?.sentences.slice(place.sentence, place.sentence + SENTENCES_AHEAD).map(wordsOf) ?? [];
+  return { spoken, coming: coming.join(' ').trim() };
+}
+
+interface SpokenPageProps {
+  article: Article;
+  cramped: boolean;
+  onPress: () => void;
+}
+
+/** A dog-eared page in the site's tint. The sentence being spoken heads it, and those to come fill it faintly. */
+export function SpokenPage({ article, cramped, onPress }: SpokenPageProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const tint = useTint(siteNameOf(article));
+  const { spoken, coming } = usePlaybackStore(useShallow(wordsAround));
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+
+  const fitsLarge = spoken.length * LARGE_LETTER_AREA * fontScale ** 2 <= room.width * room.height;
+  const variant = fitsLarge && !cramped ? 'headline' : 'rowTitle';
+  const lineHeightOf = (type: typeof variant): number => textStyle(type, article.language).lineHeight * fontScale;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label="Show the whole text"
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.page,
+        cramped && styles.crampedPage,
+        { backgroundColor: tint.wash },
+        pressed && styles.pagePressed,
+      ]}
+    >
+      <Svg width={FOLD_SIZE} height={FOLD_SIZE} viewBox="0 0 14 14" style={styles.fold}>
+        <Path d="M0 0h14v14z" fill={colors.paper} />
+        <Path d="M0 0l14 14H4a4 4 0 0 1-4-4z" fill={tint.text} fillOpacity={0.35} />
+      </Svg>
+      <View
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+        style={[styles.lines, { minHeight: FEWEST_LINES * lineHeightOf('rowTitle') }]}
+      >
+        <AppText
+          variant={variant}
+          color="inkFaint"
+          language={article.language}
+          numberOfLines={Math.max(FEWEST_LINES, Math.floor(room.height / lineHeightOf(variant)))}
+          style={styles.sentences}
+        >
+          {spoken ? (
+            <Text testID="cover-sentence" style={{ color: colors.ink }}>
+              {spoken}{' '}
+            </Text>
+          ) : null}
+          {coming}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}

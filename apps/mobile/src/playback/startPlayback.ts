@@ -1,0 +1,81 @@
+import { AppState } from 'react-native';
+import { articleHidden, articleRemoved } from '../playlist/events';
+import { moveQueueTo } from '../queue/queue';
+import { every } from '../services/clock';
+import { reportError } from '../services/crashReports';
+import {
+  awaitsSound,
+  onReconnect,
+  useConnectionStore,
+  usePlaybackStore,
+  usePlaylistStore,
+  usePreferencesStore,
+  useQueueStore,
+} from '../stores';
+import { stopAll } from '../utils/stopAll';
+import { closeArticle, cueArticle, followSpeed, playArticle, reconnect, review, track } from './listening';
+import { unpackArtwork } from './lockScreen';
+import { findLastUnfinishedId, forgetPosition, keepPosition, rememberPosition } from './positions';
+
+const { getState } = usePlaybackStore;
+
+const REVIEW_MS = 250;
+
+/** While there is sound, its reports drive everything. A wait for it needs the phone awake and a beat of its own. */
+function attendToWaits(): () => void {
+  let stopBeat: (() => void) | undefined;
+  return usePlaybackStore.subscribe((now, before) => {
+    if (awaitsSound(now) === awaitsSound(before)) return;
+    track.player.stayAwake(awaitsSound(now));
+    stopBeat?.();
+    stopBeat = awaitsSound(now) ? every(REVIEW_MS, review) : undefined;
+  });
+}
+
+/** Follows the playlist as it arrives, until the listener plays or closes something. */
+function offerLastArticle(): () => void {
+  function offer(): void {
+    const articleId = findLastUnfinishedId();
+    if (articleId) cueArticle(articleId);
+  }
+  offer();
+  const stop = stopAll(
+    usePlaylistStore.subscribe(offer),
+    useQueueStore.subscribe(() => stop()),
+    usePlaybackStore.subscribe(({ articleId, wantsSound }) => (wantsSound || !articleId) && stop()),
+  );
+  return stop;
+}
+
+function cueChosen({ chosenIds: [articleId] }: { chosenIds: string[] }): void {
+  if (!articleId || getState().articleId) return;
+  cueArticle(articleId);
+  moveQueueTo(articleId, {});
+}
+
+function letGo({ articleId, mergedInto }: { articleId: string; mergedInto: string | null }): void {
+  const { articleId: openId, wantsSound } = getState();
+  if (articleId === openId && mergedInto) (wantsSound ? playArticle : cueArticle)(mergedInto);
+  if (articleId === getState().articleId) closeArticle();
+  forgetPosition(articleId);
+}
+
+/** Stopping it closes the open article. */
+export function startPlayback(): () => void {
+  unpackArtwork().catch(reportError);
+  const appState = AppState.addEventListener('change', () => getState().sounding && rememberPosition(getState()));
+  return stopAll(
+    closeArticle,
+    () => appState.remove(),
+    attendToWaits(),
+    offerLastArticle(),
+    usePlaybackStore.subscribe(keepPosition),
+    usePlaylistStore.subscribe(review),
+    useConnectionStore.subscribe(review),
+    onReconnect(reconnect),
+    usePreferencesStore.subscribe(followSpeed),
+    useQueueStore.subscribe(cueChosen),
+    articleHidden.listen(({ articleId }) => articleId === getState().articleId && closeArticle()),
+    articleRemoved.listen(letGo),
+  );
+}

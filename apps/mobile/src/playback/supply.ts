@@ -1,0 +1,108 @@
+import { errorMessages, type Audio } from '@earmark/contract';
+import { isRefusal } from '../api';
+import { syncPlaylist } from '../playlist/playlistSync';
+import { findArticle, findDownload, isOffline, showToast, usePlaybackStore, type Place } from '../stores';
+import { Errands } from './errands';
+import { fetchText } from './fetchText';
+import { findSource, leadSec, secondIn, type Source } from './source';
+
+const { getState, setState } = usePlaybackStore;
+
+const TEXT = 'text';
+const URGENT_MS = 500;
+const REPORT_MS = 5000;
+// A voice that is asked for this early in a sentence may still take that sentence.
+const BARELY_BEGUN_SEC = 0.5;
+
+interface SupplyOwner {
+  speed(): number;
+  onSource(source: Source): void;
+  onDone(): void;
+  onFailed(error: unknown): void;
+}
+
+/** Fetches whatever the open article lacks: its text, news of its preparation, and sound at the listener's place. */
+export class Supply {
+  private readonly articleId: string;
+  private readonly owner: SupplyOwner;
+  private readonly errands: Errands;
+  private reportedSpeed?: number;
+
+  constructor(articleId: string, owner: SupplyOwner) {
+    this.articleId = articleId;
+    this.owner = owner;
+    this.errands = new Errands({ onDone: () => owner.onDone(), onFailed: (error) => this.fail(error) });
+  }
+
+  /** Cheap enough to call on every change. */
+  replenish(heard: Source | undefined, incoming: Source | undefined): void {
+    const { text, wantsSound, place } = getState();
+    const article = findArticle(this.articleId);
+    const wanted = article?.audio;
+    if (!text && (wanted || !article)) {
+      const fetch = (): ReturnType<typeof fetchText> => fetchText(this.articleId);
+      this.errands.run(TEXT, REPORT_MS, fetch, (fetched) => setState({ text: fetched ?? null }));
+    }
+    // The playlist's own polling stands still on a locked Android phone.
+    if (!wanted) return wantsSound ? this.errands.run('playlist', 2 * URGENT_MS, syncPlaylist) : undefined;
+
+    const replacing = heard?.medium && heard.audio.id !== wanted.id;
+    const latest = [incoming, heard].find((source) => source?.audio.id === wanted.id);
+    this.follow(wanted, latest, replacing ? takeoverPlace(heard) : place);
+    const standInId = heard?.medium ? undefined : this.findStandInId(wanted);
+    if (standInId && standInId !== wanted.id) this.ask(standInId, place, REPORT_MS);
+  }
+
+  /** For when answers under way are about another place or speed, or may never come. */
+  hurry(): void {
+    this.errands.reset(TEXT);
+  }
+
+  close(): void {
+    this.errands.reset();
+  }
+
+  private follow({ id }: Audio, latest: Source | undefined, place: Place): void {
+    const { wantsSound, waitSec } = getState();
+    const downloaded = findDownload(this.articleId)?.audioId === id;
+    if (!latest || (downloaded && latest.medium?.kind !== 'download')) return this.ask(id, place, URGENT_MS);
+    if (!wantsSound) return;
+    if (secondIn(latest, place) === undefined) return this.ask(id, place, URGENT_MS);
+    const speed = this.owner.speed();
+    const nearEdge = 1000 * Math.min(waitSec ?? Infinity, leadSec(latest, place) / speed) < REPORT_MS;
+    if (!latest.audio.complete) this.ask(id, place, nearEdge || speed !== this.reportedSpeed ? URGENT_MS : REPORT_MS);
+  }
+
+  /** The audio that reads until the wanted one can. */
+  private findStandInId(wanted: Audio): string | undefined {
+    const { text, voiceId } = getState();
+    if (isOffline()) return findDownload(this.articleId)?.audioId;
+    return wanted.complete ? undefined : text?.audios.find((audio) => audio.voiceId === voiceId)?.id;
+  }
+
+  private ask(id: string, { sentence }: Place, intervalMs: number): void {
+    const report = { sentence, speed: this.owner.speed() };
+    const fetch = (signal: AbortSignal): Promise<Source> =>
+      findSource({ id, articleId: this.articleId }, report, signal);
+    this.errands.run(id, intervalMs, fetch, (source) => {
+      this.reportedSpeed = report.speed;
+      this.owner.onSource(source);
+    });
+  }
+
+  private fail(error: unknown): void {
+    if (!isRefusal(error, 'NOT_FOUND') || !findArticle(this.articleId)) return this.owner.onFailed(error);
+    // Either the article is gone, or its new voice has failed and the playlist names the old one again.
+    void syncPlaylist().then(() => findArticle(this.articleId)?.audio && showToast(errorMessages.VOICE_UNAVAILABLE));
+  }
+}
+
+function takeoverPlace({ timeline }: Source): Place {
+  return { sentence: Math.min(takeoverSentence(), timeline.lastSentence), offsetSec: 0 };
+}
+
+/** The sentence at which a new voice would begin. It may lie one past the last. */
+export function takeoverSentence(): number {
+  const { place, sounding } = getState();
+  return place.sentence + Number(sounding && place.offsetSec > BARELY_BEGUN_SEC);
+}

@@ -1,4 +1,0 @@
-declare module '*.png' {
-  const assetId: number;
-  export default assetId;
-}
