@@ -1,6 +1,7 @@
 import {
   codeRequestSchema,
   findWebAddress,
+  readAnswer,
   Refusal,
   sessionSchema,
   SIGN_IN_CODE_DIGITS,
@@ -37,7 +38,7 @@ export async function signIn(email: string, typedCode: string): Promise<void> {
     throw new Refusal('WRONG_CODE', { message: `Enter the ${SIGN_IN_CODE_DIGITS} digits from the e-mail` });
   }
   const { content } = await callServer('POST', '/auth/code/verify', { body: { email, code } });
-  await session.setValue({ token: sessionSchema.parse(content).token, email });
+  await session.setValue({ token: readAnswer(sessionSchema, content).token, email });
   await awaitedCode.removeValue();
 }
 

@@ -1,10 +1,8 @@
-import { errorCodeSchema, errorMessages, Refusal, refusalSchema } from '@earmark/contract';
+import { errorMessages, readRefusal, Refusal } from '@earmark/contract';
 import { serverAddress, session } from './stored';
 
 // Browsers stop an extension's background worker when a request takes thirty seconds.
 const ANSWER_WITHIN_MS = 25_000;
-
-const anyRefusalSchema = refusalSchema.extend({ code: errorCodeSchema.catch('SERVER_ERROR') });
 
 /** Nothing answered, or something that is not Earmark did. */
 export class Unreachable extends Error {
@@ -45,7 +43,7 @@ export async function callServer(
   const answer = await fetchJson(server + path, { method, headers, body: JSON.stringify(body) });
   if (answer.status < 400) return answer;
 
-  const refusal = anyRefusalSchema.safeParse(answer.content).data;
+  const refusal = readRefusal(answer.content);
   if (refusal?.code === 'UNAUTHORIZED') await session.removeValue();
   throw refusal ? new Refusal(refusal.code, refusal) : new Unreachable();
 }

@@ -21,9 +21,8 @@ export const articleSchema = z.object({
   estMinutes: z.int(),
   state: articleStateSchema,
   error: z.string().nullable(),
-  // A code from a newer server must not stop an older app from listing the playlist.
-  errorCode: errorCodeSchema.nullable().catch('SERVER_ERROR'),
-  obstacle: obstacleSchema.nullable().catch(null),
+  errorCode: errorCodeSchema.nullable(),
+  obstacle: obstacleSchema.nullable().default(null),
   advice: z.string().nullable().default(null).describe('Shown under `error`: why it failed, and what helps'),
   favourite: z.boolean(),
   source: saveSourceSchema,

@@ -5,6 +5,7 @@ export * from './billing';
 export * from './errors';
 export * from './headStart';
 export * from './languages';
+export * from './readAnswer';
 export * from './speed';
 export * from './tiers';
 export * from './voice';

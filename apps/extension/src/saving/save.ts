@@ -1,4 +1,4 @@
-import { type Article, articleSchema, MAX_PAGE_BYTES, Refusal, type SaveRequest } from '@earmark/contract';
+import { type Article, articleSchema, MAX_PAGE_BYTES, readAnswer, Refusal, type SaveRequest } from '@earmark/contract';
 import { browser } from 'wxt/browser';
 import { callServer, messageFor, Unreachable } from '../api';
 import { copyOpenPage } from './copyOpenPage';
@@ -43,7 +43,7 @@ export async function save({ url, tabId }: SaveTarget): Promise<SaveOutcome> {
     if (html && new Blob([html]).size > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
     const body: SaveRequest = { url, source: 'extension', html };
     const { status, content } = await callServer('POST', '/articles', { body });
-    return { kind: status === 201 ? 'saved' : 'alreadySaved', article: articleSchema.parse(content) };
+    return { kind: status === 201 ? 'saved' : 'alreadySaved', article: readAnswer(articleSchema, content) };
   } catch (error) {
     return toOutcome(error);
   }

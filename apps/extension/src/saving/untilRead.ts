@@ -1,4 +1,4 @@
-import { type Article, articleSchema } from '@earmark/contract';
+import { type Article, articleSchema, readAnswer } from '@earmark/contract';
 import { callServer } from '../api';
 
 const POLL_MS = 1000;
@@ -8,7 +8,7 @@ export async function untilRead(saved: Article): Promise<Article> {
   let article = saved;
   while (article.state === 'queued' || article.state === 'extracting') {
     await new Promise((resolve) => setTimeout(resolve, POLL_MS));
-    article = articleSchema.parse((await callServer('GET', `/articles/${saved.id}`)).content);
+    article = readAnswer(articleSchema, (await callServer('GET', `/articles/${saved.id}`)).content);
   }
   return article;
 }

@@ -1,4 +1,4 @@
-import { errorCodeSchema, Refusal, refusalSchema, type ErrorCode } from '@earmark/contract';
+import { readAnswer, readRefusal, Refusal, type ErrorCode } from '@earmark/contract';
 import type { z } from 'zod';
 import { after } from '../services/clock';
 import { apiAddress } from './address';
@@ -7,9 +7,6 @@ import { Unreachable } from './failures';
 export const ANSWER_WITHIN_MS = 8000;
 // A long article's text on a slow line.
 const BODY_WITHIN_MS = 60_000;
-
-// A code from a newer server still comes with a sentence to show.
-const anyRefusalSchema = refusalSchema.extend({ code: errorCodeSchema.catch('SERVER_ERROR') });
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -80,7 +77,7 @@ async function exchange(method: Method, path: string, token: string | null, opti
 export async function send(method: Method, path: string, options: RequestOptions = {}): Promise<Answer> {
   const token = options.formerToken ?? owner.token();
   const answer = await exchange(method, path, token, options);
-  const refusal = answer.ok ? undefined : anyRefusalSchema.safeParse(answer.content).data;
+  const refusal = answer.ok ? undefined : readRefusal(answer.content);
   const fromServer = answer.ok || refusal !== undefined;
   owner.onOffline(!fromServer);
   if (!fromServer) throw new Unreachable();
@@ -97,5 +94,5 @@ export async function request<Result>(
   schema: z.ZodType<Result>,
   options?: RequestOptions,
 ): Promise<Result> {
-  return schema.parse((await send(method, path, options)).content);
+  return readAnswer(schema, (await send(method, path, options)).content);
 }
