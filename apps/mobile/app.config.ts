@@ -9,6 +9,15 @@ import { darkColors, lightColors } from './src/theme/colors';
 const settings: Record<string, string | undefined> = process.env;
 const applicationId = settings.APPLICATION_ID || 'app.earmark.listen';
 
+/** Each upload to a store needs a higher number than the last: 1.2.3 is 1020300, and its next upload 1020301. */
+function numberBuild(upload: string): number {
+  const parts = [...version.split('.'), upload.trim()];
+  if (parts.some((part) => !/^\d\d?$/.test(part)))
+    throw new Error(`UPLOAD_NUMBER ("${upload}") and each part of the version (${version}) must be from 0 to 99`);
+  return parts.reduce((number, part) => number * 100 + Number(part), 0);
+}
+const buildNumber = numberBuild(settings.UPLOAD_NUMBER || '0');
+
 const ifPresent = (file: string): string | undefined => (existsSync(resolve(__dirname, file)) ? file : undefined);
 const firebaseFiles = {
   ios: settings.GOOGLE_SERVICES_PLIST || ifPresent('./GoogleService-Info.plist'),
@@ -36,6 +45,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png', tinted: './assets/icon-tinted.png' },
     config: { usesNonExemptEncryption: false },
@@ -43,6 +53,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: buildNumber,
     backgroundColor: lightColors.paper,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',

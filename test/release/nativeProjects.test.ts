@@ -44,6 +44,14 @@ describe("the phones' projects", () => {
     expect(read('android/app/build.gradle')).toMatch(/applicationId\W+app\.earmark\.listen/);
   });
 
+  test('number their builds after the version, the share extension too', () => {
+    const [major = 0, minor = 0, patch = 0] = infoPlist().CFBundleShortVersionString.split('.').map(Number);
+    const number = major * 1e6 + minor * 1e4 + patch * 100;
+    expect(infoPlist().CFBundleVersion).toBe(String(number));
+    expect(read('ios/Earmark.xcodeproj/project.pbxproj')).toContain(`CURRENT_PROJECT_VERSION = "${number}";`);
+    expect(read('android/app/build.gradle')).toContain(`versionCode ${number}`);
+  });
+
   test('ask only for the permissions that the app uses', async () => {
     const { manifest } = await readManifest();
     expect(namesOf(manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove'))).toEqual([
