@@ -29,6 +29,7 @@ async function launch(options: LaunchOptions, signal: AbortSignal): Promise<Runn
   ]);
 
   const parts = options.phone ? { webBuild, accessCode: newAccessCode() } : { webBuild, mail: mailCatcher.caught };
+  console.log('Starting the server. The first start also prepares the voices, which takes a little longer.');
   const server = await startServer(settings, { extend: (api, platform) => mountLocalRoutes(api, platform, parts) });
   console.log(welcome({ options, settings, voices, accessCode: parts.accessCode }));
   return server;
