@@ -1,4 +1,5 @@
 import type { Language, TextBlock } from '@earmark/contract';
+import { fixReadings } from './readings/fixReadings';
 import { splitBreaths } from './sentences/splitBreaths';
 import { splitSentences } from './sentences/splitSentences';
 import { toSpokenRuns } from './spokenRuns';
@@ -16,11 +17,10 @@ export function narrateBlock({ kind, text, bold }: TextBlock, block: number, lan
 
   const sentences = splitSentences(text, language).map((sentence) => {
     const spoken = putIntoWords(sliceScript(written, sentence), language);
-    return splitBreaths(spoken.text, language).map((breath) => ({
-      place: { block, ...sentence },
-      runs: toSpokenRuns(sliceScript(spoken, breath)),
-      breakMs: 0,
-    }));
+    return splitBreaths(spoken.text, language).map((breath) => {
+      const runs = toSpokenRuns(sliceScript(spoken, breath));
+      return { place: { block, ...sentence }, runs: language === 'en' ? fixReadings(runs) : runs, breakMs: 0 };
+    });
   });
 
   const last = sentences.flat().at(-1);

@@ -5,12 +5,26 @@ import type { SpokenRun, Utterance } from './utterance';
 
 const MAX_CHUNK_LENGTH = 4500;
 const CHUNK_ROOM = MAX_CHUNK_LENGTH - '<p></p>'.length;
+const SITE_BREAK_MS = 250;
+/** Anything longer is a slogan. */
+const LONGEST_SITE_NAME = 40;
 
 interface ArticleText {
   title: string;
+  siteName?: string | null;
   /** The body without the title. */
   blocks: TextBlock[];
   language: Language;
+}
+
+/** The title and then its site, which counts as part of the title's last sentence because the text does not show it. */
+function narrateTitle({ title, siteName, language }: ArticleText): Utterance[][] {
+  const sentences = narrateBlock({ kind: 'heading', text: title, bold: [] }, TITLE_BLOCK, language);
+  const last = sentences.at(-1)?.at(-1);
+  if (!last || !siteName || siteName.length > LONGEST_SITE_NAME || title.includes(siteName)) return sentences;
+  const runs = narrateBlock({ kind: 'paragraph', text: siteName, bold: [] }, TITLE_BLOCK, language)[0]?.[0]?.runs;
+  if (runs) sentences.at(-1)?.splice(-1, 1, { ...last, breakMs: SITE_BREAK_MS }, { ...last, runs });
+  return sentences;
 }
 
 function writeRun({ text, emphasised, phonemes }: SpokenRun): string {
@@ -48,9 +62,10 @@ function packChunks(pieces: string[]): string[] {
  * The article as one SSML document. Each `<p>` is a chunk of at most 4,500 characters, markup included, and each
  * `<s>` an utterance, whose `<mark>` gives its sentence's place in the text.
  */
-export function writeSsml({ title, blocks, language }: ArticleText): string {
+export function writeSsml(article: ArticleText): string {
+  const { blocks, language } = article;
   const sentences = [
-    ...narrateBlock({ kind: 'heading', text: title, bold: [] }, TITLE_BLOCK, language),
+    ...narrateTitle(article),
     ...blocks.flatMap((block, index) => narrateBlock(block, index, language)),
   ];
   return [

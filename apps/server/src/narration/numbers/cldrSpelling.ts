@@ -40,10 +40,14 @@ function findRule(value: number, language: Language, ruleSet: string): SpellingR
   return rule;
 }
 
+export function pluralCategory(count: number, language: Language): Intl.LDMLPluralRule {
+  return pluralRulesOf(language).select(count);
+}
+
 /** Picks from forms written as `one{metre}other{metres}`. */
 export function pluralForm(forms: string, count: number, language: Language): string {
   const byCategory = new Map([...forms.matchAll(/(\w+)\{(.*?)\}/g)].map(([, category, form]) => [category, form]));
-  return byCategory.get(pluralRulesOf(language).select(count)) ?? byCategory.get('other') ?? '';
+  return byCategory.get(pluralCategory(count, language)) ?? byCategory.get('other') ?? '';
 }
 
 /** Spells a whole number that is not negative by a rule set such as `%spellout-ordinal`. */

@@ -16,7 +16,7 @@ function wholePattern(language: Language): string {
   const marks = groupingMarks(language);
   const groups = [
     String.raw`(?:,\d\d){1,3},\d{3}`,
-    String.raw`(?:,\d{3}){2,6}|(?:\.\d{3}){2,6}|,\d{3}(?=\.\d)|\.\d{3}(?=,\d)`,
+    String.raw`(?:,\d{3}){2,6}|(?: \d{3}){2,6}|(?:\.\d{3}){2,6}|,\d{3}(?=\.\d)|\.\d{3}(?=,\d)`,
     ...Array.from(marks, (mark) => String.raw`(?:[${mark}]\d{3}){1,6}`),
     String.raw`(?: \d{3})?(?: 000){1,4}`,
   ];
@@ -58,14 +58,17 @@ function spellFraction(digits: string, language: Language): string {
     : spellWhole(digits, language);
 }
 
-function spellCounted(count: number, forms: string, language: Language): string {
-  return `${spellNumber(count, language, 'cardinal-feminine')} ${pluralForm(forms, count, language)}`;
+function spellCounted(count: number, forms: string, language: Language, form: string): string {
+  const noun = pluralForm(forms, count, language);
+  return form.endsWith('genitive') && (language === 'ru' || language === 'uk')
+    ? `${spellNumber(count, language, 'cardinal-feminine-genitive')} ${noun.replace(/ая$/, 'ой').replace(/а$/, 'ої')}`
+    : `${spellNumber(count, language, 'cardinal-feminine')} ${noun}`;
 }
 
-/** Spells what `numeralPattern` matched. */
-export function spellNumeral(numeral: string, language: Language): string {
+/** Spells what `numeralPattern` matched, in one of the forms that `spellNumber` takes. */
+export function spellNumeral(numeral: string, language: Language, form = 'numbering'): string {
   const { whole, fraction } = splitNumeral(numeral, language);
-  if (!fraction) return spellWhole(whole, language);
+  if (!fraction) return spellWhole(whole, language, form);
 
   const wholes = countedDecimals[language]?.[0];
   const wholeCount = valueOfNumeral(whole, language);
@@ -74,6 +77,6 @@ export function spellNumeral(numeral: string, language: Language): string {
     return words.join(wordGap(language));
   }
   const parts = countedDecimals[language]?.[fraction.length];
-  const rest = parts ? spellCounted(Number(fraction), parts, language) : spellFraction(fraction, language);
-  return `${spellCounted(wholeCount, wholes, language)} ${rest}`;
+  const rest = parts ? spellCounted(Number(fraction), parts, language, form) : spellFraction(fraction, language);
+  return `${spellCounted(wholeCount, wholes, language, form)} ${rest}`;
 }

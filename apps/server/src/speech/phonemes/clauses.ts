@@ -9,7 +9,7 @@ const marksAlike = {
 
 const closers = String.raw`[.!?…\p{Pe}\p{Pf}\p{Pi}"']*`;
 const ends = [
-  String.raw`[,;:!?…·،؛؟)](?=${closers}(?:\s|$))`,
+  String.raw`[,;:!?…·،؛؟)](?=${closers}(?:\s|$))|[,;…،](?=\p{L})|[:!?](?=\p{sc=Han})`,
   // Within a text, a full stop after a digit or a short capitalised word belongs to an ordinal or an abbreviation.
   String.raw`\.(?=${closers}\s*$)|(?<=[\p{L}\p{M}]{4}|\s\p{Ll}{2,3})\.(?=${closers}\s+[^\s\p{Ll}])|\.{3}`,
   String.raw`[।。．！？：；，、（）—]|–(?=\s)|(?<=\s)\(`,

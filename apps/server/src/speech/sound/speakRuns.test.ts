@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { basicRecipe } from '../../../test/support/recordings';
+import { basicRecipe, narrate, paragraph } from '../../../test/support/recordings';
 import { findPauses, loudnessDb, peakOf } from '../../../test/support/sound';
 import type { SpokenRun } from '../../narration/utterance';
 import { joinSamples } from '../engines/joinSamples';
+import { loadEngine } from '../engines/loadEngine';
 import { speakRuns } from './speakRuns';
 
 const sampleRate = 8000;
@@ -38,6 +39,25 @@ describe('the sound of an utterance', () => {
       [1, 0.5],
     ]);
     expect(findPauses(sound, 0.1).map(({ seconds }) => seconds)).toEqual([0.15, 0.24]);
+  });
+
+  it.each(['one – two', 'one… two', '牛奶、面包'])('pauses in "%s", also when the voice runs on', async (text) => {
+    const samples = Float32Array.from({ length: 2 * sampleRate }, (_, at) => Math.sin((at * Math.PI) / 4));
+    const speakPaced = async () => ({ samples, runEnds: [sampleRate, samples.length] });
+    const sound = await speakRuns({ sampleRate, speakPaced }, [plain(text)], basicRecipe);
+    expect(findPauses(sound, 0.1)).toMatchObject([{ startSec: expect.closeTo(0.95, 1), seconds: 0.16 }]);
+  });
+
+  it.each([
+    ['en', 'We were alone, nobody knew'],
+    ['en', 'We were alone - nobody knew'],
+    ['en', 'We were alone . . . nobody knew'],
+    ['zh', '牛奶、面条'],
+    ['zh', '我来了，你呢'],
+  ])('has a pause where a basic %s voice reads "%s"', async (language, text) => {
+    const recipe = { ...basicRecipe, dialect: language === 'zh' ? 'cmn-latn-pinyin' : language };
+    const [[{ runs }]] = narrate([paragraph(text)], language);
+    expect(findPauses(await speakRuns(await loadEngine(recipe), runs, recipe), 0.1)).toHaveLength(1);
   });
 
   it.each([0.02, 0.3, 1])('comes out equally loud from an amplitude of %f', async (amplitude) => {

@@ -3,11 +3,12 @@ import type { Engine, PacedRun, PacedSpeech, VoiceRecipe } from '../engines/engi
 import { annotate } from '../phonemes/annotations';
 import { cutIntoFrames, type Sound } from './frames';
 import { levelFrames } from './loudness';
+import { afterPauseMark, holdPauses } from './pauses';
 import { trimSilence } from './silence';
 
 const EMPHASIS_STRETCH = 1.14;
 
-/** An engine has to find where each run ends, so neighbours that go at the same pace become one. */
+/** An engine has to find where each run ends, so runs end only where the pace changes or a pause is due. */
 function paceRuns(runs: SpokenRun[]): PacedRun[] {
   const paced: PacedRun[] = [];
   for (const run of runs) {
@@ -16,7 +17,7 @@ function paceRuns(runs: SpokenRun[]): PacedRun[] {
     if (previous?.stretch === stretch) previous.text += annotate(run);
     else paced.push({ text: annotate(run), stretch });
   }
-  return paced;
+  return paced.flatMap(({ text, stretch }) => text.split(afterPauseMark).map((part) => ({ text: part, stretch })));
 }
 
 /** For engines with one rate per call: the whole takes as long as its runs should, and they are placed by length. */
@@ -39,5 +40,9 @@ export async function speakRuns(engine: Engine, runs: SpokenRun[], recipe: Voice
   );
   if (frames.some((frame) => !Number.isFinite(frame.power)))
     throw new Error('The model gave samples that are not numbers');
-  return { samples: levelFrames(trimSilence(frames)), sampleRate };
+  // Only a paced engine knows where its runs end.
+  const pauses = runEnds
+    .filter((_, run) => engine.speakPaced && afterPauseMark.test(`${paced[run]?.text}${paced[run + 1]?.text ?? ''}`))
+    .map((end) => Math.round((end / samples.length) * frames.length));
+  return { samples: levelFrames(trimSilence(holdPauses(frames, pauses))), sampleRate };
 }

@@ -4,28 +4,19 @@ import { rule, type Rule } from '../rewrite';
 import { cardinal, inPairs } from './phrases';
 
 function sayDigitGroups([written]: RegExpExecArray): string {
-  const groups = (written.match(/\d+/g) ?? []).map((digits) =>
-    /^[89]00$/.test(digits) ? cardinal(digits) : spellDigits(digits, 'en'),
-  );
-  return (written.startsWith('+') ? 'plus ' : '') + groups.join(', ');
+  return written
+    .split('-')
+    .map((digits) => (digits === '800' ? cardinal(digits) : spellDigits(digits, 'en')))
+    .join(', ');
 }
 
 /** Digits that name something and count nothing. */
 export const codeRules: Rule[] = [
-  rule(
-    String.raw`${NUMBER_START}(?:\+?1[-. ])?(?:\(\d{3}\)[ -]?|\d{3}[-.])\d{3}[-.]\d{4}${NUMBER_END}`,
-    sayDigitGroups,
-  ),
-  rule(
-    String.raw`${NUMBER_START}(?:\+\d{1,3}[ -]\d{1,4}|0\d{1,4}(?!-\d\d?-\d{4}))(?:[ -]\d{2,6}){2,4}${NUMBER_END}`,
-    sayDigitGroups,
-  ),
   rule(String.raw`${NUMBER_START}(?:1-8\d\d(?:-\d{3})?(?=-[A-Z])|\d\d[1-9]-\d{4}${NUMBER_END})`, sayDigitGroups),
   rule(
     /(?<=\b(?:[Cc]all|[Dd]ial)\w{0,4} )(?:911|999|112)\b|\b(?:911|999)(?= (?:call|dispatch|operator))/u,
     sayDigitGroups,
   ),
-  rule(String.raw`${NUMBER_START}(?=[\d-]{11})\d{1,7}(?:-\d{1,7}){3,5}${NUMBER_END}`, sayDigitGroups),
   rule(/(?<=, [A-Z]{2} |\bBox )\d{5}(?:-\d{4})?\b/u, sayDigitGroups),
   rule(`${NUMBER_START}(9/11|24/7|50/50|20/20|7/7)${NUMBER_END}`, ([pair]) => pair.split('/').map(cardinal).join(' ')),
   rule(
@@ -33,7 +24,4 @@ export const codeRules: Rule[] = [
     ([, digits = '', letter = '']) => `${inPairs(digits)} ${letter.toUpperCase()}`,
   ),
   rule(/\bv(?=\d+\.\d)/u, 'version '),
-  rule(/(?<![\d.])(?!\d\d?\.\d\d?\.\d{4}\b|20\d\d\.[01]\d\.[0-3]\d\b)\d{1,4}(?:\.\d{1,5}){2,5}(?!\d)/u, ([version]) =>
-    /^\d+(?:\.\d{3}){2}$/.test(version) ? undefined : version.split('.').map(cardinal).join(' point '),
-  ),
 ];

@@ -66,8 +66,10 @@ export const dateRules: Rule[] = [
   rule(/(?<=^| )['’](\d\d)(?![\w'’%]|[.,]\d)/u, ([, year = '']) => twoDigits(year)),
   rule(
     String.raw`${NUMBER_START}(?<![$£€])(${YEAR})(?:${DASH}(${YEAR})|[-–/](\d\d|${YEAR}))\b${NUMBER_END}`,
-    ([, first = '', long, short]) => {
+    ([written, first = '', long, short]) => {
       const last = long ?? short ?? '';
+      if (/\/\d{4}/.test(written) && Number(last) !== Number(first) + 1)
+        return `${cardinal(first)} over ${cardinal(last)}`;
       return `${inPairs(first)} to ${last.length === 2 ? twoDigits(last) : inPairs(last)}`;
     },
   ),

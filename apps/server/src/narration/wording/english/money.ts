@@ -28,7 +28,8 @@ function withCurrency(amount: string, sign: string, isSingular: boolean): string
 }
 
 function sayAmount(numeral: string, scale = ''): string {
-  return scale ? `${cardinal(numeral)} ${scales.get(scale)}` : cardinal(numeral);
+  const amount = cardinal(numeral.replace(/\.00$/, ''));
+  return scale ? `${amount} ${scales.get(scale)}` : amount;
 }
 
 function sayPrice(sign: string, numeral: string, scale: string | undefined, context: Context): string {
@@ -50,7 +51,10 @@ export const moneyRules: Rule[] = [
     ([, sign = '', low = '', lowScale, word, bareWord, high = '', highScale], context) => {
       // Two prices joined by a word are one range only if they share the second's scale.
       if (word && (lowScale ?? !highScale)) return undefined;
-      const range = `${sayAmount(low, lowScale)} ${word ?? bareWord ?? 'to'} ${sayAmount(high, highScale)}`;
+      const link = word ?? bareWord ?? 'to';
+      const hasChange = !highScale && /\.(?!00)\d\d\b/.test(`${low} ${high}`);
+      if (hasChange) return `${sign}${low} ${link} ${sign}${high}`;
+      const range = `${sayAmount(low, lowScale)} ${link} ${sayAmount(high, highScale)}`;
       return withCurrency(range, sign, describesNoun(context));
     },
   ),
@@ -62,5 +66,6 @@ export const moneyRules: Rule[] = [
   rule(String.raw`${AMOUNT} ?(${SIGN})(?![A-Za-z])`, ([, numeral = '', scale, sign = ''], context) =>
     sayPrice(sign, numeral, scale, context),
   ),
+  rule(/(?<=(?<![\w.])\d\d?(?:\.\d)?)p\b(?!\.m)/u, ' pence'),
   rule(/\b(\d{1,2})¢/u, ([, count = '']) => `${count} ${count === '1' ? 'cent' : 'cents'}`),
 ];

@@ -31,17 +31,11 @@ export const pairRules: Rule[] = [
     /\b(\d{3,4}) ?[x×] ?(\d{3,4})\b(?! equals)/u,
     ([, width = '', height = '']) => `${inPairs(width)} by ${inPairs(height)}`,
   ),
-  rule(/(?<=\d)(?<!\b0) ?[x×*] ?(?=\d)/u, (_, { after }) =>
-    /^[\d.,]+(?: equals|\^)/.test(after) ? ' times ' : ' by ',
-  ),
+  rule(/(?<=\d)(?<!\b0) ?[x×*] ?(?=\d)/u, (_, { after }) => (/^[\d.,]+ +equals/.test(after) ? ' times ' : ' by ')),
   rule(/[x×](?<=\b(?:\d\d?|\d{1,5}0).)(?![A-Za-z\d])/u, ' times'),
-  rule(/(?<=\w)\^(?=\d)/u, ' to the power of '),
-  rule(/(?:\b(\d{1,4}) ?)?([¼-¾⅐-⅞])/u, ([, whole, character = '']) => {
-    const [top = '', bottom = ''] = character.normalize('NFKC').split('⁄');
-    return sayFraction(whole, top, bottom);
-  }),
+  rule(/(?:\b(\d{1,4}) )?(\d{1,3})⁄(\d{1,4})/u, ([, whole, top = '', bottom = '']) => sayFraction(whole, top, bottom)),
   rule(
-    String.raw`${NUMBER_START}(?:(\d{1,3})[ -])?([1-9]\d?)[/⁄]([23468]|16|32|(?<=\b1.)(?:5|10{1,3}))(?:(?:rd|th)s?)?\b${NUMBER_END}`,
+    String.raw`${NUMBER_START}(?:(\d{1,3})[ -])?([1-9]\d?)/([2-46-9]|16|32|64|\d{1,3}(?=(?:ths?)? of\b|ths?\b)|(?<=\b1.)(?:5|[1-9]\d?0{1,3}|125))(?:(?:rd|th)s?)?\b${NUMBER_END}`,
     ([, whole, top = '', bottom = ''], { before }) =>
       Number(top) >= Number(bottom) || /\b(?:on|since|until) $/i.test(before)
         ? undefined
@@ -56,5 +50,7 @@ export const pairRules: Rule[] = [
   ),
   rule(/(?<=\d(?:st|nd|rd|th)?)[-–](?=\d+(?:st|nd|rd|th)\b)/u, ' to '),
   rule(String.raw`(?<=${NUMBER_START}\d{1,4}):(?=\d${NUMBER_END})`, ' to '),
-  rule(/(?<=\d)[/:](?=\d)/u, ' '),
+  rule(/(?<=\d)\/(?=\d)/u, ' over '),
+  // Two spaces keep "1:100" from being taken for one grouped number.
+  rule(/(?<=\d):(?=\d)/u, (_, { before }) => (/\b1$/.test(before) ? ' to ' : '  ')),
 ];

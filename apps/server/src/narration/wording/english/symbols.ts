@@ -1,27 +1,17 @@
 import { rule, type Rule } from '../rewrite';
 
-const spacedSigns: Record<string, string> = {
-  '&': 'and',
-  '+': 'plus',
-  '=': 'equals',
-  '@': 'at',
-  '÷': 'divided by',
-  '−': 'minus',
+const mathSigns: Record<string, string> = {
   '≠': 'is not',
-};
-
-const signsBeforeNumbers: Record<string, string> = {
-  '#': 'number',
-  '№': 'number',
-  '§': 'section',
-  '~': 'about',
-  '≈': 'about',
-  '±': 'plus or minus',
-  '+/-': 'plus or minus',
-  '<': 'less than',
-  '>': 'more than',
-  '≤': 'at most',
-  '≥': 'at least',
+  '∈': 'in',
+  '∉': 'not in',
+  '⊂': 'subset of',
+  '⊆': 'subset of',
+  '∪': 'union',
+  '∩': 'intersection',
+  '∧': 'and',
+  '∨': 'or',
+  '¬': 'not',
+  '∑': 'the sum of',
 };
 
 const periods: Record<string, string> = {
@@ -30,7 +20,10 @@ const periods: Record<string, string> = {
   hr: 'hour',
   wk: 'week',
   lb: 'pound',
-  kg: 'kilogram',
+  min: 'minute',
+  sec: 'second',
+  oz: 'ounce',
+  gal: 'gallon',
 };
 
 function splitCamelCase(name: string): string {
@@ -38,24 +31,24 @@ function splitCamelCase(name: string): string {
 }
 
 export const symbolRules: Rule[] = [
-  rule(/(?<= )[&+=@÷−≠](?= )/u, ([sign]) => spacedSigns[sign]),
-  rule(/(?:(?<![\w&"'/<>=-])([#~<>])|([№§≈±≤≥]|\+\/-)) ?(?=[$£€]?\.?\d)/u, ([, first, second], { after }) =>
-    first === '<' && /^3(?: (?:you|u|it|this)\b| ?[^\w.,% ]|$| [A-Z])/.test(after)
-      ? undefined
-      : ` ${signsBeforeNumbers[first ?? second ?? '']} `,
+  rule(/(?<= )@(?= )/u, 'at'),
+  rule(/(?<=\b[A-Z])&(?=A\b)|(?<=\bA)&(?=[A-Z]\b)/u, ' and '),
+  rule(`[${Object.keys(mathSigns).join('')}]`, ([sign]) => ` ${mathSigns[sign]} `),
+  rule(
+    /(?<=\w )[<>](?= [A-Za-z])|[≤≥](?! ?[\d$£€])/u,
+    ([sign]) => ` ${/[<≤]/.test(sign) ? 'less' : 'greater'} than${/[≤≥]/.test(sign) ? ' or equal to' : ''} `,
   ),
+  rule(/§ ?(?=\d)/u, 'section '),
   rule(
     /(?<![\w&/])#([A-Za-z]{2}\w{0,60})/u,
     ([, tag = ''], { before }) => `${/hashtag $/i.test(before) ? '' : 'hashtag '}${splitCamelCase(tag)}`,
   ),
   rule(/(?<!\w)@(\w{2,30})/u, ([, name = '']) => `at ${splitCamelCase(name)}`),
   rule(/(?<=\b[A-G])#(?!\w)/u, ' sharp'),
-  rule(/(?<=[\w%]\+?)\+(?![A-Za-z])|\+(?=[\d.]{1,6}%)/u, ' plus '),
-  rule(/[²³](?<=\b(?:[rxyz]|mc).)/u, ([power]) => (power === '²' ? ' squared' : ' cubed')),
   rule(/\band\/or\b/u, 'and or'),
   rule(
-    /\/(?<=\d[kKM]?(?: ?[a-z]{1,10})?\/)(mo|yr|hr|wk|lb|kg|[Mm]onth|[Yy]ear|hour|week|day|night|person|user|share|barrel|gallon)\b/u,
-    ([, period = '']) => ` per ${periods[period] ?? period}`,
+    /\/(?<=\d[kKM]?(?: ?[a-z]{1,10})?\/)(mo|yr|hr|wk|lb|min|sec|oz|gal)\b/u,
+    ([, period = '']) => ` per ${periods[period]}`,
   ),
   rule(/(?:[Cc]opyright )?©/u, ' copyright '),
 ];

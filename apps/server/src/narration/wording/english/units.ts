@@ -12,19 +12,12 @@ const englishUnits = bySpelling({
   'pound(s)': 'lb lbs',
   'pound-foot(s)': 'lb-ft',
   'ounce(s)': 'oz',
-  'milligram(s)': 'mg',
-  'microgram(s)': 'mcg µg μg',
-  'nanometer(s)': 'nm',
-  'micrometer(s)': 'µm μm',
   'hectare(s)': 'ha',
+  'liter(s)': 'L',
   'gallon(s)': 'gal',
   'teaspoon(s)': 'tsp',
   'tablespoon(s)': 'tbsp Tbsp',
-  'calorie(s)': 'kcal',
-  'square meter(s)': 'm² m2 sqm',
-  'square kilometer(s)': 'km² km2',
   'square foot(s)': 'ft² sqft',
-  'cubic meter(s)': 'm³ m3',
   'kilometer(s) per second': 'km/s',
   'mile(s) per gallon': 'mpg',
   'frame(s) per second': 'fps',
@@ -34,26 +27,18 @@ const englishUnits = bySpelling({
   'hour(s)': 'hr hrs',
   'minute(s)': 'min mins',
   'second(s)': 'sec secs',
-  'degree(s)': '° º',
-  'kilowatt(s)': 'kW',
-  'megawatt(s)': 'MW',
-  'gigawatt(s)': 'GW',
+  'degree(s)': 'º',
   'watt hour(s)': 'Wh',
-  'kilowatt hour(s)': 'kWh',
   'megawatt hour(s)': 'MWh',
   'gigawatt hour(s)': 'GWh',
   'terawatt hour(s)': 'TWh',
   'milliamp hour(s)': 'mAh',
   'decibel(s)': 'dB',
-  hertz: 'Hz',
-  kilohertz: 'kHz',
-  megahertz: 'MHz',
-  gigahertz: 'GHz',
   horsepower: 'hp bhp',
 });
 
 const UNIT = anyOf([...unitSigns.keys(), ...englishUnits.keys()]);
-const AMOUNTS = String.raw`(?<![A-Za-z\d]|\d[/.,])(?:(${NUMERAL})%?${DASH})?(${NUMERAL})`;
+const AMOUNTS = String.raw`(?<![A-Za-z\d]|\d[/⁄.,])(?:(${NUMERAL})(?:%|°[CF]?)?${DASH})?(${NUMERAL})`;
 
 /** "5m" is five million as often as five meters, so its neighbours decide or it stays a letter. */
 function meaningOfM({ before, after }: Context): string {
@@ -64,14 +49,14 @@ function meaningOfM({ before, after }: Context): string {
 }
 
 function withUnit(amount: string, sign: string, isSingular: boolean): string {
-  const intlUnit = unitSigns.get(sign);
-  if (intlUnit) return withMeasure(amount, isSingular ? 1 : 2, intlUnit, 'en');
+  const sharedUnit = unitSigns.get(sign);
+  if (sharedUnit) return withMeasure(amount, isSingular ? 1 : 2, sharedUnit, 'en');
   const name = (englishUnits.get(sign) ?? sign).replace('(s)', isSingular ? '' : 's').replace('foots', 'feet');
   return `${amount} ${name}`;
 }
 
 export const unitRules: Rule[] = [
-  rule(/(?:[°º] |(?<=(?:minus |\d\.|\b[1-9]\d?)\d))([CF])\b/u, ([, scale], { before }) =>
+  rule(/(?:[°º] |(?<=\b\d{1,3}))([CF])\b/u, ([, scale], { before }) =>
     /\b(?:[A-Z]\w*|seat|row|flat|gate|section)[ -]?\d+$/.test(before) ? undefined : `°${scale}`,
   ),
   rule(/(?<=\bdegrees )[CF]\b/u, ([scale]) => (scale === 'C' ? 'Celsius' : 'Fahrenheit')),
@@ -92,8 +77,8 @@ export const unitRules: Rule[] = [
     mark === '″' || /^(?:[^"“]* (?:an?|the) )?[\d.]+$/i.test(before) ? ' inch' : undefined,
   ),
   // After a fraction, as in "½ tsp".
-  rule(String.raw`(?<=[¼-¾⅐-⅞]|\d/\d) ?(${UNIT})\b(?:${INNER_STOP})?`, ([, sign = ''], { before }) =>
-    withUnit('', sign, !/\d ?[¼-¾⅐-⅞]$|\d \d\/\d$/.test(before)),
+  rule(String.raw`(?<=\d[/⁄]\d) ?(${UNIT})\b(?:${INNER_STOP})?`, ([, sign = ''], { before }) =>
+    withUnit('', sign, !/\d \d[/⁄]\d$/.test(before)),
   ),
   rule(/(?<=\d) ?(?:bn|bln)\b|(?<=\d\.\d\d?)B\b/u, ' billion'),
   rule(/(?<=\d) ?(?:mn|mln)\b|(?<=\d\.\d\d?)M\b|(?<=\b(?!3M)\d{1,3})M(?= (?:people|[a-z]{3,}s)\b)/u, ' million'),

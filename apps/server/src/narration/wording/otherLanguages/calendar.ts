@@ -1,4 +1,5 @@
 import type { Language } from '@earmark/contract';
+import { signWords } from '../../numbers/signWords';
 import { wordGap } from '../../numbers/spellNumber';
 import { remember } from '../../remember';
 import { anyOf } from '../../spellings';
@@ -18,9 +19,14 @@ const clockWords: Partial<Record<Language, [hours: string, minutes: string]>> = 
   ja: ['時', '分'],
   ko: ['시', '분'],
   nl: [' uur', ''],
+  pt: [' horas', ''],
   vi: [' giờ', ''],
   zh: ['点', '分'],
 };
+
+/** After one of these words, "2/3" is a day and no fraction. */
+const beforeDay =
+  /(?:^| )(?:d[ií]a|den|ngày|sáng|trưa|chiều|tối|đêm|hôm|senin|selasa|rabu|kamis|jumat|sabtu|minggu|\S+-feira|sábado|domingo) \(?$/i;
 
 const LEAP_YEAR = 2000;
 
@@ -71,11 +77,20 @@ export function calendarRules(language: Language): Rule[] {
       sayDate(year, month, day),
     ),
     rule(/(?<=\p{Ll} )(\d\d?)\.(\d\d?)\.(?=[ ,])/u, ([, day, month]) => sayDate(undefined, month, day)),
+    rule(String.raw`${NUMBER_START}(\d\d?)/(\d\d?)${NUMBER_END}`, ([, day, month], { before }) =>
+      beforeDay.test(before) ? sayDate(undefined, month, day) : undefined,
+    ),
     rule(/(?<=(?<![\w.])\d\d?)\.(?=\p{Ll}{3})/u, '. '),
     rule(/(?<![\d.,])0(?=[1-9][月日時时点分월일시분])/u, ''),
+    rule(
+      String.raw`(?<![\d.:])${HOUR}([.:])${MINUTES} ?[-–] ?(?=${HOUR}(?::${MINUTES}|\.${MINUTES}${AFTER_TIME}))`,
+      ([, hour, , minutes]) => `${hour}:${minutes} ${signWords(language).to} `,
+    ),
     rule(String.raw`(?<![\d:])${HOUR}:${MINUTES}(?![:.,]?\d)${ownClockWord}`, sayTime),
     rule(String.raw`${BEFORE_TIME}${HOUR}\.${MINUTES}(?!\d)`, sayTime),
     rule(String.raw`(?<![\d.])${HOUR}\.${MINUTES}${AFTER_TIME}${ownClockWord}`, sayTime),
-    ...(language === 'fr' ? [rule(String.raw`\b${HOUR} ?h(?: ?${MINUTES})?(?![\p{L}\d])`, sayTime)] : []),
+    ...(language === 'fr' || language === 'pt'
+      ? [rule(String.raw`\b${HOUR} ?h(?: ?${MINUTES})?(?![\p{L}\d])`, sayTime)]
+      : []),
   ];
 }

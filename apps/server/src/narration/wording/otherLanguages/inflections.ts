@@ -4,6 +4,7 @@ import { WORD_END } from '../patterns';
 import { rule, type Rule } from '../rewrite';
 import { beforeMonth } from './calendar';
 import { irregularRules } from './irregulars';
+import { dottedOrdinalRule } from './ordinals';
 
 /**
  * A pattern and the CLDR form that a number takes there. In the pattern, `#` is a number of up to four digits,
@@ -11,8 +12,13 @@ import { irregularRules } from './irregulars';
  */
 type Inflection = [pattern: string, form: string];
 
-const HUNDREDS_YEAR: Inflection = [String.raw`(?=1[1-9])YEAR(?! (?:Euro|euro|kro|kró|Meter|meter))`, 'numbering-year'];
+// Before what looks like a plural, a number under 1900 is a count, unless a word such as "in" or "since" leads to it.
+const HUNDREDS_YEAR: Inflection = [
+  String.raw`(?=1[1-9])(?:(?<=(?:^| )(?:[Ii]n?|[Åå]r|árið|Jahre?|[Ss](?:eit|inds|iden|edan)) )|(?=19)|(?!\d+ \p{L}{3,}(?:[aeo]r|e?n|[sea])${WORD_END}))YEAR(?! (?:Euro|euro|kro|kró|Meter|meter))`,
+  'numbering-year',
+];
 const DOTTED = String.raw`(?!\d{4})#\.(?= \p{Ll})`;
+const DAY = String.raw`#\.MONTH`;
 const GERMAN_DOTTED = String.raw`(?!\d{4})#\.(?= \p{L})`;
 const KOREAN_COUNTER = '(?= ?(?:명|살|마리|가지|시간|시(?![즌리장])|개(?![월국년])|권|잔|곳|차례|달(?!러)))';
 
@@ -22,6 +28,7 @@ const ROMANCE_ORDINALS: Inflection[] = [
 ];
 
 const inflections: Partial<Record<Language, Inflection[]>> = {
+  cs: [[DAY, 'ordinal-masculine-genitive']],
   da: [[DOTTED, 'ordinal-common'], HUNDREDS_YEAR],
   de: [
     [
@@ -31,11 +38,6 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
     [String.raw`(?<=\b(?:[Dd](?:er|ie|as)|seine|ihre) )${GERMAN_DOTTED}`, 'ordinal'],
     [String.raw`(?<=\b(?:bis|und|[Aa]b|[Ss]eit) )${GERMAN_DOTTED}`, 'ordinal-n'],
     [`${GERMAN_DOTTED}MONTH`, 'ordinal-r'],
-    ['#(?= (?:Million|Milliarde|Stunde|Minute|Sekunde|Woche)\\b)', 'cardinal-feminine'],
-    [
-      '(?=1 )#(?= (?:Uhr|Prozent|Euro|US-Dollar|Grad|Jahr|Monat|Tag|\\p{L}*(?:[Mm]eter|[Gg]ramm|byte))\\b)',
-      'cardinal-masculine',
-    ],
     HUNDREDS_YEAR,
   ],
   el: [
@@ -43,29 +45,15 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
     [`#η${WORD_END}`, 'ordinal-feminine'],
     [`#ο${WORD_END}`, 'ordinal-neuter'],
   ],
-  es: [
-    ...ROMANCE_ORDINALS,
-    [`#(?= (?:personas?|horas?|semanas?|veces|mujeres|libras?|toneladas?)${WORD_END})`, 'cardinal-feminine'],
-    [
-      `(?!\\d{4})#(?= (?:mil|millón|millones|años?|días?|mes|meses|euros?|dólar|dólares|grados?|\\p{L}*(?:metro|gramo)s?)${WORD_END})`,
-      'cardinal-masculine',
-    ],
-  ],
+  es: [...ROMANCE_ORDINALS, [String.raw`#\.?er${WORD_END}`, 'ordinal-masculine-adjective']],
   fi: [[DOTTED, 'ordinal']],
   fr: [
     [`#(?:er|e|è|ème|eme|ᵉ)${WORD_END}`, 'ordinal-masculine'],
     [`#(?:re|ère)${WORD_END}`, 'ordinal-feminine'],
-    ['#(?= (?:heure|minute|seconde|semaine|personne|fois))', 'cardinal-feminine'],
   ],
   hu: [[`${DOTTED}|(?!1-|\\d{3})#-(?=(?:[áé]n|i)${WORD_END})`, 'ordinal']],
-  is: [HUNDREDS_YEAR],
-  it: [
-    ...ROMANCE_ORDINALS,
-    [
-      `(?=1 )#(?= (?:milione|miliardo|euro|dollaro|anno|giorno|mese|grado|\\p{L}*metro)${WORD_END})`,
-      'cardinal-masculine',
-    ],
-  ],
+  is: [[DAY, 'ordinal'], HUNDREDS_YEAR],
+  it: ROMANCE_ORDINALS,
   ko: [[String.raw`(?<!제 ?)(?!0|\d{3}|(?:1[3-9]|2\d)시(?!간))#${KOREAN_COUNTER}`, 'cardinal-native-attributive']],
   nl: [[`#(?:e|de|ste)${WORD_END}`, 'ordinal'], HUNDREDS_YEAR],
   no: [[DOTTED, 'ordinal-masculine'], HUNDREDS_YEAR],
@@ -73,13 +61,16 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
     [String.raw`(?<=\b[Ww] )YEAR(?= roku)|(?<=\b[Ww] roku )YEAR`, 'ordinal-masculine-locative'],
     [`YEAR(?= roku)|#MONTH`, 'ordinal-masculine-genitive'],
   ],
-  pt: [
-    ...ROMANCE_ORDINALS,
-    [`#(?= (?:pessoas?|horas?|semanas?|vezes|mulheres|libras?|toneladas?)${WORD_END})`, 'cardinal-feminine'],
+  pt: ROMANCE_ORDINALS,
+  ro: [
+    [`#-lea${WORD_END}`, 'ordinal-masculine'],
+    [`#-a${WORD_END}`, 'ordinal-feminine'],
   ],
   ru: [
     [`(?<=(?:^| )[Кк] )YEAR(?= году)|#-му${WORD_END}`, 'ordinal-masculine-dative'],
     [`YEAR(?= году)|#-о?м${WORD_END}`, 'ordinal-masculine-prepositional'],
+    ['(?<=(?:^| )[Сс]о? )#(?= по [0-9])', 'ordinal-masculine-genitive'],
+    ['(?<=(?:^| )(?:по|на) )#MONTH', 'ordinal-neuter'],
     [`YEAR(?= года)|#MONTH|#-о?го${WORD_END}`, 'ordinal-masculine-genitive'],
     [`YEAR(?= год${WORD_END})|#-ы?й${WORD_END}`, 'ordinal-masculine'],
     [`#-а?я${WORD_END}`, 'ordinal-feminine'],
@@ -87,14 +78,21 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
     [`#(?<=0)-ы?е${WORD_END}`, 'ordinal-plural'],
     [`#-о?е${WORD_END}`, 'ordinal-neuter'],
     [`#-(?:ти|ми|х)${WORD_END}`, 'cardinal-masculine-genitive'],
-    ['#(?= (?:тысяч|минут|секунд|недел))', 'cardinal-feminine'],
   ],
+  sk: [[DAY, 'ordinal-masculine-genitive']],
   sv: [[`#:[ae]${WORD_END}`, 'ordinal-reale'], HUNDREDS_YEAR],
   tr: [[String.raw`(?<!^)(?!\d{4})#\.(?= \p{L})`, 'ordinal']],
-  uk: [['#(?= (?:тисяч|хвилин|годин|грив|українськ))', 'cardinal-feminine']],
+  uk: [
+    [`YEAR(?= року)|#MONTH|#-го${WORD_END}`, 'ordinal-masculine-genitive'],
+    [`YEAR(?= році)|#-му${WORD_END}`, 'ordinal-masculine-locative'],
+    [`YEAR(?= рік${WORD_END})|#-и?й${WORD_END}`, 'ordinal-masculine'],
+    [`#-[тмшг]?а${WORD_END}`, 'ordinal-feminine'],
+    [`#-о?ї${WORD_END}`, 'ordinal-feminine-genitive'],
+    [`#(?<=0)-х${WORD_END}`, 'ordinal-plural-genitive'],
+  ],
 };
 
-/** Numbers whose neighbours make them an ordinal or a year, or give them a gender or a case. */
+/** Numbers whose neighbours make them an ordinal or a year. */
 export function inflectionRules(language: Language): Rule[] {
   const start = String.raw`(?<![A-Za-z\d]|\d[.,]|\d (?=\d{3}(?!\d)))`;
   const end = String.raw`(?!\d|[.,]\d)`;
@@ -107,5 +105,6 @@ export function inflectionRules(language: Language): Rule[] {
       ([written]) => spellNumber(parseInt(written, 10), language, form),
     ),
   );
-  return [...(irregularRules[language]?.() ?? []), ...regular];
+  const dotted = language === 'cs' || language === 'sk' ? [dottedOrdinalRule(language)] : [];
+  return [...(irregularRules[language] ?? []), ...regular, ...dotted];
 }

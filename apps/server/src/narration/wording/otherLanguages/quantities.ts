@@ -4,6 +4,8 @@ import { numeralPattern, valueOfNumeral } from '../../numbers/numerals';
 import { anyOf, bySpelling } from '../../spellings';
 import { INNER_STOP, WORD_END, WORD_START } from '../patterns';
 import { rule, type Rule } from '../rewrite';
+import { governingCount } from './agreement';
+import { rangeRule } from './plainNumbers';
 import { scaleAbbreviationRule, scaleWordPattern } from './scales';
 
 /** Signs that mean the local money in one language only. */
@@ -18,39 +20,42 @@ const localSigns: Partial<Record<Language, Record<string, string>>> = {
   zh: { CNY: '¥' },
 };
 
-/** Where Intl gives the sign, or a word that is not the one said. */
-const percentPhrases: Partial<Record<Language, string>> = {
-  ar: '# في المئة',
-  ko: '# 퍼센트',
-  ro: '# la sută',
-  vi: '# phần trăm',
-  zh: '百分之#',
-};
-
 /** The word in "five million *of* euros". */
 const afterMillions: Partial<Record<Language, string>> = { es: ' de', fr: ' de', it: ' di', pt: ' de' };
 
 function moneyRules(language: Language): Rule[] {
   const signs = new Map([...currencySigns, ...bySpelling(localSigns[language] ?? {})]);
-  // In Spanish a bare "$" is as likely pesos as dollars.
-  if (language === 'es') signs.delete('$');
   const SIGN = anyOf(signs.keys());
   const AMOUNT = `(${numeralPattern(language)})(?:,[-–])?((?: ?${scaleWordPattern(language)}){0,2})`;
 
-  function sayPrice(sign = '', written = '', scale = ''): string {
+  function sayPrice(before: string, sign = '', written = '', scale = ''): string {
     const numeral = written.replace(/[.,]00$/, '');
-    const link = /(?:ll|lh|li)[ioóõãa]/.test(scale) ? (afterMillions[language] ?? '') : '';
-    const count = scale ? 1000 : valueOfNumeral(numeral, language);
+    const link = /(?:ll|lh|li)[ioóõãa]|000.?000$/.test(numeral + scale) ? (afterMillions[language] ?? '') : '';
+    const count = scale ? 1000 : governingCount(valueOfNumeral(numeral, language), before, language);
     const price = withMeasure(numeral + scale + link, count, signs.get(sign) ?? '', language);
+    // In Spanish a bare "$" may be pesos, so the sign is read without naming a country.
+    if (language === 'es' && sign === '$') return price.replace(/ estadounidenses?/, '');
     return language === 'fr' ? price.replace('de euros', 'd’euros').replace(' des États-Unis', '') : price;
   }
 
+  // A range names its currency once, at the end.
+  const sayRange = (low = '', high = '', sign = ''): string => `${low.replace(/[.,]00$/, '')}–${high} ${sign}`;
+  const NUMERAL = `(${numeralPattern(language)})`;
+
   return [
-    rule(String.raw`${WORD_START}(?<!\d )(${SIGN})\.? ?${AMOUNT}`, ([, sign, numeral, scale]) =>
-      sayPrice(sign, numeral, scale),
+    rule(String.raw`${WORD_START}(${SIGN}) ?${NUMERAL} ?[-–~] ?\1? ?${AMOUNT}`, ([, sign, low, high = '', scale]) =>
+      sayRange(low, high + scale, sign),
     ),
-    rule(String.raw`${AMOUNT} ?(?:de |di |d['’])?(${SIGN})${WORD_END}(?:${INNER_STOP})?`, ([, numeral, scale, sign]) =>
-      sayPrice(sign, numeral, scale),
+    rule(String.raw`${NUMERAL}(?: ?${SIGN})? ?[-–~] ?${NUMERAL} ?(${SIGN})`, ([, low, high, sign]) =>
+      sayRange(low, high, sign),
+    ),
+    rangeRule(language),
+    rule(String.raw`${WORD_START}(?<!\d )(${SIGN})\.? ?${AMOUNT}`, ([, sign, numeral, scale], { before }) =>
+      sayPrice(before, sign, numeral, scale),
+    ),
+    rule(
+      String.raw`${AMOUNT} ?(?:de |di |d['’])?(${SIGN})${WORD_END}(?:${INNER_STOP})?`,
+      ([, numeral, scale, sign], { before }) => sayPrice(before, sign, numeral, scale),
     ),
   ];
 }
@@ -60,17 +65,20 @@ function unitRule(language: Language): Rule {
   const UNIT = anyOf(unitSigns.keys());
   const signFirst = language === 'tr' || language === 'ar' ? `|[%٪] ?(${NUMERAL})` : '';
   return rule(
-    String.raw`(?<![A-Z])(${NUMERAL}) ?(${UNIT})(?:(?<=[%٪])|${WORD_END}(?![²³/]|['’.]\p{Ll}))(?:(?<=proc)${INNER_STOP})?${signFirst}`,
-    ([, leading, sign = '%', trailing = '']) => {
+    String.raw`(?<![A-Z])(${NUMERAL}) ?(${UNIT})(?:(?<=[%٪‰])|${WORD_END}(?![²³]|['’.]\p{Ll}))(?:(?<=proc)${INNER_STOP})?${signFirst}`,
+    ([, leading, sign = '%', trailing = ''], { before }) => {
       const numeral = leading ?? trailing;
-      const unit = unitSigns.get(sign) ?? '';
-      const phrase = unit === 'percent' ? percentPhrases[language] : undefined;
-      return phrase?.replace('#', numeral) ?? withMeasure(numeral, valueOfNumeral(numeral, language), unit, language);
+      const count = governingCount(valueOfNumeral(numeral, language), before, language);
+      return withMeasure(numeral, count, unitSigns.get(sign) ?? '', language);
     },
   );
 }
 
-/** Writes out the signs of money, percent and units. Later rules spell the digits. */
+/** Writes out ranges and the signs of money, percent and units. Later rules spell the digits. */
 export function quantityRules(language: Language): Rule[] {
-  return [scaleAbbreviationRule(language), ...moneyRules(language), unitRule(language)];
+  // Spanish, Italian and Portuguese ordinals are often typed with a degree sign.
+  const ordinals = /^(?:es|it|pt)$/.test(language)
+    ? [rule(/(?<=\b(?:el|il|[dn]?o|[dns]?[aeu]l|su) \d{1,3})°(?= \p{L}{3})/u, 'º')]
+    : [];
+  return [...ordinals, scaleAbbreviationRule(language), ...moneyRules(language), unitRule(language)];
 }

@@ -4,6 +4,7 @@ import { remember } from '../../remember';
 import { anyOf, bySpelling } from '../../spellings';
 import { INNER_STOP, WORD_END } from '../patterns';
 import { rule, type Rule } from '../rewrite';
+import { governingCount } from './agreement';
 
 /** Abbreviations that mean the same power of ten in every language that uses them. */
 const abbreviatedPowers = bySpelling({
@@ -35,8 +36,8 @@ export function scaleWordPattern(language: Language): string {
 export function scaleAbbreviationRule(language: Language): Rule {
   return rule(
     `(${numeralPattern(language)}) ?(${anyOf(abbreviatedPowers.keys())}|M(?= ?[€$])|M(?<=[€$] ?[0-9.,]{1,9} ?M))${WORD_END}(?:${INNER_STOP})?`,
-    ([, numeral = '', short = '']) => {
-      const value = valueOfNumeral(numeral, language);
+    ([, numeral = '', short = ''], { before }) => {
+      const value = governingCount(valueOfNumeral(numeral, language), before, language);
       // Intl would move other counts to another scale, and only their last digits decide the word's form.
       const count = value >= 1 && value < 1000 ? value : 100 + (value % 100);
       const power = Number(abbreviatedPowers.get(short) ?? 6);

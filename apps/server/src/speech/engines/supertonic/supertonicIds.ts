@@ -1,3 +1,6 @@
+import { replaceAnnotated } from '../../phonemes/annotations';
+import { spellBySound } from './spellBySound';
+
 /** The model has seen only straight quotes and plain hyphens, and expects every text to end in a mark. */
 function tidy(text: string): string {
   const plain = text
@@ -18,7 +21,7 @@ function tidy(text: string): string {
  */
 export function supertonicIds(text: string, language: string, index: number[]): number[] {
   const idOf = (character: string): number => index[character.codePointAt(0) ?? 0] ?? -1;
-  const known = Array.from(tidy(text))
+  const known = Array.from(tidy(replaceAnnotated(text, spellBySound)))
     .filter((character) => idOf(character) >= 0)
     .join('');
   return /[\p{L}\p{N}]/u.test(known) ? Array.from(`<${language}>${known}</${language}>`, idOf) : [];
