@@ -19,7 +19,7 @@ test('a commute: one tap plays each unheard article once, across a restart and a
   await save('Die Gezeiten', 'de');
   const finished = await save('Finished yesterday');
   await save('The first tap');
-  await save('Above the first tap');
+  await save('A newer save');
   await page.evaluate((state) => localStorage.setItem('earmark.positions', JSON.stringify({ state, version: 1 })), {
     [begun.id]: { voiceId: begun.audio.voiceId, sentence: 2, offsetSec: 0, heardPercent: 30 },
     [finished.id]: { heardPercent: 100 },
@@ -50,7 +50,7 @@ test('a commute: one tap plays each unheard article once, across a restart and a
   await context.setOffline(false);
 
   // Saved from the desktop on the way, and still being read when its turn comes.
-  await page.waitForFunction(() => document.querySelector('audio[title="Above the first tap"]'));
+  await page.waitForFunction(() => document.querySelector('audio[title="A newer save"]'));
   const { html } = writeArticle({ title: 'Saved on the way' });
   let releasePage;
   const released = new Promise((resolve) => (releasePage = resolve));
@@ -69,7 +69,7 @@ test('a commute: one tap plays each unheard article once, across a restart and a
     'Die Gezeiten',
     'Begun yesterday',
     'Am Hafen',
-    'Above the first tap',
+    'A newer save',
     'Saved on the way',
   ];
   expect(ended()).toEqual(order);
