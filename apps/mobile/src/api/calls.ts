@@ -7,12 +7,14 @@ import {
   entitlementSchema,
   MAX_WAIT_SEC,
   providerPageSchema,
+  revoicingQuoteSchema,
   sessionSchema,
   soundSourceSchema,
   timedAudioSchema,
   usageSchema,
   voiceListSchema,
   type Account,
+  type AccountPatch,
   type Article,
   type ArticleChanges,
   type ArticleWithText,
@@ -21,7 +23,8 @@ import {
   type Entitlement,
   type ListenerReport,
   type PaidTier,
-  type Preferences,
+  type Revoicing,
+  type RevoicingQuote,
   type SaveSource,
   type Session,
   type SoundSource,
@@ -37,8 +40,7 @@ export const api = {
   endSession: (formerToken: string): Promise<unknown> => send('DELETE', '/auth/session', { formerToken }),
 
   getAccount: (): Promise<Account> => request('GET', '/account', accountSchema),
-  savePreferences: (body: Partial<Preferences>): Promise<Account> =>
-    request('PATCH', '/account', accountSchema, { body }),
+  savePreferences: (body: AccountPatch): Promise<Account> => request('PATCH', '/account', accountSchema, { body }),
   chooseVoice: (voiceId: string): Promise<Account> =>
     request('PUT', '/account/voice', accountSchema, { body: { voiceId } }),
   deleteAccount: (): Promise<unknown> => send('DELETE', '/account'),
@@ -58,6 +60,9 @@ export const api = {
 
   listVoices: async (language?: string): Promise<Voice[]> =>
     (await request('GET', '/voices', voiceListSchema, { query: { language } })).voices,
+  quoteRevoicing: (articleIds: string[]): Promise<RevoicingQuote> =>
+    request('POST', '/revoicing/quote', revoicingQuoteSchema, { body: { articleIds } }),
+  revoice: (body: Revoicing): Promise<unknown> => send('POST', '/revoicing', { body, timeoutMs: 60_000 }),
   requestAudio: (articleId: string, body: Partial<AudioOrder> & { voiceId: string }): Promise<Audio> =>
     request('POST', `/articles/${articleId}/audio`, audioSchema, { body }),
   getAudio: (id: string): Promise<TimedAudio> => request('GET', `/audio/${id}`, timedAudioSchema),

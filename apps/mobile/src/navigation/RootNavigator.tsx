@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ShareConfirmation, TapShield, ToastHost, useFloatingPlayerRoom } from '../components';
+import { RevoicingOffer, ShareConfirmation, TapShield, ToastHost, useFloatingPlayerRoom } from '../components';
 import { DefaultVoicesScreen } from '../screens/DefaultVoicesScreen';
 import { LicencesScreen } from '../screens/LicencesScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -49,6 +49,7 @@ export function RootNavigator(): ReactNode {
         )}
       </Stack.Navigator>
       <ShareConfirmation />
+      {signedIn && <RevoicingOffer />}
       <Toasts />
       <TapShield />
     </NavigationContainer>

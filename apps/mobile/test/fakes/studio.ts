@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_WAIT_SEC } from '@earmark/contract';
 import { answer, ORIGIN, refusal, SOUND } from './server';
+import { offerVoices, voice } from './voices';
 
 const SENTENCES = 60;
 const PAUSE_SEC = 0.5;
 /** Each sentence is its own paragraph, and with its pause takes this long. */
-const sentenceSec = { linda: 10, john: 12, heart: 9 };
+const sentenceSec = { linda: 10, john: 12, heart: 9, 'espeak-en-female': 10 };
 
 const blocks = Array.from({ length: SENTENCES }, (_, index) => ({
   kind: 'paragraph',
@@ -16,21 +17,17 @@ const blocks = Array.from({ length: SENTENCES }, (_, index) => ({
 const sentences = blocks.map(({ text }, block) => ({ block, from: 0, to: text.length }));
 
 const voices = [
-  { id: 'linda', name: 'Linda', gender: 'female' },
-  { id: 'john', name: 'John', gender: 'male' },
-  { id: 'heart', name: 'Heart', gender: 'female', quality: 'high', engine: 'kokoro', premium: true, locked: true },
-  { id: 'ingrid', name: 'Ingrid', gender: 'female', language: 'no', accent: null, engine: 'espeak' },
-].map((voice) => ({
-  ...{ language: 'en', accent: 'American', quality: 'standard', engine: 'piper', premium: false, locked: false },
-  ...{ licence: 'CC0', credit: 'Public domain', previewUrl: `${ORIGIN}/previews/${voice.id}`, ...voice },
-}));
+  voice('Linda', { accent: 'American' }),
+  voice('John', { accent: 'American', gender: 'male' }),
+  voice('Heart', { accent: 'American', quality: 'high', engine: 'kokoro', premium: true, locked: true }),
+  voice('Ingrid', { language: 'no' }),
+];
 
 /** Teaches the fake server about voices, and about audio that grows when a test says so. */
 export function openStudio(server) {
   const audios = new Map();
   let heldAnswers = [];
   let signatures = 0;
-  let chosenId = 'linda';
 
   const streamUrl = ({ id, voiceId }, sentence) => `${ORIGIN}/${voiceId}/from-${sentence}.m3u8?audio=${id}`;
   const isComplete = ({ spoken }) => spoken.every(Boolean);
@@ -78,9 +75,8 @@ export function openStudio(server) {
     spoken: sentences.map(() => false),
   });
 
+  offerVoices(server, voices);
   Object.assign(server.routes, {
-    'GET /voices': () => answer({ voices: voices.map((voice) => ({ ...voice, chosen: voice.id === chosenId })) }),
-    'PUT /account/voice': ({ body }) => (chosenId = body.voiceId) && answer(server.account),
     'GET /articles/:id': ({ id }) => {
       const spokenVoiceIds = audiosOf(id).map(({ voiceId }) => voiceId);
       const text = { text: '', blocks, sentences, audios: audiosOf(id).map(view), spokenVoiceIds };
@@ -102,8 +98,8 @@ export function openStudio(server) {
     /** That of audio ordered from now on. */
     pace: 20,
     /** `spoken` counts sentences; all of them by default. */
-    add: (title, { spoken = SENTENCES, pace = 20, ...fields } = {}) =>
-      publish({ ...newAudio(server.add(title, fields).id), pace }, spoken),
+    add: (title, { spoken = SENTENCES, pace = 20, voiceId = 'linda', ...fields } = {}) =>
+      publish({ ...newAudio(server.add(title, fields).id, voiceId), pace }, spoken),
     speak: (article, upTo = SENTENCES, from = 0) => publish(currentAudio(article), upTo, from),
     failNewVoice(article) {
       audios.delete(currentAudio(article).id);

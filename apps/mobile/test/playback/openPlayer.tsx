@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RevoicingOffer } from '../../src/components';
 import { syncPlaylist } from '../../src/playlist/playlistSync';
 import { PlayerScreen } from '../../src/screens/PlayerScreen';
 import { PlaylistScreen } from '../../src/screens/PlaylistScreen';
@@ -41,6 +42,7 @@ export async function openPlayer({ title }) {
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="Paywall">{() => <Text>The paywall</Text>}</Stack.Screen>
       </Stack.Navigator>
+      <RevoicingOffer />
     </NavigationContainer>,
     { wrapper: GestureHandlerRootView },
   );

@@ -111,7 +111,7 @@ describe('the voice sheet', () => {
 
   it('shows the cost before anything is spent', async () => {
     await press(/^John/, 'radio');
-    expect(screen.getByText('John uses about 3 min of the 30 you have left.')).toBeOnTheScreen();
+    expect(screen.getByText(/^John uses about 3 min of the 30 you have left/)).toBeOnTheScreen();
     expect(server.calls('POST /articles/:id/audio')).toEqual([]);
     await press('Switch to John');
     expect(server.calls('POST /articles/:id/audio')).toMatchObject([{ body: { voiceId: 'john' } }]);

@@ -134,6 +134,19 @@ describe("a voice's sample", () => {
     expect([player.playing, players[1].playing]).toEqual([true, false]);
   });
 
+  it("plays at the listener's speed", () => {
+    app.changePreferences({ defaultSpeed: 1.37 });
+    app.startPreview(sample);
+    expect(players[1].speed).toBe(1.37);
+  });
+
+  it('gives up when no sound comes, and the article goes on', async () => {
+    app.startPreview(sample);
+    await pass(15_000);
+    expect(app.toast().message).toBe('This sample is taking too long. Try again in a moment');
+    expect([player.playing, players[1].playing]).toEqual([true, false]);
+  });
+
   it('says when it cannot be played', () => {
     app.startPreview(sample);
     players[1].fail();

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { beginSession, forgetAccount } from '../../src/account/session';
-import { ToastHost } from '../../src/components';
+import { RevoicingOffer, ToastHost } from '../../src/components';
 import { DefaultVoicesScreen } from '../../src/screens/DefaultVoicesScreen';
 import { LicencesScreen } from '../../src/screens/LicencesScreen';
 import { PaywallScreen } from '../../src/screens/PaywallScreen';
@@ -10,7 +10,7 @@ import { PrivacyNoticeScreen } from '../../src/screens/PrivacyNoticeScreen';
 import { SettingsScreen } from '../../src/screens/SettingsScreen';
 import { setOffline } from '../../src/stores/connectionStore';
 import { dismissToast } from '../../src/stores/toastStore';
-import { answer } from '../fakes/server';
+import { offerVoices, voice } from '../fakes/voices';
 import { pass, server } from '../support/launch';
 
 const Stack = createNativeStackNavigator();
@@ -38,6 +38,7 @@ export async function openScreen(name) {
         <Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
+      <RevoicingOffer />
       <ToastHost />
     </NavigationContainer>,
   );
@@ -50,12 +51,8 @@ export async function press(name, role = 'button') {
   await settle();
 }
 
-export const voice = (name, details = {}) => ({
-  ...{ id: name, name, language: 'en', accent: null, gender: 'female', quality: 'standard', engine: 'piper' },
-  ...{ licence: 'CC0', credit: 'A speech corpus', premium: false, locked: false, chosen: false, previewUrl: '' },
-  ...details,
-});
+export { voice };
 
 export function serveVoices(...voices) {
-  server.routes['GET /voices'] = () => answer({ voices });
+  offerVoices(server, voices);
 }

@@ -6,6 +6,7 @@ import { formatMinutes } from '../../playlist/listeningTime';
 import { headlineScale } from '../../theme';
 import { siteNameOf } from '../../utils/siteName';
 import { AppText } from '../AppText';
+import { FluencyNote } from '../FluencyNote';
 import { SiteTile } from '../SiteTile';
 import { GUTTER, useStyles } from './ArticleCover.styles';
 import { SpokenPage } from './SpokenPage';
@@ -43,6 +44,7 @@ export function ArticleCover({ article, onReadText }: { article: Article; onRead
         {title}
       </AppText>
       <SpokenPage article={article} cramped={cramped} onPress={onReadText} />
+      <FluencyNote article={article} />
       <UpNext />
     </ScrollView>
   );

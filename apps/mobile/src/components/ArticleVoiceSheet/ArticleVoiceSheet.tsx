@@ -1,21 +1,23 @@
-import { languageNames, type Article, type Language } from '@earmark/contract';
-import type { ReactNode } from 'react';
+import { languageNames, toLanguage } from '@earmark/contract';
+import { useEffect, type ReactNode } from 'react';
 import { useUpgrade } from '../../hooks/useUpgrade';
+import { closeVoiceSheet, useArticle, useVoiceSheetStore } from '../../stores';
 import { BottomSheet } from '../BottomSheet';
 import { VoiceChange } from './VoiceChange';
 
-interface ArticleVoiceSheetProps {
-  visible: boolean;
-  article: Article;
-  language: Language;
-  onClose: () => void;
-}
+/** Opened by `openVoiceSheet`. It names its article once the screen behind it shows another. */
+export function ArticleVoiceSheet({ shownArticleId }: { shownArticleId: string }): ReactNode {
+  const { articleId, open } = useVoiceSheetStore();
+  const article = useArticle(articleId);
+  const language = article && toLanguage(article.language);
+  const upgrade = useUpgrade(closeVoiceSheet);
+  useEffect(() => closeVoiceSheet, []);
+  if (!article || !language) return null;
 
-export function ArticleVoiceSheet({ visible, article, language, onClose }: ArticleVoiceSheetProps): ReactNode {
-  const upgrade = useUpgrade(onClose);
+  const subtitle = articleId === shownArticleId ? languageNames[language] : `For “${article.title}”`;
   return (
-    <BottomSheet tall visible={visible} onClose={onClose} title="Voice" subtitle={languageNames[language]}>
-      <VoiceChange key={article.id} article={article} language={language} onDone={onClose} onUpgrade={upgrade} />
+    <BottomSheet tall visible={open} onClose={closeVoiceSheet} title="Voice" subtitle={subtitle}>
+      <VoiceChange key={articleId} article={article} language={language} onUpgrade={upgrade} />
     </BottomSheet>
   );
 }

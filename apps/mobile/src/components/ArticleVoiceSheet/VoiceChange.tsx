@@ -1,20 +1,24 @@
-import { Refusal, type Article, type Language, type Voice } from '@earmark/contract';
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { api, explainFailure, reportUnexpected } from '../../api';
-import { refreshSubscription } from '../../billing/subscription';
+import { languageNames, Refusal, type Article, type Language, type Voice } from '@earmark/contract';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { explainFailure, reportUnexpected } from '../../api';
+import { useVoices } from '../../hooks/useVoices';
 import { changeVoice } from '../../playback/changeVoice';
-import { useSubscriptionStore } from '../../stores';
+import { closeVoiceSheet, useSubscriptionStore } from '../../stores';
 import { upgradeCanHelp } from '../../utils/remedies';
+import { followDefaults } from '../../voices/voiceChoice';
+import { describeCost } from '../../voices/voiceWords';
 import { AppText } from '../AppText';
+import { Awaiting } from '../Awaiting';
 import { Button } from '../Button';
+import { OptionRow } from '../OptionRow';
 import { VoiceList } from '../VoiceList';
 import { styles } from './ArticleVoiceSheet.styles';
+import { useVoiceCosts } from './useVoiceCosts';
 
 interface VoiceChangeProps {
   article: Article;
   language: Language;
-  onDone: () => void;
   onUpgrade: () => void;
 }
 
@@ -25,64 +29,89 @@ interface Proposal {
   upgradeHelps?: boolean;
 }
 
-function useCost({ estMinutes }: Article): string {
-  const { entitlement, usage } = useSubscriptionStore();
-  useEffect(() => void refreshSubscription(), []);
-  if (!entitlement?.monthlyMinutes || !usage) return `about ${estMinutes} min`;
-  const left = Math.max(0, Math.floor(entitlement.monthlyMinutes - usage.secondsSynthesized / 60));
-  return `about ${estMinutes} min of the ${left} you have left`;
-}
-
 /** A voice that costs minutes is proposed first, and one that costs nothing applies at once. */
-export function VoiceChange({ article, language, onDone, onUpgrade }: VoiceChangeProps): ReactNode {
-  const [freeIds, setFreeIds] = useState<string[]>([]);
-  const cost = useCost(article);
+export function VoiceChange({ article, language, onUpgrade }: VoiceChangeProps): ReactNode {
+  const { voices, loading } = useVoices(language);
+  const { minutesLeft, isPaidFor, isCostless } = useVoiceCosts(article);
+  // A free account holds one voice for each language, so for it a switch always changes the default.
+  const subscribed = useSubscriptionStore(({ entitlement }) => entitlement?.premiumVoices ?? false);
+  const [asDefault, setAsDefault] = useState(false);
   const [proposal, setProposal] = useState<Proposal>();
-  const costly = proposal && !freeIds.includes(proposal.voice.id) ? proposal : undefined;
 
-  useEffect(() => {
-    api.getArticle(article.id).then(({ spokenVoiceIds }) => setFreeIds(spokenVoiceIds), reportUnexpected);
-  }, [article.id]);
-
-  function apply(voice: Voice): void {
+  async function apply(voice: Voice): Promise<void> {
+    const makeDefault = asDefault || !subscribed;
     setProposal({ voice, busy: true });
-    changeVoice(article.id, voice.id).then(onDone, (error: unknown) =>
+    try {
+      await changeVoice(article.id, voice.id, { makeDefault });
+      closeVoiceSheet();
+      if (makeDefault) followDefaults().catch(reportUnexpected);
+    } catch (error) {
       setProposal({
         voice,
         failure: explainFailure(error),
         upgradeHelps: error instanceof Refusal && upgradeCanHelp(error.code),
-      }),
-    );
+      });
+    }
   }
 
   function choose(voice: Voice): void {
-    if (voice.id === article.audio?.voiceId) setProposal(undefined);
-    else if (freeIds.includes(voice.id)) apply(voice);
+    if (voice.id === article.audio?.voiceId && !asDefault) setProposal(undefined);
+    else if (isCostless(voice)) void apply(voice);
     else setProposal({ voice });
   }
 
+  if (voices.length === 0) return <Awaiting subject="the voices" {...loading} />;
+
+  const costly = proposal && !isCostless(proposal.voice) ? proposal.voice : undefined;
+  const needsUpgrade = proposal?.upgradeHelps ?? (costly && minutesLeft < article.estMinutes);
+  const newArticles = `new ${languageNames[language]} articles`;
+  const cost = describeCost(
+    costly?.name ?? 'A new voice',
+    voices.every(isCostless) ? 0 : article.estMinutes,
+    minutesLeft,
+  );
   return (
     <>
       <VoiceList
-        language={language}
-        selectedId={proposal?.voice.id ?? article.audio?.voiceId}
+        voices={voices.map((voice) => (isPaidFor(voice) ? { ...voice, locked: false } : voice))}
+        currentId={article.audio?.voiceId}
+        proposedId={proposal?.voice.id}
         busy={proposal?.busy ?? false}
-        freeIds={freeIds}
+        isCostless={isCostless}
         onChoose={choose}
         onLocked={onUpgrade}
       />
-      <View style={styles.footer}>
-        <AppText variant="supporting" color={proposal?.failure ? 'critical' : 'inkSoft'} aria-live="polite" centred>
-          {proposal?.failure ?? `${costly ? costly.voice.name : 'A new voice'} uses ${cost}.`}
+      <ScrollView style={styles.terms} tabIndex={0}>
+        <AppText
+          variant="supporting"
+          color={proposal?.failure ? 'critical' : 'inkSoft'}
+          aria-live="polite"
+          style={[styles.cost, !subscribed && styles.closing]}
+        >
+          {proposal?.failure ?? (subscribed ? cost : `${cost} A switch holds for ${newArticles} too.`)}
         </AppText>
-        {proposal?.upgradeHelps ? (
-          <Button label="Upgrade" onPress={onUpgrade} />
-        ) : (
-          costly && (
-            <Button label={`Switch to ${costly.voice.name}`} busy={costly.busy} onPress={() => apply(costly.voice)} />
-          )
+        {subscribed && (
+          <View style={styles.defaultSwitch}>
+            <OptionRow
+              title={`Use for ${newArticles} too`}
+              checked={asDefault}
+              onPress={() => setAsDefault(!asDefault)}
+            />
+          </View>
         )}
-      </View>
+      </ScrollView>
+      {needsUpgrade ? (
+        <Button label="Upgrade" onPress={onUpgrade} style={styles.action} />
+      ) : (
+        costly && (
+          <Button
+            label={`Switch to ${costly.name}`}
+            busy={proposal?.busy}
+            onPress={() => void apply(costly)}
+            style={styles.action}
+          />
+        )
+      )}
     </>
   );
 }

@@ -54,7 +54,7 @@ export function EmptyPlaylist({ view: { tab, search } }: { view: ListView }): Re
         title="Nothing to hear yet"
         message="Share an article from any app or tap + to add one."
       />
-      <GenderChoice />
+      <GenderChoice centred />
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import { radii, spacing, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  section: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  pair: { flexDirection: 'row', gap: spacing.sm },
+  section: { gap: spacing.sm },
+  centred: { width: '100%', maxWidth: 400, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  aside: { paddingHorizontal: spacing.xs },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',
@@ -15,6 +18,6 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   pressed: { backgroundColor: colors.paperInset },
-  choice: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
+  choice: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
   gender: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 }));

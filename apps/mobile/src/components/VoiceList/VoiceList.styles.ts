@@ -1,4 +1,4 @@
-import { radii, spacing, themedStyles } from '../../theme';
+import { radii, spacing, themedStyles, TOUCH_SIZE } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.xl },
@@ -12,7 +12,8 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radii.control,
   },
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  selected: { backgroundColor: colors.accentWash },
+  current: { backgroundColor: colors.accentWash },
+  proposed: { boxShadow: `inset 0 0 0 2px ${colors.accent}`, borderRadius: radii.control },
   pressed: { backgroundColor: colors.paperInset },
   choice: {
     flex: 1,
@@ -21,8 +22,27 @@ export const useStyles = themedStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.md,
     paddingRight: 0,
+    outlineOffset: -2,
   },
-  tile: { padding: 10, borderRadius: radii.control, backgroundColor: colors.paperInset },
-  selectedTile: { backgroundColor: colors.accent },
+  heading: {
+    minHeight: TOUCH_SIZE,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.paper,
+    outlineOffset: -2,
+  },
+  pointingDown: { transform: [{ rotate: '90deg' }] },
+  pointingUp: { transform: [{ rotate: '-90deg' }] },
+  tile: {
+    width: 44,
+    height: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: radii.control,
+  },
+  bar: { width: 3, borderRadius: radii.round },
   words: { flex: 1 },
+  explanation: { padding: spacing.md },
 }));

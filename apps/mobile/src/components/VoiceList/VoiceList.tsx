@@ -1,42 +1,56 @@
-import { genderSchema, type Gender, type Language, type Voice } from '@earmark/contract';
+import { fluencyOf, genderSchema, type Gender, type Voice } from '@earmark/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useVoices } from '../../hooks/useVoices';
 import { stopPreview } from '../../playback/previews';
-import { genderNames } from '../../voices/voiceWords';
-import { Awaiting } from '../Awaiting';
+import { explainFluency, genderNames } from '../../voices/voiceWords';
+import { AppText } from '../AppText';
 import { Chip } from '../Chip';
+import { AccentHeading } from './AccentHeading';
+import { useVoiceLines, type VoiceLine } from './useVoiceLines';
 import { useStyles } from './VoiceList.styles';
 import { VoiceRow } from './VoiceRow';
 
 interface VoiceListProps {
-  language: Language;
-  /** The language's default voice, unless given. */
-  selectedId?: string;
-  /** Whether the selected voice is being applied. */
+  /** Of one language. */
+  voices: Voice[];
+  currentId?: string;
+  proposedId?: string;
+  /** Whether the proposed voice is being applied. */
   busy: boolean;
-  /** Voices whose audio exists. They cost nothing, and stay open after a subscription ends. */
-  freeIds?: string[];
+  isCostless?: (voice: Voice) => boolean;
   onChoose: (voice: Voice) => void;
   onLocked: () => void;
 }
 
-export function VoiceList({ language, selectedId, busy, freeIds = [], onChoose, onLocked }: VoiceListProps): ReactNode {
+export function VoiceList({
+  voices,
+  currentId,
+  proposedId,
+  busy,
+  isCostless,
+  onChoose,
+  onLocked,
+}: VoiceListProps): ReactNode {
   const styles = useStyles();
-  const { voices, loading } = useVoices(language);
   const [gender, setGender] = useState<Gender>();
+  const lines = useVoiceLines(voices, currentId, gender);
+  const explanations = new Set(voices.flatMap(({ id, language }) => explainFluency(fluencyOf(id), language) ?? []));
   useEffect(() => stopPreview, []);
 
-  function renderItem({ item }: { item: Voice }): ReactElement {
-    const selected = selectedId ? item.id === selectedId : item.chosen;
-    const free = freeIds.includes(item.id);
-    const voice = { ...item, locked: item.locked && !free && !selected };
-    const onPress = voice.locked ? onLocked : () => busy || onChoose(voice);
-    return <VoiceRow voice={voice} selected={selected} busy={busy && selected} free={free} onPress={onPress} />;
+  function renderItem({ item }: { item: VoiceLine }): ReactElement {
+    if ('accent' in item) return <AccentHeading {...item} />;
+    const { voice } = item;
+    const proposal = busy ? 'applying' : 'proposed';
+    return (
+      <VoiceRow
+        {...item}
+        standing={voice.id === currentId ? 'current' : voice.id === proposedId ? proposal : undefined}
+        costless={isCostless?.(voice) ?? false}
+        onPress={voice.locked ? onLocked : () => busy || onChoose(voice)}
+      />
+    );
   }
-
-  if (voices.length === 0) return <Awaiting subject="the voices" {...loading} />;
 
   return (
     <>
@@ -54,9 +68,17 @@ export function VoiceList({ language, selectedId, busy, freeIds = [], onChoose, 
       <View role="radiogroup" aria-label="Voices" style={styles.list}>
         <FlashList
           key={gender}
-          data={voices.filter((voice) => !gender || voice.gender === gender)}
+          data={lines}
           renderItem={renderItem}
-          keyExtractor={({ id }) => id}
+          keyExtractor={(line) => ('accent' in line ? line.accent : line.voice.id)}
+          getItemType={(line) => ('accent' in line ? 'heading' : 'voice')}
+          ListFooterComponent={
+            explanations.size > 0 ? (
+              <AppText variant="supporting" color="inkSoft" style={styles.explanation}>
+                {[...explanations].join('\n\n')}
+              </AppText>
+            ) : null
+          }
         />
       </View>
     </>

@@ -1,43 +1,45 @@
 import type { Voice } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { voiceTraits } from '../../voices/voiceWords';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PreviewButton } from '../PreviewButton';
 import { Spinner } from '../Spinner';
 import { useStyles } from './VoiceList.styles';
+import { VoiceTile } from './VoiceTile';
 
 interface VoiceRowProps {
   voice: Voice;
-  selected: boolean;
-  busy: boolean;
-  /** Its audio exists, so choosing it costs nothing. */
-  free: boolean;
+  /** A voice is proposed, then applied, and only then current. */
+  standing?: 'proposed' | 'applying' | 'current';
+  costless: boolean;
+  underAccent: boolean;
   onPress: () => void;
 }
 
-export function VoiceRow({ voice, selected, busy, free, onPress }: VoiceRowProps): ReactNode {
+export function VoiceRow({ voice, standing, costless, underAccent, onPress }: VoiceRowProps): ReactNode {
   const styles = useStyles();
-  const traits = voiceTraits(voice);
-  const remark = free && !selected ? 'Uses no minutes' : undefined;
+  const largeText = useLargeText();
+  const current = standing === 'current';
+  const remark = costless && !current && !voice.locked ? 'Uses no minutes' : undefined;
+  const label = [voice.name, ...voiceTraits(voice), remark, voice.locked && 'Needs a subscription'];
   return (
-    <View style={[styles.row, selected && styles.selected]}>
+    <View style={[styles.row, standing && (current ? styles.current : styles.proposed)]}>
       <Pressable
         role="radio"
-        aria-checked={selected}
-        aria-busy={busy}
-        aria-label={[voice.name, ...traits, remark, voice.locked && 'Needs a subscription'].filter(Boolean).join(', ')}
+        aria-checked={current}
+        aria-busy={standing === 'applying'}
+        aria-label={label.filter(Boolean).join(', ')}
         onPress={onPress}
         style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
       >
-        <View style={[styles.tile, selected && styles.selectedTile]}>
-          <Icon name="waveform" color={selected ? 'inkInverse' : 'inkSoft'} />
-        </View>
+        {!largeText && <VoiceTile name={voice.name} />}
         <View style={styles.words}>
           <AppText variant="rowTitle">{voice.name}</AppText>
           <AppText variant="supporting" color="inkSoft">
-            {traits.join(' · ')}
+            {voiceTraits(voice, underAccent).join(' · ')}
           </AppText>
           {remark && (
             <AppText variant="caption" color="positive">
@@ -45,7 +47,8 @@ export function VoiceRow({ voice, selected, busy, free, onPress }: VoiceRowProps
             </AppText>
           )}
         </View>
-        {busy ? <Spinner /> : selected && <Icon name="tick" size={20} color="accent" />}
+        {standing === 'applying' && <Spinner />}
+        {current && <Icon name="tick" size={20} color="accent" />}
         {voice.locked && <Icon name="padlock" size={20} color="inkFaint" />}
       </Pressable>
       <PreviewButton voice={voice} />

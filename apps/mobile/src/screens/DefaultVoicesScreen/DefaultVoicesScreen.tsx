@@ -1,10 +1,11 @@
 import { type Language, languageNames, languages, toLanguage } from '@earmark/contract';
 import { useLocales } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
-import { AppText, Awaiting, DefaultVoiceSheet, OptionRow, RowGroup, ScrollingScreen } from '../../components';
+import { Awaiting, DefaultVoiceSheet, GenderChoice, OptionRow, RowGroup, ScrollingScreen } from '../../components';
 import { useLoading } from '../../hooks/useLoading';
 import { useVoicesStore } from '../../stores';
 import { loadVoices } from '../../voices/voiceChoice';
+import { summariseVoice } from '../../voices/voiceWords';
 
 export function DefaultVoicesScreen(): ReactNode {
   const voices = useVoicesStore((state) => state.voices);
@@ -22,7 +23,7 @@ export function DefaultVoicesScreen(): ReactNode {
       <OptionRow
         key={language}
         title={title}
-        detail={voice.name.includes(voice.gender) ? voice.name : `${voice.name}, ${voice.gender}`}
+        detail={summariseVoice(voice)}
         onPress={() => setSheet({ language, visible: true })}
       />
     );
@@ -33,7 +34,7 @@ export function DefaultVoicesScreen(): ReactNode {
       <ScrollingScreen title="Default voices">
         {voices.length > 0 ? (
           <>
-            <AppText color="inkSoft">Each article you save is read by the voice chosen here for its language.</AppText>
+            <GenderChoice />
             {own.size > 0 && <RowGroup title="Your languages">{[...own].map(rowOf)}</RowGroup>}
             <RowGroup title={own.size > 0 ? 'Other languages' : 'Languages'}>{others.map(rowOf)}</RowGroup>
           </>
@@ -42,7 +43,12 @@ export function DefaultVoicesScreen(): ReactNode {
         )}
       </ScrollingScreen>
       {sheet && (
-        <DefaultVoiceSheet key={sheet.language} {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />
+        <DefaultVoiceSheet
+          key={sheet.language}
+          {...sheet}
+          voices={voices.filter(({ language }) => language === sheet.language)}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
       )}
     </>
   );

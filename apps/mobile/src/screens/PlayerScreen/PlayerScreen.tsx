@@ -1,6 +1,14 @@
 import type { Article } from '@earmark/contract';
 import { useState, type ReactNode } from 'react';
-import { ArticleCover, Awaiting, ControlPanel, PlaybackBanner, ReadAlong, Screen } from '../../components';
+import {
+  ArticleCover,
+  ArticleVoiceSheet,
+  Awaiting,
+  ControlPanel,
+  PlaybackBanner,
+  ReadAlong,
+  Screen,
+} from '../../components';
 import { useArticleText } from '../../hooks/useArticleText';
 import { usePlaybackStore } from '../../stores';
 import type { ScreenProps } from '../../types/routes';
@@ -40,6 +48,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
     <Screen>
       <PlayerHeader title={title} article={article} onBack={() => navigation.goBack()} />
       {renderBody()}
+      <ArticleVoiceSheet shownArticleId={articleId} />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { FluencyNote } from './FluencyNote';

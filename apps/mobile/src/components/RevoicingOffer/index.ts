@@ -1,0 +1,1 @@
+export { RevoicingOffer } from './RevoicingOffer';
