@@ -10,10 +10,16 @@ const usual: Pair = {
   male: { name: 'Nico', speaker: 'im_nicola', rate: 0.92 },
 };
 
+const japanese: Pair = {
+  female: { name: 'Hana', speaker: 'jf_alpha', rate: 0.92 },
+  male: { name: 'Jun', speaker: 'jm_kumo', rate: 0.92 },
+};
+
 /** Only the languages in which Whisper follows the pair better than it follows eSpeak. */
 // prettier-ignore
 const pairs: Partial<Record<Language, Pair>> = {
-  cs: usual, de: usual, el: usual, id: usual, nl: usual, pl: usual, ro: usual, ru: usual, sv: usual, tr: usual, uk: usual,
+  ar: usual, cs: usual, da: usual, de: usual, el: usual, fi: usual, hu: usual, id: usual, is: usual, ko: japanese,
+  nl: usual, no: usual, pl: usual, ro: usual, ru: usual, sk: usual, sv: usual, tr: usual, uk: usual, vi: usual,
 };
 
 /** Kokoro's speakers in languages that it did not learn, read from eSpeak's transcript. */

@@ -1,4 +1,5 @@
 import { respelling, type Respelling } from '../../phonemes/respelling';
+import { adaptToKokoro } from './kokoroAccents';
 
 /** Kokoro writes each diphthong and affricate as one symbol. */
 // prettier-ignore
@@ -13,7 +14,7 @@ const nearest = {
   ʉ: 'y', ʏ: 'y', ɵ: 'ʊ', ɘ: 'ə', ɞ: 'œ', ɶ: 'œ', ε: 'ɛ', ɝ: 'ɜɹ', ᵿ: 'ʊ',
   g: 'ɡ', ɢ: 'ɡ', ɠ: 'ɡ', ʛ: 'ɡ', ɓ: 'b', ɗ: 'd', ʄ: 'ɟ', ʡ: 'ʔ',
   ɱ: 'm', ʙ: 'b', ʀ: 'ʁ', ⱱ: 'v', ɺ: 'ɾ', ɫ: 'l', ɭ: 'l', ɬ: 'l', ɮ: 'l', ʟ: 'l',
-  ʐ: 'ʒ', ʑ: 'ʒ', ɧ: 'ʃ', ħ: 'h', ɦ: 'h', ʜ: 'h', ʕ: 'ʔ', ʢ: 'ʔ', ʍ: 'w', Φ: 'ɸ',
+  ʐ: 'ʒ', ʑ: 'ʒ', ɧ: 'ʃ', ħ: 'h', ɦ: 'h', ʜ: 'h', ʕ: 'ɐ', ʢ: 'ɐ', ʍ: 'w', Φ: 'ɸ',
   ʘ: 'p', ǀ: 't', ǃ: 'k', ǂ: 'k', ǁ: 'k',
   l̩: 'əl', m̩: 'əm', n̩: 'ən', r̩: 'ər', r̝: 'rʒ', r̝̊: 'rʃ', ʷ: 'w', ⁿ: 'n', ᵐ: 'm', ᵑ: 'ŋ', ʱ: 'ʰ',
 };
@@ -33,10 +34,9 @@ const common = alphabet();
 const byDialect: Record<string, Respelling> = {
   'en-us': alphabet({ ...english, ɜː: 'ɜɹ', ɜː_ɹ: 'ɜɹ', ɚ_ɹ: 'əɹ', ɪə: 'iə', ː: '' }),
   en: alphabet({ ...english, eə: 'ɛː', iə: 'ɪə' }),
-  sv: alphabet({ ʉ: 'yː' }),
 };
 
 /** eSpeak's transcript, with "_" between its phonemes, in the symbols that Kokoro knows. */
 export function toKokoroAlphabet(transcript: string, dialect: string): string {
-  return (byDialect[dialect] ?? common)(transcript).replace(shades, '');
+  return (byDialect[dialect] ?? common)(adaptToKokoro(transcript, dialect)).replace(shades, '');
 }
