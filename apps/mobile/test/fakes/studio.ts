@@ -82,8 +82,10 @@ export function openStudio(server) {
       const text = { text: '', blocks, sentences, audios: audiosOf(id).map(view), spokenVoiceIds };
       return articleOf(id) ? answer({ ...articleOf(id), ...text }) : refusal('NOT_FOUND');
     },
-    'POST /articles/:id/audio': ({ id, body: { voiceId } }) =>
-      answer(publish(audiosOf(id).find((audio) => audio.voiceId === voiceId) ?? newAudio(id, voiceId)).audio),
+    'POST /articles/:id/audio'({ id, body: { voiceId, makeDefault = true } }) {
+      if (makeDefault) server.routes['PUT /account/voice']({ body: { voiceId } });
+      return answer(publish(audiosOf(id).find((audio) => audio.voiceId === voiceId) ?? newAudio(id, voiceId)).audio);
+    },
     'GET /audio/:id': ({ id }) =>
       audios.has(id) ? answer({ ...view(audios.get(id)), sentences: timings(audios.get(id)) }) : refusal('NOT_FOUND'),
     async 'PUT /audio/:id/listener'({ id, body: { sentence } }) {
