@@ -39,10 +39,13 @@ export async function startSite() {
     return origin + path;
   }
 
+  function servePage(page: string) {
+    return serve((_, response) => response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(page));
+  }
+
   function publish(options: ArticleOptions = {}) {
     const article = writeArticle(options);
-    const headers = { 'content-type': 'text/html; charset=utf-8' };
-    return { ...article, url: serve((_, response) => response.writeHead(200, headers).end(article.html)) };
+    return { ...article, url: servePage(article.html) };
   }
 
   function close() {
@@ -50,7 +53,7 @@ export async function startSite() {
     server.closeAllConnections();
   }
 
-  return { origin, serve, publish, close };
+  return { origin, serve, servePage, publish, close };
 }
 
 let written = 0;

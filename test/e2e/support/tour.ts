@@ -1,13 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import type { Listener } from '../../support/listener';
-import type { Site } from '../../support/site';
+import { writeArticle, type Site } from '../../support/site';
 
 const TITLE = 'The keeper of the northern light';
 
 /** Saves what the tour needs: one article that failed, and one that plays. */
 export async function stockPlaylist(listener: Listener, site: Site) {
   await listener.save(site.publish({ language: 'sw' }).url);
-  await listener.save(site.publish({ title: TITLE, words: 160 }).url);
+  const html = writeArticle({ title: TITLE, words: 160 }).html.replace('</p>', '</p><h2>The lamp</h2>');
+  await listener.save(site.servePage(html));
 }
 
 /** Waits until every element has stood still for a few frames, spinners aside. */
@@ -55,11 +56,20 @@ export async function tourApp(page: Page, inspect: (place: string) => Promise<vo
   await page.mouse.up();
   await stopAtOverlay('Article menu');
 
+  await button(/^Sort, /).click();
+  await stopAtOverlay('Sort sheet');
+  await button('Search').click();
+  await page.keyboard.type('zebra');
+  await stopAt('Search', heading('No match for “zebra”'));
+  await button('Close search').click();
+
   await article.click();
   await button('Pause').click();
   await stopAt('Player', button('Play'));
   await page.getByRole('switch', { name: 'Read text' }).click();
   await stopAt('Player with text', page.getByRole('switch', { name: 'Read text', checked: true }));
+  await button('Contents').click();
+  await stopAtOverlay('Contents sheet');
   await button(/^Speed, /).click();
   await stopAtOverlay('Speed sheet');
   await button(/^Voice, /).click();

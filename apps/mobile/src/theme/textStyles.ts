@@ -24,6 +24,7 @@ const variants = {
   display: { face: serifMedium, fontSize: 32, lineHeight: 38, letterSpacing: -0.4 },
   headline: { face: serifMedium, fontSize: 22, lineHeight: 28 },
   rowTitle: { face: serifMedium, fontSize: 18, lineHeight: 24 },
+  quotation: { face: serif, fontSize: 21, lineHeight: 31 },
   article: { face: serif, fontSize: 17, lineHeight: 28 },
   articleBold: { face: serifBold, fontSize: 17, lineHeight: 28 },
   title: { face: sansBold, fontSize: 17, lineHeight: 22 },

@@ -21,7 +21,7 @@ export function AppText({
   variant = 'body',
   color = 'ink',
   language,
-  scale,
+  scale = 1,
   centred,
   style,
   ...rest
@@ -30,7 +30,7 @@ export function AppText({
   return (
     <Text
       {...(language && language !== 'und' && { [languageProp]: language })}
-      maxFontSizeMultiplier={variant === 'display' ? LARGEST_DISPLAY_SCALE : undefined}
+      maxFontSizeMultiplier={variant === 'display' ? LARGEST_DISPLAY_SCALE / Math.min(1, scale) : undefined}
       {...rest}
       style={[textStyle(variant, language, scale), { color: colors[color] }, centred && { textAlign: 'center' }, style]}
     />

@@ -12,7 +12,10 @@ import { FOLD_SIZE, useStyles } from './ArticleCover.styles';
 const FEWEST_LINES = 3;
 const SENTENCES_AHEAD = 6;
 // What one letter of the larger type takes up, with the ragged ends of lines.
-const LARGE_LETTER_AREA = 330;
+const LARGE_LETTER_AREA = 340;
+const SMALL_SCALE = 0.78;
+// Over a whole page, a tile's tint would be loud. This is an alpha, in hexadecimal.
+const THINNED = '99';
 
 /** The title stands above the page already, so its sentences count as none. */
 function wordsAround({ text, place }: Playback): { spoken: string; coming: string } {
@@ -39,8 +42,8 @@ export function SpokenPage({ article, cramped, onPress }: SpokenPageProps): Reac
   const [room, setRoom] = useState({ width: 0, height: 0 });
 
   const fitsLarge = spoken.length * LARGE_LETTER_AREA * fontScale ** 2 <= room.width * room.height;
-  const variant = fitsLarge && !cramped ? 'headline' : 'rowTitle';
-  const lineHeightOf = (type: typeof variant): number => textStyle(type, article.language).lineHeight * fontScale;
+  const scale = fitsLarge && !cramped ? 1 : SMALL_SCALE;
+  const lineHeightAt = (size: number): number => textStyle('quotation', article.language, size).lineHeight * fontScale;
 
   return (
     <Pressable
@@ -50,23 +53,24 @@ export function SpokenPage({ article, cramped, onPress }: SpokenPageProps): Reac
       style={({ pressed }) => [
         styles.page,
         cramped && styles.crampedPage,
-        { backgroundColor: tint.wash },
+        { backgroundColor: tint.wash + THINNED },
         pressed && styles.pagePressed,
       ]}
     >
       <Svg width={FOLD_SIZE} height={FOLD_SIZE} viewBox="0 0 14 14" style={styles.fold}>
         <Path d="M0 0h14v14z" fill={colors.paper} />
-        <Path d="M0 0l14 14H4a4 4 0 0 1-4-4z" fill={tint.text} fillOpacity={0.35} />
+        <Path d="M0 0l14 14H4a4 4 0 0 1-4-4z" fill={tint.text} fillOpacity={0.25} />
       </Svg>
       <View
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-        style={[styles.lines, { minHeight: FEWEST_LINES * lineHeightOf('rowTitle') }]}
+        style={[styles.lines, { minHeight: FEWEST_LINES * lineHeightAt(SMALL_SCALE) }]}
       >
         <AppText
-          variant={variant}
+          variant="quotation"
+          scale={scale}
           color="inkFaint"
           language={article.language}
-          numberOfLines={Math.max(FEWEST_LINES, Math.floor(room.height / lineHeightOf(variant)))}
+          numberOfLines={Math.max(FEWEST_LINES, Math.floor(room.height / lineHeightAt(scale)))}
           style={styles.sentences}
         >
           {spoken ? (

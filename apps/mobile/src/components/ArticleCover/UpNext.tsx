@@ -32,12 +32,7 @@ function NextArticle({ article }: { article: Article }): ReactNode {
         <AppText variant="capitals" color="inkFaint">
           {time ? `Up next · ${time}` : 'Up next'}
         </AppText>
-        <AppText
-          variant="rowTitle"
-          language={article.language}
-          numberOfLines={largeText ? 2 : 1}
-          style={styles.toTheLeft}
-        >
+        <AppText variant="rowTitle" language={article.language} numberOfLines={1} style={styles.toTheLeft}>
           {article.title}
         </AppText>
       </View>

@@ -59,7 +59,10 @@ export function ArticleList({ view, bottomRoom }: ArticleListProps): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
   const { menu, openMenu } = useArticleMenu();
 
-  useEffect(() => addressSaved.listen(() => list.current?.scrollToTop()), []);
+  useEffect(() => {
+    const savesJoinTop = (): boolean => view.sort === 'newest' || isOffline();
+    return addressSaved.listen(() => (savesJoinTop() ? list.current?.scrollToTop() : list.current?.scrollToEnd()));
+  }, [view.sort]);
 
   useLayoutEffect(() => {
     if (view !== shown.current.view) list.current?.scrollToTop({ animated: false });
@@ -123,7 +126,8 @@ export function ArticleList({ view, bottomRoom }: ArticleListProps): ReactNode {
         onScrollBeginDrag={() => Keyboard.dismiss()}
         // It would keep a new first row out of sight, and chase a duplicate as it moves.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[rows.length === 0 && styles.empty, { paddingBottom: bottomRoom }]}
+        // A search with no match says so at the top, clear of the keyboard.
+        contentContainerStyle={[rows.length === 0 && !view.search && styles.empty, { paddingBottom: bottomRoom }]}
       />
       {menu}
     </>

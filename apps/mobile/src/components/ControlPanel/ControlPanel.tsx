@@ -41,13 +41,14 @@ export function ControlPanel({ article, textShown, onToggleText }: ControlPanelP
       <Scrubber />
       <Transport />
       <View style={[styles.chips, room < NARROWEST_IN_ONE_ROW && styles.wrapping]}>
-        <VoiceChip key={article.id} article={article} withIcon={roomy} />
+        <VoiceChip article={article} withIcon={roomy} />
         <Chip
           label={formatSpeed(speed)}
+          dense={!roomy}
           accessibilityLabel={`Speed, ${formatSpeed(speed)}`}
           onPress={() => setChoosingSpeed(true)}
         />
-        <Chip role="switch" label="Read text" selected={textShown} onPress={onToggleText} />
+        <Chip role="switch" label="Read text" dense={!roomy} selected={textShown} onPress={onToggleText} />
         <SleepChip withIcon={roomy} />
       </View>
       <SpeedSheet visible={choosingSpeed} onClose={() => setChoosingSpeed(false)} />

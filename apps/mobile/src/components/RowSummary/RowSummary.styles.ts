@@ -13,7 +13,6 @@ export const styles = StyleSheet.create({
   words: { flex: 1 },
   names: { marginRight: TOUCH_SIZE + spacing.xs },
   details: { flexDirection: 'row', columnGap: spacing.xs },
-  wrapping: { flexWrap: 'wrap' },
   site: { flexShrink: 1 },
   time: { flexShrink: 0 },
   badges: {

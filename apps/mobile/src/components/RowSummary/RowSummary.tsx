@@ -33,13 +33,13 @@ export function RowSummary({ site, title, language, time, muted, children }: Row
           >
             {title.replace(/^https?:\/\/(www\.)?/, '')}
           </AppText>
-          <View style={[styles.details, largeText && styles.wrapping]}>
+          <View style={!largeText && styles.details}>
             <AppText variant="supporting" color="inkSoft" numberOfLines={1} style={styles.site}>
               {site}
             </AppText>
             {time ? (
               <AppText variant="supporting" color="inkSoft" style={styles.time}>
-                · {time}
+                {largeText ? time : `· ${time}`}
               </AppText>
             ) : null}
           </View>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useEffect, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { IconButton, ScreenHeader, TextField } from '../../components';
 import { usePlaylistStore } from '../../stores';
 import type { Navigation } from '../../types/routes';
@@ -20,6 +20,16 @@ export const PlaylistHeader = memo(function PlaylistHeader({ search, onSearch }:
   const navigation = useNavigation<Navigation>();
   const summary = usePlaylistSummary();
   const empty = usePlaylistStore(({ all }) => all.length === 0);
+
+  const backClosesSearch = useIsFocused() && search !== undefined && Platform.OS === 'android';
+  useEffect(() => {
+    if (!backClosesSearch) return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onSearch(undefined);
+      return true;
+    });
+    return () => back.remove();
+  }, [backClosesSearch, onSearch]);
 
   if (search !== undefined) {
     return (
