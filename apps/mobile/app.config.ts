@@ -87,6 +87,8 @@ const config: ExpoConfig = {
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,
           NSExtensionActivationSupportsWebPageWithMaxCount: 1,
         },
+        // Safari would otherwise hand over `document.baseURI`, which a page's <base> points elsewhere.
+        preprocessorInjectJS: 'return completionFunction({ baseURI: document.URL, meta: "{}" });',
         androidIntentFilters: ['text/*'],
       },
     ],

@@ -16,8 +16,9 @@ export function unqueueSave(url: string): void {
   changeSaves((saves) => saves.filter((save) => save.url !== url));
 }
 
-export function nextToSend(): QueuedSave | undefined {
-  return useQueuedSavesStore.getState().saves.find(({ standing, refusal }) => standing !== 'new' && !refusal);
+/** The saves that are not on their first attempt. */
+export function heldSaves(): QueuedSave[] {
+  return useQueuedSavesStore.getState().saves.filter(({ standing }) => standing !== 'new');
 }
 
 /** For the app's start: a first attempt that is still open was cut short. */
@@ -27,7 +28,7 @@ export function resumeInterruptedSaves(): void {
   }
 }
 
-/** What was shared while nobody was signed in stays for whoever signs in next. */
+/** They belong to the account that the device holds, even if they were shared after its session ended. */
 export function forgetQueuedSaves(): void {
-  changeSaves((saves) => saves.filter(({ standing }) => standing === 'unclaimed'));
+  changeSaves(() => []);
 }

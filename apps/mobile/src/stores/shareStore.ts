@@ -18,6 +18,11 @@ export function showShare(share: Share): void {
   useShareStore.setState({ share, visible: true });
 }
 
+/** Brings the card up to date if it is about this address, without opening it. */
+export function updateShare(share: Share): void {
+  if (useShareStore.getState().share?.url === share.url) useShareStore.setState({ share });
+}
+
 export function dismissShare(): void {
   useShareStore.setState({ visible: false });
 }

@@ -1,52 +1,24 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Profiler } from 'react';
-import { Platform, RefreshControl } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
-import { App } from '../../App';
-import { beginSession, forgetAccount } from '../../src/account/session';
 import { ArticleList } from '../../src/components';
-import { setOffline } from '../../src/stores/connectionStore';
 import { usePositionsStore } from '../../src/stores/positionsStore';
-import { dismissShare } from '../../src/stores/shareStore';
-import { dismissToast } from '../../src/stores/toastStore';
 import { wholeList } from '../../src/types/listView';
 import { refusal } from '../fakes/server';
-import { shareSheet } from '../fakes/shareIntent';
-import { pass, server } from '../support/launch';
+import { server } from '../support/launch';
+import { after, button, openApp, press, signIn } from './openApp';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
-jest.mock('expo-share-intent/build/ExpoShareIntentModule', () => require('../fakes/shareIntent').nativeModule);
-jest.mock('expo-linking', () => ({
-  createURL: (path) => `earmark://${path}`,
-  useLinkingURL: require('../fakes/shareIntent').useLinkingURL,
-}));
-
-async function after(action, ms = 1000) {
-  await act(async () => action());
-  await act(() => pass(ms));
-}
-
-const button = (name) => screen.getByRole('button', { name });
-const press = (name) => after(() => fireEvent.press(button(name)));
-const signIn = () => beginSession('token', server.account);
-
-async function openApp() {
-  render(<App />);
-  await after(pass);
-}
-
-beforeEach(() => {
-  jest.restoreAllMocks();
-  jest.mocked(impactAsync).mockClear();
-  for (const reset of [forgetAccount, dismissShare, dismissToast]) reset();
-  setOffline(false);
-});
 
 describe('the Playlist screen', () => {
-  beforeEach(signIn);
+  beforeEach(() => {
+    jest.mocked(impactAsync).mockClear();
+    signIn();
+  });
 
   function swipe(translationX, state = State.END) {
     const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
@@ -146,49 +118,5 @@ describe('the Playlist screen', () => {
     expect(drawn).not.toHaveBeenCalled();
     await hear(180, 100);
     expect(screen.getByText('Finished')).toBeOnTheScreen();
-  });
-});
-
-describe.each(['ios', 'android'])('a share on %s', (system) => {
-  const address = 'https://harbour.example/wiki/Прилив_(море),_2026';
-  const saves = () => server.calls('POST /articles').map(({ body }) => body);
-
-  function expectOneSave() {
-    expect(saves()).toEqual([{ url: encodeURI(address), source: 'share' }]);
-    expect(screen.getByText('Saved to playlist')).toBeOnTheScreen();
-  }
-
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', system);
-    shareSheet.watchAppState();
-  });
-
-  it('that starts the app is saved whole', async () => {
-    signIn();
-    shareSheet.launchWith(address);
-    await openApp();
-    expectOneSave();
-  });
-
-  it('of text to the running app is saved once, and not again on the next return', async () => {
-    signIn();
-    await openApp();
-    await after(() => shareSheet.bringToFrontWith(`Worth hearing: ${address}`));
-    expectOneSave();
-
-    await press('Done');
-    await after(shareSheet.returnToApp);
-    expect(saves()).toHaveLength(1);
-  });
-
-  it('made while signed out is saved after signing in', async () => {
-    shareSheet.launchWith(address);
-    await openApp();
-    expect(screen.getByText('Sign in to finish saving')).toBeOnTheScreen();
-    await press('OK');
-    expect(button('Continue with Google')).toBeOnTheScreen();
-
-    await after(signIn);
-    expectOneSave();
   });
 });

@@ -3,7 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { saveAddress } from '../../playlist/saving';
+import { ALREADY_SAVED, saveAddress } from '../../playlist/saving';
 import { showToast, type SaveRefusal } from '../../stores';
 import { MAKE_ROOM } from '../../utils/remedies';
 import { AppText } from '../AppText';
@@ -33,7 +33,7 @@ export function AddUrlSheet({ visible, onClose, onUpgrade }: AddUrlSheetProps): 
     async onSubmit({ address }, { resetForm }) {
       const outcome = await saveAddress(addressSchema.parse(address), 'manual');
       if (outcome.kind === 'refused') return setRefusal(outcome.refusal);
-      if (outcome.kind === 'duplicate') showToast('Already saved. Moved to the top');
+      if (outcome.kind === 'duplicate') showToast(ALREADY_SAVED);
       resetForm();
       close();
     },

@@ -1,15 +1,16 @@
-import { errorMessages, type Article } from '@earmark/contract';
+import type { Article } from '@earmark/contract';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { downloadLabel } from '../../downloads/downloadLabel';
+import { useMinutesReturned } from '../../hooks/useMinutesReturned';
 import { useTimeToHear } from '../../hooks/useTimeToHear';
-import { retryArticle, toggleFavourite } from '../../playlist/articleActions';
+import { toggleFavourite } from '../../playlist/articleActions';
 import { deleteWithUndo } from '../../playlist/deleting';
 import { FINISHED_PERCENT, useDownload, useDownloadProgress, useHeardPercent, useOffline } from '../../stores';
 import { siteNameOf } from '../../utils/siteName';
 import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
-import { RowFailure } from '../RowFailure';
+import { ArticleRowFailure } from '../RowFailure';
 import { RowFrame } from '../RowFrame';
 import { RowSummary } from '../RowSummary';
 import { SwipeRow } from '../SwipeRow';
@@ -34,7 +35,9 @@ export const ArticleRow = memo(function ArticleRow({ article, onOpen, onPlay, on
   const failed = article.state === 'failed';
   const finished = heardPercent === FINISHED_PERCENT;
   const downloaded = download && downloadLabel(article, download);
-  const badges = badgesOf(article, { downloaded, outOfReach, finished, downloadProgress: useDownloadProgress(id) });
+  const downloadProgress = useDownloadProgress(id);
+  const minutesReturned = useMinutesReturned(article);
+  const badges = badgesOf(article, { downloaded, outOfReach, finished, downloadProgress, minutesReturned });
 
   const site = siteNameOf(article);
   const favouriteLabel = favourite ? 'Remove from favourites' : 'Add to favourites';
@@ -71,17 +74,7 @@ export const ArticleRow = memo(function ArticleRow({ article, onOpen, onPlay, on
             />
           </>
         }
-        failure={
-          failed && (
-            <RowFailure
-              key={id}
-              code={article.errorCode ?? 'SERVER_ERROR'}
-              message={article.error ?? errorMessages.SERVER_ERROR}
-              onRetry={() => retryArticle(id)}
-              onDelete={onDelete}
-            />
-          )
-        }
+        failure={failed && <ArticleRowFailure key={id} article={article} />}
       >
         <Pressable
           role="button"

@@ -11,9 +11,11 @@ interface OnDevice {
   downloadProgress: number | undefined;
   outOfReach: boolean;
   finished: boolean;
+  minutesReturned: boolean;
 }
 
-function stateBadge({ state }: Article, { outOfReach, finished }: OnDevice): BadgeProps {
+function stateBadge({ state }: Article, { outOfReach, finished, minutesReturned }: OnDevice): BadgeProps {
+  if (minutesReturned) return { label: 'Saved', quiet: true };
   if (state === 'failed') return { label: 'Failed', tone: 'critical' };
   if (outOfReach) return { label: NEEDS_CONNECTION, icon: 'offline' };
   if (state !== 'ready') return { label: 'Processing', tone: 'caution', busy: true };

@@ -1,40 +1,39 @@
-import type { ErrorCode } from '@earmark/contract';
-import { useNavigation } from '@react-navigation/native';
-import { useTransition, type ReactNode } from 'react';
+import type { Article } from '@earmark/contract';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Navigation } from '../../types/routes';
-import { retryCanHelp, upgradeCanHelp } from '../../utils/remedies';
+import { useFailure, type Failure } from '../../hooks/useFailure';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { Button, type ButtonProps } from '../Button';
 import { styles } from './RowFailure.styles';
 
-interface RowFailureProps {
-  code: ErrorCode;
-  message: string;
-  onRetry: () => Promise<void>;
-  onDelete: () => void;
+export function Remedies({ remedies, size }: Pick<Failure, 'remedies'> & Pick<ButtonProps, 'size'>): ReactNode {
+  return (
+    <View style={styles.remedies}>
+      {remedies.map((remedy, place) => (
+        <Button key={remedy.label} size={size} variant={place === 0 ? 'tinted' : 'plain'} {...remedy} />
+      ))}
+    </View>
+  );
 }
 
 /** Why an item failed, with whatever can be done about it. */
-export function RowFailure({ code, message, onRetry, onDelete }: RowFailureProps): ReactNode {
-  const navigation = useNavigation<Navigation>();
-  const [retrying, startRetry] = useTransition();
-
+export function RowFailure({ message, advice, remedies }: Failure): ReactNode {
   return (
     <View style={styles.failure}>
-      <AppText variant="supporting" color="inkSoft">
-        {message}
-      </AppText>
-      <View style={styles.remedies}>
-        {retryCanHelp(code) ? (
-          <Button size="small" variant="outlined" label="Retry" busy={retrying} onPress={() => startRetry(onRetry)} />
-        ) : (
-          <Button size="small" variant="outlined" label="Delete" onPress={onDelete} />
-        )}
-        {upgradeCanHelp(code) && (
-          <Button size="small" variant="tinted" label="Upgrade" onPress={() => navigation.navigate('Paywall')} />
-        )}
+      <View>
+        <AppText variant="supporting">{message}</AppText>
+        {advice ? (
+          <AppText variant="supporting" color="inkSoft">
+            {advice}
+          </AppText>
+        ) : null}
       </View>
+      <Remedies remedies={remedies} size="small" />
     </View>
   );
+}
+
+export function ArticleRowFailure({ article }: { article: Article }): ReactNode {
+  const failure = useFailure(article);
+  return failure && <RowFailure {...failure} />;
 }

@@ -1,1 +1,1 @@
-export * from './RowFailure';
+export { ArticleRowFailure, Remedies, RowFailure } from './RowFailure';

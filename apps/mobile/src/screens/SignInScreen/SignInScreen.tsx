@@ -4,10 +4,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { discoverGoogle, signInWithGoogle } from '../../account/googleSignIn';
 import { reportUnexpected, Unreachable } from '../../api';
-import { AppText, Button, Illustration, Screen, Wordmark } from '../../components';
+import { Button, Illustration, Screen, Wordmark } from '../../components';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { showToast } from '../../stores';
 import { styles } from './SignInScreen.styles';
+import { WhySignIn } from './WhySignIn';
 
 export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -37,9 +38,7 @@ export function SignInScreen(): ReactNode {
         <Illustration />
         <View style={styles.words}>
           <Wordmark />
-          <AppText variant="article" color="inkSoft" centred>
-            Save any web article and hear it read aloud, in the voice you like, at exactly your speed.
-          </AppText>
+          <WhySignIn />
         </View>
       </ScrollView>
       <View
