@@ -44,8 +44,10 @@ export async function callServer(
   if (answer.status < 400) return answer;
 
   const refusal = readRefusal(answer.content);
-  if (refusal?.code === 'UNAUTHORIZED') await session.removeValue();
-  throw refusal ? new Refusal(refusal.code, refusal) : new Unreachable();
+  if (!refusal) throw new Unreachable();
+  if (answer.status !== 401 || !bearer) throw new Refusal(refusal.code, refusal);
+  await session.removeValue();
+  throw new Refusal('UNAUTHORIZED');
 }
 
 /** The sentence to show for a failure. */

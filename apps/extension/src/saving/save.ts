@@ -43,7 +43,9 @@ export async function save({ url, tabId }: SaveTarget): Promise<SaveOutcome> {
     if (html && new Blob([html]).size > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
     const body: SaveRequest = { url, source: 'extension', html };
     const { status, content } = await callServer('POST', '/articles', { body });
-    return { kind: status === 201 ? 'saved' : 'alreadySaved', article: readAnswer(articleSchema, content) };
+    const article = readAnswer(articleSchema, content);
+    // A known article is prepared anew if it had failed, or if this page has more of its text.
+    return { kind: status === 200 && article.state === 'ready' ? 'alreadySaved' : 'saved', article };
   } catch (error) {
     return toOutcome(error);
   }

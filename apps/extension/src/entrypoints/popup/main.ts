@@ -31,8 +31,8 @@ async function saveAndReport(target: NamedTarget): Promise<void> {
 
   showReport({ ...reports[outcome.kind], detail: target.name });
   // The save stands even if the connection now drops.
-  const { error, id } = await untilRead(outcome.article).catch(() => outcome.article);
-  if (error) showReport({ ...reports.unplayable, detail: error });
+  const { error, advice, id } = await untilRead(outcome.article).catch(() => outcome.article);
+  if (error) showReport({ ...reports.unplayable, detail: advice ? `${error}. ${advice}` : error });
   else if (id !== outcome.article.id) showReport({ ...reports.alreadySaved, detail: target.name });
 }
 
