@@ -24,6 +24,7 @@ import { statusRoutes } from './http/statusRoutes';
 import type { Platform } from './platform/platform';
 import { MINUTE_MS } from './platform/time';
 import { preparationRoutes } from './preparation/preparationRoutes';
+import type { PageReader } from './preparation/reading/pageReader';
 import { previewRoutes, voiceRoutes } from './voices/voiceRoutes';
 
 const openRoutes = [statusRoutes, signInRoutes, providerRoutes, mediaRoutes, previewRoutes];
@@ -38,7 +39,7 @@ function acceptEmptyJson(api: Api): void {
   });
 }
 
-export async function buildApi(platform: Platform): Promise<Api> {
+export async function buildApi(platform: Platform, reader: PageReader): Promise<Api> {
   const { settings } = platform;
   const loggerInstance: FastifyBaseLogger = platform.log;
   const api = fastify({
@@ -87,7 +88,7 @@ export async function buildApi(platform: Platform): Promise<Api> {
     signedIn.addHook('onRequest', async (request) => {
       request.user = await authenticate(platform, request);
     });
-    for (const mount of signedInRoutes) mount(signedIn, platform);
+    for (const mount of signedInRoutes) mount(signedIn, platform, reader);
     done();
   });
   api.setNotFoundHandler((request, reply) => answerWithRefusal(new Refusal('NOT_FOUND'), request, reply));

@@ -69,7 +69,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
     if (speech) await startWorker(platform, reader, speech);
     if (ROLE !== 'worker') {
-      const api = await buildApi(platform);
+      const api = await buildApi(platform, reader);
       keep({ close: () => drain(api) });
       await extend?.(api, platform);
       await api.listen({ host: settings.HOST, port: settings.PORT });

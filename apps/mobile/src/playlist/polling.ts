@@ -4,7 +4,7 @@ import { isOffline, useConnectionStore, usePlaylistStore } from '../stores';
 import { stopAll } from '../utils/stopAll';
 import { isProcessing } from './articles';
 import { syncPlaylist } from './playlistSync';
-import { sendQueuedSaves } from './saving';
+import { followSaves, sendQueuedSaves } from './saving';
 
 const paces = {
   /** A fresh save becomes playable within a second, and the listener is watching for it. */
@@ -60,7 +60,7 @@ export function pollPlaylist(): () => void {
   }
 
   void syncNow().then(schedule);
-  return stopAll(usePlaylistStore.subscribe(review), useConnectionStore.subscribe(review), () => {
+  return stopAll(followSaves(), usePlaylistStore.subscribe(review), useConnectionStore.subscribe(review), () => {
     stopped = true;
     clearTimeout(timer);
   });

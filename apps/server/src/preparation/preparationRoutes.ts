@@ -17,12 +17,14 @@ import { findSoundSource } from '../audio/soundSource';
 import { idParams as params, noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';
-import { retryIfFailed, saveArticle } from './saveArticle';
+import type { PageReader } from './reading/pageReader';
+import { saveArticle } from './saveArticle';
+import { retryIfFailed } from './savePage';
 import { changeVoice } from './speaking/changeVoice';
 import { noteListener } from './speaking/noteListener';
 import { quoteRevoicing, revoice } from './speaking/revoicing';
 
-export function preparationRoutes(api: Api, platform: Platform): void {
+export function preparationRoutes(api: Api, platform: Platform, reader: PageReader): void {
   const response = { 200: articleSchema };
 
   api.post(
@@ -37,7 +39,7 @@ export function preparationRoutes(api: Api, platform: Platform): void {
       },
     },
     async ({ user, body }, reply) => {
-      const { article, isNew } = await changeAccount(platform, user.id, (change) => saveArticle(change, body));
+      const { article, isNew } = await saveArticle(platform, reader, user.id, body);
       return reply.code(isNew ? 201 : 200).send(await withAudio(platform, article));
     },
   );

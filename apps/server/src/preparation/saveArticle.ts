@@ -1,32 +1,29 @@
 import { findWebAddress, MAX_PAGE_BYTES, Refusal, type SaveRequest } from '@earmark/contract';
-import { and, eq } from 'drizzle-orm';
-import { addressKey, plainAddress, readableAddress } from '../articles/addresses';
-import { inPlaylistOf, nextRevision, updateArticle } from '../articles/articleRows';
+import { isOwnAddress, plainAddress, readableAddress } from '../articles/addresses';
+import { inPlaylistOf, nextRevision, setPostedHtml, updateArticle } from '../articles/articleRows';
+import { findOriginal, isRead } from '../articles/duplicates';
+import { articlesKnownBy, assignAddress } from '../articles/knownAddresses';
 import { loadPlan } from '../billing/plan';
-import type { AccountChange } from '../platform/accountChange';
+import { changeAccount, type AccountChange } from '../platform/accountChange';
 import { firstOrNotFound } from '../platform/database/database';
-import { articleAddresses, articles, articleTexts, type ArticleRow } from '../platform/schema';
+import type { Platform } from '../platform/platform';
+import { articles, articleTexts, type ArticleRow } from '../platform/schema';
 import { markQueued } from './articleState';
+import type { PageReader, Reading } from './reading/pageReader';
+import { saveAgain, saveAgainWith } from './savePage';
 
-export async function retryIfFailed(change: AccountChange, article: ArticleRow): Promise<ArticleRow> {
-  return article.state === 'failed' ? markQueued(change, article.id) : article;
+interface Saved {
+  article: ArticleRow;
+  isNew: boolean;
 }
 
-/** Moves a known article to the top and retries a failed one. Until it has audio, posted HTML replaces its page. */
-export async function saveAgain(change: AccountChange, articleId: string, postedHtml?: string): Promise<ArticleRow> {
-  const article = await updateArticle(change, articleId, { savedAt: change.now });
-  if (!postedHtml || article.audioId) return retryIfFailed(change, article);
-  await change.tx.update(articleTexts).set({ postedHtml, ssml: '' }).where(eq(articleTexts.articleId, articleId));
-  return markQueued(change, articleId);
-}
-
-async function saveNew(change: AccountChange, { url, source, html }: SaveRequest): Promise<ArticleRow> {
-  const { tx, jobs, user, now } = change;
+async function hasRoom({ tx, user, now }: AccountChange): Promise<boolean> {
   const { playlistLimit } = (await loadPlan(tx, user.id, now)).limits;
-  if (playlistLimit !== null && (await tx.$count(articles, inPlaylistOf(user.id))) >= playlistLimit) {
-    throw new Refusal('PLAYLIST_FULL');
-  }
+  return playlistLimit === null || (await tx.$count(articles, inPlaylistOf(user.id))) < playlistLimit;
+}
 
+async function saveNew(change: AccountChange, { url, source, html }: SaveRequest): Promise<Saved> {
+  const { tx, jobs, user, now } = change;
   const revision = await nextRevision(change);
   const stamps = { revision, savedRevision: revision, createdAt: now, updatedAt: now, savedAt: now };
   const article = firstOrNotFound(
@@ -35,27 +32,56 @@ async function saveNew(change: AccountChange, { url, source, html }: SaveRequest
       .values({ userId: user.id, url, canonicalUrl: plainAddress(url), title: readableAddress(url), source, ...stamps })
       .returning(),
   );
-  const ids = { userId: user.id, articleId: article.id };
   await tx.insert(articleTexts).values({ articleId: article.id, postedHtml: html });
-  await tx.insert(articleAddresses).values({ ...ids, addressKey: addressKey(url) });
-  await jobs.send(tx, 'read-article', ids);
-  return article;
+  await assignAddress(change, url, article.id);
+  await jobs.send(tx, 'read-article', { userId: user.id, articleId: article.id });
+  return { article, isNew: true };
+}
+
+/**
+ * Gives no answer where that depends on the page: for a link that may now point elsewhere,
+ * for HTML that may be fuller than the saved text, and for what may be a duplicate on a full playlist.
+ */
+async function saveAtOnce(change: AccountChange, request: SaveRequest): Promise<Saved | undefined> {
+  const [known] = await articlesKnownBy(change, [request.url]);
+  if (!known) return (await hasRoom(change)) ? saveNew(change, request) : undefined;
+  if (!isOwnAddress(request.url, known.canonicalUrl)) return undefined;
+  if (!request.html) return { article: await saveAgain(change, known.id), isNew: false };
+  if (isRead(known)) return undefined;
+
+  await setPostedHtml(change, known.id, request.html);
+  await updateArticle(change, known.id, { savedAt: change.now });
+  return { article: await markQueued(change, known.id), isNew: false };
+}
+
+async function saveAfterGlance(change: AccountChange, request: SaveRequest, reading: Reading): Promise<Saved> {
+  const [known] = await articlesKnownBy(change, [request.url]);
+  const stillLeadsThere =
+    known && (reading.outcome instanceof Refusal || isOwnAddress(request.url, known.canonicalUrl));
+  const original = stillLeadsThere ? known : await findOriginal(change, reading);
+  if (original) {
+    await assignAddress(change, request.url, original.id);
+    return { article: await saveAgainWith(change, original, reading), isNew: false };
+  }
+  if (!(await hasRoom(change))) throw new Refusal('PLAYLIST_FULL');
+  return saveNew(change, request);
 }
 
 export async function saveArticle(
-  change: AccountChange,
-  request: SaveRequest,
-): Promise<{ article: ArticleRow; isNew: boolean }> {
-  const url = findWebAddress(request.url);
+  platform: Platform,
+  reader: PageReader,
+  userId: string,
+  given: SaveRequest,
+): Promise<Saved> {
+  const url = findWebAddress(given.url);
   if (!url) throw new Refusal('INVALID_URL');
-  if (Buffer.byteLength(request.html ?? '') > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
+  if (Buffer.byteLength(given.html ?? '') > MAX_PAGE_BYTES) throw new Refusal('PAGE_TOO_LARGE');
   // PostgreSQL's text cannot hold NUL, which HTML ignores anyway.
-  const html = request.html?.replaceAll('\0', '') || undefined;
+  const html = given.html?.replaceAll('\0', '') || undefined;
+  const request = { ...given, url, html };
 
-  const [known] = await change.tx
-    .select()
-    .from(articleAddresses)
-    .where(and(eq(articleAddresses.userId, change.user.id), eq(articleAddresses.addressKey, addressKey(url))));
-  if (known) return { article: await saveAgain(change, known.articleId, html), isNew: false };
-  return { article: await saveNew(change, { ...request, url, html }), isNew: true };
+  const saved = await changeAccount(platform, userId, (change) => saveAtOnce(change, request));
+  if (saved) return saved;
+  const reading = await reader.glance({ accountId: userId, url, html });
+  return changeAccount(platform, userId, (change) => saveAfterGlance(change, request, reading));
 }

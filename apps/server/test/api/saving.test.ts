@@ -11,6 +11,8 @@ afterAll(privateSite.close);
 const servePage = (page: () => string) =>
   site.serve((_, response) => response.writeHead(200, { 'content-type': 'text/html' }).end(page()));
 const redirectTo = (location) => site.serve((_, response) => response.writeHead(301, { location }).end());
+const redirectingTo = (target: () => string) =>
+  site.serve((_, response) => response.writeHead(302, { location: target() }).end());
 const claiming = (canonical, html) =>
   servePage(() => html.replace('<title>', `<link rel="canonical" href="${canonical}"><title>`));
 
@@ -58,6 +60,18 @@ describe('saving an address', () => {
   });
 
   it.each([
+    ['a page for members', site.serve((_, reply) => reply.writeHead(402).end()), /paywall or sign-in.*extension/],
+    ['a missing page', `${site.origin}/missing`, /Check the address/],
+  ])('says what helps with %s', async (_, url, advice) => {
+    expect((await (await server.listener()).save(url)).advice).toMatch(advice);
+  });
+
+  it('ignores a canonical link of 2 MB', async () => {
+    const url = claiming(`/${'a'.repeat(2_000_000)}`, writeArticle().html);
+    expect(await (await server.listener()).save(url)).toMatchObject({ state: 'ready', canonicalUrl: url });
+  });
+
+  it.each([
     ['Retry', ({ id }) => [`/articles/${id}/retry`]],
     ['saving it again', ({ url }) => ['/articles', { url }]],
   ])('reads a failed page afresh on %s', async (_, call) => {
@@ -99,6 +113,37 @@ describe('posted HTML', () => {
     expect(await listener.settled(id)).toMatchObject({ state: 'ready', title });
   });
 
+  it('is dropped when it fails, so that Retry fetches the address', async () => {
+    const listener = await server.listener();
+    const { url, title } = site.publish();
+    const { id } = await listener.api.post('/articles', { url, html: '<p>Loading' });
+    expect(await listener.settled(id)).toMatchObject({ state: 'failed' });
+
+    await listener.api.post(`/articles/${id}/retry`);
+    expect(await listener.settled(id)).toMatchObject({ state: 'ready', title });
+  });
+
+  it('replaces a teaser, and costs nothing when it brings no more than is saved', async () => {
+    const listener = await server.listener();
+    const full = writeArticle({ words: 200 });
+    const { url, html: teaserHtml } = site.publish({ title: full.title, paragraphs: full.paragraphs.slice(0, 2) });
+    const teaser = await listener.save(url);
+
+    await listener.api.post('/articles', { url, html: full.html });
+    const { text, audio } = await listener.settled(teaser.id);
+    expect(text).toBe(full.paragraphs.join('\n\n'));
+    expect(audio.durationSec).toBeGreaterThan(teaser.audio.durationSec);
+
+    const charged = await secondsUsed(listener);
+    for (const html of [full.html, teaserHtml, '<p>Signed out']) {
+      expect(await listener.api.post('/articles', { url, html })).toMatchObject({
+        state: 'ready',
+        audio: { id: audio.id },
+      });
+    }
+    expect(await secondsUsed(listener)).toBe(charged);
+  });
+
   it('is refused past the size limit', async () => {
     const listener = await server.listener();
     const oversized = { url: membersOnly, html: 'é'.repeat(MAX_PAGE_BYTES / 2 + 1) };
@@ -123,6 +168,8 @@ describe('duplicates', () => {
   it.each([
     ['a short link', ({ url }) => redirectTo(url)],
     ['a canonical link', ({ url, html }) => claiming(url, html)],
+    ['an unknown parameter', ({ url }) => `${url}?ref=friend`],
+    ['another address with the same title and text', ({ html }) => servePage(() => html)],
   ])('merge through %s into one item, on top, charged once', async (_, aliasOf) => {
     const listener = await server.listener();
     const page = site.publish();
@@ -153,6 +200,68 @@ describe('duplicates', () => {
     expect(await playlistIds(listener)).toHaveLength(3);
   });
 
+  it('are not made of two reports from one template', async () => {
+    const listener = await server.listener();
+    const { paragraphs } = writeArticle();
+    for (const level of [31, 48]) {
+      const { html } = writeArticle({
+        title: 'River report',
+        paragraphs: [`The river stood at ${level} cm at the weir this morning.`, ...paragraphs],
+      });
+      await listener.save(claiming('/reports', html));
+    }
+    expect(await playlistIds(listener)).toHaveLength(2);
+  });
+
+  it('merge when the story has grown since it was saved', async () => {
+    const listener = await server.listener();
+    let story = writeArticle();
+    const { id, url } = await listener.save(servePage(() => story.html));
+    story = writeArticle({ paragraphs: [...writeArticle({ words: 200 }).paragraphs, ...story.paragraphs] });
+
+    await listener.save(redirectTo(url));
+    expect(await playlistIds(listener)).toEqual([id]);
+  });
+
+  it('merge into a failed item, whether or not the page can be read by then', async () => {
+    const listener = await server.listener();
+    let html = '<p>Back soon';
+    const { id, url } = await listener.save(servePage(() => html));
+    expect(await listener.save(redirectTo(url))).toMatchObject({ id, state: 'failed' });
+    html = writeArticle().html;
+    expect(await listener.save(redirectTo(url))).toMatchObject({ id, state: 'ready' });
+  });
+
+  it('mend a failed short link when its page is posted', async () => {
+    const listener = await server.listener();
+    const url = site.serve((_, response) => response.writeHead(402).end());
+    const { id } = await listener.save(redirectTo(url));
+    await listener.api.post('/articles', { url, html: writeArticle().html });
+    expect(await listener.settled(id)).toMatchObject({ state: 'ready' });
+    expect(await playlistIds(listener)).toEqual([id]);
+  });
+
+  it('are not made of two articles that redirect to one wall', async () => {
+    const listener = await server.listener();
+    const wall = site.serve((_, response) => response.writeHead(402).end());
+    for (const url of [redirectTo(wall), redirectTo(wall)]) {
+      expect(await listener.save(url)).toMatchObject({ url, obstacle: { kind: 'paywall' } });
+    }
+  });
+
+  it('are not made of a link that has come to point at another article', async () => {
+    const listener = await server.listener();
+    let newest = site.publish();
+    const latest = redirectingTo(() => newest.url);
+    const first = await listener.save(latest);
+    newest = site.publish();
+
+    const second = await listener.save(latest);
+    expect(second.title).toBe(newest.title);
+    expect((await listener.save(latest)).id).toBe(second.id);
+    expect(await playlistIds(listener)).toEqual([second.id, first.id]);
+  });
+
   it('start afresh after a deletion', async () => {
     const listener = await server.listener();
     const { id, url } = await listener.save(site.publish().url);
@@ -175,6 +284,7 @@ describe('the free playlist', () => {
 
     const { id, url } = outcomes.find(({ status }) => status === 'fulfilled').value;
     expect(await save(url)).toMatchObject({ id });
+    expect(await save(redirectTo(url))).toMatchObject({ id });
     await listener.api.delete(`/articles/${id}`);
     expect(await save(`${site.origin}/another`)).toMatchObject({ state: 'queued' });
   });

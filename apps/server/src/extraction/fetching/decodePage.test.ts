@@ -17,6 +17,11 @@ it.each([
   expect(decodePage(fetched).slice(-said.length)).toBe(said);
 });
 
+it('reads undeclared UTF-8 that has a single character beyond ASCII', () => {
+  const text = `It’s said that ${'the people of the village went to the bridge and '.repeat(40)}crossed.`;
+  expect(decodePage({ bytes: Buffer.from(text) })).toBe(text);
+});
+
 it('reads undeclared Latin-1 and Windows-1251', () => {
   const french = 'Le pont a rouvert après la crue, et les élèves sont passés les premiers.';
   expect(decodePage({ bytes: Buffer.from(french, 'latin1') })).toBe(french);

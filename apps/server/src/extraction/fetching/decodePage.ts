@@ -1,18 +1,21 @@
 import { obstructedBy } from '@earmark/contract';
-import { detect } from 'chardet';
 import { decodeBuffer } from 'encoding-sniffer';
+import { detect } from 'jschardet';
 import type { FetchedPage } from './visit';
 
-/** The detector needs half a millisecond for each kilobyte, so it is shown only where the plain ASCII ends. */
-const SAMPLE_BYTES = 4096;
+/** The detector reads only so far, and pages open with long scripts, so it is shown where the plain ASCII ends. */
+const SAMPLE_REACH = 4096;
+/** The web knows these by the names of their subsets, Shift_JIS and EUC-KR. */
+const excludeEncodings = ['cp932', 'cp949'];
 
 export function decodePage({ bytes, charset }: Pick<FetchedPage, 'bytes' | 'charset'>): string {
-  const from = bytes.findIndex((byte) => byte > 0x7f);
+  const place = bytes.findIndex((byte) => byte > 0x7f);
+  const sample = bytes.subarray(Math.max(0, place - SAMPLE_REACH), place + SAMPLE_REACH);
   try {
     return decodeBuffer(Buffer.from(bytes), {
       transportLayerEncodingLabel: charset,
       maxBytes: 65536,
-      defaultEncoding: detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? undefined,
+      defaultEncoding: detect(sample, { excludeEncodings }).encoding ?? undefined,
     });
   } catch {
     // Browsers refuse a few encodings, such as ISO-2022-KR, and so does the decoder.
