@@ -1,8 +1,10 @@
 import { errorMessages, type Article } from '@earmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTransition } from 'react';
+import { playArticle } from '../playback/listening';
 import { retryArticle } from '../playlist/articleActions';
 import { openOriginal } from '../playlist/articleLinks';
+import { findArticle } from '../stores';
 import type { Navigation } from '../types/routes';
 import { retryCanHelp, upgradeCanHelp } from '../utils/remedies';
 import { useMinutesReturned } from './useMinutesReturned';
@@ -35,8 +37,10 @@ export function useFailure(article: Article | undefined, onLeave: () => void = (
 
   async function listen(): Promise<void> {
     await retryArticle(articleId);
+    if (findArticle(articleId)?.state === 'failed') return;
     onLeave();
-    navigation.navigate('Player', { articleId, list: 'all' }, { pop: true });
+    playArticle(articleId);
+    navigation.navigate('Player', { articleId }, { pop: true });
   }
 
   if (minutesReturned) {

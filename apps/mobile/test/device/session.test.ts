@@ -65,10 +65,10 @@ describe('after a 401', () => {
     expect(server.log.map(({ id }) => id)).not.toContain(tides.id);
   });
 
-  it('a share made meanwhile goes to whoever signs in', async () => {
+  it('a share made meanwhile never goes to someone else', async () => {
     await app.saveSharedText('https://harbour.example/shared');
     await signInAsSomeoneElse();
-    expect(app.titles()).toEqual(['https://harbour.example/shared']);
+    expect([app.titles(), app.queue()]).toEqual([[], []]);
   });
 });
 

@@ -3,18 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFailure, type Failure } from '../../hooks/useFailure';
 import { AppText } from '../AppText';
-import { Button, type ButtonProps } from '../Button';
+import { Button } from '../Button';
 import { styles } from './RowFailure.styles';
-
-export function Remedies({ remedies, size }: Pick<Failure, 'remedies'> & Pick<ButtonProps, 'size'>): ReactNode {
-  return (
-    <View style={styles.remedies}>
-      {remedies.map((remedy, place) => (
-        <Button key={remedy.label} size={size} variant={place === 0 ? 'tinted' : 'plain'} {...remedy} />
-      ))}
-    </View>
-  );
-}
 
 /** Why an item failed, with whatever can be done about it. */
 export function RowFailure({ message, advice, remedies }: Failure): ReactNode {
@@ -28,7 +18,11 @@ export function RowFailure({ message, advice, remedies }: Failure): ReactNode {
           </AppText>
         ) : null}
       </View>
-      <Remedies remedies={remedies} size="small" />
+      <View style={styles.remedies}>
+        {remedies.map((remedy, place) => (
+          <Button key={remedy.label} size="small" variant={place === 0 ? 'tinted' : 'plain'} {...remedy} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -1,1 +1,1 @@
-export { ArticleRowFailure, Remedies, RowFailure } from './RowFailure';
+export { ArticleRowFailure, RowFailure } from './RowFailure';

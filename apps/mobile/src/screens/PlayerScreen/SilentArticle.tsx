@@ -1,47 +1,24 @@
 import { errorMessages, type Article, type ArticleWithText } from '@earmark/contract';
-import { useNavigation } from '@react-navigation/native';
-import { useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, Notice, ReadAlong } from '../../components';
+import { useFailure } from '../../hooks/useFailure';
 import { playArticle } from '../../playback/listening';
-import { retryArticle } from '../../playlist/articleActions';
 import { spacing } from '../../theme';
-import type { Navigation } from '../../types/routes';
-import { retryCanHelp, upgradeCanHelp } from '../../utils/remedies';
 import { useStyles } from './PlayerScreen.styles';
-
-function Remedies({ article }: { article: Article }): ReactNode {
-  const styles = useStyles();
-  const navigation = useNavigation<Navigation>();
-  const [retrying, startRetry] = useTransition();
-  const code = article.errorCode ?? 'SERVER_ERROR';
-  return (
-    <View style={styles.remedies}>
-      {retryCanHelp(code) && (
-        <Button
-          variant="outlined"
-          label="Retry"
-          busy={retrying}
-          onPress={() => startRetry(() => retryArticle(article.id))}
-        />
-      )}
-      {upgradeCanHelp(code) && <Button label="Upgrade" onPress={() => navigation.navigate('Paywall')} />}
-    </View>
-  );
-}
 
 /** An article that is only looked at, because it failed or has since been retried. Any text it has can be read. */
 export function SilentArticle({ article, text }: { article: Article; text?: ArticleWithText }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const failed = article.state === 'failed';
-  const status = failed ? (article.error ?? errorMessages.SERVER_ERROR) : 'Play it whenever you like';
-  const actions = failed ? (
-    <Remedies article={article} />
-  ) : (
+  const failure = useFailure(article);
+  const status = failure?.message ?? 'Play it whenever you like';
+  const actions = (
     <View style={styles.remedies}>
-      <Button icon="play" label="Play" onPress={() => playArticle(article.id)} />
+      {failure?.remedies.map((remedy, place) => (
+        <Button key={remedy.label} variant={place === 0 ? 'filled' : 'outlined'} {...remedy} />
+      )) ?? <Button icon="play" label="Play" onPress={() => playArticle(article.id)} />}
     </View>
   );
 
@@ -49,7 +26,7 @@ export function SilentArticle({ article, text }: { article: Article; text?: Arti
     return (
       <ScrollView contentContainerStyle={styles.notice}>
         <View>
-          <Notice icon={failed ? 'alert' : 'waveform'} title={status} message={article.advice ?? article.title} />
+          <Notice icon={failure ? 'alert' : 'waveform'} title={status} message={article.advice ?? article.title} />
         </View>
         {actions}
       </ScrollView>
@@ -57,7 +34,7 @@ export function SilentArticle({ article, text }: { article: Article; text?: Arti
   }
   return (
     <>
-      <ReadAlong text={text} silent={failed} />
+      <ReadAlong text={text} silent={failure !== undefined} />
       <ScrollView
         bounces={false}
         style={styles.panel}
