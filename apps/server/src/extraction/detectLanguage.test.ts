@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { detectLanguage } from './detectLanguage';
+import { parsePage } from './page/parsePage';
 import { readPage } from './readPage';
-import { first, page, refusal, URL_OF_PAGE } from './test/pages';
+import { first, obstacle, page, refusal, URL_OF_PAGE } from './test/pages';
 
 const french =
   'Le nouveau pont a ouvert samedi, et les enfants du village ont été les premiers à traverser la rivière. ';
@@ -26,22 +27,22 @@ describe('the language', () => {
   });
 
   it.each([
-    ['Catalan', catalan],
-    ['Bulgarian', 'Новият мост беше открит в събота и децата от селото първи преминаха през реката.'],
-    ['Faroese', 'Nýggja brúgvin varð latin upp leygardagin, og børnini í bygdini vóru tey fyrstu, ið gingu um ánna.'],
-    ['Malay', 'Jambatan baharu itu dibuka pada hari Sabtu kerana kerajaan mahu kanak-kanak berjalan kaki ke sekolah.'],
-    ['Persian', 'پل جدید روز شنبه باز شد و بچه‌های روستا نخستین کسانی بودند که از رودخانه گذشتند.'],
-  ])('is not a supported neighbour for %s', (_, text) => {
-    expect(detectLanguage(text)).toBeUndefined();
+    ['ca', catalan],
+    ['bg', 'Новият мост беше открит в събота и децата от селото първи преминаха през реката.'],
+    ['fo', 'Nýggja brúgvin varð latin upp leygardagin, og børnini í bygdini vóru tey fyrstu, ið gingu um ánna.'],
+    ['ms', 'Jambatan baharu itu dibuka pada hari Sabtu kerana kerajaan mahu kanak-kanak berjalan kaki ke sekolah.'],
+    ['fa', 'پل جدید روز شنبه باز شد و بچه‌های روستا نخستین کسانی بودند که از رودخانه گذشتند.'],
+  ])('is refused as %s, and not taken for a supported neighbour', (tag, text) => {
+    expect(() => detectLanguage(text)).toThrow(obstacle('language', tag));
   });
 
   it('follows most of the text, not its opening or what the page declares', () => {
     const html = page(`<p>${first.repeat(10)}</p><p>${french.repeat(100)}</p>`);
-    expect(readPage({ url: URL_OF_PAGE, html }).language).toBe('fr');
+    expect(readPage(parsePage(html), URL_OF_PAGE).language).toBe('fr');
   });
 
   it('fails the page when it has no voice', () => {
-    expect(() => readPage({ url: URL_OF_PAGE, html: page(`<p>${catalan.repeat(4)}`) })).toThrow(
+    expect(() => readPage(parsePage(page(`<p>${catalan.repeat(4)}`)), URL_OF_PAGE)).toThrow(
       refusal('UNSUPPORTED_LANGUAGE'),
     );
   });

@@ -1,4 +1,4 @@
-import { toLanguage, type Language } from '@earmark/contract';
+import { obstructedBy, toLanguage, type Language } from '@earmark/contract';
 import { getLIDModel } from 'fasttext.wasm.js';
 
 const SAMPLES = 6;
@@ -12,18 +12,23 @@ const families = [
   ['cs', 'sk'],
   ['zh', 'wuu', 'yue', 'ja'],
   ['ar', 'arz'],
+  ['sr', 'hr', 'bs', 'sh'],
 ];
+
+/** The model names languages as Wikipedia does, which here differs from BCP-47. */
+const wikipediaTags: Record<string, string | undefined> = { als: 'gsw', bh: 'bho' };
 
 const model = await (await getLIDModel()).load();
 
 /** The model takes Faroese for Icelandic or Norwegian, and Malay for Indonesian. Their spelling tells them apart. */
-const lookalikes: Partial<Record<Language, { own: RegExp; other: RegExp }>> = {
-  is: { own: /þ/g, other: /ø/g },
-  no: { own: /å/g, other: /ð/g },
+const lookalikes: Partial<Record<Language, { own: RegExp; other: RegExp; tag: string }>> = {
+  is: { own: /þ/g, other: /ø/g, tag: 'fo' },
+  no: { own: /å/g, other: /ð/g, tag: 'fo' },
   id: {
     own: /\b(karena|bahwa|saja|bisa|yaitu|uang|mau|berbeda|setelah|pemerintah|kantor|harus|berbagai|maupun|[a-z]+itas)\b/g,
     other:
       /\b(kerana|bahawa|sahaja|iaitu|wang|mahu|berbeza|selepas|hendaklah|pelbagai|mahupun|sebarang|tiada|daripada|[a-z]{3,}iti)\b/g,
+    tag: 'ms',
   },
 };
 
@@ -34,8 +39,8 @@ function sampleOf(text: string): string {
   return Array.from({ length: SAMPLES }, (_, nth) => text.slice(nth * stride, nth * stride + SAMPLE_LENGTH)).join(' ');
 }
 
-/** The language of a text, or undefined when Earmark has no voice for it. */
-export function detectLanguage(text: string): Language | undefined {
+/** The language of a text. Throws a Refusal when Earmark has no voice for it, which names it if it is known. */
+export function detectLanguage(text: string): Language {
   const sample = sampleOf(text).toLowerCase().replace(/\s+/g, ' ');
   const predictions = model.predict(sample, 3);
   const guesses = Array.from({ length: predictions.size() }, (_, rank) => {
@@ -48,9 +53,11 @@ export function detectLanguage(text: string): Language | undefined {
   const family = families.find((codes) => codes.includes(best)) ?? [best];
   const confidence = guesses.reduce((sum, { code, probability }) => sum + (family.includes(code) ? probability : 0), 0);
   const language = toLanguage(best);
-  if (!language || confidence < MIN_CONFIDENCE) return undefined;
+  if (confidence < MIN_CONFIDENCE) throw obstructedBy('language');
+  if (!language) throw obstructedBy('language', wikipediaTags[best] ?? best);
 
   const spelling = lookalikes[language];
   const count = (pattern: RegExp): number => sample.match(pattern)?.length ?? 0;
-  return spelling && count(spelling.other) > count(spelling.own) ? undefined : language;
+  if (spelling && count(spelling.other) > count(spelling.own)) throw obstructedBy('language', spelling.tag);
+  return language;
 }

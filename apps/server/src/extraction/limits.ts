@@ -4,6 +4,11 @@ export const READING_HEAP_MB = 256;
 /** Browsers stop nesting elements at the same depth. */
 export const MAX_NESTING = 512;
 export const MAX_ELEMENTS = 150_000;
+/** What one tag may have, and how many a whole page may have beyond that, as when a stray quote breaks a tag. */
+export const USUAL_ATTRIBUTES = 64;
+export const MAX_SURPLUS_ATTRIBUTES = 1500;
+/** In a row, on one letter. */
+export const MAX_COMBINING_MARKS = 100;
 /** Characters of text on the whole page, spaces aside. */
 export const MAX_TEXT_LENGTH = 1_200_000;
 export const MIN_WORDS = 50;

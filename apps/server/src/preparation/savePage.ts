@@ -32,13 +32,21 @@ export async function adoptPage(
   page: NarratedPage,
   route: string[],
 ): Promise<void> {
-  const { title, siteName, language, wordCount, blocks, ssml } = page;
+  const { title, author, siteName, language, wordCount, blocks, ssml } = page;
   await change.tx
     .update(articleTexts)
     .set({ blocks, ssml, postedHtml: null })
     .where(eq(articleTexts.articleId, articleId));
   await learnAddress(change, page.finalUrl, articleId);
-  const fields = { title, siteName, language, wordCount, canonicalUrl: canonicalUrlOf(page, route), audioId: null };
+  const fields = {
+    title,
+    author,
+    siteName,
+    language,
+    wordCount,
+    canonicalUrl: canonicalUrlOf(page, route),
+    audioId: null,
+  };
   await startSpeaking(change, await updateArticle(change, articleId, fields));
 }
 

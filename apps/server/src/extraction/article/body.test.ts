@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  extract,
   first,
   HEADLINE,
   heard,
@@ -75,6 +76,7 @@ describe('in the middle of an article', () => {
     ['h2', 'Sources'],
     ['h2', 'Advertising'],
     ['p', 'No.'],
+    ['p', 'Sign up for our newsletter and win a ham, said the poster on the bridge, and half of the village did.'],
     ['p', 'An advertisement for carpenters drew sixty replies.'],
     ['p', '“Subscribe to our newsletter,” the mayor told the crowd.'],
     ['p', 'Photos by villagers helped the carpenters to copy the old railing.'],
@@ -112,6 +114,12 @@ describe('around an article', () => {
         `<div>${paragraphs()}</div><section><h2>12 comments</h2>${`<div><b>Tom</b><p>${chatter}</div>`.repeat(12)}</section>`,
       ),
     ],
+    [
+      'a newsletter’s footer',
+      page(
+        `${paragraphs()}<div><p>You are getting this because you joined our list.</p><p>Too many? You can <a href="/out">unsubscribe</a>.</p></div>`,
+      ),
+    ],
     ['the next story', page().replace('</main>', `<article><h2>Letters</h2><p>${chatter.repeat(8)}</article></main>`)],
     [
       'a wordy consent notice',
@@ -133,6 +141,7 @@ describe('the whole article is found', () => {
   const [opening, closing] = ['It took one night to fall.', 'The ducks stayed.'];
   const whole = [opening, ...story, closing];
   const parts = [[opening], story, [closing]].map(paragraphs);
+  const pageData = (props) => `<script type="application/json">${JSON.stringify({ props })}</script>`;
   const bare = (body) => `<title>${HEADLINE}</title><h1>${HEADLINE}</h1>${body}`;
 
   it.each([
@@ -162,6 +171,25 @@ describe('the whole article is found', () => {
     ['in the entries of a live report', page(whole.map((text) => `<article><p>${text}</p></article>`).join(''))],
     ['where a script was to reveal it', bare(`<p>Loading…</p><div hidden>${parts.join('')}</div>`)],
     ['in a copy for browsers without scripts', bare(`<div id="app"></div><noscript>${parts.join('')}</noscript>`)],
+    [
+      'in a framework’s data as HTML',
+      bare(pageData({ post: { bodyHtml: parts.join('') }, related: [{ body: chatter.repeat(20) }] })),
+    ],
+    [
+      'in a framework’s data as blocks',
+      bare(pageData({ body: whole.map((text) => ({ _type: 'block', children: [{ text }] })) })),
+    ],
+    [
+      'in a script’s state, beside a longer story',
+      bare(
+        `<script>window.__STATE__ = ${JSON.stringify({
+          posts: [
+            { title: 'Letters', text: chatter.repeat(20) },
+            { title: HEADLINE, text: whole.join('\n') },
+          ],
+        })};</script>`,
+      ),
+    ],
     ['in linked data as text', bare(linkedData({ articleBody: whole.join('\n\n') }))],
     ['in linked data as HTML', bare(linkedData({ articleBody: parts.join('') }))],
     [
@@ -221,6 +249,50 @@ describe('the whole article is found', () => {
       'Materials',
       'Oak',
       'Iron',
+    ]);
+  });
+});
+
+describe('a part that sites set apart is heard', () => {
+  const letter = 'The water is in the kitchen again, and I have carried the hens upstairs to bed.';
+
+  it.each([
+    [
+      '<aside class="key-points"><ul><li>The deck is higher<li>The oak is local</ul></aside>',
+      ['The deck is higher', 'The oak is local'],
+    ],
+    [`<figure><img src="a.jpg"></figure><p><em>${letter}</em></p>`, [letter]],
+    [
+      `<h2><button aria-controls="more">The flood</button></h2><div id="more" hidden><p>${letter}</p></div>`,
+      ['The flood', letter],
+    ],
+    [
+      `<div class="transcript"><div><div><b class="speaker">Ann</b> <a href="#t=4">00:04</a></div><p>${letter}</p></div></div>`,
+      ['Ann', letter],
+    ],
+    [
+      `<div class="social-embed"><blockquote><p>${letter} <a href="https://t.example/1">pic.t.example/8hGt2</a></p></blockquote></div>`,
+      [letter],
+    ],
+    [
+      '<div class="ingredients"><ul><li><input type="checkbox">2 <a href="/eggs">large eggs</a><li><input type="checkbox">Salt</ul></div>',
+      ['2 large eggs', 'Salt'],
+    ],
+  ])('%s', (markup, lines) => {
+    expect(heard(interruptedBy(markup))).toEqual([first, ...lines, second, third]);
+  });
+});
+
+describe('what is left out is marked at its place', () => {
+  it.each([
+    ['<pre><code>make all</code></pre>', ['code']],
+    ['<div><button>Copy</button><pre><code>make all</code></pre></div><pre><code>make test</code></pre>', ['code']],
+    [`<pre><code>make</code></pre><table>${'<tr><td>1<td>2<td>3'.repeat(3)}</table>`, ['code', 'table']],
+  ])('%s', (markup, omitted) => {
+    expect(extract(interruptedBy(markup)).blocks.map(({ omittedAfter }) => omittedAfter)).toEqual([
+      omitted,
+      undefined,
+      undefined,
     ]);
   });
 });

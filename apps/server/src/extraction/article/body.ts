@@ -1,89 +1,83 @@
-import type { Outline } from '../page/outline';
-import { ancestry, holds, type Passage, type Region } from '../page/passage';
-import {
-  BELOW_HEADLINE,
-  isText,
-  listAmong,
-  OPEN_PAGE,
-  furthestText,
-  WITHIN_ARTICLE,
-  type Costs,
-  type Surroundings,
-} from './adjoiningText';
-import { introducesLink, isClutterLine } from './clutterLines';
-import { findClutterRegions, isFoldedText } from './clutterRegions';
-import { withoutAppendix, withoutTrimmings } from './edges';
-import { totalSize } from './prose';
-import { findSpine, textTags } from './spine';
+import type { Opinion } from '../classifier/contextEvidence';
+import { cues } from '../classifier/cues';
+import { roles } from '../classifier/roles';
+import type { Survey } from '../classifier/survey';
+import type { Passage } from '../page/passage';
+import { endsSentence } from '../page/text';
+import { bylineOpening, date } from '../phrases/clutterPhrases';
+import { standingsOf, type Standing } from './standing';
 
-const MAX_SIZE_ABOVE_HEADLINE = 250;
+/** How much belief a passage needs. Losing a paragraph is worse than hearing a stray one. */
+const NEEDED = { usually: 0.45, ordinaryProse: 0.05, setPiece: 0.05 };
+const MAX_LABEL_SIZE = 50;
+const MAX_HEADING_SIZE = 100;
+const STOCK_LINE = cues('siteLabel', 'pointerHeading');
+const POINTER = cues('pointerOpening');
+const WORDED_LIKE_PROSE = cues('appeal', 'selfPromotion');
+const FURNITURE = roles('caption', 'navigation', 'hidden');
+const NAMED_LIST = roles('keyPoints', 'recipe');
+const TRANSCRIPT = roles('transcript');
+const ELSEWHERE = roles('hidden', 'otherStories', 'advert', 'overlay', 'appeal', 'byline');
+const addressOrShortcode = /^(?:(?:https?:\/\/|www\.|pic\.)\S+|\[[a-z_]+ [^\]]*=.*\])$/;
 
-/** Every region inside clutter, except clutter that holds part of the spine or is named like one that does. */
-function droppedRegions(
-  regions: Region[],
-  spine: Passage[],
-  isClutterRegion: (region: Region) => boolean,
-): Set<Region> {
-  const bearing = new Set(spine.map(({ region }) => region));
-  for (const { parent } of bearing) if (parent) bearing.add(parent);
-  const bearingNames = new Set([...bearing].map(({ names }) => names).filter(Boolean));
-  const isExcused = (region: Region): boolean =>
-    bearing.has(region) || (bearingNames.has(region.names) && !region.hidden && !region.hasMedia);
-
-  const dropped = new Set<Region>();
-  for (const region of regions) {
-    const inDropped = region.parent && dropped.has(region.parent);
-    if (inDropped || (isClutterRegion(region) && !isExcused(region))) dropped.add(region);
-  }
-  return dropped;
+/** A full sentence in italics may be a quotation that happens to follow a picture. */
+function isCaption({ region, follows, kind, shares, size, text }: Passage): boolean {
+  const isSetApart = follows === 'media' && kind === 'paragraph' && (shares.italic > 0.9 || shares.small > 0.9);
+  return region.tag === 'figcaption' || (isSetApart && size <= MAX_LABEL_SIZE * (endsSentence(text) ? 1 : 3));
 }
 
-/** A line that looks like the title is the headline only if no more than a label or two of the text precede it. */
-function headlineAbove(strand: Passage[], headlines: Passage[]): Passage | undefined {
-  let allowance = Math.min(MAX_SIZE_ABOVE_HEADLINE, totalSize(strand) / 5);
-  const underWay = strand.find(({ size }) => (allowance -= size) < 0);
-  return underWay && headlines.find(({ index }) => index < underWay.index);
+function isDateline({ kind, size, text }: Passage): boolean {
+  return (
+    kind !== 'heading' && size <= MAX_LABEL_SIZE && !endsSentence(text) && (bylineOpening.test(text) || date.test(text))
+  );
 }
 
-/** What belongs to the article among the lines above its spine: a standfirst or a list, but no dates or names. */
-function openingAmong(above: Passage[], costs: Costs, surroundings: Surroundings): Passage[] {
-  const start = furthestText(above.toReversed(), costs, surroundings)?.index ?? Infinity;
-  const listStart = (costs === BELOW_HEADLINE ? listAmong(above, surroundings) : undefined)?.index ?? Infinity;
-  const isLabel = (line: Passage): boolean =>
-    !holds(surroundings.container, line) && line.kind === 'paragraph' && !isText(line);
-  return above.filter((line) => line.index >= listStart || (line.index >= start && !isLabel(line)));
+/** What no listener wants, although the pages that the classifier learned from sometimes mark it as text. */
+function isNeverRead({ passage, cues, roles, inSmallBox, inEmbedNotice, isAboveText }: Standing): boolean {
+  // In a main heading, a word such as "Advertising" is a subject and not a label.
+  if (cues & STOCK_LINE && passage.region.tag !== 'h2') return true;
+  if (cues & POINTER && passage.shares.linked > 0.2) return true;
+  if (inSmallBox && (inEmbedNotice || roles & FURNITURE)) return true;
+  return isCaption(passage) || (isAboveText && isDateline(passage)) || addressOrShortcode.test(passage.text);
 }
 
-/** The passages that make up a page's article: its spine, what lies between, and the prose that adjoins it. */
-export function findBody(outline: Outline, headlines: Passage[]): Passage[] {
-  const { passages, regions } = outline;
-  const clutter = findClutterRegions(outline);
-  const strand = findSpine(outline, clutter, headlines[0]).filter((passage) => !isClutterLine(passage));
-  const headline = headlineAbove(strand, headlines);
-  const spine = strand.filter(({ index }) => index > (headline?.index ?? -1));
-  const [first, last] = [spine[0], spine.at(-1)];
-  if (!first || !last) return [];
+/** What the markup names as a standfirst, key points, ingredients or a transcript, which those pages often leave unmarked. */
+function isAlwaysRead({ passage: { kind, shares, size }, cues, roles, isAmidText, introduces }: Standing): boolean {
+  if (!isAmidText || cues || roles & ELSEWHERE) return false;
+  if (introduces && size > MAX_LABEL_SIZE && shares.linked < 0.3) return true;
+  return shares.linked < 0.99 && Boolean(roles & (kind === 'item' ? NAMED_LIST | TRANSCRIPT : TRANSCRIPT));
+}
 
-  // The page itself closes this list, so both searches succeed.
-  const around = ancestry(first.region).filter((region) => holds(region, last) && !textTags.has(region.tag));
-  const container = around[0] as Region;
-  const fence = around.find(({ tag, parent }) => tag === 'main' || tag === 'article' || !parent) as Region;
+/** A quotation, a table's row, or the heading of a section. */
+function isSetPiece({ passage: { kind, shares, setting }, cues, roles, isAmidText, headsText }: Standing): boolean {
+  if (kind === 'heading') return headsText && shares.inward < 0.9;
+  return isAmidText && !cues && !(roles & ELSEWHERE) && shares.linked < 0.3 && (kind === 'quote' || setting.inRow);
+}
 
-  const unfolds = (region: Region): boolean => region.parent === container && isFoldedText(region, passages);
-  const dropped = droppedRegions(regions, spine, (region) => clutter.has(region) && !unfolds(region));
-  const surroundings: Surroundings = {
-    container,
-    model: (spine[spine.length >> 1] ?? first).region,
-    isClutter: (passage) => dropped.has(passage.region) || isClutterLine(passage),
-  };
-  const costs = fence.tag === 'article' ? WITHIN_ARTICLE : OPEN_PAGE;
-  const above = passages.slice(headline ? headline.index + 1 : fence.from, first.index);
-  const end = furthestText(passages.slice(last.index + 1, fence.to), costs, surroundings) ?? last;
-  const span = openingAmong(above, headline ? BELOW_HEADLINE : costs, surroundings)
-    .concat(passages.slice(first.index, end.index + 1))
-    .filter(({ region }) => !dropped.has(region));
+/** An author may write what reads like an appeal, so only a link or a change of type gives a real one away. */
+function isOrdinaryProse({ passage: { shares, text }, cues, isOrdinary, isAmidText }: Standing): boolean {
+  if (!isOrdinary || cues & ~WORDED_LIKE_PROSE || shares.small > 0.9 || !endsSentence(text)) return false;
+  return isAmidText && !cues ? shares.linked < 0.3 : shares.linked === 0 && shares.italic < 0.9 && shares.bold < 0.9;
+}
 
-  const isSpoken = (passage: Passage): boolean =>
-    !isClutterLine(passage) && !introducesLink(passage, passages[passage.index + 1]);
-  return withoutTrimmings(withoutAppendix(span, spine).filter(isSpoken));
+function isRead(standing: Standing): boolean {
+  const needed = isOrdinaryProse(standing)
+    ? NEEDED.ordinaryProse
+    : isSetPiece(standing)
+      ? NEEDED.setPiece
+      : NEEDED.usually;
+  return (standing.belief >= needed || isAlwaysRead(standing)) && !isNeverRead(standing);
+}
+
+/** A heading at the very end has lost what it stood over. */
+function mayEndText({ kind, size, omittedAfter }: Passage): boolean {
+  return kind !== 'heading' || size > MAX_HEADING_SIZE || omittedAfter.length > 0;
+}
+
+/** The passages that make up a page's article: those that the classifier believes in, unless the markup settles it. */
+export function findBody(survey: Survey, opinion: Pick<Opinion, 'beliefs' | 'layout'>): Passage[] {
+  const body = standingsOf(survey, opinion)
+    .filter(isRead)
+    .map(({ passage }) => passage);
+  return body.slice(0, body.findLastIndex(mayEndText) + 1);
 }

@@ -1,16 +1,33 @@
-import { parsePage } from '../page/dom';
+import { cues, cuesIn } from '../classifier/cues';
+import type { Page } from '../page/dom';
+import type { Metadata } from '../page/metadata';
 import { outlinePage } from '../page/outline';
-import type { Passage } from '../page/passage';
-import { isClutterLine } from './clutterLines';
+import { parsePage } from '../page/parsePage';
+import { totalSize, type Passage } from '../page/passage';
+import { asMarkup, bodyInScriptData } from '../page/scriptData';
+import { sizeOf } from '../page/text';
 
-/** Reads a schema.org `articleBody`, which sites fill with plain text, HTML or escaped HTML. */
-export function readEmbeddedBody(articleBody: string, url: string): Passage[] {
-  const source = articleBody.includes('&lt;/p&gt;')
-    ? articleBody.replaceAll('&lt;', '<').replaceAll('&gt;', '>')
-    : articleBody;
-  const isMarkup = /<\/(p|div|a|b|i|em|strong)>|<br\b/i.test(source);
-  const html = isMarkup ? source : source.replaceAll('<', '&lt;').replace(/[\r\n]+/g, '<p>');
-  return outlinePage(parsePage(html), url).passages.filter(
-    (passage) => passage.region.tag !== 'figcaption' && !isClutterLine(passage),
-  );
+// An embedded copy has often lost its structure, so it serves only where the page shows far less.
+const MIN_GAIN = 2.5;
+const MAX_STANDFIRST_SIZE = 500;
+const STOCK_LINE = cues('siteLabel', 'pointerHeading', 'pointerOpening');
+
+function isRead(passage: Passage): boolean {
+  return passage.region.tag !== 'figcaption' && passage.shares.inward < 0.9 && !(cuesIn(passage) & STOCK_LINE);
+}
+
+/** The article as a page holds it for search engines or for its own scripts, where those were to draw it. */
+export function findEmbeddedBody(
+  page: Page,
+  shown: Passage[],
+  { metadata, title, url }: { metadata: Metadata; title: string; url: string },
+): { body: Passage[]; passages: Passage[] } | undefined {
+  const needed = totalSize(shown) * MIN_GAIN;
+  const isShell = totalSize(shown) <= MAX_STANDFIRST_SIZE && !metadata.markedNotFree;
+  const declared = sizeOf(metadata.articleBody) > needed ? asMarkup(metadata.articleBody) : '';
+  const markup = declared || (isShell && bodyInScriptData(page, title));
+  if (!markup) return undefined;
+  const { passages } = outlinePage(parsePage(markup), url);
+  const body = passages.filter(isRead);
+  return totalSize(body) > needed ? { body, passages } : undefined;
 }

@@ -1,19 +1,18 @@
-import { Refusal, type TextBlock } from '@earmark/contract';
-import { parsePage } from '../page/dom';
-import { readMetadata } from '../page/metadata';
-import { outlinePage } from '../page/outline';
-import type { Passage } from '../page/passage';
-import { sizeOf } from '../page/text';
+import { obstructedBy, type TextBlock } from '@earmark/contract';
+import { findBarrier } from '../barriers/findBarrier';
+import { classify } from '../classifier/classify';
+import { trainedClassifier } from '../classifier/model';
+import type { Page } from '../page/dom';
+import { findAuthor } from './author';
+import { toBlocks } from './blocks';
 import { findBody } from './body';
-import { isBotCheck } from './botCheck';
-import { readEmbeddedBody } from './embeddedBody';
-import { isTeaser } from './paywall';
-import { isStandfirst, totalSize } from './prose';
+import { findEmbeddedBody } from './embeddedBody';
 import { withoutCopies, withoutPullQuotes, withoutTitle } from './repeats';
-import { findTitle } from './title';
+import { studyPage } from './studyPage';
 
 export interface ExtractedArticle {
   title: string;
+  author: string | null;
   siteName: string | null;
   /** The page's own canonical link, which is a claim and not to be trusted alone. */
   canonicalLink: string | null;
@@ -21,25 +20,23 @@ export interface ExtractedArticle {
   blocks: TextBlock[];
 }
 
-function toBlock(passage: Passage): TextBlock {
-  const { kind, text, bold } = passage;
-  return { kind: isStandfirst(passage) ? 'paragraph' : kind, text, bold };
-}
+/** Finds the article in a page, however short. Throws a Refusal where a wall or a bot check stands in its place. */
+export function extractArticle(page: Page, url: string, classifier = trainedClassifier): ExtractedArticle {
+  const { title, survey } = studyPage(page, url);
+  const { metadata } = survey;
+  const shown = findBody(survey, classify(survey, classifier));
+  const { body, passages } = findEmbeddedBody(page, shown, { metadata, title, url }) ?? {
+    body: shown,
+    passages: survey.passages,
+  };
 
-/** Finds the article in a page. Throws a Refusal for a paywall, a bot check or a page past the limits. */
-export function extractArticle(html: string, url: string): ExtractedArticle {
-  const page = parsePage(html);
-  const metadata = readMetadata(page, url);
-  const { siteName, canonicalLink, articleBody } = metadata;
-  const outline = outlinePage(page, canonicalLink ?? url);
-  const { title, headlines } = findTitle(outline.passages, metadata, url);
-  const shown = findBody(outline, headlines);
-  // The embedded copy has lost its structure, so it serves only where scripts were to draw the article.
-  const body = sizeOf(articleBody) > totalSize(shown) * 2.5 ? readEmbeddedBody(articleBody, url) : shown;
-
-  if (isBotCheck(page, outline, metadata) || isTeaser({ body, shown }, outline, metadata)) {
-    throw new Refusal('UNREADABLE_PAGE');
-  }
-  const blocks = withoutCopies(withoutPullQuotes(withoutTitle(body, title))).map(toBlock);
-  return { title, siteName, canonicalLink, blocks };
+  const barrier = findBarrier({ page, survey, shown, body });
+  if (barrier) throw obstructedBy(barrier);
+  return {
+    title,
+    author: findAuthor(survey),
+    siteName: metadata.siteName,
+    canonicalLink: metadata.canonicalLink,
+    blocks: toBlocks(withoutCopies(withoutPullQuotes(withoutTitle(body, title))), passages),
+  };
 }

@@ -1,23 +1,24 @@
-import { namedAny } from '../page/dom';
-import type { Passage } from '../page/passage';
+import { namedAny } from '../page/names';
+import { ancestry, type Passage } from '../page/passage';
 import { essence } from '../page/text';
 
 const displayNames = namedAny(String.raw`pull\w* \w*quote\w* call-out highlight lift-out zitat exergue`);
 const MIN_REPEAT_SIZE = 20;
 const MAX_PULL_QUOTE_SIZE = 400;
 const MIN_COPY_SIZE = 60;
+const WRAPPERS_COMPARED = 6;
 const MAX_PULL_QUOTES = 200;
 const MAX_ATTRIBUTION_SIZE = 80;
 
-function isDisplayed({ kind, text, size, region, inlineNames, muted, bold }: Passage): boolean {
+function isDisplayed({ kind, text, size, region, inlineNames, shares }: Passage): boolean {
   if (size < MIN_REPEAT_SIZE || size > MAX_PULL_QUOTE_SIZE) return false;
   const isQuoted = /^["“‘„«»「].*["”’“«»」]$/.test(text);
   if (kind === 'heading' || kind === 'item') return isQuoted || displayNames.test(region.names);
-  const isAllBold = bold[0]?.from === 0 && bold[0].to === text.length;
   return (
     kind === 'quote' ||
     isQuoted ||
-    (size > 40 && (muted > 0.9 || isAllBold || (region.tag !== 'p' && region.to - region.from === 1))) ||
+    (size > 40 &&
+      (shares.italic > 0.9 || shares.bold > 0.99 || (region.tag !== 'p' && region.to - region.from === 1))) ||
     displayNames.test(inlineNames + region.names + region.parent?.names)
   );
 }
@@ -59,10 +60,15 @@ export function withoutPullQuotes(body: Passage[]): Passage[] {
 
 /** Drops the second copy of text that a page holds once for each screen size. A refrain stays in one container. */
 export function withoutCopies(body: Passage[]): Passage[] {
-  const firstCopies = new Map(body.toReversed().map(({ text, region }) => [text, region]));
-  return body.filter(({ text, size, region }) => {
-    const first = firstCopies.get(text);
-    return size < MIN_COPY_SIZE || (first?.names === region.names && first.parent?.names === region.parent?.names);
+  const firstCopies = new Map(body.toReversed().map((passage) => [passage.text, passage]));
+  const wrapping = ({ region }: Passage): string =>
+    ancestry(region)
+      .slice(0, WRAPPERS_COMPARED)
+      .map(({ names }) => names)
+      .join();
+  return body.filter((passage) => {
+    const first = firstCopies.get(passage.text) ?? passage;
+    return first === passage || passage.size < MIN_COPY_SIZE || wrapping(first) === wrapping(passage);
   });
 }
 

@@ -1,17 +1,18 @@
 import { siteOf } from '@earmark/contract';
 import type { Metadata } from '../page/metadata';
-import type { Passage } from '../page/passage';
+import { proseIn, summing, type Passage } from '../page/passage';
 import { essence, sizeOf } from '../page/text';
 
 const MAX_TITLE_LENGTH = 300;
 // Text this short is more likely the name of a site or section than a headline.
 const MAX_NAME_LENGTH = 24;
+const MIN_SHARE_BELOW_HEADLINE = 0.1;
 const separator = /(\s+(?:[-–—·•»«›/~]|::|--)\s+|\s*[|｜]\s*|:\s+|(?<=[\u3040-\u9fff])[-_]+)/;
 
 interface Titling {
   title: string;
-  /** The lines that may show the title, likeliest first. */
-  headlines: Passage[];
+  /** The line that shows the title. */
+  headline: Passage | undefined;
 }
 
 /** Makes the test for text that is just the site's name, such as "The Harbour Ledger" on harbourledger.com. */
@@ -54,10 +55,17 @@ function waysToShow(title: string): string[] {
   );
 }
 
-function prominence({ region, kind, linked, text }: Passage, titleOpening: string): number {
+function prominence({ region, kind, shares, text }: Passage, titleOpening: string): number {
   const rank = region.tag === 'h1' ? 3 : kind === 'heading' ? 2 : 1;
   const opensTitle = titleOpening.startsWith(essence(text));
-  return text.length * rank * (opensTitle ? 2 : 1) * (linked > 0.5 ? 0.8 : 1) * (region.hidden ? 0.5 : 1);
+  return text.length * rank * (opensTitle ? 2 : 1) * (shares.linked > 0.5 ? 0.8 : 1) * (region.hidden ? 0.5 : 1);
+}
+
+/** A title is often repeated at the foot of a page, where it heads nothing. */
+function firstAboveText(lines: Passage[], passages: Passage[]): Passage | undefined {
+  const prose = summing(passages, proseIn);
+  const proseFrom = (from: number): number => prose({ from, to: passages.length });
+  return lines.find(({ index }) => proseFrom(index) >= proseFrom(0) * MIN_SHARE_BELOW_HEADLINE);
 }
 
 /** The title as the page shows it where that agrees with what it declares, else as declared, without the site's name. */
@@ -75,11 +83,11 @@ export function findTitle(passages: Passage[], metadata: Metadata, url: string):
     .filter(({ text }) => forms.has(essence(text)) && !isSiteName(text))
     .sort((first, second) => prominence(second, opening) - prominence(first, opening));
   const mainHeadings = lines.filter(
-    ({ region, linked, text }) => region.tag === 'h1' && linked < 0.5 && !isSiteName(text),
+    ({ region, shares, text }) => region.tag === 'h1' && shares.linked < 0.5 && !isSiteName(text),
   );
 
   const shown = matches[0] && withoutSiteName(matches[0].text, isSiteName);
   const others = [declared[0], mainHeadings[0]?.text].filter((text) => text !== undefined);
   const title = shown ?? others.find((text) => sizeOf(text) > MAX_NAME_LENGTH) ?? others[0] ?? titles[0];
-  return { title: title || siteOf(url), headlines: [...matches, ...mainHeadings] };
+  return { title: title || siteOf(url), headline: firstAboveText([...matches, ...mainHeadings], passages) };
 }

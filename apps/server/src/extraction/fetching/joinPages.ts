@@ -2,7 +2,7 @@ import { Refusal, type TextBlock } from '@earmark/contract';
 import { extractArticle } from '../article/extractArticle';
 import { countWords } from '../countWords';
 import { MAX_WORDS } from '../limits';
-import { parsePage } from '../page/dom';
+import { parsePage } from '../page/parsePage';
 import type { ReadPage } from '../readPage';
 import { decodePage } from './decodePage';
 import { findNextPage, type NextPage } from './leads/nextPage';
@@ -25,9 +25,8 @@ function withoutRepeatedEdges(blocks: TextBlock[], earlier: ReadPage): TextBlock
 /** The article with a further page at its end, or as it was if that page proves to be something else. */
 export function appendPage(task: { article: ReadPage; next: NextPage; fetched: FetchedPage }): ArticleSoFar {
   const { article, next, fetched } = task;
-  const html = decodePage(fetched);
-  const page = parsePage(html);
-  const further = extractArticle(html, fetched.url);
+  const page = parsePage(decodePage(fetched));
+  const further = extractArticle(page, fetched.url);
   const keepsTitle = isSameTitle(article.title, further.title);
   if (next.isDoubtful && !keepsTitle) return { article };
   if (further.blocks.length === 0) throw new Refusal('UNREADABLE_PAGE');

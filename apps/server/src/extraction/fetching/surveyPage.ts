@@ -1,5 +1,6 @@
 import { obstructedBy, Refusal, type Obstacle } from '@earmark/contract';
-import { parsePage, type Page } from '../page/dom';
+import type { Page } from '../page/dom';
+import { parsePage } from '../page/parsePage';
 import { readPage, type ReadPage } from '../readPage';
 import { decodePage } from './decodePage';
 import { isEmptyShell } from './emptyShell';
@@ -20,12 +21,12 @@ export interface ArticleSoFar {
 /** A page sends the browser on, or is an empty shell with copies elsewhere, or holds the article. */
 export type Survey = { forward: string } | { obstacle: Obstacle; copies: string[] } | ArticleSoFar;
 
-function read(page: Page, url: string, html: string): ArticleSoFar {
-  return { article: readPage({ url, html }), next: findNextPage(page, url) };
+function read(page: Page, url: string): ArticleSoFar {
+  return { article: readPage(page, url), next: findNextPage(page, url) };
 }
 
 export function readPosted({ url, html }: { url: string; html: string }): ArticleSoFar {
-  return read(parsePage(html), url, html);
+  return read(parsePage(html), url);
 }
 
 /** A page that refreshes itself is loaded once more, since it may only be waiting for its cookie to come back. */
@@ -39,7 +40,7 @@ export function surveyPage({ fetched, isReload }: { fetched: FetchedPage; isRelo
   const refresh = findRefresh(page, url, fetched.refresh);
   const findForward = (): string | undefined => refresh?.target ?? findScriptRedirect(page, url);
   try {
-    const found = read(page, url, html);
+    const found = read(page, url);
     if (found.article.wordCount >= WORDS_OF_A_DESTINATION && refresh?.afterSec !== 0) return found;
     const forward = findForward();
     return forward && !isSamePath(forward, url) ? { forward } : found;

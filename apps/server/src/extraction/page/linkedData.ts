@@ -3,6 +3,8 @@ import { attribute, textOf, type Element } from './dom';
 /** What a page's schema.org data says of its article. Sites put values of any type in any field. */
 export interface LinkedData {
   describesArticle: boolean;
+  describesNews: boolean;
+  authors: unknown[];
   headline: unknown;
   publisher: unknown;
   notFree: boolean;
@@ -11,6 +13,8 @@ export interface LinkedData {
   wordCount: number | undefined;
   articleBody: string;
 }
+
+const MAX_AUTHORS = 4;
 
 type Thing = Record<string, unknown>;
 
@@ -43,8 +47,14 @@ export function readLinkedData(scripts: Element[]): LinkedData {
   const articles = things.filter((thing) => /Article|Posting|Report|Review/.test(JSON.stringify(thing['@type'] ?? '')));
   const article = articles.find(({ articleBody }) => articleBody) ?? articles[0] ?? {};
   const bodyParts = [article.articleBody ?? article.text].flat();
+  const nameOf = (author: unknown): unknown => {
+    const [{ name, '@id': id } = { name: author }] = thingsIn(author);
+    return name ?? things.find((thing) => id && thing['@id'] === id && thing.name)?.name;
+  };
   return {
     describesArticle: articles.length > 0,
+    describesNews: articles.some((thing) => JSON.stringify(thing['@type']).includes('News')),
+    authors: [articles.find(({ author }) => author)?.author].flat().slice(0, MAX_AUTHORS).map(nameOf),
     headline: article.headline,
     publisher: thingsIn(article.publisher)[0]?.name,
     notFree: things.some((thing) => /false/i.test(JSON.stringify(thing.isAccessibleForFree ?? ''))),

@@ -1,5 +1,7 @@
-import { attribute, parsePage, textOf, type Element, type Page } from './dom';
+import { MAX_ADDRESS_LENGTH } from '@earmark/contract';
+import { attribute, textOf, type Element, type Page } from './dom';
 import { readLinkedData, type LinkedData } from './linkedData';
+import { parsePage } from './parsePage';
 import { tidy } from './text';
 
 /** What a page says about itself, in its head and its schema.org data. */
@@ -7,10 +9,14 @@ export interface Metadata {
   /** The most trustworthy first. Any of them may carry the site's name. */
   titles: string[];
   siteName: string | null;
+  /** Who it says wrote the article, the most trustworthy claim first. */
+  authors: string[];
+  description: string;
   canonicalLink: string | null;
   /** The texts of links to the home page, one of which is usually the site's name. */
   homeLinks: string[];
   markedAsArticle: boolean;
+  markedAsNews: boolean;
   markedNoIndex: boolean;
   markedNotFree: boolean;
   /** Whether the element named as the part for subscribers is there, but all but empty. */
@@ -31,7 +37,7 @@ function plain(value: unknown): string | undefined {
 
 function webAddress(href: string | undefined, base: string): string | null {
   const url = href?.trim() && URL.canParse(href, base) ? new URL(href, base) : undefined;
-  return url && /^https?:$/.test(url.protocol) ? url.href : null;
+  return url && /^https?:$/.test(url.protocol) && url.href.length <= MAX_ADDRESS_LENGTH ? url.href : null;
 }
 
 function lacksPaidPart(elements: Element[], { paidSelector }: LinkedData): boolean {
@@ -58,9 +64,15 @@ export function readMetadata({ elements }: Page, url: string): Metadata {
   return {
     titles: titles.filter((title) => title !== undefined),
     siteName: meta('og:site_name') ?? plain(data.publisher) ?? meta('application-name') ?? null,
+    authors: [
+      [...new Set(data.authors.flatMap((name) => plain(name) ?? []))].join(', '),
+      ...['author', 'article:author', 'byl', 'dc.creator', 'citation_author', 'parsely-author'].map(meta),
+    ].flatMap((name) => name || []),
+    description: meta('og:description') ?? meta('description') ?? '',
     canonicalLink: webAddress(canonical && attribute(canonical, 'href'), url) ?? webAddress(meta('og:url'), url),
     homeLinks: homeLinks.slice(0, 3).map(textOf),
     markedAsArticle: data.describesArticle || meta('og:type') === 'article',
+    markedAsNews: data.describesNews,
     markedNoIndex: /noindex/i.test(meta('robots') ?? ''),
     markedNotFree:
       data.notFree || /false/i.test(meta('isaccessibleforfree') ?? '') || meta('article:content_tier') === 'locked',

@@ -1,4 +1,5 @@
-import { attribute, hasDescendant, namedAny, textOf, type Element } from './dom';
+import { attribute, hasDescendant, textOf, type Element } from './dom';
+import { namedAny } from './names';
 
 const markerNames = namedAny('note-ref footnote fn fn-ref ftn cite-ref reference citation');
 const marker = /^[[(]?(?:\d{1,3}(?:\s?[,–-]\s?\d{1,3})*|[a-z]|[ivx]{2,4}|[*†‡§¶#↩↑^]+\ufe0e?)[\])]?,?$/;

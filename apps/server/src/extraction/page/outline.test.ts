@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { URL_OF_PAGE } from '../test/pages';
-import { parsePage } from './dom';
 import { outlinePage } from './outline';
+import { parsePage } from './parsePage';
 
 const passagesOf = (html) => outlinePage(parsePage(html), URL_OF_PAGE).passages;
 const linesOf = (html) => passagesOf(html).map(({ text }) => text);
@@ -98,6 +98,13 @@ describe('within a line', () => {
     '<span class="screen-reader-text">(opens in a new tab) </span>',
     '<span aria-hidden="true">arrow_forward </span>',
     '<span class="k3">spam </span><style>/* traps */ .k3, .k4 { display: none }</style>',
+    '<span class="a11y-text">(external site) </span>',
+    '<span>(opens in new window) </span>',
+    '<span class="tooltipText">A structure over a river </span>',
+    '<span class="tip">spam </span><style>.tip { display: none } a:hover .tip { display: block }</style>',
+    '<a href="#t=64">1:04</a> ',
+    '[00:01:04] ',
+    '<a href="https://t.example/x">t.example/Zx81kQ</a> ',
     '<span role="tooltip">A structure over a river </span>',
     '<span><img src="b.png"><a href="/a">Bridges</a><a href="/b">More on bridges</a></span>',
   ])('skips what is not shown: %s', (unseen) => {
@@ -122,20 +129,74 @@ describe('minified markup', () => {
     'Timber<hr>Stone',
     '<div>Timber<div>Stone</div></div>',
     '<span style="display:block">Timber</span>Stone',
+    '<style>.facts .fact { display: block }</style><p><span class="fact">Timber</span><span class="fact">Stone</span>',
+    '<p><span class="block">Timber</span><span class="block">Stone</span>',
     '<pre>Timber\nStone</pre>',
   ])('keeps lines apart: %s', (markup) => {
     expect(linesOf(markup)).toEqual(['Timber', 'Stone']);
   });
 
-  it('reads a table row as one line', () => {
-    expect(linesOf('<table><tr><th>Span<th>Metres<tr><td>North <td><td>12</table>')).toEqual([
-      'Span, Metres',
-      'North, 12',
-    ]);
-  });
-
   it('rejoins a sentence that a line break wraps, and parts a label from its sentence', () => {
     expect(linesOf('<b>Update:</b>The bridge is<br>open.')).toEqual(['Update: The bridge is open.']);
+  });
+});
+
+describe('a table', () => {
+  const rows = '<tr><td>North<td>12<td>1902<tr><td>South<td><td><p>1911</p>';
+  const said = ['Span: North; Metres: 12; Built: 1902.', 'Span: South; Built: 1911.'];
+
+  it.each([
+    [`<tr><th>Span<th>Metres<th>Built${rows}`, said],
+    [`<thead><tr><td>Span<td>Metres<td>Built</thead>${rows}`, said],
+    [`<tr><td><b>Span</b><td><b>Metres</b><td><b>Built</b>${rows}`, said],
+    ['<tr><th>Span<td>North<tr><th>Built<td>1902', ['Span: North.', 'Built: 1902.']],
+    ['<tr><td><th>Old<th>New<tr><th>Deck<td>Elm<td>Oak', ['Deck: Old: Elm; New: Oak.']],
+    [
+      '<tr><th>Span<th>Part<tr><td rowspan="2">North<td>Deck<tr><td>Rail',
+      ['Span: North; Part: Deck.', 'Span: North; Part: Rail.'],
+    ],
+    [
+      '<tr><th rowspan="2">Span<th colspan="2">Size<tr><th>long<th>wide<tr><td>North<td>12<td>2',
+      ['Span: North; Size long: 12; Size wide: 2.'],
+    ],
+  ])('says each cell with its column: %s', (markup, lines) => {
+    expect(linesOf(`<table>${markup}</table>`)).toEqual(lines);
+  });
+
+  it.each([
+    ['names no columns', rows],
+    ['is too long to follow', `<tr><th>Span<th>Metres<th>Built${rows.repeat(50)}`],
+  ])('is left out when it %s', (_, markup) => {
+    expect(passagesOf(`<p>Spans:</p><table>${markup}</table>`)).toMatchObject([
+      { text: 'Spans:', omittedAfter: ['table'] },
+    ]);
+  });
+});
+
+describe('a formula', () => {
+  const math =
+    '<math><semantics><mrow><msup><mi>x</mi><mn>2</mn></msup><mo>=</mo><mfrac><mn>1</mn><mn>4</mn></mfrac></mrow><annotation>x^2</annotation></semantics></math>';
+  const tex = String.raw`{\displaystyle x^{2}=\frac{1}{4}}`;
+
+  it.each([
+    math,
+    `<span><span style="display:none">${math}</span><img aria-hidden="true" alt="${tex}"></span>`,
+    `<span><span>${math}</span><span aria-hidden="true">x2=41</span></span>`,
+    `<mjx-container><mjx-math aria-hidden="true">x2</mjx-math><mjx-assistive-mml>${math}</mjx-assistive-mml></mjx-container>`,
+    `<img class="latex" alt="${tex}">`,
+  ])('is said once, without markup: %s', (markup) => {
+    expect(linesOf(`<p>So ${markup} here.`)).toEqual(['So x² = 1/4 here.']);
+  });
+});
+
+describe('a page that a browser puts together', () => {
+  it.each([
+    '<x-story><template shadowrootmode="open"><p>One<p>Two<p>Three</template></x-story>',
+    '<x-story><template shadowrootmode="open"><slot name="top"></slot><p>Two</p><slot></slot></template><p>Three<p slot="top">One</x-story>',
+    '<p>One</p><!--$?--><template id="B:0"></template><p>Wait</p><!--/$--><p>Three</p><div hidden id="S:0"><p>Two</div><script>$RC("B:0","S:0")</script>',
+    '<p>One</p><template id="P:1"></template><p>Three</p><div hidden id="S:1"><p>Two</div><script>$RS("S:1","P:1")</script>',
+  ])('is read in the order that it shows: %s', (markup) => {
+    expect(linesOf(markup)).toEqual(['One', 'Two', 'Three']);
   });
 });
 

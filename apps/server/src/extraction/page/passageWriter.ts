@@ -1,5 +1,7 @@
+import type { Omission } from '@earmark/contract';
 import { withoutTypedMarkers } from './noteMarkers';
 import { toPassage, type Passage, type Run, type Setting } from './passage';
+import { withoutAsides } from './unspoken';
 
 // Plain text is wrapped at about this width, so a line this long was not ended on purpose.
 const WRAPPED_LINE_LENGTH = 55;
@@ -9,7 +11,7 @@ export class PassageWriter {
   readonly passages: Passage[] = [];
   private runs: Run[] = [];
   private lineBreaks = 0;
-  private followsMedia = false;
+  private follows: Passage['follows'];
   private dropCap = '';
 
   /** The last few characters of the open passage. */
@@ -18,7 +20,7 @@ export class PassageWriter {
   }
 
   write(text: string, setting: Setting): void {
-    if (!setting.preformatted) return this.append(withoutTypedMarkers(text), setting);
+    if (!setting.preformatted) return this.append(withoutAsides(withoutTypedMarkers(text), setting), setting);
     const lines = text.split('\n');
     lines.forEach((line, nth) => {
       const isLast = nth === lines.length - 1;
@@ -34,11 +36,11 @@ export class PassageWriter {
     this.lineBreaks += 1;
   }
 
-  /** Puts a comma after the cell just written, so that a row's values are heard apart. */
-  endCell(): void {
+  /** Punctuates the cell just written, so that a row's values are heard apart. */
+  endCell(mark: string): void {
     while (this.runs.at(-1)?.text.trim() === '') this.runs.pop();
     const last = this.runs.at(-1);
-    if (last) last.text = `${last.text.trimEnd().replace(/[^,.:;]$/, '$&,')} `;
+    if (last) last.text = `${last.text.trimEnd().replace(/[^,.:;!?。]$/, `$&${mark}`)} `;
   }
 
   /** Keeps an initial for the text that follows, which may be in the next block. */
@@ -46,17 +48,22 @@ export class PassageWriter {
     this.dropCap = letter;
   }
 
-  noteMedia(): void {
-    this.followsMedia ||= this.runs.length === 0;
+  note(divider: Passage['follows']): void {
+    if (this.runs.length === 0) this.follows = divider;
+  }
+
+  omit(omission: Omission): void {
+    const omitted = this.passages.at(-1)?.omittedAfter;
+    if (!omitted?.includes(omission)) omitted?.push(omission);
   }
 
   endPassage(): void {
     if (this.runs.length === 0) return;
-    const passage = toPassage(this.runs, { index: this.passages.length, followsMedia: this.followsMedia });
+    const passage = toPassage(this.runs, { index: this.passages.length, follows: this.follows });
     this.runs = [];
-    if (!passage) return;
-    this.passages.push(passage);
-    this.followsMedia = false;
+    if (passage) this.passages.push(passage);
+    // A line of stars or dashes divides the text as a rule does.
+    this.follows = passage ? undefined : 'rule';
   }
 
   private append(text: string, setting: Setting): void {

@@ -1,8 +1,10 @@
 import { siteOf, type TextBlock } from '@earmark/contract';
-import { attribute, isElement, namedAny, textOf, type Element, type Page } from './dom';
-import type { Setting } from './passage';
+import { attribute, isElement, textOf, type Element, type Page } from './dom';
+import { namedAny } from './names';
+import type { Region, Setting } from './passage';
 
 const MIN_LINKS_OF_MIRRORED_SITE = 20;
+const smallType = /font-size\s*:\s*(?:(?:\d|1[0-2])(?:\.\d+)?px|\d(?:\.\d+)?pt|0?\.[0-8]\d*r?em|[5-8]\d%|x*-?small)/i;
 const dropCapNames = namedAny('drop-caps? first-letter initial lettrine versal');
 
 /** A lone capital that is named or floated as an initial, or that a word lacking its own follows. */
@@ -38,13 +40,31 @@ export function homeSiteOf({ elements }: Page, url: string): string {
 }
 
 function linkOf(element: Element, outer: Setting, site: string): Setting['link'] {
-  if (element.tagName === 'button' && outer.kind !== 'heading') return 'inward';
+  // A button that unfolds a section is that section's heading.
+  const isHeading = outer.kind === 'heading' || attribute(element, 'aria-expanded') !== undefined;
+  if (element.tagName === 'button' && !isHeading) return 'inward';
   const href = element.tagName === 'a' ? attribute(element, 'href') : undefined;
   if (href === undefined) return outer.link;
   // A mail address is part of what is said, and a heading links to itself so that it can be cited.
   if (/^(mailto:[^?]|tel:)/.test(href) || (outer.kind === 'heading' && href.startsWith('#'))) return undefined;
+  if (href.startsWith('#')) return 'onPage';
   const host = hostOf(href);
   return host && !host.endsWith(site) ? 'outward' : 'inward';
+}
+
+export function plainSetting(region: Region): Setting {
+  return {
+    region,
+    kind: 'paragraph',
+    bold: false,
+    italic: false,
+    small: false,
+    centred: false,
+    preformatted: false,
+    inRow: false,
+    link: undefined,
+    inlineNames: '',
+  };
 }
 
 /** How text inside an element is set, given how it is set around it. */
@@ -53,11 +73,15 @@ export function settingWithin(element: Element, outer: Setting, site: string): S
   const style = attribute(element, 'style') ?? '';
   const weight = /font-weight\s*:\s*(\w+)/i.exec(style)?.[1];
   return {
-    ...outer,
+    region: outer.region,
     kind: kindOf(tag, outer.kind),
     bold: weight ? /^(bold|[6-9]00)/i.test(weight) : outer.bold || tag === 'b' || tag === 'strong',
-    muted: outer.muted || /^(em|i|small|cite)$/.test(tag) || style.includes('italic'),
+    italic: outer.italic || tag === 'em' || tag === 'i' || tag === 'cite' || style.includes('italic'),
+    small: style.includes('font-size') ? smallType.test(style) : outer.small || tag === 'small',
+    centred: style.includes('text-align') ? style.includes('center') : outer.centred || tag === 'center',
     preformatted: outer.preformatted || tag === 'pre',
+    inRow: outer.inRow,
     link: linkOf(element, outer, site),
+    inlineNames: outer.inlineNames,
   };
 }

@@ -1,20 +1,28 @@
-import { attribute, hasDescendant, isElement, namedAny, tags, textOf, type Element } from './dom';
+import { attribute, hasDescendant, isElement, tags, textOf, type Element } from './dom';
+import { namedAny } from './names';
 import { isNoteMarker } from './noteMarkers';
+import type { Setting } from './passage';
 
 const wordlessTags = tags(`
-  head title script style template noframes noembed svg canvas video audio iframe object map
-  select datalist textarea progress meter rt rp rtc annotation annotation-xml del
+  head title script style template noframes noembed svg canvas map
+  select datalist textarea progress meter rt rp rtc del
 `);
-const inlineTags = tags('span i a small');
+const inlineTags = tags('span i a small time button');
 const annotationNames = namedAny(`
   material-icons material-symbols editsection headerlink furigana ruby-text rt rp
-  side-note margin-note (?:tooltip|popover|footnote)-(?:text|content|body|tooltip)
+  side-note margin-note (?:tooltip|popover|footnote|glossary)-(?:text|content|body|tooltip|bubble|popup|definition)
 `);
 const codeNames = namedAny(`
   code-block code-snippet code-mirror codehilite syntax-highlighter source-code hljs prettyprint shiki chroma gist
   crayon-syntax line-numbers
 `);
 const codeSigns = /[{}[\]<>=$_|\\/#@%&*+`]|\w\(|\w\.\w|\s--?\w|^ *[\w-]+:(?: |$)|^[A-Z]{3,} [a-z]/gm;
+
+const clockReading = /^[[(]?\d{1,2}(?::\d\d){1,2}[\])]?$/;
+const typedTimeMarks = / ?(?:\[\d{1,2}(?::\d\d){1,2}\]|\(0\d(?::\d\d){2}\)|^00(?::\d\d){2}\b)/g;
+const cueNames = namedAny('time-stamp time-code ts cue seek');
+const linkNotice = /^[\s,(]*(?:link )?opens (?:in )?(?:a )?new (?:tab|window)[\s.)]*$/i;
+const shortLink = /^(?:https?:\/\/)?(?:[\w-]+\.)+[a-z]{2,}\/(?=\w*[\dA-Z])\w{5,15}$/;
 
 const holdsTag = (element: Element, tag: string): boolean => hasDescendant(element, ({ tagName }) => tagName === tag);
 
@@ -27,7 +35,7 @@ function standsAlone(element: Element): boolean {
   return siblings.length <= 3 && siblings.every((node) => node === element || !textOf(node).trim());
 }
 
-function isCodeListing(element: Element, names: string): boolean {
+export function isCodeListing(element: Element, names: string): boolean {
   switch (element.tagName) {
     case 'pre':
       // Poems, letters and whole plain-text stories are set in <pre> too.
@@ -74,6 +82,22 @@ function isIcon(element: Element, isHidden: (element: Element) => boolean): bool
   return !hasTwin && !/^\p{Lu}$/u.test(textOf(element));
 }
 
+/** A transcript's time mark, a link's note that it opens a new tab, or a shortened address. */
+function isSignpost(element: Element, names: string): boolean {
+  const [only, other] = element.childNodes;
+  if (!only || other || !('value' in only) || only.value.length > 100) return false;
+  const text = only.value.trim();
+  const isControl = element.tagName === 'a' || element.tagName === 'button';
+  if (clockReading.test(text)) return isControl || cueNames.test(names) || /^\W?00:/.test(text);
+  return linkNotice.test(text) || (isControl && shortLink.test(text));
+}
+
+/** Drops a transcript's typed time marks, and the handle that follows the name under a quoted post. */
+export function withoutAsides(text: string, { kind }: Setting): string {
+  const said = text.includes(':') ? text.replace(typedTimeMarks, '') : text;
+  return kind === 'quote' ? said.replace(/ ?\(@[\w.@-]{1,60}\)/g, ',') : said;
+}
+
 /** Whether an element holds nothing that a person reading the page aloud would say. */
 export function isUnspoken(
   element: Element,
@@ -81,13 +105,13 @@ export function isUnspoken(
   textBefore: string,
   isHidden: (element: Element) => boolean,
 ): boolean {
-  if (wordlessTags.has(element.tagName) || isCodeListing(element, names)) return true;
-  if (isNoteMarker(element, names, textBefore)) return true;
+  if (wordlessTags.has(element.tagName) || isNoteMarker(element, names, textBefore)) return true;
   if (!inlineTags.has(element.tagName)) return false;
   return (
     annotationNames.test(names) ||
     attribute(element, 'role') === 'tooltip' ||
     isIcon(element, isHidden) ||
-    isHoverCard(element, textBefore)
+    isHoverCard(element, textBefore) ||
+    isSignpost(element, names)
   );
 }

@@ -2,7 +2,7 @@ import { anyOf } from './anyOf';
 
 // What a page says when it withholds the article. Every pattern here is matched against lower-case text.
 
-const joining = anyOf`
+export const joining = anyOf`
   subscri, sign (?:in|up), log ?in, regist, (?:a|for) members?, membership, (?:an|free) account, free trial, join (?:now|us|today), upgrade, premium, abo\b, abonn, anmeld, suscr, assin, abbona,
   prenum, logga? in, tila[au], předplat, predplat, előfizet, abonea?z?, áskri, langganan, đăng (?:ký|nhập), подпи[сш], передплат, підпи[сш],
   συνδρομ, اشترك, सब्सक्राइब, सदस्य, 订阅, 訂閱, 会员, 付费, 登录, 会員, 有料, ログイン, 구독, 로그인
@@ -28,7 +28,7 @@ const reserved = anyOf`
 const challenge = anyOf`
   (?:verify|verifying|confirm|prove|make sure|check) (?:that )?you(?: are|['’]re) (?:not )?(?:an? )?(?:human|robot|bot|real), are you an? (?:robot|human|bot),
   (?:checking|verifying) (?:your browser|your connection|if the site), (?:unusual|automated|suspicious) (?:traffic|activity|requests|access|queries),
-  (?:enable|turn on) (?:javascript|cookies), (?:complete|solve) (?:the|this) (?:\w+ )?(?:captcha|check|challenge|puzzle), press (?:and|&) hold,
+  (?:enable|turn on) (?:(?:javascript|js) and|cookies), (?:complete|solve) (?:the|this) (?:\w+ )?(?:captcha|check|challenge|puzzle), press (?:and|&) hold,
   (?:you have|request has|access has) been (?:blocked|denied), think you (?:are|were) a bot, (?:ray|request|reference|incident) id, security (?:service|check),
   kein (?:roboter|bot), ein mensch s?[ib], browser wird (?:über|ge)prüft, (?:ungewöhnlich|automatisiert)\S* (?:datenverkehr|anfragen|zugriff),
   pas un robot, êtes (?:bien )?(?:un )?(?:être )?humain, trafic (?:inhabituel|automatisé), no (?:eres|es) un robot, (?:eres|es|é) (?:u[nm] )?(?:ser )?humano,

@@ -63,20 +63,61 @@ const signOff = anyOf`
   ^\(?\w{2,8}(?:/\w{2,8})+\)?$, ^copyright\b, ©, 무단 ?전재
 `;
 
+const mailFooter = anyOf`
+  ^you(?: are|['’]re| have|['’]ve)? (?:receiv(?:ed|ing)|getting|got) this, ^this (?:e-?mail|message|newsletter) was sent to, ^(?:our )?(?:mailing|postal) address(?: is)?:,
+  (?:update|manage|change) (?:your )?(?:e-?mail |subscription )?preferences, (?:^|[|·•?.] |can |or )unsubscribe\b, view (?:this e-?mail |it )?in (?:your |a )?browser,
+  ^(?:sie erhalten|du erhältst) diese[n]? (?:e-mail|newsletter), newsletter ab(?:bestellen|melden), ^vous recevez cet, (?:se|vous) désabonner, ^recibes este, dar[st]e de baja
+`;
+
+const embedNotice = anyOf`
+  (?:this|the) (?:slideshow|video|content|embed|feature) requires javascript, your browser (?:does not|doesn['’]t) support, ^to (?:view|see|display|watch) this (?:\w+ )?(?:video|content|embed),
+  (?:allow|accept|enable|consent)[^.]{0,50} (?:external|third-party|embedded) content, contains content provided by, (?:an dieser stelle|hier) [^.]{0,50}externe[nr]? inhalt,
+  externe[nr]? inhalte? [^.]{0,40}(?:anzeigen|angezeigt|laden|aktivier), (?:laden|anzeigen) [^.]{0,30}externe[nr] inhalte, ^externer inhalt, ich bin damit einverstanden\S dass mir, pour afficher ce contenu, para ver este contenido, per visualizzare questo contenuto
+`;
+
+const biography = anyOf`
+  ^.{5,70} is (?:an?|the|our) [^.]{0,50}(?:writer|reporter|editor|journalist|correspondent|columnist|author|contributor|blogger)\b,
+  ^.{5,60} (?:ist|arbeitet|schreibt|lebt) [^.]{0,60}(?:redakteur|journalist|autor|korrespondent|reporter), ^.{5,60} (?:est|es|é|è|is|är|er) (?:\S+ )?(?:journalist|periodista|jornalista|giornalista)
+`;
+
+const disclosure = anyOf`
+  ^\W*(?:disclaimer|disclosure|editor['’]s note|hinweis|transparenz|anmerkung der redaktion|haftungsausschluss|avertissement|aviso|atenção|penafian|免责声明),
+  (?:views|opinions) [^.]{0,30}expressed, (?:informational|educational) purposes only, not (?:constitute|intended as|a substitute for) [^.]{0,40}advice, creative commons,
+  ^\W*(?:a version of )?(?:this (?:article|story|post|piece|report|content)|dieser (?:artikel|text|beitrag)|cet article|este (?:artículo|artigo)|questo articolo|dit artikel|artikel ini) (?:was|is|has|may|appear|wurde|ist|stammt|erschien|a été|est|fue|foi|è|verscheen|di),
+  maschinelle? übersetz, (?:associated press|ap|staff) (?:writers?|reporters?), comments? (?:policy|guidelines|(?:are|will be) moderated)
+`;
+
+const selfPromotion = anyOf`
+  newsletter, nyhe[dt]sbrev, nieuwsbrief, uutiskirje, boletín, \b(?:our|unsere?[mnr]?|notre|nuestr[oa]|noss[oa]|nostr[oa]) (?:\S+ ){0,2}(?:app|channel|kanal|canale?|chaîne|podcast|shop|community|editor|redaktion),
+  (?:whatsapp|telegram)[ -](?:kanal|channel), телеграм-канал, google news, hier (?:geht(?: es|['’]s)|finden sie|findest du|klicken|lesen|kostenlos), (?:lesen|finden|erfahren) sie (?:\S+ ){0,2}hier,
+  \b(?:here|hier|ici|aquí|aqui|qui|här|her|tutaj|täältä|здесь|тут|こちら)\W{0,3}$, ^\W*(?:check out|for more|to learn more|read (?:our|the full|about)|mehr (?:zum thema|dazu|infos)|weitere (?:infos|informationen|nachrichten))
+`;
+
 const wholeLine = (phrase: string): RegExp =>
   new RegExp(String.raw`^[^\p{L}\p{N}]*${phrase}[^\p{L}\p{N}.。]*(?:\.{3})?$`, 'u');
 
-export const siteLabel = wholeLine(`(?:${advert}(?: [-–—|:] ${advert})?|${control})`);
+export const date =
+  /\b\d{1,2}[./]\d{1,2}[./]\d{4}\b|\b\d{4}[-年/.]\d{1,2}[-月/.]\d|\b\d{1,2}\.? \p{L}+\.? \d{4}\b|\p{L}\.? \d{1,2}, \d{4}\b/u;
 export const commentCount = new RegExp(String.raw`^(?=.*\d)${appendix}\P{L}*$`, 'u');
-export const pointerHeading = wholeLine(pointer);
-export const appendixHeading = wholeLine(appendix);
-export const pointerOpening = new RegExp(
-  String.raw`^[^\p{L}"“]{0,5}(?:${pointer}|read|watch|listen|video) ?[:：|>»→】–—]`,
-  'u',
-);
-export const creditLine = new RegExp(
-  String.raw`^[(（[]?${creditRole}(?: ?[:：©/=]| (?:by|courtesy|via)(?: \S+){1,7}$)|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
-  'u',
-);
-export const appealToReader = new RegExp(String.raw`(?:^[^\p{L}"“‘«„]{0,3}|[.!?] )(?:please |you can )?${appeal}`, 'u');
-export const signOffLine = new RegExp(signOff, 'u');
+
+/** Unlike the rest, this is matched against text as it is written. */
+export const bylineOpening =
+  /^(?:(?:Written |Posted |Words )?[Bb]y:?|BY|[Vv]on|[Pp][ao]r|[Dd]i|[Dd]oor|[Aa][fv]|Aut(?:h?or|orin):|Text:) (?=\p{Lu}\S* \p{Lu})/u;
+
+export const clutterPhrases = {
+  siteLabel: wholeLine(`(?:${advert}(?: [-–—|:] ${advert})?|${control})`),
+  pointerHeading: wholeLine(pointer),
+  appendixHeading: wholeLine(appendix),
+  pointerOpening: new RegExp(String.raw`^[^\p{L}"“]{0,5}(?:${pointer}|read|watch|listen|video) ?[:：|>»→】–—]`, 'u'),
+  credit: new RegExp(
+    String.raw`^(?!.*(?: \p{L}+){8}\.$)[(（[]?${creditRole}(?: ?[:：©/=]| (?:by|courtesy|via)(?: \S+){1,7}$)|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
+    'u',
+  ),
+  appeal: new RegExp(String.raw`(?:^[^\p{L}"“‘«„]{0,3}|[.!?] )(?:please |you can )?${appeal}`, 'u'),
+  signOff: new RegExp(signOff, 'u'),
+  biography: new RegExp(biography, 'u'),
+  disclosure: new RegExp(disclosure, 'u'),
+  selfPromotion: new RegExp(selfPromotion, 'u'),
+  embedNotice: new RegExp(embedNotice, 'u'),
+  mailFooter: new RegExp(mailFooter, 'u'),
+};

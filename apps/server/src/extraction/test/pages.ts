@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { extractArticle } from '../article/extractArticle';
+import { parsePage } from '../page/parsePage';
 
 export const URL_OF_PAGE = 'https://www.valleycourier.example/news/bridge';
 export const HEADLINE = 'The footbridge opens again';
@@ -27,7 +28,8 @@ export function page(body = paragraphs(), head = '') {
 /** The story with some markup after its first paragraph. */
 export const interruptedBy = (markup) => page(`<p>${first}</p>${markup}${paragraphs([second, third])}`);
 
-export const extract = (html) => extractArticle(html, URL_OF_PAGE);
+export const extract = (html) => extractArticle(parsePage(html), URL_OF_PAGE);
 export const heard = (html) => extract(html).blocks.map(({ text }) => text);
 
 export const refusal = (code) => expect.objectContaining({ name: 'Refusal', code });
+export const obstacle = (kind, language) => expect.objectContaining({ obstacle: { kind, language } });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parsePage } from '../../page/dom';
+import { parsePage } from '../../page/parsePage';
 import { findCopies } from './copies';
 import { findNextPage } from './nextPage';
 import { findRefresh } from './refresh';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { extract, first, heard, linkedData, page, paragraphs, refusal, second, story } from '../test/pages';
+import { extract, first, heard, linkedData, obstacle, page, paragraphs, second, story } from '../test/pages';
 
 const notFree = (fields = {}) => linkedData({ isAccessibleForFree: 'False', ...fields });
 const lockedPart = notFree({ hasPart: { isAccessibleForFree: false, cssSelector: '.members-part' } });
@@ -17,7 +17,7 @@ describe('a paywall', () => {
     '<p>La suite est réservée aux abonnés.</p>',
     '<div>この記事は会員限定です。</div>',
   ])('is recognised by its prompt: %s', (prompt) => {
-    expect(() => extract(page(paragraphs() + prompt))).toThrow(refusal('UNREADABLE_PAGE'));
+    expect(() => extract(page(paragraphs() + prompt))).toThrow(obstacle('paywall'));
   });
 
   it.each([
@@ -30,7 +30,7 @@ describe('a paywall', () => {
       page(`<p>${first}</p><p>Subscribe to read on.</p>`, notFree({ articleBody: story.join('\n').repeat(3) })),
     ],
   ])('is recognised with %s', (_, html) => {
-    expect(() => extract(html)).toThrow(refusal('UNREADABLE_PAGE'));
+    expect(() => extract(html)).toThrow(obstacle('paywall'));
   });
 
   it.each([
@@ -59,6 +59,7 @@ describe('a paywall', () => {
 
   it.each([
     'Readers tire of the words “subscribe to continue reading”, the editor said.',
+    'Few visitors stay once a site has asked them to sign in to continue reading halfway down the page.',
     'Members of the council will read the full story of the flood at their next meeting.',
   ])('is not assumed of an article that ends: %s', (ending) => {
     expect(heard(page(`<div class="paywall">${paragraphs([...story, ending])}</div>`, notFree()))).toEqual([
@@ -79,7 +80,7 @@ describe('a bot check', () => {
     '<title>Hold on</title><meta name="robots" content="noindex"><form action="/challenge"></form>',
     '<title>Sicherheitsprüfung</title><p>Bitte bestätigen Sie, dass Sie ein Mensch sind.</p>',
   ])('is refused however wordy: %s', (check) => {
-    expect(() => extract(check + padding)).toThrow(refusal('UNREADABLE_PAGE'));
+    expect(() => extract(check + padding)).toThrow(obstacle('bot-check'));
   });
 
   it('is not confused with an article about bot checks', () => {
@@ -89,5 +90,50 @@ describe('a bot check', () => {
       opening,
       ...story,
     ]);
+  });
+
+  it('is not confused with a bare essay that is titled like one', () => {
+    const opening = 'Verify you are human. I read that ten times a day, and my unusual traffic is one weather report.';
+    const html = `<title>Are you human?</title><h1>Are you human?</h1>${paragraphs([opening, ...story])}`;
+    expect(heard(html)).toEqual([opening, ...story]);
+  });
+});
+
+describe('a wall in place of the article', () => {
+  const tracking = [
+    'This site and its 80 partners keep cookies on your device, and use personal data to choose the adverts that you see.',
+    'You may take back your consent whenever you wish, by opening the privacy page at the foot of any story.',
+  ];
+  const offers = [
+    'A subscription opens every story that we publish, and the archive back to 1902, on all of your screens.',
+    'It costs four pounds a month after the first month, which is free. You may cancel on any day.',
+  ];
+
+  it.each([
+    ['consent-wall', `<title>Valley Courier</title>${paragraphs(tracking)}<button>I agree</button>`],
+    [
+      'consent-wall',
+      `<title>Talbote</title><p>Wir und unsere Partner verarbeiten personenbezogene Daten und setzen Cookies. Ihre Einwilligung können Sie jederzeit widerrufen.</p><a href="/ok">Zustimmen</a>`,
+    ],
+    ['paywall', `<title>Valley Courier</title><h1>Become a member</h1>${paragraphs(offers)}`],
+    ['paywall', `<title>Our offers</title>${paragraphs(offers)}<a href="/pay">Start now</a>`],
+    [
+      'paywall',
+      `<title>Log in | Courier</title><p>${'Log in to your account to go on. '.repeat(9)}</p><input type="password">`,
+    ],
+  ])('is named as a %s: %#', (kind, html) => {
+    expect(() => extract(html)).toThrow(obstacle(kind));
+  });
+
+  it.each([[tracking], [offers]])('is not assumed of an article on the same subject: %#', (texts) => {
+    expect(heard(page(paragraphs([...texts, first])))).toEqual([...texts, first]);
+  });
+
+  it('is not assumed of an article under a consent banner', () => {
+    expect(
+      heard(
+        page().replace('<main>', `<div class="consent">${paragraphs(tracking)}<button>Accept</button></div><main>`),
+      ),
+    ).toEqual(story);
   });
 });

@@ -1,0 +1,78 @@
+import type { Opinion } from '../classifier/contextEvidence';
+import { cues, type Cues } from '../classifier/cues';
+import { placeOf } from '../classifier/layout';
+import { roles, type Roles } from '../classifier/roles';
+import type { Survey } from '../classifier/survey';
+import { summing, type Passage } from '../page/passage';
+import { essence } from '../page/text';
+
+/** A passage, with what is known of it once the classifier has spoken. */
+export interface Standing {
+  passage: Passage;
+  belief: number;
+  cues: Cues;
+  /** Of its box: the elements around it that hold no ordinary paragraph. */
+  roles: Roles;
+  inSmallBox: boolean;
+  inEmbedNotice: boolean;
+  /** Between the headline, or the first passage that is believed in, and the last. */
+  isAmidText: boolean;
+  /** Above the first ordinary paragraph. */
+  isAboveText: boolean;
+  /** Named as the introduction, or worded like the page's description of itself. */
+  introduces: boolean;
+  /** Styled like the ordinary paragraphs, and wrapped like them or lying next to one. */
+  isOrdinary: boolean;
+  /** Directly above one of those, in the same wrapper. */
+  headsText: boolean;
+}
+
+const MAX_SMALL_BOX_SIZE = 600;
+const EMBED_NOTICE = cues('embedNotice');
+const SITE_LABEL = cues('siteLabel');
+const STANDFIRST = roles('standfirst');
+const OF_TEXT = roles('body', 'article');
+
+export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, 'beliefs' | 'layout'>): Standing[] {
+  const { passages, candidates, headline, strands, styles, regionRoles, inlineRoles, metadata } = survey;
+  const cuesAt = (index: number): Cues => survey.cues[index] ?? 0;
+  const isBelieved = (belief = 0): boolean => belief >= 0.5;
+  const from = Math.min(headline?.index ?? Infinity, beliefs.findIndex(isBelieved));
+  const to = beliefs.findLastIndex(isBelieved);
+  const paragraphs = layout.spine.filter(({ kind }) => kind === 'paragraph');
+  const typical = paragraphs[paragraphs.length >> 1]?.index ?? -1;
+  const opening = paragraphs.find(({ index }) => (survey.hunches[index] ?? 0) > 0.5)?.index ?? 0;
+  const description = essence(metadata.description);
+  const sizeIn = summing(passages, ({ size }) => size);
+  const embedNoticesIn = summing(passages, ({ index }) => cuesAt(index) & EMBED_NOTICE);
+  const isText = (index: number): boolean => styles[index] === styles[typical] && isBelieved(beliefs[index]);
+  const adjoinsText = (index: number, step: number): boolean =>
+    isText(index + (cuesAt(index + step) & SITE_LABEL ? 2 * step : step));
+
+  return candidates.map((passage) => {
+    const { index, region, text } = passage;
+    const { box, boxRoles } = placeOf(layout, region);
+    const span = box ?? { from: index, to: index + 1 };
+    const inline = inlineRoles[index] ?? 0;
+    const isWrappedAlike = strands[index] === strands[typical];
+    const isBare =
+      region.tag === 'p' && !(boxRoles & ~OF_TEXT) && span.to - span.from === 1 && !box?.hasMedia && !box?.hasInput;
+    return {
+      passage,
+      belief: beliefs[index] ?? 0,
+      cues: cuesAt(index),
+      roles: boxRoles | inline,
+      inSmallBox: sizeIn(span) <= MAX_SMALL_BOX_SIZE,
+      inEmbedNotice: embedNoticesIn(span) > 0,
+      isAmidText: from < index && index < to,
+      isAboveText: index < opening,
+      introduces:
+        index < opening &&
+        (Boolean(((regionRoles[region.index] ?? 0) | inline) & STANDFIRST) || essence(text) === description),
+      isOrdinary:
+        styles[index] === styles[typical] &&
+        (isWrappedAlike || (isBare && (adjoinsText(index, -1) || adjoinsText(index, 1)))),
+      headsText: from < index && isWrappedAlike && isText(index + 1),
+    };
+  });
+}
