@@ -45,7 +45,7 @@ test('a stream plays on when its file is complete, and through a cut connection'
   await listenToNewSave(page, site, 700);
   const { source } = await readClock(page);
   expect(source).toMatch(/^blob:/);
-  await expect(page.getByText(/prepared/)).toBeHidden({ timeout: 180_000 });
+  await expect(page.getByText(/^ready to/)).toBeHidden({ timeout: 180_000 });
 
   await context.setOffline(true);
   const cutAt = await secondsOf(page);

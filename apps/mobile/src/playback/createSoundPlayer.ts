@@ -26,6 +26,8 @@ const STATUS_INTERVAL_MS = 1000;
 const READING_INTERVAL_MS = 100;
 // Apple promises higher speeds only for files.
 const IOS_MAX_STREAM_SPEED = 2;
+// iOS chooses for itself. Android would hold 50 seconds, which is less than a tunnel.
+const ANDROID_BUFFER_SEC = 900;
 const IOS_STALLED = 'waitingToPlayAtSpecifiedRate';
 
 function stateOf({ playing, isBuffering, timeControlStatus }: AudioStatus): SoundStatus['state'] {
@@ -140,7 +142,11 @@ class PhonePlayer implements SoundPlayer {
       // With plain 'doNotMix', interrupted music would start again when the listener closes the player.
       interruptionMode: 'doNotMixPersistent',
     }).catch(reportError);
-    const native = createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
+    const native = createAudioPlayer(null, {
+      updateInterval: STATUS_INTERVAL_MS,
+      keepAudioSessionActive: true,
+      preferredForwardBufferDuration: Platform.OS === 'android' ? ANDROID_BUFFER_SEC : 0,
+    });
     native.addListener('playbackStatusUpdate', (status: PatchedStatus) => {
       if (status.remoteCommand) this.events.onCommand?.(status.remoteCommand);
       else this.receive(status);

@@ -84,7 +84,7 @@ export function skipBy(seconds: number): void {
 
 function openNext(delayMs: number): boolean {
   const leftId = getState().articleId;
-  const next = findNext(leftId);
+  const next = leftId && findNext(leftId);
   if (!next) return false;
   open(next.id, { byQueue: true, delayMs });
   moveQueueTo(next.id, { leftId });
@@ -143,7 +143,7 @@ export function review(): void {
     return;
   }
   const stuck = article && queued && wantsSound && lengthSec === 0 && isOutOfReach(article);
-  const next = stuck && findNext(articleId);
+  const next = stuck && findNext(article.id);
   if (next && !isOutOfReach(next)) goToNext();
   else player?.settle();
 }

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { articleHidden, articleRemoved } from '../playlist/events';
+import { syncPlaylist } from '../playlist/playlistSync';
 import { moveQueueTo } from '../queue/queue';
 import { every } from '../services/clock';
 import { reportError } from '../services/crashReports';
@@ -11,6 +12,7 @@ import {
   usePlaylistStore,
   usePreferencesStore,
   useQueueStore,
+  type Playback,
 } from '../stores';
 import { stopAll } from '../utils/stopAll';
 import { closeArticle, cueArticle, followSpeed, playArticle, reconnect, review, track } from './listening';
@@ -20,6 +22,7 @@ import { findLastUnfinishedId, forgetPosition, keepPosition, rememberPosition } 
 const { getState } = usePlaybackStore;
 
 const REVIEW_MS = 250;
+const NEAR_END_SEC = 10;
 
 /** While there is sound, its reports drive everything. A wait for it needs the phone awake and a beat of its own. */
 function attendToWaits(): () => void {
@@ -47,6 +50,13 @@ function offerLastArticle(): () => void {
   return stop;
 }
 
+// The playlist is not polled in the background, and the queue should know of what was saved elsewhere.
+function syncNearEnd(now: Playback, before: Playback): void {
+  const isNear = ({ positionSec, lengthSec }: Playback): boolean =>
+    lengthSec > 0 && lengthSec - positionSec < NEAR_END_SEC;
+  if (isNear(now) && !isNear(before)) void syncPlaylist();
+}
+
 function cueChosen({ chosenIds: [articleId] }: { chosenIds: string[] }): void {
   if (!articleId || getState().articleId) return;
   cueArticle(articleId);
@@ -70,6 +80,7 @@ export function startPlayback(): () => void {
     attendToWaits(),
     offerLastArticle(),
     usePlaybackStore.subscribe(keepPosition),
+    usePlaybackStore.subscribe(syncNearEnd),
     usePlaylistStore.subscribe(review),
     useConnectionStore.subscribe(review),
     onReconnect(reconnect),

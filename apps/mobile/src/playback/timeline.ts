@@ -35,7 +35,8 @@ export class Timeline {
 
   /** Where sound that began at `from` has got to. Past the known lengths, the offset grows and nothing is guessed. */
   placeReached(from: number, second: number): Place {
-    return this.placeUpTo(Math.min(this.firstUnspoken(from), this.lastSentence), second);
+    const latest = Math.min(this.firstUnspoken(from), this.lastSentence);
+    return this.placeUpTo(latest, Math.max(second, this.secondOf({ sentence: from, offsetSec: 0 })));
   }
 
   /** The second at which the unbroken sound from this sentence ends. */

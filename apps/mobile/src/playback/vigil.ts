@@ -19,9 +19,14 @@ export class Vigil {
     this.native.addListener('playbackStatusUpdate', () => {
       // The report may be a late echo of `keep`, so ask the player itself.
       const { playing, isBuffering } = this.native.currentStatus;
-      const toggled = this.state === (playing ? 'off' : 'on') && !isBuffering;
-      if (toggled || (playing && !isBuffering)) this.state = playing ? 'on' : 'off';
-      if (toggled) onToggled(playing);
+      if (!isBuffering && this.state === (playing ? 'off' : 'on')) {
+        this.state = 'off';
+        // Pausing a player that a call has paused would keep Android from resuming it.
+        if (playing) this.native.pause();
+        onToggled(playing);
+      } else if (playing && this.state === 'starting') {
+        this.state = 'on';
+      }
       tickClock();
     });
   }

@@ -17,10 +17,10 @@ export function isOutOfReach({ id }: Article): boolean {
 }
 
 /** The articles put next, then the unfinished ones further down the list, then those from its top. */
-export function findNext(openId: string | null): Article | undefined {
+export function findNext(openId: string): Article | undefined {
   const { view, chosenIds, listedId } = getState();
-  const list = listArticles(view, listedId ?? undefined);
-  const at = list.findIndex(({ id }) => id === listedId);
+  const list = listArticles(view, listedId ?? openId);
+  const at = list.findIndex(({ id }) => id === (listedId ?? openId));
   const unfinished = [...list.slice(at + 1), ...list.slice(0, at + 1)].filter(({ id }) => !isFinished(id));
   const waiting = [...toArticles(chosenIds), ...unfinished].filter((next) => next.id !== openId && canBeHeard(next));
   return waiting.find((next) => !isOutOfReach(next)) ?? waiting[0];

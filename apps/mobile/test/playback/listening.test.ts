@@ -1,3 +1,5 @@
+import { aborted, refusal } from '../fakes/server';
+import { rows } from '../fakes/sqlite';
 import { pass, server } from '../support/launch';
 import { app, hearOut, killAndRestart, listenTo, playback, player, studio } from './listen';
 
@@ -8,6 +10,17 @@ describe('opening an article', () => {
     player.elapse(25);
     expect(player).toMatchObject({ playing: true, label: { title: 'Tides', site: 'Harbour Review', lengthSec: 600 } });
     expect(playback()).toMatchObject({ text: null, place: { sentence: 2, offsetSec: 5 } });
+  });
+
+  it('waits for a long text on a slow line', async () => {
+    const usual = server.routes['GET /articles/:id'];
+    server.routes['GET /articles/:id'] = (call) => {
+      const slowly = new Promise((resolve) => setTimeout(resolve, 30_000)).then(usual(call).text);
+      return { ...usual(call), text: () => Promise.race([slowly, aborted(call.signal)]) };
+    };
+    await listenTo(studio.add('Tides'));
+    await pass(30_000);
+    expect(playback().text.blocks).toHaveLength(60);
   });
 
   it('that has failed leaves the sound and the sleep timer alone', async () => {
@@ -66,6 +79,28 @@ describe('the position', () => {
     await killAndRestart();
     await listenTo(article);
     expect(player.track.startSec).toBe(123);
+  });
+
+  it.each([
+    ['exactly in the same voice', 'linda', 123.4],
+    ['at its sentence in another', 'john', 120],
+  ])('of format 1 is found %s', async (_, voiceId, startSec) => {
+    const { id } = studio.add('Tides');
+    const position = { voiceId, take: 1, positionSec: 123.4, sentence: 12, speed: 1, heardPercent: 21 };
+    rows.set('earmark.positions', JSON.stringify({ state: { [id]: position }, version: 1 }));
+    await killAndRestart();
+    app.play();
+    expect(player).toMatchObject({ playing: true, track: { startSec } });
+  });
+
+  it('goes to the top when the article has become shorter than it', async () => {
+    const article = studio.add('Tides');
+    const usual = server.routes['PUT /audio/:id/listener'];
+    server.routes['PUT /audio/:id/listener'] = (call) =>
+      call.body.sentence < 60 ? usual(call) : refusal('INVALID_REQUEST');
+    app.usePositionsStore.setState({ [article.id]: { sentence: 99, offsetSec: 0, heardPercent: 50 } });
+    await listenTo(article);
+    expect(player).toMatchObject({ playing: true, positionSec: 0 });
   });
 
   it('is kept exactly for each article', async () => {

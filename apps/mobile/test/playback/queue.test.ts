@@ -25,7 +25,8 @@ describe('the next article', () => {
     app.markHeard(c.id, true);
     await listenTo(b);
     studio.add('New');
-    await app.syncNow();
+    app.seekTo(595);
+    await pass();
     expect(await hearEverything()).toBe('B D New A');
     expect([app.isFinished(c.id), playback().wantsSound]).toEqual([true, false]);
   });

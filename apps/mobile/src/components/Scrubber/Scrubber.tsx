@@ -47,7 +47,7 @@ export function Scrubber(): ReactNode {
         </AppText>
         {prepared ? (
           <AppText variant="time" color="inkFaint">
-            {formatClock(prepared)} prepared
+            ready to {formatClock(prepared)}
           </AppText>
         ) : null}
         <AppText variant="time" color="inkSoft" aria-hidden>
