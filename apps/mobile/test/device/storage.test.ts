@@ -1,20 +1,24 @@
 import { disk } from '../fakes/fileSystem';
 import { secrets } from '../fakes/secureStore';
 import { rows } from '../fakes/sqlite';
-import { launchSignedIn, restart, server } from '../support/launch';
-import firstRelease from './firstRelease.json';
+import { launchSignedIn, pass, restart, server } from '../support/launch';
+import format1 from './format1.json';
+import format2 from './format2.json';
 
 afterEach(() => jest.restoreAllMocks());
 
-describe("the device's storage", () => {
-  // When this fails, add a migration. Changing the fixture would lose listeners' downloads at the update.
-  it('as the first release left it still opens, offline', async () => {
-    for (const [key, value] of Object.entries(firstRelease.rows)) rows.set(key, JSON.stringify(value));
-    for (const [uri, content] of Object.entries(firstRelease.files)) disk.files.set(uri, JSON.stringify(content));
-    secrets.set('earmark.token', 'token');
-    server.reach = 'down';
+function openOffline(fixture) {
+  for (const [key, value] of Object.entries(fixture.rows)) rows.set(key, JSON.stringify(value));
+  for (const [uri, content] of Object.entries(fixture.files)) disk.files.set(uri, JSON.stringify(content));
+  secrets.set('earmark.token', 'token');
+  server.reach = 'down';
+  return restart();
+}
 
-    const app = await restart();
+describe("the device's storage", () => {
+  // When this fails, add a migration. Changing a fixture would lose listeners' downloads at the update.
+  it.each(Object.entries({ format1, format2 }))('in %s still opens, offline', async (_, fixture) => {
+    const app = await openOffline(fixture);
 
     const [{ id }] = app.usePlaylistStore.getState().all;
     expect(app.isSignedIn()).toBe(true);
@@ -22,6 +26,21 @@ describe("the device's storage", () => {
     expect(app.useSubscriptionStore.getState().entitlement).toMatchObject({ tier: 'free', payment: null, prices: {} });
     expect(app.queue()).toMatchObject([{ url: 'https://harbour.example/queued' }]);
     expect(app.usePreferencesStore.getState()).toMatchObject({ theme: 'dark', defaultSpeed: 1.37 });
+
+    require('../../src/playback/listening').playArticle(id);
+    await pass();
+    const { text, lengthSec } = app.usePlaybackStore.getState();
+    expect([text.sentences.length, lengthSec]).toEqual([text.blocks.length, text.audio.durationSec]);
+  });
+
+  it('in format2 gives back the place, the finished marks and the queue', async () => {
+    const app = await openOffline(format2);
+    expect(app.usePlaybackStore.getState()).toMatchObject({
+      place: { sentence: 1, offsetSec: 4.5 },
+      positionSec: 14.5,
+    });
+    expect(Object.keys(app.usePositionsStore.getState()).map(app.isFinished)).toEqual([true, false]);
+    expect(app.useQueueStore.getState()).toMatchObject({ view: { tab: 'toHear' }, chosenIds: [expect.any(String)] });
   });
 
   it('with a damaged record loses only that record', async () => {

@@ -41,7 +41,7 @@ describe('the Player', () => {
 
   it('shows how much is prepared, and lets an announced wait be skipped', async () => {
     await openPlayer(studio.add('Tides', { spoken: 4, pace: 0.9 }));
-    expect(screen.getByText('0:40 prepared')).toBeVisible();
+    expect(screen.getByText('ready to 0:40')).toBeVisible();
     expect(screen.getByText(/^Starts in about 2 min/)).toBeVisible();
     await press('Play now');
     expect(player.playing).toBe(true);
