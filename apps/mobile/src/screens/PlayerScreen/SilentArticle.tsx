@@ -1,4 +1,4 @@
-import { errorMessages, type Article, type ArticleWithText } from '@earmark/contract';
+import type { Article, ArticleWithText } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

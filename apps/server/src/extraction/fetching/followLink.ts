@@ -45,7 +45,10 @@ export async function followLink(
 
   async function readFrom(fetched: FetchedPage, isReload = false): Promise<ArticleSoFar> {
     const survey = await steps.surveyPage({ fetched, isReload });
-    if ('article' in survey) return survey;
+    if ('article' in survey) {
+      const { first } = survey;
+      return first && !visit.route.includes(first) ? readFrom(await visit.redirect(first)) : survey;
+    }
     if ('forward' in survey) return readFrom(await visit.redirect(survey.forward), survey.forward === fetched.url);
 
     routeToShell ??= [...visit.route];

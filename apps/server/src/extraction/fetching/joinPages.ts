@@ -5,7 +5,7 @@ import { MAX_WORDS } from '../limits';
 import { parsePage } from '../page/parsePage';
 import type { ReadPage } from '../readPage';
 import { decodePage } from './decodePage';
-import { findNextPage, type NextPage } from './leads/nextPage';
+import { findOtherPages, type NextPage } from './leads/otherPages';
 import type { ArticleSoFar } from './surveyPage';
 import type { FetchedPage } from './visit';
 
@@ -39,7 +39,7 @@ export function appendPage(task: { article: ReadPage; next: NextPage; fetched: F
   const wordCount = article.wordCount + countWords(added.map(({ text }) => text).join(' '), MAX_WORDS);
   if (wordCount > MAX_WORDS) throw new Refusal('ARTICLE_TOO_LONG');
 
-  const after = findNextPage(page, fetched.url);
+  const after = findOtherPages(page, fetched.url).next;
   return {
     article: { ...article, blocks: [...article.blocks, ...added], wordCount },
     next: after && { ...after, isDoubtful: next.isDoubtful },

@@ -5,7 +5,7 @@ import { readPage, type ReadPage } from '../readPage';
 import { decodePage } from './decodePage';
 import { isEmptyShell } from './emptyShell';
 import { findCopies } from './leads/copies';
-import { findNextPage, type NextPage } from './leads/nextPage';
+import { findOtherPages, type NextPage } from './leads/otherPages';
 import { findRefresh } from './leads/refresh';
 import { findScriptRedirect } from './leads/scriptRedirect';
 import type { FetchedPage } from './visit';
@@ -15,6 +15,8 @@ const WORDS_OF_A_DESTINATION = 200;
 
 export interface ArticleSoFar {
   article: ReadPage;
+  /** Set when this is a later page of its article. */
+  first?: string;
   next?: NextPage;
 }
 
@@ -22,7 +24,7 @@ export interface ArticleSoFar {
 export type Survey = { forward: string } | { obstacle: Obstacle; copies: string[] } | ArticleSoFar;
 
 function read(page: Page, url: string): ArticleSoFar {
-  return { article: readPage(page, url), next: findNextPage(page, url) };
+  return { article: readPage(page, url), ...findOtherPages(page, url) };
 }
 
 export function readPosted({ url, html }: { url: string; html: string }): ArticleSoFar {

@@ -140,6 +140,15 @@ describe('an article of several pages', () => {
     expect(article.blocks.at(-1)).toMatchObject({ text: story[2], omittedAfter: ['pages'] });
   });
 
+  it('is read from its start when the link is to a later page', async () => {
+    const days = [2, 3, 4].map(dayOf);
+    const second = page(`${paragraphs(days)}<nav><a href="/bridge">1</a></nav>`);
+    expect(textsOf(await readSite({ '/bridge?page=2': second, '/bridge': pageOf(1, story) }))).toEqual([
+      ...story,
+      ...days,
+    ]);
+  });
+
   it('says where it ends at the limit of pages', async () => {
     const numbers = Array.from({ length: MAX_JOINED_PAGES }, (_, index) => index + 2);
     const further = numbers.map((number) => [`/bridge?page=${number}`, pageOf(number, [dayOf(number)])]);

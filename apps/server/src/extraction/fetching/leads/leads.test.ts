@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { parsePage } from '../../page/parsePage';
 import { findCopies } from './copies';
-import { findNextPage } from './nextPage';
+import { findOtherPages } from './otherPages';
 import { findRefresh } from './refresh';
 import { findScriptRedirect } from './scriptRedirect';
 
@@ -66,7 +66,7 @@ describe('an empty shell', () => {
 });
 
 describe('the next page', () => {
-  const nextOf = (path, html) => findNextPage(parsePage(html), SITE + path);
+  const nextOf = (path, html) => findOtherPages(parsePage(html), SITE + path).next;
 
   it.each([
     ['/bridge/', '/bridge/2/'],
