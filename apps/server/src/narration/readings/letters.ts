@@ -6,8 +6,7 @@ const letterNames =
   );
 
 /** Said as words, although their shape would have them spelled. */
-const acronyms =
-  /^(?:RAM|ROM|SIM|GIF|[LW]AN|PAC|DOS|CAD|COP|DOM|FAQS|ISO|MAC|MOD|NAS|FOX|OLED|OSHA|ANSI|ASDA|ISRO|AMEX|OFAC|JPEG|MPEG|JSON|HVAC|GMAT|LIV|AMP|CON|GEO|NAT|NET|REP|TAO|SAN|L[AO]S|RIO|DEL|TEL|ABU|VAN|VON)$/;
+const acronyms = /^(?:ISO|LIV|NAS|NAT|OLED|OSHA|ANSI|ASDA|ISRO|JPEG|MPEG|JSON|HVAC|GMAT)$/;
 /** And the other way round. */
 const spelledAnyway = /^(?:ASAP|AAPI|AARP|RIAA|UAAP|CIAA|SUVS|IOUS|UEFI)$/;
 
@@ -38,7 +37,7 @@ function isLetterA(before: string, after: string): boolean {
 /** Initialisms, and "A" where it is a letter. A voice would guess at them from the capitals in the rest of the clause. */
 export function spellLetters(text: string): SoundedWord[] {
   const found = text.matchAll(
-    /(?=[A-Z])(?<![\p{Lu}&]|\p{L}[.'’])(?:([A-Z]{2,6})(['’]?s)?|(?<!\p{L})A)(?![\p{L}&]|[.'’]\p{L})/gu,
+    /(?=[A-Z])(?<![\p{Lu}&]|\p{L}[.'’])(?:([A-Z]{2,6})(['’]?s|['’]S)?|(?<!\p{L})A)(?![\p{L}&]|[.'’]\p{L})/gu,
   );
   return [...found].flatMap(({ 0: written, 1: letters, 2: ending, index: from }) => {
     const to = from + written.length;

@@ -14,11 +14,25 @@ const hasVowel = (word: string): boolean => vowel.test(word.normalize('NFD'));
 /** English initialisms that happen to spell a word. */
 const lookalikes =
   /^(?:US|IT|WHO|A[DIM]|LED|SAT|UPS|ERA|DO[ET]|ID|LA|PA|ET|DE|E[DLM]|MA|CA|ER|OK|AL|WO|SEC|ETC|PHD|ADD)$/;
-const isEnglishWord = (word: string): boolean => /['’]/.test(word) || (tagsOf(word) !== undefined && hasVowel(word));
+/** Words, names and acronyms of three letters that the lexicon lacks. Longer ones are said as words anyway. */
+const shortWords = new Set(
+  `abu ace amp amy ann ant ape app arc awe axe ben bin bob bog bud bun cad cam cod con cop cub dan del den dew dim
+  dom dub dug duo dye eel elf elk elm eve fad fax fed fig fin fir flu foe fox fry gag gel gem geo gif gig gin god
+  gum ham hay hen hid hog hop hub hue hut icy ink inn ivy jab jam jim joe jog jug kim kin lad lag lan las lee lit
+  los mac mat max mob mod mop mug mum nap net nun oar oat ore owl pac pal paw pea peg pod pub pun pup rag ram rap
+  ray rep rig rio rob rom rot rug rum rye sam san sew sim sip sly sob soy spa tab tan tar tim tin tom tow tub tug
+  van vet von vow wan wax wig woe wow zip zoo`.split(/\s+/),
+);
+
+function isEnglishWord(written: string): boolean {
+  const word = written.replace(/['’][A-Z]+$/, '');
+  return /N['’]T$/.test(written) || shortWords.has(word.toLowerCase()) || (tagsOf(word) !== undefined && hasVowel(word));
+}
+
 const isPlainWord = (word: string): boolean => word.length > 1 && isEnglishWord(word) && !lookalikes.test(word);
 
 function isShouted(words: string[], language: Language, { before, after }: Context): boolean {
-  const sayable = words.filter(hasVowel);
+  const sayable = words.filter((word) => hasVowel(word) && !roman.test(word));
   if (language === 'en') {
     const isState = words.join().length === 2 && /[A-Z]\w+, $/.test(before);
     return !isState && (words.some(isPlainWord) || (sayable.length > 1 && sayable.some(({ length }) => length > 5)));
@@ -34,7 +48,7 @@ function staysCapitalised(word: string, earlier: string, later: string, language
   if (word === 'A') return !later;
   if (word === 'US') return !earlier || /\b(?:THE|IN) $/.test(earlier);
   if (word === 'WHO' || word === 'IT') return /\b(?:THE|AN) $/.test(earlier);
-  return word === 'AI' || (!isEnglishWord(word) && word.length < 5 && !/^[^AEIOU]{1,2}[AEIOU]{1,2}[^AEIOU]/.test(word));
+  return /^(?:AI|ID|OK|LA)$/.test(word) || (!isEnglishWord(word) && /^.{1,4}(?:['’]S)?$/.test(word));
 }
 
 /** Voices spell out short words in capitals, so those that are only styled or stressed get small letters. */

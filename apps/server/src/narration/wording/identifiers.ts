@@ -12,7 +12,7 @@ const announcesIdentifier =
 
 /** Dates, round amounts, decimals and runs of years. */
 const otherNumbers =
-  /\b\d\d?([./-])\d\d?\1(?:1[89]|20)\d\d\b|^(?:1[89]|20)\d\d\b|^\d\d([./-])\d\d\2\d\d(?!\2)|^\+?[1-9]\d{0,2}(?:[ .]\d{3})*[ .]000\b|^\+?\d+\.\d+(?:$|[ /-])|(?:1[89]|20)\d\d \(/;
+  /\b\d\d?([./-])\d\d?\1(?:1[89]|20)\d\d\b|^(?:[1-9]\d? )?(?:19|20)\d\d\b|^\d\d([./-])\d\d\2\d\d(?!\2)|^\+?[1-9]\d{0,2}(?:[ .]\d{3})*[ .]000\b|^\+?\d+\.\d+(?:$|[ /-])|(?:1[89]|20)\d\d \(/;
 
 /** A country or an area code, three or more groups joined by hyphens, or groups that are not thousands. */
 const identifierShape =

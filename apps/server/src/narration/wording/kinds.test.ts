@@ -39,6 +39,7 @@ describe.each(
       ['vi', 'ngày 2/9', 'ngày hai tháng chín'],
     ],
     'counts, years and versions': [
+      ['de', '1234 Mitarbeiter seit 1848', 'eintausendzweihundertvierunddreißig Mitarbeiter seit achtzehnhundertachtundvierzig'],
       ['de', 'Python 3.10', 'Python drei Punkt zehn'],
       ['en', 'It has 1234 employees', 'It has one thousand two hundred thirty-four employees'],
       ['en', 'the 2020 elections', 'the twenty twenty elections'],
@@ -59,6 +60,7 @@ describe.each(
     ],
     'Roman numerals': [
       ['de', 'Ludwig XIV. und Hartz IV', 'Ludwig der vierzehnte und Hartz vier'],
+      ['da', 'Hvis I kender Christian X', 'Hvis I kender Christian den tiende'],
       ['en', '(ii) Rocky IV', '(two) Rocky four'],
       ['es', 'Felipe VI, Isabel II y el siglo XIX', 'Felipe sexto, Isabel segunda y el siglo diecinueve'],
       ['fr', 'Louis XIV au XVIIe siècle', 'Louis quatorze au dix-septième siècle'],
@@ -83,6 +85,7 @@ describe.each(
     capitals: [
       ['de', 'DER ALTE MANN saß (ARD)', 'Der alte mann saß (A.R.D)'],
       ['en', 'US ARMY SAYS FBI WILL NOT ACT', 'US army says FBI will not act'],
+      ['en', 'DOJ SUES FOX', 'DOJ sues fox'],
       ['en', 'WHY IT MATTERS', 'Why it matters'],
       ['zh', 'WHO说', 'W.H.O说'],
     ],

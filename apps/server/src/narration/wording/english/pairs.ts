@@ -50,7 +50,7 @@ export const pairRules: Rule[] = [
   ),
   rule(/(?<=\d(?:st|nd|rd|th)?)[-–](?=\d+(?:st|nd|rd|th)\b)/u, ' to '),
   rule(String.raw`(?<=${NUMBER_START}\d{1,4}):(?=\d${NUMBER_END})`, ' to '),
-  rule(/(?<=\d)\/(?=\d)/u, ' over '),
+  rule(/(?<=\d)\/(?=\d)/u, (_, { before }) => (/\b(?:on|since|until) \d+$/i.test(before) ? ', ' : ' over ')),
   // Two spaces keep "1:100" from being taken for one grouped number.
   rule(/(?<=\d):(?=\d)/u, (_, { before }) => (/\b1$/.test(before) ? ' to ' : '  ')),
 ];

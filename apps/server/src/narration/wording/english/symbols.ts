@@ -35,7 +35,7 @@ export const symbolRules: Rule[] = [
   rule(/(?<=\b[A-Z])&(?=A\b)|(?<=\bA)&(?=[A-Z]\b)/u, ' and '),
   rule(`[${Object.keys(mathSigns).join('')}]`, ([sign]) => ` ${mathSigns[sign]} `),
   rule(
-    /(?<=\w )[<>](?= [A-Za-z])|[≤≥](?! ?[\d$£€])/u,
+    /(?<=\w )[<>](?= [A-Za-z])|(?<=\d )[<>](?= \d)|[≤≥](?! ?[\d$£€])/u,
     ([sign]) => ` ${/[<≤]/.test(sign) ? 'less' : 'greater'} than${/[≤≥]/.test(sign) ? ' or equal to' : ''} `,
   ),
   rule(/§ ?(?=\d)/u, 'section '),

@@ -18,6 +18,7 @@ const HUNDREDS_YEAR: Inflection = [
   'numbering-year',
 ];
 const DOTTED = String.raw`(?!\d{4})#\.(?= \p{Ll})`;
+const RECENT_YEAR = '(?=19|20(?!00))YEAR(?![-–])';
 const DAY = String.raw`#\.MONTH`;
 const GERMAN_DOTTED = String.raw`(?!\d{4})#\.(?= \p{L})`;
 const KOREAN_COUNTER = '(?= ?(?:명|살|마리|가지|시간|시(?![즌리장])|개(?![월국년])|권|잔|곳|차례|달(?!러)))';
@@ -58,8 +59,8 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
   nl: [[`#(?:e|de|ste)${WORD_END}`, 'ordinal'], HUNDREDS_YEAR],
   no: [[DOTTED, 'ordinal-masculine'], HUNDREDS_YEAR],
   pl: [
-    [String.raw`(?<=\b[Ww] )YEAR(?= roku)|(?<=\b[Ww] roku )YEAR`, 'ordinal-masculine-locative'],
-    [`YEAR(?= roku)|#MONTH`, 'ordinal-masculine-genitive'],
+    [String.raw`(?<=\b[Ww] )(?:YEAR(?= roku)|${RECENT_YEAR})|(?<=\b[Ww] roku )YEAR`, 'ordinal-masculine-locative'],
+    [`YEAR(?= roku)|#MONTH|(?<=(?:^| )(?:[Oo]d|[Dd]o|z) )${RECENT_YEAR}`, 'ordinal-masculine-genitive'],
   ],
   pt: ROMANCE_ORDINALS,
   ro: [
@@ -68,7 +69,7 @@ const inflections: Partial<Record<Language, Inflection[]>> = {
   ],
   ru: [
     [`(?<=(?:^| )[Кк] )YEAR(?= году)|#-му${WORD_END}`, 'ordinal-masculine-dative'],
-    [`YEAR(?= году)|#-о?м${WORD_END}`, 'ordinal-masculine-prepositional'],
+    [`YEAR(?= году)|(?<=(?:^| )[Вв] )${RECENT_YEAR}|#-о?м${WORD_END}`, 'ordinal-masculine-prepositional'],
     ['(?<=(?:^| )[Сс]о? )#(?= по [0-9])', 'ordinal-masculine-genitive'],
     ['(?<=(?:^| )(?:по|на) )#MONTH', 'ordinal-neuter'],
     [`YEAR(?= года)|#MONTH|#-о?го${WORD_END}`, 'ordinal-masculine-genitive'],
