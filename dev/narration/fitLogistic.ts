@@ -16,6 +16,8 @@ interface Weight {
 /** How fast a weight may move. A sentence has many clues to its grammar and its topic, and each says little. */
 const RATES = { grammar: 0.2, topic: 0.25, neighbour: 0.45 };
 const PASSES = 3;
+/** The right answer has to win by this much, which helps the rare readings. */
+const MARGIN = 2;
 
 function rateOf(owner: string, clue: string): number {
   if (clue.startsWith('~')) return RATES.topic;
@@ -27,7 +29,7 @@ const STRIDE = 104_729;
 
 /** One step of AdaGrad on the cross-entropy. */
 function learn(options: Weight[][], { answer, weight }: Example): void {
-  const odds = options.map((weights) => Math.exp(weights.reduce((sum, { value }) => sum + value, 0)));
+  const odds = options.map((weights, option) => Math.exp(weights.reduce((sum, { value }) => sum + value, option === answer ? -MARGIN : 0)));
   const total = odds.reduce((sum, each) => sum + each);
   for (const [option, weights] of options.entries()) {
     const gradient = ((odds[option] ?? 0) / total - Number(option === answer)) * weight;

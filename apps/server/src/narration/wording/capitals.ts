@@ -26,7 +26,9 @@ const shortWords = new Set(
 
 function isEnglishWord(written: string): boolean {
   const word = written.replace(/['’][A-Z]+$/, '');
-  return /N['’]T$/.test(written) || shortWords.has(word.toLowerCase()) || (tagsOf(word) !== undefined && hasVowel(word));
+  return (
+    /N['’]T$/.test(written) || shortWords.has(word.toLowerCase()) || (tagsOf(word) !== undefined && hasVowel(word))
+  );
 }
 
 const isPlainWord = (word: string): boolean => word.length > 1 && isEnglishWord(word) && !lookalikes.test(word);

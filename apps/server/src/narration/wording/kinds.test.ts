@@ -39,7 +39,11 @@ describe.each(
       ['vi', 'ngày 2/9', 'ngày hai tháng chín'],
     ],
     'counts, years and versions': [
-      ['de', '1234 Mitarbeiter seit 1848', 'eintausendzweihundertvierunddreißig Mitarbeiter seit achtzehnhundertachtundvierzig'],
+      [
+        'de',
+        '1234 Mitarbeiter seit 1848',
+        'eintausendzweihundertvierunddreißig Mitarbeiter seit achtzehnhundertachtundvierzig',
+      ],
       ['de', 'Python 3.10', 'Python drei Punkt zehn'],
       ['en', 'It has 1234 employees', 'It has one thousand two hundred thirty-four employees'],
       ['en', 'the 2020 elections', 'the twenty twenty elections'],

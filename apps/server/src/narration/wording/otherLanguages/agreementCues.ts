@@ -165,4 +165,3 @@ export const cases: Partial<Record<Language, Cue[]>> = {
     ],
   ],
 };
-

@@ -52,7 +52,9 @@ function sayRoman([, written = '', stop = '']: string[], context: Context, langu
   if (isDotted && (language === 'hu' || language === 'tr') && written !== 'L') return spellOrdinal(value, '', language);
 
   const isPeriod = period.test(around);
-  const name = isPeriod ? undefined : /(?:(?<=\S )\p{Lu}\p{Ll}+|\p{Lu}\p{Ll}{3,}|Jan|P[ií][eo]|Leo|Лев)(?= $)/u.exec(before)?.[0];
+  const name = isPeriod
+    ? undefined
+    : /(?:(?<=\S )\p{Lu}\p{Ll}+|\p{Lu}\p{Ll}{3,}|Jan|P[ií][eo]|Leo|Лев)(?= $)/u.exec(before)?.[0];
   // A single letter is more often a word, an initial or a brand.
   const isRuler = name && (king.test(name) || queen.test(name)) && !(isDotted && /^ \p{Lu}/u.test(after));
   if (written.length === 1 && !isPeriod && !isRuler && !series.test(name ?? '')) return undefined;
@@ -80,4 +82,3 @@ export function romanOrdinalRules(language: Language): Rule[] {
     ),
   ];
 }
-
