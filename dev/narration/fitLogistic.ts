@@ -29,7 +29,9 @@ const STRIDE = 104_729;
 
 /** One step of AdaGrad on the cross-entropy. */
 function learn(options: Weight[][], { answer, weight }: Example): void {
-  const odds = options.map((weights, option) => Math.exp(weights.reduce((sum, { value }) => sum + value, option === answer ? -MARGIN : 0)));
+  const odds = options.map((weights, option) =>
+    Math.exp(weights.reduce((sum, { value }) => sum + value, option === answer ? -MARGIN : 0)),
+  );
   const total = odds.reduce((sum, each) => sum + each);
   for (const [option, weights] of options.entries()) {
     const gradient = ((odds[option] ?? 0) / total - Number(option === answer)) * weight;
