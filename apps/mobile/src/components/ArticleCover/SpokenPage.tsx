@@ -1,4 +1,4 @@
-import { TITLE_BLOCK, type Article, type TextPlace } from '@earmark/contract';
+import { type Article, type TextBlock, type TextPlace } from '@earmark/contract';
 import { useState, type ReactNode } from 'react';
 import { Pressable, Text, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -17,13 +17,16 @@ const SMALL_SCALE = 0.78;
 // Over a whole page, a tile's tint would be loud. This is an alpha, in hexadecimal.
 const THINNED = '99';
 
-/** The title stands above the page already, so its sentences count as none. */
+/** With the space or line break that follows it. The title stands above the page already, so it has none here. */
+function wordsOf({ block, from, to }: TextPlace, blocks: TextBlock[]): string {
+  const text = blocks[block]?.text;
+  return text ? text.slice(from, to) + (to < text.length ? ' ' : '\n') : '';
+}
+
 function wordsAround({ text, place }: Playback): { spoken: string; coming: string } {
-  const wordsOf = ({ block, from, to }: TextPlace): string =>
-    block === TITLE_BLOCK ? '' : (text?.blocks[block]?.text.slice(from, to) ?? '');
-  const [spoken = '', ...coming] =
-    text?.sentences.slice(place.sentence, place.sentence + SENTENCES_AHEAD).map(wordsOf) ?? [];
-  return { spoken, coming: coming.join(' ').trim() };
+  const sentences = text?.sentences.slice(place.sentence, place.sentence + SENTENCES_AHEAD) ?? [];
+  const [spoken = '', ...coming] = sentences.map((sentence) => wordsOf(sentence, text?.blocks ?? []));
+  return { spoken, coming: coming.join('').trimEnd() };
 }
 
 interface SpokenPageProps {
@@ -75,7 +78,7 @@ export function SpokenPage({ article, cramped, onPress }: SpokenPageProps): Reac
         >
           {spoken ? (
             <Text testID="cover-sentence" style={{ color: colors.ink }}>
-              {spoken}{' '}
+              {spoken}
             </Text>
           ) : null}
           {coming}

@@ -29,6 +29,9 @@ import { UnlistedNote } from './UnlistedNote';
 
 type Row = Article | QueuedSave;
 
+// The default on phones. Browsers get twice that, all drawn again for each keystroke of a search.
+const DRAW_DISTANCE = 250;
+
 const keyOf = (row: Row): string => ('id' in row ? row.id : row.url);
 const kindOf = (row: Row): string => ('id' in row ? 'article' : 'queued');
 
@@ -111,6 +114,7 @@ export function ArticleList({ view, bottomRoom }: ArticleListProps): ReactNode {
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={kindOf}
+        drawDistance={DRAW_DISTANCE}
         ListEmptyComponent={<EmptyPlaylist view={view} />}
         ListFooterComponent={<UnlistedNote tab={view.tab} belowRows={rows.length > 0} />}
         refreshControl={

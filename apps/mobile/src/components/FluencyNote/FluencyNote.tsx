@@ -2,6 +2,7 @@ import { fluencyOf, improvesOn, type Article } from '@earmark/contract';
 import { useEffect, type ReactNode } from 'react';
 import { reportUnexpected } from '../../api';
 import { openVoiceSheet, useOffline, useVoicesStore } from '../../stores';
+import { spacing } from '../../theme';
 import { loadVoices } from '../../voices/voiceChoice';
 import { Button } from '../Button';
 
@@ -30,7 +31,7 @@ export function FluencyNote({ article: { id, language, audio } }: { article: Art
       icon={hasBetter ? 'sparkle' : 'info'}
       label={hasBetter ? 'Switch to a better voice for free' : notes[fluency]}
       onPress={() => openVoiceSheet(id)}
-      style={{ alignSelf: 'center' }}
+      style={{ alignSelf: 'center', marginVertical: -spacing.sm }}
     />
   );
 }

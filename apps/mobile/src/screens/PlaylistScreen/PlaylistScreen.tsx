@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -13,13 +13,14 @@ import {
 } from '../../components';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { addressSaved } from '../../playlist/events';
-import { useDisplayStore, useOffline } from '../../stores';
+import { raiseTapShield, useDisplayStore, useOffline } from '../../stores';
 import { spacing } from '../../theme';
 import type { ListTab } from '../../types/listView';
 import type { ScreenProps } from '../../types/routes';
 import { ClearFinished } from './ClearFinished';
 import { PlaylistHeader } from './PlaylistHeader';
 import { useStyles } from './PlaylistScreen.styles';
+import { SearchField } from './SearchField';
 import { Tabs } from './Tabs';
 
 const ADD_BUTTON_SIZE = 56;
@@ -33,6 +34,12 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>): ReactNo
   const view = useMemo(() => ({ tab, search: search?.trim() ?? '', sort }), [tab, search, sort]);
   const [adding, setAdding] = useState(false);
   const upgrade = (): void => navigation.navigate('Paywall');
+  const openSearch = useCallback(() => setSearch(''), []);
+
+  function closeSearch(): void {
+    raiseTapShield();
+    setSearch(undefined);
+  }
 
   useEffect(
     () =>
@@ -51,7 +58,11 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>): ReactNo
 
   return (
     <Screen>
-      <PlaylistHeader search={search} onSearch={setSearch} />
+      {search === undefined ? (
+        <PlaylistHeader onSearch={openSearch} />
+      ) : (
+        <SearchField search={search} onChange={setSearch} onClose={closeSearch} />
+      )}
       {offline && <OfflineBanner />}
       <Tabs chosen={tab} onChoose={setTab} />
       {tab === 'finished' && <ClearFinished view={view} />}
