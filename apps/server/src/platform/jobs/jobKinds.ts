@@ -36,7 +36,7 @@ interface JobKind {
 
 const persistent = { retryLimit: 200, retryDelay: 1, retryBackoff: true, retryDelayMax: 3600 };
 /** Such a job picks its sentences when it starts, so one waiting job for each key is enough. */
-const shortRun = { ...persistent, retryDelayMax: 30, policy: 'short' };
+const shortRun = { ...persistent, retryDelayMax: 30, deleteAfterSeconds: 60, policy: 'short' };
 
 /** A dead-letter queue is listed before the queue that feeds it, since it must exist first. */
 export const jobKinds: Record<JobName, JobKind> = {

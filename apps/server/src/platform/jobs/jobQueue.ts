@@ -30,6 +30,8 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
     useListenNotify: true,
     superviseIntervalSeconds: 4,
     monitorIntervalSeconds: 4,
+    // A busy worker finishes several jobs a second, and the monitor counts all that are kept.
+    maintenanceIntervalSeconds: 120,
   });
   boss.on('error', (err) => log.error({ err }, 'job queue error'));
   await boss.start();

@@ -1,97 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { and, eq, isNotNull } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
-import { loadText } from '../../articles/articleRows';
-import { findAudio } from '../../audio/audioRows';
-import { readSentences, type Sentence } from '../../narration/narratedSentences';
-import { changeAccount, isGone, unlessGone } from '../../platform/accountChange';
-import type { AudioJob } from '../../platform/jobs/jobKinds';
+import { unlessGone } from '../../platform/accountChange';
 import type { Platform } from '../../platform/platform';
-import { audios, sentenceClaims } from '../../platform/schema';
-import { shifted } from '../../platform/time';
+import { sentenceClaims } from '../../platform/schema';
 import type { SpeechService } from '../../speech/speechService';
 import { nextInBacklog, queueBacklog } from './backlog';
-import { claimRun, forBacklog, forListener, forOpening, isBeingHeard, type Planner } from './claims';
+import { forBacklog, forListener, forOpening } from './claims';
 import { joinAudio } from './joinAudioJob';
-import type { Materials } from './outlook';
-import { RunsInFlight } from './runsInFlight';
-import { setBack } from './setbacks';
+import { RunSpeaker } from './runSpeaker';
 
-/** A job waits this long for a voice that is being fetched or loaded, and then makes room for other jobs. */
-const VOICE_WAIT_MS = 2000;
 /** Runs that stand ready, so that no core waits while another run is stored. */
 const SPARE_RUNS = 2;
-const MOST_CACHED_SENTENCES = 50_000;
-
-class RunSpeaker {
-  private readonly inFlight: RunsInFlight;
-  /** By audio id. */
-  private readonly texts = new LRUCache<string, Sentence[], { articleId: string }>({
-    maxSize: MOST_CACHED_SENTENCES,
-    sizeCalculation: (sentences) => sentences.length + 1,
-    fetchMethod: async (_id, _stale, { context }) =>
-      readSentences((await loadText(this.platform.db, context.articleId)).ssml),
-    ignoreFetchAbort: true,
-  });
-
-  constructor(
-    private readonly platform: Platform,
-    private readonly speech: SpeechService,
-  ) {
-    this.inFlight = new RunsInFlight(platform);
-  }
-
-  /** Speaks the run that the planner picks, if any. Gives false when the voice is not ready yet. */
-  async speakNext(job: AudioJob, planner: Planner, signal: AbortSignal, jobId: string): Promise<boolean> {
-    const { platform, inFlight } = this;
-    try {
-      const materials = await this.gatherMaterials(job);
-      if (!materials) return false;
-      const run = await changeAccount(platform, job.userId, (change) =>
-        claimRun(change, { ...job, jobId, materials, planner }),
-      );
-      await inFlight.followClaims();
-      if (!run) return true;
-      await Promise.all([inFlight.speak(run, materials, signal), this.queueMore(job)]);
-      await this.queueMore(job);
-    } catch (error) {
-      await this.releaseClaims(jobId);
-      if (signal.aborted) throw error;
-      if (!isGone(error)) await setBack(platform, job, error).catch(unlessGone);
-    }
-    return true;
-  }
-
-  /** Also the first step of every job, which may be the retry of one whose worker died. */
-  async releaseClaims(jobId: string): Promise<void> {
-    await this.platform.db.delete(sentenceClaims).where(eq(sentenceClaims.jobId, jobId));
-  }
-
-  private async gatherMaterials({ audioId }: AudioJob): Promise<Materials | undefined> {
-    const { db } = this.platform;
-    const audio = await findAudio(db, { id: audioId });
-    const recorder = await Promise.race([
-      this.speech.openRecorder(audio.voiceId),
-      sleep(VOICE_WAIT_MS, undefined, { ref: false }),
-    ]);
-    if (recorder) return { recorder, sentences: await this.texts.forceFetch(audioId, { context: audio }) };
-
-    const inThisVoice = and(eq(audios.voiceId, audio.voiceId), isNotNull(audios.backlogFrom));
-    await db
-      .update(audios)
-      .set({ backlogFrom: shifted(new Date(), 5 * VOICE_WAIT_MS) })
-      .where(inThisVoice);
-    return undefined;
-  }
-
-  private async queueMore(job: AudioJob): Promise<void> {
-    const { db, jobs } = this.platform;
-    if (isBeingHeard(await findAudio(db, { id: job.audioId }))) {
-      await jobs.send(db, 'speak-for-listener', job, { singletonKey: job.audioId });
-    }
-    await queueBacklog(this.platform);
-  }
-}
 
 /** Starts taking the jobs that speak. Each speaks one short run, and has its own kind's slots to do it in. */
 export async function takeSpeechJobs(platform: Platform, speech: SpeechService): Promise<void> {

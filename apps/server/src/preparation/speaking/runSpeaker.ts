@@ -1,0 +1,92 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { loadText } from '../../articles/articleRows';
+import { findAudio } from '../../audio/audioRows';
+import { readSentences, type Sentence } from '../../narration/narratedSentences';
+import { changeAccount, isGone, unlessGone } from '../../platform/accountChange';
+import type { AudioJob } from '../../platform/jobs/jobKinds';
+import type { Platform } from '../../platform/platform';
+import { audios, sentenceClaims } from '../../platform/schema';
+import { shifted } from '../../platform/time';
+import type { SpeechService } from '../../speech/speechService';
+import { queueBacklog } from './backlog';
+import { claimRun, isBeingHeard, type Planner } from './claims';
+import type { Materials } from './outlook';
+import { RunsInFlight } from './runsInFlight';
+import { setBack } from './setbacks';
+
+/** A job waits this long for a voice that is being fetched or loaded, and then makes room for other jobs. */
+const VOICE_WAIT_MS = 2000;
+const MOST_CACHED_SENTENCES = 50_000;
+
+/** What every speech job does: claim a run, speak it, and queue the jobs for what follows. */
+export class RunSpeaker {
+  private readonly inFlight: RunsInFlight;
+  /** By audio id. */
+  private readonly texts = new LRUCache<string, Sentence[], { articleId: string }>({
+    maxSize: MOST_CACHED_SENTENCES,
+    sizeCalculation: (sentences) => sentences.length + 1,
+    fetchMethod: async (_id, _stale, { context }) =>
+      readSentences((await loadText(this.platform.db, context.articleId)).ssml),
+    ignoreFetchAbort: true,
+  });
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly speech: SpeechService,
+  ) {
+    this.inFlight = new RunsInFlight(platform);
+  }
+
+  /** Speaks the run that the planner picks, if any. Gives false when the voice is not ready yet. */
+  async speakNext(job: AudioJob, planner: Planner, signal: AbortSignal, jobId: string): Promise<boolean> {
+    const { platform, inFlight } = this;
+    try {
+      const materials = await this.gatherMaterials(job);
+      if (!materials) return false;
+      const run = await changeAccount(platform, job.userId, (change) =>
+        claimRun(change, { ...job, jobId, materials, planner }),
+      );
+      await inFlight.followClaims();
+      if (!run) return true;
+      await Promise.all([inFlight.speak(run, materials, signal).catch(unlessGone), this.queueMore(job)]);
+      await this.queueMore(job);
+    } catch (error) {
+      await this.releaseClaims(jobId);
+      if (signal.aborted) throw error;
+      if (!isGone(error)) await setBack(platform, job, error).catch(unlessGone);
+    }
+    return true;
+  }
+
+  /** Also the first step of every job, which may be the retry of one whose worker died. */
+  async releaseClaims(jobId: string): Promise<void> {
+    await this.platform.db.delete(sentenceClaims).where(eq(sentenceClaims.jobId, jobId));
+  }
+
+  private async gatherMaterials({ audioId }: AudioJob): Promise<Materials | undefined> {
+    const { db } = this.platform;
+    const audio = await findAudio(db, { id: audioId });
+    const recorder = await Promise.race([
+      this.speech.openRecorder(audio.voiceId),
+      sleep(VOICE_WAIT_MS, undefined, { ref: false }),
+    ]);
+    if (recorder) return { recorder, sentences: await this.texts.forceFetch(audioId, { context: audio }) };
+
+    const inThisVoice = and(eq(audios.voiceId, audio.voiceId), isNotNull(audios.backlogFrom));
+    await db
+      .update(audios)
+      .set({ backlogFrom: shifted(new Date(), 5 * VOICE_WAIT_MS) })
+      .where(inThisVoice);
+    return undefined;
+  }
+
+  private async queueMore(job: AudioJob): Promise<void> {
+    const { db, jobs } = this.platform;
+    if (isBeingHeard(await findAudio(db, { id: job.audioId }))) {
+      await jobs.send(db, 'speak-for-listener', job, { singletonKey: job.audioId });
+    }
+    await queueBacklog(this.platform);
+  }
+}
