@@ -1,7 +1,7 @@
 import { radii, spacing, themedStyles, TOUCH_SIZE } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.xl },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginHorizontal: spacing.xl },
   list: {
     flex: 1,
     overflow: 'hidden',
@@ -11,6 +11,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.hairline,
     borderRadius: radii.control,
   },
+  narrow: { marginHorizontal: spacing.sm, columnGap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.hairline },
   current: { backgroundColor: colors.accentWash },
   proposed: { boxShadow: `inset 0 0 0 2px ${colors.accent}`, borderRadius: radii.control },

@@ -2,6 +2,7 @@ import { fluencyOf, genderSchema, type Gender, type Voice } from '@earmark/contr
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRoom } from '../../hooks/useRoom';
 import { stopPreview } from '../../playback/previews';
 import { explainFluency, genderNames } from '../../voices/voiceWords';
 import { AppText } from '../AppText';
@@ -23,6 +24,8 @@ interface VoiceListProps {
   onLocked: () => void;
 }
 
+const NARROWEST_WITH_TILES = 300;
+
 export function VoiceList({
   voices,
   currentId,
@@ -33,6 +36,7 @@ export function VoiceList({
   onLocked,
 }: VoiceListProps): ReactNode {
   const styles = useStyles();
+  const narrow = useRoom().width < NARROWEST_WITH_TILES;
   const [gender, setGender] = useState<Gender>();
   const lines = useVoiceLines(voices, currentId, gender);
   const explanations = new Set(voices.flatMap(({ id, language }) => explainFluency(fluencyOf(id), language) ?? []));
@@ -46,6 +50,7 @@ export function VoiceList({
       <VoiceRow
         {...item}
         standing={voice.id === currentId ? 'current' : voice.id === proposedId ? proposal : undefined}
+        withTile={!narrow}
         costless={isCostless?.(voice) ?? false}
         onPress={voice.locked ? onLocked : () => busy || onChoose(voice)}
       />
@@ -54,18 +59,19 @@ export function VoiceList({
 
   return (
     <>
-      <View role="tablist" style={styles.filters}>
+      <View role="tablist" style={[styles.filters, narrow && styles.narrow]}>
         {[undefined, ...genderSchema.options].map((option) => (
           <Chip
             key={option ?? 'all'}
             role="tab"
+            dense={narrow}
             label={option ? genderNames[option] : 'All'}
             selected={option === gender}
             onPress={() => setGender(option)}
           />
         ))}
       </View>
-      <View role="radiogroup" aria-label="Voices" style={styles.list}>
+      <View role="radiogroup" aria-label="Voices" style={[styles.list, narrow && styles.narrow]}>
         <FlashList
           key={gender}
           data={lines}

@@ -1,7 +1,6 @@
 import type { Voice } from '@earmark/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
 import { voiceTraits } from '../../voices/voiceWords';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -16,12 +15,12 @@ interface VoiceRowProps {
   standing?: 'proposed' | 'applying' | 'current';
   costless: boolean;
   underAccent: boolean;
+  withTile: boolean;
   onPress: () => void;
 }
 
-export function VoiceRow({ voice, standing, costless, underAccent, onPress }: VoiceRowProps): ReactNode {
+export function VoiceRow({ voice, standing, costless, underAccent, withTile, onPress }: VoiceRowProps): ReactNode {
   const styles = useStyles();
-  const largeText = useLargeText();
   const current = standing === 'current';
   const remark = costless && !current && !voice.locked ? 'Uses no minutes' : undefined;
   const label = [voice.name, ...voiceTraits(voice), remark, voice.locked && 'Needs a subscription'];
@@ -35,7 +34,7 @@ export function VoiceRow({ voice, standing, costless, underAccent, onPress }: Vo
         onPress={onPress}
         style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
       >
-        {!largeText && <VoiceTile name={voice.name} />}
+        {withTile && <VoiceTile name={voice.name} />}
         <View style={styles.words}>
           <AppText variant="rowTitle">{voice.name}</AppText>
           <AppText variant="supporting" color="inkSoft">
