@@ -10,6 +10,8 @@ const usual: Pair = {
   male: { name: 'Nico', speaker: 'im_nicola', rate: 0.92 },
 };
 
+const italian: Pair = { ...usual, female: { name: 'Sara', speaker: 'if_sara', rate: 0.92 } };
+
 const japanese: Pair = {
   female: { name: 'Hana', speaker: 'jf_alpha', rate: 0.92 },
   male: { name: 'Jun', speaker: 'jm_kumo', rate: 0.92 },
@@ -18,8 +20,8 @@ const japanese: Pair = {
 /** Only the languages in which Whisper follows the pair better than it follows eSpeak. */
 // prettier-ignore
 const pairs: Partial<Record<Language, Pair>> = {
-  ar: usual, cs: usual, da: usual, de: usual, el: usual, fi: usual, hu: usual, id: usual, is: usual, ko: japanese,
-  nl: usual, no: usual, pl: usual, ro: usual, ru: usual, sk: usual, sv: usual, tr: usual, uk: usual, vi: usual,
+  ar: usual, cs: usual, da: italian, de: usual, el: usual, fi: usual, hu: usual, id: usual, is: usual, ko: japanese,
+  nl: italian, no: usual, pl: usual, ro: usual, ru: usual, sk: usual, sv: italian, tr: usual, uk: usual, vi: usual,
 };
 
 /** Kokoro's speakers in languages that it did not learn, read from eSpeak's transcript. */

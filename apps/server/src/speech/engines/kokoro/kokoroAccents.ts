@@ -24,8 +24,10 @@ const changesByDialect: Record<string, Change[]> = {
     // From English, Kokoro has learnt to say a glottal stop as "t".
     [/ʔ/g, ''], [/q/g, 'k'],
   ],
+  // Kokoro's "c" and "ɟ" are Hindi's, as in "church" and "judge".
+  cs: [[/ɟ/g, 'dʲ'], [/c/g, 'tʲ'], [/r\u031d\u030a/g, 'ʃ'], [/r\u031d/g, 'ɾʒ'], [/oʊ/g, 'ou'], oneStress],
   da: [[/[ʔ?]/g, ''], [/ʋ/g, 'v'], [/ʌ_?ʌ/g, 'ʌ'], [/(?<!ˈ)ʌ/g, 'ɐ'], [/ɒ_?ɒ/g, 'ɔː'], [/ɒ/g, 'ɔ'], oneStress],
-  // Its "c" and "ɟ" are Hindi's, as in "church" and "judge".
+  el: [[/c/g, 'k'], [/ç/g, 'x'], oneStress],
   hu: [[/ɑ/g, 'ɔ'], [/ɟː?/g, 'dj'], [/cː?/g, 'tj'], oneStress],
   is: [
     [/ɟ/g, 'ɡj'], [/c/g, 'kj'], [/ɾ_?r/g, 'r'], [/ʋ/g, 'v'], [/(?<=[eoa][ɪʊ])ː/g, ''],
@@ -38,6 +40,7 @@ const changesByDialect: Record<string, Change[]> = {
     [all(`(?<=${VOWEL}[^ ]*_)a${WORD_END}`), 'ə'], [all(`ː(?<=ˈ${VOWEL}+ː?_[^ ]*${VOWEL}ː)`), ''],
     [all(`${WORD_START}uː_ɡ${WORD_END}`), 'ɔ'], [all(`${WORD_START}uː_m${WORD_END}`), 'ɔ_m'], oneStress,
   ],
+  nl: [[/ɣ/g, 'x'], [/ɵ/g, 'œ'], oneStress],
   sk: [[/ʎ/g, 'l'], [/dʲ/g, 'dj'], oneStress],
   sv: [[/ʉː?/g, 'yː']],
   uk: [[/β/g, 'v'], [/ʎ/g, 'lʲ'], [/iː/g, 'i'], [/ɪ/g, 'ɨ'], [/ts_?j/g, 'tsʲ']],
