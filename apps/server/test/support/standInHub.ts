@@ -23,7 +23,7 @@ function describeFile(path: string, content: string | Uint8Array) {
 function pinsFor(files: Files) {
   const pins: Pins = {};
   for (const [name, content] of Object.entries(files)) {
-    const [, repository, path] = /^([^/]+\/[^/]+)\/(.+)/.exec(name)!;
+    const [, repository, path] = /^([^/]+\/[^/]+)\/(.+)/.exec(name);
     (pins[repository] ??= {})[path] =
       `${Buffer.byteLength(content)} md5:${createHash('md5').update(content).digest('hex')}`;
   }
@@ -76,7 +76,7 @@ export async function startStandInHub(files: Files) {
     const url = new URL(request.url ?? '', `http://${request.headers.host}`);
     const [, repository, revision, path] = /^(?:\/api\/models)?\/(.+)\/(?:tree|resolve)\/(\w+)(.*)/.exec(
       decodeURI(url.pathname),
-    )!;
+    );
     if (path) send(filesAt(revision), repository + path, request.headers.range, response);
     else list(filesAt(revision), repository, url, response);
   });

@@ -55,7 +55,7 @@ describe('the voices on offer', () => {
 
   it('include those that only an archive has', async () => {
     const filesIn = (repository: string) =>
-      Object.fromEntries(supertonicVoices[0].source!.files.map((path) => [`${repository}/${path}`, path]));
+      Object.fromEntries(supertonicVoices[0].source.files.map((path) => [`${repository}/${path}`, path]));
     const hub = await startStandInHub(filesIn('supertone-oss-archive/supertonic-3'));
     const library = await hub.openLibrary({}, filesIn('Supertone/supertonic-3'));
     await library.recipe('supertonic-de-F1');
