@@ -2,15 +2,9 @@ import { radii, spacing, themedStyles, TOUCH_SIZE } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginHorizontal: spacing.xl },
-  list: {
-    flex: 1,
-    overflow: 'hidden',
-    marginTop: spacing.xs,
-    marginHorizontal: spacing.xl,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radii.control,
-  },
+  list: { flex: 1, marginTop: spacing.xs, marginHorizontal: spacing.xl, overflow: 'hidden' },
+  frame: { borderWidth: 1, borderColor: colors.hairline, borderRadius: radii.control },
+  hugging: { flexGrow: 0 },
   narrow: { marginHorizontal: spacing.sm, columnGap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.hairline },
   current: { backgroundColor: colors.accentWash },

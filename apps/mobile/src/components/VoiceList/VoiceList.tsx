@@ -1,7 +1,7 @@
 import { fluencyOf, genderSchema, type Gender, type Voice } from '@earmark/contract';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useRoom } from '../../hooks/useRoom';
 import { stopPreview } from '../../playback/previews';
 import { explainFluency, genderNames } from '../../voices/voiceWords';
@@ -25,6 +25,10 @@ interface VoiceListProps {
 }
 
 const NARROWEST_WITH_TILES = 300;
+/** A list this short is drawn whole, so that its frame can end where it does. */
+const MOST_DRAWN_WHOLE = 8;
+
+const keyOf = (line: VoiceLine): string => ('accent' in line ? line.accent : line.voice.id);
 
 export function VoiceList({
   voices,
@@ -37,6 +41,7 @@ export function VoiceList({
 }: VoiceListProps): ReactNode {
   const styles = useStyles();
   const narrow = useRoom().width < NARROWEST_WITH_TILES;
+  const short = voices.length <= MOST_DRAWN_WHOLE;
   const [gender, setGender] = useState<Gender>();
   const lines = useVoiceLines(voices, currentId, gender);
   const explanations = new Set(voices.flatMap(({ id, language }) => explainFluency(fluencyOf(id), language) ?? []));
@@ -57,6 +62,13 @@ export function VoiceList({
     );
   }
 
+  const explanation =
+    explanations.size > 0 ? (
+      <AppText variant="supporting" color="inkSoft" style={styles.explanation}>
+        {[...explanations].join('\n\n')}
+      </AppText>
+    ) : null;
+
   return (
     <>
       <View role="tablist" style={[styles.filters, narrow && styles.narrow]}>
@@ -71,21 +83,28 @@ export function VoiceList({
           />
         ))}
       </View>
-      <View role="radiogroup" aria-label="Voices" style={[styles.list, narrow && styles.narrow]}>
-        <FlashList
-          key={gender}
-          data={lines}
-          renderItem={renderItem}
-          keyExtractor={(line) => ('accent' in line ? line.accent : line.voice.id)}
-          getItemType={(line) => ('accent' in line ? 'heading' : 'voice')}
-          ListFooterComponent={
-            explanations.size > 0 ? (
-              <AppText variant="supporting" color="inkSoft" style={styles.explanation}>
-                {[...explanations].join('\n\n')}
-              </AppText>
-            ) : null
-          }
-        />
+      <View
+        role="radiogroup"
+        aria-label="Voices"
+        style={[styles.list, narrow && styles.narrow, !short && styles.frame]}
+      >
+        {short ? (
+          <ScrollView style={[styles.frame, styles.hugging]}>
+            {lines.map((item) => (
+              <Fragment key={keyOf(item)}>{renderItem({ item })}</Fragment>
+            ))}
+            {explanation}
+          </ScrollView>
+        ) : (
+          <FlashList
+            key={gender}
+            data={lines}
+            renderItem={renderItem}
+            keyExtractor={keyOf}
+            getItemType={(line) => ('accent' in line ? 'heading' : 'voice')}
+            ListFooterComponent={explanation}
+          />
+        )}
       </View>
     </>
   );

@@ -10,3 +10,10 @@ export function respelling(table: Record<string, string>): Respelling {
   );
   return (sounds) => sounds.replace(pattern, (found) => table[found] ?? found);
 }
+
+export type Change = [RegExp, string];
+
+/** Each change works on the result of the one before. */
+export function inTurn(changes: Change[]): Respelling {
+  return (sounds) => changes.reduce((changed, change) => changed.replace(...change), sounds);
+}

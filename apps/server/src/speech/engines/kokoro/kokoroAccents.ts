@@ -1,4 +1,4 @@
-type Change = [RegExp, string];
+import { inTurn, type Change } from '../../phonemes/respelling';
 
 const VOWELS = 'aeiouyæøœɐɑɒɔəɛɪʉʊʌ';
 const VOWEL = `[${VOWELS}]`;
@@ -11,7 +11,6 @@ const all = (pattern: string): RegExp => new RegExp(pattern, 'gu');
 /** Kokoro takes a secondary stress for the start of another word. */
 const oneStress: Change = [/ˌ/g, ''];
 
-/** Each language's changes made Whisper follow Kokoro better, or remove what Kokoro would say as something else. */
 // prettier-ignore
 const changesByDialect: Record<string, Change[]> = {
   ar: [
@@ -50,5 +49,5 @@ const changesByDialect: Record<string, Change[]> = {
 
 /** Adapts eSpeak's transcript of a language that Kokoro did not learn to the way that Kokoro reads. */
 export function adaptToKokoro(transcript: string, dialect: string): string {
-  return (changesByDialect[dialect] ?? []).reduce((changed, change) => changed.replace(...change), transcript);
+  return inTurn(changesByDialect[dialect] ?? [])(transcript);
 }

@@ -1,6 +1,4 @@
-import type { Respelling } from '../../phonemes/respelling';
-
-type Change = [RegExp, string];
+import { inTurn, type Change, type Respelling } from '../../phonemes/respelling';
 
 /** The glide from an i to the next vowel, for which our eSpeak leaves an empty phoneme. */
 const glide: Change = [/(?<=(?:^|[_ ˈˌ])[iɪ]ː?)_(?=[_ ][ˈˌ]?[aeiouyæøœɐɑɒɔəɚɛɜɪʉʊʌᵻ])/g, 'ʲ'];
@@ -24,6 +22,5 @@ const changesByVoice: Record<string, Change[]> = {
 
 /** Piper models trained since 2026 learnt from a later eSpeak than ours, which writes these sounds differently. */
 export function recentSpelling(espeakVoice: string): Respelling {
-  const changes = [...(changesByVoice[espeakVoice] ?? []), glide];
-  return (sounds) => changes.reduce((changed, change) => changed.replace(...change), sounds);
+  return inTurn([...(changesByVoice[espeakVoice] ?? []), glide]);
 }
