@@ -14,10 +14,11 @@ export function fluencyOf(voiceId: string): Fluency {
   return voiceId.startsWith('accented-') ? 'accented' : 'native';
 }
 
-/** Whether a voice is more fluent than every one that has spoken an article. It then costs no minutes. */
-export function improvesOn(voiceId: string, spokenVoiceIds: string[]): boolean {
+/** Whether a voice is more fluent than every other that a finished article has. It then costs no minutes. */
+export function improvesOn(voiceId: string, audios: { voiceId: string; complete: boolean }[]): boolean {
   const rankOf = (id: string): number => fluencySchema.options.indexOf(fluencyOf(id));
-  return spokenVoiceIds.length > 0 && spokenVoiceIds.every((spoken) => rankOf(voiceId) < rankOf(spoken));
+  const others = audios.filter((audio) => audio.voiceId !== voiceId);
+  return others.some(({ complete }) => complete) && others.every((other) => rankOf(voiceId) < rankOf(other.voiceId));
 }
 
 export const voiceDetailsSchema = z.object({

@@ -8,7 +8,7 @@ export interface Recorder {
   cores: number;
   /** Seconds of audio that one core makes in a second, as last measured. */
   corePace: number;
-  /** Throws the reason of the ticket's signal, or a Refusal. A hurried sentence is shared between cores. */
+  /** Stops with the ticket's signal. A hurried sentence is shared between cores. */
   record(sentence: Sentence, ticket: Ticket, manner?: { hurried: boolean }): Promise<Clip>;
 }
 

@@ -19,5 +19,9 @@ export function useVoiceCosts({ id, audio, estMinutes }: Article): VoiceCosts {
   const minutesLeft = useMinutesLeft(audio && !audio.complete ? Math.max(0, estMinutes * 60 - audio.durationSec) : 0);
   const completeIds = fresh?.audios.filter(({ complete }) => complete).map(({ voiceId }) => voiceId) ?? [];
   const isPaidFor = (voice: Voice): boolean => voice.id === audio?.voiceId || completeIds.includes(voice.id);
-  return { minutesLeft, isPaidFor, isCostless: (voice) => isPaidFor(voice) || improvesOn(voice.id, completeIds) };
+  return {
+    minutesLeft,
+    isPaidFor,
+    isCostless: (voice) => isPaidFor(voice) || improvesOn(voice.id, fresh?.audios ?? []),
+  };
 }

@@ -13,10 +13,7 @@ export function FluencyNote({ article: { id, language, audio } }: { article: Art
   const fluency = audio ? fluencyOf(audio.voiceId) : 'native';
   const offline = useOffline();
   const hasBetter = useVoicesStore(({ voices }) =>
-    voices.some(
-      (voice) =>
-        audio?.complete && voice.language === language && !voice.locked && improvesOn(voice.id, [audio.voiceId]),
-    ),
+    voices.some((voice) => audio && voice.language === language && !voice.locked && improvesOn(voice.id, [audio])),
   );
 
   useEffect(() => {

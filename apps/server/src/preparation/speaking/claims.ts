@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_SPEED, REPORT_LAPSE_SEC } from '@earmark/contract';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
 import { ownArticle } from '../../articles/articleRows';
 import { findAudio, updateAudio } from '../../audio/audioRows';
 import { isComplete } from '../../audio/audioView';
 import type { AccountChange } from '../../platform/accountChange';
+import type { Database } from '../../platform/database/database';
 import { articles, audios, sentenceClaims, users, type AudioRow } from '../../platform/schema';
 import { loadOutlook, type Materials } from './outlook';
-import { planBacklog, planForListener, planOpening, type Outlook, type RunPlan } from './runPlans';
+import { BACKLOG_DELAY_SEC, planBacklog, planForListener, planOpening, type Outlook, type RunPlan } from './runPlans';
 
 /** The audio that an account may have ahead of others each second, however many articles it claims to be hearing. */
-const PRIORITY_PACE = 1.5 * MAX_SPEED;
+function priorityPace({ cores, corePace }: Outlook): number {
+  return Math.min(1.5 * MAX_SPEED, 0.75 * cores * corePace);
+}
 
 /** A few sentences of one audio, which one job speaks. */
 export interface Run extends RunPlan {
@@ -24,6 +27,18 @@ export function isBeingHeard({ reportedAt }: AudioRow): boolean {
   return Date.now() - Number(reportedAt) < REPORT_LAPSE_SEC * 1000;
 }
 
+/** Someone who is waiting for this audio has stopped listening to their others. */
+async function putOffOtherAudios(tx: Database, { id, userId }: AudioRow, nowSec: number): Promise<void> {
+  const heard = tx
+    .select({ id: audios.id })
+    .from(audios)
+    .where(and(eq(audios.userId, userId), ne(audios.id, id), isNotNull(audios.reportedAt)));
+  await tx
+    .update(sentenceClaims)
+    .set({ dueSec: nowSec + BACKLOG_DELAY_SEC })
+    .where(inArray(sentenceClaims.audioId, heard));
+}
+
 export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
   if (!isBeingHeard(audio)) return undefined;
   const debtSec = Math.max(0, user.priorityUntilSec - outlook.nowSec);
@@ -33,8 +48,9 @@ export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
     await tx.update(sentenceClaims).set({ dueSec }).where(claim);
   }
   if (!run) return undefined;
+  if (run.indexes[0] === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
   const runSec = run.indexes.reduce((sum, index) => sum + (outlook.sentences[index]?.seconds ?? 0), 0);
-  const priorityUntilSec = outlook.nowSec + debtSec + runSec / PRIORITY_PACE;
+  const priorityUntilSec = outlook.nowSec + debtSec + runSec / priorityPace(outlook);
   await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
   return run;
 };
@@ -86,6 +102,9 @@ export async function claimRun(
 
   const run = { ...plan, id: randomUUID(), audio };
   const claim = { audioId, jobId, runId: run.id, dueSec: plan.dueSec };
-  await tx.insert(sentenceClaims).values(plan.indexes.map((sentence) => ({ ...claim, sentence })));
+  await tx
+    .insert(sentenceClaims)
+    .values(plan.indexes.map((sentence) => ({ ...claim, sentence })))
+    .onConflictDoUpdate({ target: [sentenceClaims.audioId, sentenceClaims.sentence], set: claim });
   return run;
 }

@@ -26,8 +26,10 @@ export async function audioInVoice(
 /** An article that was paid for in a basic or accented voice is spoken again for nothing by a more fluent one. */
 export async function isFreeImprovement({ tx }: AccountChange, articleId: string, voiceId: string): Promise<boolean> {
   const ordered = await tx.select().from(audios).where(eq(audios.articleId, articleId));
-  const spokenVoiceIds = ordered.filter(isComplete).map((audio) => audio.voiceId);
-  return improvesOn(voiceId, spokenVoiceIds);
+  return improvesOn(
+    voiceId,
+    ordered.map((audio) => ({ ...audio, complete: isComplete(audio) })),
+  );
 }
 
 export function checkSentence(sentence: number, sentenceCount: number): void {

@@ -1,7 +1,7 @@
 import { minimumLeadSec } from '@earmark/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { planBacklog, planForListener, planOpening } from './runPlans';
+import { currentDueSec, planBacklog, planForListener, planOpening } from './runPlans';
 
 const NOW = 1000;
 
@@ -31,6 +31,13 @@ describe('the order of work', () => {
     expect(dues).toEqual([...new Set(dues)].sort((first, second) => first - second));
   });
 
+  it('keeps an opening behind a listener in silence however long it has waited, unless they are waiting for it', () => {
+    const opening = planOpening(outlook('....', { nowSec: NOW - 60 }), 0);
+    const { dueSec } = forListener('....').run;
+    expect(currentDueSec(opening, { ...opening, isHeard: false }, NOW)).toBeGreaterThan(dueSec);
+    expect(currentDueSec(opening, { dueSec, isHeard: true }, NOW)).toBe(dueSec);
+  });
+
   it('puts an account that claims to hear more than anyone could behind openings, and then in the backlog', () => {
     expect(forListener('....', {}, 50).run.dueSec).toBeGreaterThan(planOpening(outlook('....'), 0).dueSec);
     expect(forListener('##..', {}, 60).run).toBeUndefined();
@@ -51,6 +58,12 @@ describe("a listener's runs", () => {
   it('take one core for a fast voice, and as many as a slow one needs', () => {
     expect(forListener('###L......', { speed: 2 }).run).toBeUndefined();
     expect(forListener('###LLL....', { speed: 2, corePace: 1.5 }).run.indexes).toEqual([6]);
+  });
+
+  it('take over the sentences they wait for from the backlog or a dead worker, but not from their own run', () => {
+    expect(forListener('cccc').run.indexes).toEqual([0, 1]);
+    expect(forListener('LL').run).toBeUndefined();
+    expect(forListener('LL', { nowSec: NOW + 100 }).run.indexes).toEqual([0, 1]);
   });
 
   it('bring forward what the backlog has claimed ahead of them, and let go of what they have left', () => {

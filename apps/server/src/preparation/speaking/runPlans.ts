@@ -15,6 +15,8 @@ const HORIZON_SEC = REPORT_LAPSE_SEC + 15;
 const HONEST_DEBT_SEC = 30;
 /** Past these debts, an account's listening gets no more than its share of the backlog. */
 const MOST_DEBT_SEC = { ahead: 60, inSilence: 120 };
+/** A claim that is due this far off is the backlog's, and one this overdue a dead worker's. Neither is waited for. */
+const STUCK_SEC = 90;
 /** A listener's voice gets cores enough to outrun them by this much. */
 const OUTRUN = 3;
 
@@ -47,6 +49,8 @@ export interface RunPlan {
   dueSec: number;
   /** Whether its sentences are cut into clauses for several cores. */
   hurried: boolean;
+  /** Set on an opening, which stays this far from due so that it never passes a listener in need. */
+  slackSec?: number;
 }
 
 interface Upcoming extends PlannedSentence {
@@ -82,7 +86,17 @@ export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | 
   const opening = within(outlook.sentences.slice(outlook.from), openingSec(outlook));
   const delaySec = Math.min(OPENING_DELAY.mostSec, otherOpenings * OPENING_DELAY.eachSec);
   const costSec = opening.reduce((sum, { seconds }) => sum + seconds, 0) / outlook.corePace;
-  return runOf(opening.filter(isFree), outlook.nowSec + GRACE_SEC + costSec + delaySec, true);
+  const run = runOf(opening.filter(isFree), outlook.nowSec + GRACE_SEC + costSec + delaySec, true);
+  return run && { ...run, slackSec: (run.dueSec - outlook.nowSec) / 2 };
+}
+
+/** When a run in flight is due, given what its claims now say. */
+export function currentDueSec(
+  { slackSec }: RunPlan,
+  claim: { dueSec: number; isHeard: boolean },
+  nowSec: number,
+): number {
+  return slackSec && !claim.isHeard ? Math.max(claim.dueSec, nowSec + slackSec) : claim.dueSec;
 }
 
 /** Whether the listener could reach a sentence before one core had spoken it. */
@@ -117,6 +131,7 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
   const { sentences, from, speed, reloadSec, cores, corePace, nowSec } = outlook;
   const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
   const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
+  const isStuck = ({ claimDueSec = nowSec }: Upcoming): boolean => Math.abs(claimDueSec - nowSec) > STUCK_SEC;
   const soonestSec = nowSec - GRACE_SEC + Math.max(0, debtSec - HONEST_DEBT_SEC) / 2;
 
   function dueSecOf(sentence: Upcoming): number {
@@ -129,7 +144,7 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
   }
 
   function nextRun(): RunPlan | undefined {
-    const free = upcoming.filter(isFree);
+    const free = upcoming.filter((sentence) => isFree(sentence) || (isAwaited(sentence) && isStuck(sentence)));
     const [next] = free;
     if (!next) return undefined;
     if (isAwaited(next))

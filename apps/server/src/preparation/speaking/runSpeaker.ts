@@ -50,7 +50,7 @@ export class RunSpeaker {
       );
       await inFlight.followClaims();
       if (!run) return true;
-      await Promise.all([inFlight.speak(run, materials, signal).catch(unlessGone), this.queueMore(job)]);
+      await Promise.all([inFlight.speak(run, materials, signal), this.queueMore(job)]);
       await this.queueMore(job);
     } catch (error) {
       await this.releaseClaims(jobId);

@@ -1,31 +1,34 @@
 import { setMaxListeners } from 'node:events';
 import { Refusal } from '@earmark/contract';
-import { inArray, min } from 'drizzle-orm';
+import { eq, inArray, isNotNull, max, min } from 'drizzle-orm';
+import { unlessGone } from '../../platform/accountChange';
 import type { Platform } from '../../platform/platform';
-import { sentenceClaims } from '../../platform/schema';
+import { audios, sentenceClaims } from '../../platform/schema';
 import type { Ticket } from '../../speech/pool/speechPool';
 import type { Run } from './claims';
 import { keepSentence } from './keepSentence';
 import type { Materials } from './outlook';
+import { currentDueSec } from './runPlans';
 
 /** The runs that this worker is speaking. */
 export class RunsInFlight {
-  private readonly runs = new Map<string, { ticket: Ticket; stopper: AbortController }>();
+  private readonly runs = new Map<string, { run: Run; ticket: Ticket; stopper: AbortController }>();
 
   constructor(private readonly platform: Platform) {}
 
-  /** Keeps each sentence as soon as it is spoken. The first fault stops the rest, and is thrown. */
+  /** Keeps each sentence as soon as it is spoken, if it is still this run's. The first fault stops the rest, and is thrown. */
   async speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): Promise<void> {
     const stopper = new AbortController();
     const stop = (reason: unknown): void => stopper.abort(reason);
     const ticket = { dueSec: run.dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
     setMaxListeners(Infinity, ticket.signal);
-    this.runs.set(run.id, { ticket, stopper });
+    this.runs.set(run.id, { run, ticket, stopper });
     await Promise.all(
       run.indexes.map((index) =>
         recorder
           .record(sentences[index] ?? [], ticket, run)
           .then((clip) => keepSentence(this.platform, run, index, clip))
+          .catch(unlessGone)
           .catch(stop),
       ),
     );
@@ -39,13 +42,18 @@ export class RunsInFlight {
     if (runs.length === 0) return;
     const { runId, dueSec } = sentenceClaims;
     const claims = await this.platform.db
-      .select({ runId, dueSec: min(dueSec) })
+      .select({
+        runId,
+        dueSec: min(dueSec).mapWith(Number),
+        isHeard: isNotNull(max(audios.reportedAt)).mapWith(Boolean),
+      })
       .from(sentenceClaims)
+      .innerJoin(audios, eq(audios.id, sentenceClaims.audioId))
       .where(inArray(runId, [...this.runs.keys()]))
       .groupBy(runId);
-    for (const [id, { ticket, stopper }] of runs) {
+    for (const [id, { run, ticket, stopper }] of runs) {
       const claim = claims.find((found) => found.runId === id);
-      if (claim?.dueSec) ticket.dueSec = claim.dueSec;
+      if (claim) ticket.dueSec = currentDueSec(run, claim, Date.now() / 1000);
       else stopper.abort(new Refusal('NOT_FOUND'));
     }
   }

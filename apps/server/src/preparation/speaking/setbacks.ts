@@ -16,6 +16,8 @@ import { orderAudio } from './orderAudio';
 const LONGEST_PAUSE_SEC = 30;
 /** A day of them, with not one sentence kept in between. */
 export const MOST_SETBACKS = 2880;
+/** A text that a sound voice cannot speak will not improve with waiting. */
+const MOST_SPEECH_FAILURES = 3;
 
 /** Gives the minutes back. The article returns to an earlier voice if it can, and fails if not. */
 async function giveUp(change: AccountChange, article: ArticleRow, audio: AudioRow, code: ErrorCode): Promise<void> {
@@ -38,7 +40,7 @@ async function giveUp(change: AccountChange, article: ArticleRow, audio: AudioRo
 
 /** Another worker may have a voice that this one lacks, so that is final only once nobody offers it. */
 async function isFinal({ tx }: AccountChange, article: ArticleRow, audio: AudioRow, code: ErrorCode): Promise<boolean> {
-  if (code !== 'VOICE_UNAVAILABLE') return code === 'SPEECH_FAILED';
+  if (code !== 'VOICE_UNAVAILABLE') return code === 'SPEECH_FAILED' && audio.setbacks >= MOST_SPEECH_FAILURES;
   return !(await offeredVoices(tx, article.language)).some(({ id }) => id === audio.voiceId);
 }
 

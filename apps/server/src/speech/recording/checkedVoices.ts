@@ -53,7 +53,10 @@ export class CheckedVoices {
       if (ticket.signal.aborted) throw error;
       if (this.checks.get(id) === trusted) this.checks.delete(id);
       await this.checked(voice);
-      return this.pool.speak({ ...speech, recipe }, ticket);
+      // The voice is sound, so a second failure is this text's own.
+      return this.pool.speak({ ...speech, recipe }, ticket).catch((cause: unknown) => {
+        throw new Refusal('SPEECH_FAILED', { cause });
+      });
     }
   }
 

@@ -1,4 +1,3 @@
-import { Refusal } from '@earmark/contract';
 import type { SpeechPool } from '../pool/speechPool';
 import { joinClips } from '../sound/clip';
 import type { Recorder } from '../speechService';
@@ -12,12 +11,7 @@ export function createRecorder(pool: SpeechPool, voices: CheckedVoices, voice: C
     corePace: pool.corePaceOf(voice.recipe.model),
     async record(sentence, ticket, manner = { hurried: false }) {
       const phrases = planPhrases(sentence, manner).map((phrase) => voices.speak(voice, phrase, ticket));
-      try {
-        return joinClips(await unlessAborted(Promise.all(phrases), ticket.signal));
-      } catch (error) {
-        ticket.signal.throwIfAborted();
-        throw error instanceof Refusal ? error : new Refusal('SPEECH_FAILED', { cause: error });
-      }
+      return joinClips(await unlessAborted(Promise.all(phrases), ticket.signal));
     },
   };
 }
