@@ -1,12 +1,10 @@
 import type { Lexicon } from '../../apps/server/src/extraction/classifier/lexicon';
 import { toProbability } from '../../apps/server/src/extraction/classifier/trees';
+import type { Example, Fitter } from './lessons';
 import { seededRandom } from './random';
 
-export interface TermExample {
+export interface TermExample extends Example {
   terms: string[];
-  site: string;
-  label: boolean;
-  weight: number;
   /** Passages of one group share a base rate, so that words learn only what the group does not tell. */
   group: number;
 }
@@ -39,10 +37,8 @@ function commonTerms(examples: TermExample[]): string[] {
     .sort();
 }
 
-/** Makes a function that fits a lexicon to some of the examples, by logistic regression. */
-export function lexiconFitter<Example extends TermExample>(
-  examples: Example[],
-): (isUsed: (example: Example) => boolean) => Lexicon {
+/** Logistic regression over words. */
+export function lexiconFitter(examples: TermExample[]): Fitter<Lexicon> {
   const vocabulary = commonTerms(examples);
   const numbers = new Map(vocabulary.map((term, number) => [term, number]));
   const random = seededRandom(1);

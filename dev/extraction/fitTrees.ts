@@ -1,13 +1,12 @@
-import { leafOf, toProbability, type Tree } from '../../apps/server/src/extraction/classifier/trees';
+import { LEAF, leafOf, toProbability, type Tree } from '../../apps/server/src/extraction/classifier/trees';
+import type { Example, Fitter } from './lessons';
 import { seededRandom } from './random';
 
-export interface RowExample {
+interface RowExample extends Example {
   row: Float32Array;
-  site: string;
-  label: boolean;
-  weight: number;
 }
 
+const TREES = 100;
 const MAX_DEPTH = 6;
 const RATE = 0.1;
 const SMOOTHING = 10;
@@ -21,7 +20,7 @@ const BINS = 32;
 const TREES_OF_A_DRAW = 5;
 
 /** An example while it is boosted. */
-interface Point extends Omit<RowExample, 'row'> {
+interface Point extends Example {
   bins: Uint8Array;
   logOdds: number;
   slope: number;
@@ -89,7 +88,7 @@ function grow(points: Point[], choice: Choice, depth: number, sums = histogramOf
     }
   }
   const { feature, bin } = best;
-  if (feature < 0) return Number((RATE * stepOf(slope, curvature)).toFixed(3));
+  if (feature < 0) return [LEAF, Number((RATE * stepOf(slope, curvature)).toFixed(3))];
 
   const [low, high]: [Point[], Point[]] = [[], []];
   for (const point of points) ((point.bins[feature] ?? 0) <= bin ? low : high).push(point);
@@ -98,7 +97,8 @@ function grow(points: Point[], choice: Choice, depth: number, sums = histogramOf
   const ofSmaller = histogramOf(smaller, depth + 1 < MAX_DEPTH ? features : []);
   for (let at = 0; at < ofSmaller.length; at += 1) (sums[at] as number) -= ofSmaller[at] as number;
   const branch = (side: Point[]): Tree => grow(side, choice, depth + 1, side === smaller ? ofSmaller : sums);
-  return [feature, bin, branch(low), branch(high)];
+  const lowTree = branch(low);
+  return [feature, bin, lowTree.length, ...lowTree, ...branch(high)];
 }
 
 /**
@@ -134,12 +134,17 @@ function boost(points: Point[], choice: Choice): Tree {
   return tree;
 }
 
-/** Makes a function that fits gradient-boosted trees to some of the examples, under logistic loss. */
-export function treeFitter<Example extends RowExample>(
-  examples: Example[],
-  directions: number[],
-  count: number,
-): (isUsed: (example: Example) => boolean) => Tree[] {
+function withThresholds(binned: Tree, thresholds: number[][]): Tree {
+  const tree = [...binned];
+  for (let at = 0; at < tree.length; at += tree[at] === LEAF ? 2 : 3) {
+    const [feature = LEAF, bin = 0] = tree.slice(at, at + 2);
+    if (feature !== LEAF) tree[at + 1] = thresholds[feature]?.[bin] ?? 0;
+  }
+  return tree;
+}
+
+/** Gradient-boosted trees, under logistic loss. */
+export function treeFitter(examples: RowExample[], directions: number[]): Fitter<Tree[]> {
   const allFeatures = [...(examples[0]?.row.keys() ?? [])];
   const sample = examples.filter((_, nth) => nth % Math.ceil(examples.length / 5000) === 0);
   const thresholds = allFeatures.map((feature) => thresholdsOf(sample, feature));
@@ -154,10 +159,6 @@ export function treeFitter<Example extends RowExample>(
     return bins;
   };
   const binned = examples.map((example, nth) => ({ example, bins: binsOf(example, nth) }));
-  const withThresholds = (tree: Tree): Tree =>
-    typeof tree === 'number'
-      ? tree
-      : [tree[0], thresholds[tree[0]]?.[tree[1]] ?? 0, withThresholds(tree[2]), withThresholds(tree[3])];
 
   return (isUsed) => {
     const random = seededRandom(1);
@@ -172,13 +173,13 @@ export function treeFitter<Example extends RowExample>(
         slope: 0,
         curvature: 0,
       }));
-    return Array.from({ length: count / TREES_OF_A_DRAW }).flatMap(() => {
+    return Array.from({ length: TREES / TREES_OF_A_DRAW }).flatMap(() => {
       const drawn = draw(points, random);
       const trees = Array.from({ length: TREES_OF_A_DRAW }, () =>
         boost(drawn, { directions, features: allFeatures.filter(() => random() < SHARE_OF_FEATURES) }),
       );
       for (const point of points) for (const tree of trees) point.logOdds += leafOf(tree, point.bins);
-      return trees.map(withThresholds);
+      return trees.map((tree) => withThresholds(tree, thresholds));
     });
   };
 }

@@ -4,8 +4,8 @@ import { measureAccuracy, summarise } from './accuracy';
 import { composePages } from './composedPages';
 import { toLesson } from './lessons';
 import { readMarkedPages } from './markedPages';
-import { writeModel } from './modelFile';
 import { foldOf, trainClassifier } from './trainClassifier';
+import { writeModel } from './writeModel';
 
 const MODEL = new URL('../../apps/server/src/extraction/classifier/model.json', import.meta.url);
 const COMPOSED_PAGES = 2000;

@@ -4,6 +4,10 @@ export const READING_HEAP_MB = 256;
 /** Browsers stop nesting elements at the same depth. */
 export const MAX_NESTING = 512;
 export const MAX_ELEMENTS = 150_000;
+/** The work of walking a page, in which an element counts once for each element around it. */
+export const MAX_TREE_STEPS = 4_000_000;
+/** Paragraphs, list items and other lines on the whole page. */
+export const MAX_PASSAGES = 25_000;
 /** What one tag may have, and how many a whole page may have beyond that, as when a stray quote breaks a tag. */
 export const USUAL_ATTRIBUTES = 64;
 export const MAX_SURPLUS_ATTRIBUTES = 1500;

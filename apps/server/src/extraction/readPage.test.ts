@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { writeSsml } from '../narration/writeSsml';
 import { countWords } from './countWords';
-import { MAX_ELEMENTS, MAX_NESTING, MAX_TEXT_LENGTH, MAX_WORDS } from './limits';
+import { MAX_ELEMENTS, MAX_NESTING, MAX_PASSAGES, MAX_TEXT_LENGTH, MAX_WORDS } from './limits';
 import { parsePage } from './page/parsePage';
 import { readPage } from './readPage';
 import { first, linkedData, obstacle, page, paragraphs, refusal, story, URL_OF_PAGE } from './test/pages';
@@ -47,6 +47,9 @@ describe('limits', () => {
     ['one endless word', 'ARTICLE_TOO_LONG', () => page(paragraphs([...story, 'a'.repeat(MAX_TEXT_LENGTH)]))],
     ['too deep nesting', 'PAGE_TOO_COMPLEX', () => page('<div>'.repeat(MAX_NESTING))],
     ['too many elements', 'PAGE_TOO_COMPLEX', () => page('<br>'.repeat(MAX_ELEMENTS))],
+    ['too many lines', 'ARTICLE_TOO_LONG', () => page('<p>No'.repeat(MAX_PASSAGES))],
+    ['many elements deep inside others', 'PAGE_TOO_COMPLEX', () => page('<sup>'.repeat(400) + '<br>'.repeat(20_000))],
+    ['many misplaced elements', 'PAGE_TOO_COMPLEX', () => page(`<table>${'<br>'.repeat(20_000)}`)],
     ['thousands of attributes on a tag', 'PAGE_TOO_COMPLEX', () => page(`<p ${attributes(3000, '=">"')}>`)],
     ['thousands on a closing tag', 'PAGE_TOO_COMPLEX', () => page(`<!-- <a b=" --></p ${attributes(3000)}>`)],
     ['hundreds of attributes on many tags', 'PAGE_TOO_COMPLEX', () => page(`<p ${attributes(500)}>`.repeat(10))],

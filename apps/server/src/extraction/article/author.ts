@@ -7,6 +7,7 @@ import { bylineOpening } from '../phrases/clutterPhrases';
 const authorNames = namedAny('byline authors? author-name autor');
 const MAX_AUTHOR_LENGTH = 120;
 const LINES_AROUND_HEADLINE = { above: 2, below: 6 };
+const looseBy = /^[Bb]y(?: |(?=\p{Lu}))/u;
 const afterName = /\s*(?:[|•·(]|\s[-–—/]\s|,? (?:on|am|le|el|updated|published)\b|,? \p{L}+\.? \d|,? \d).*/iu;
 const personalName = /^(?:\p{Lu}[\p{L}\p{M}.'’-]*,?(?: (?:\p{Ll}{1,3}|&)){0,2}(?: |$)){2,12}$/u;
 const noName = /^(?:admin\w*|editor|staff|author|user|unknown|anonymous)$|https?:|@|\p{Ll}[._]\p{Ll}{2}|^\P{L}*$/iu;
@@ -14,7 +15,7 @@ const noName = /^(?:admin\w*|editor|staff|author|user|unknown|anonymous)$|https?
 function nameInByline({ text, region, inlineNames, kind }: Passage): string[] {
   const isNamed = authorNames.test(region.names + inlineNames);
   if (text.length > MAX_AUTHOR_LENGTH || !(isNamed || (kind !== 'heading' && bylineOpening.test(text)))) return [];
-  const name = text.replace(bylineOpening, '').replace(afterName, '');
+  const name = text.replace(bylineOpening, '').replace(looseBy, '').replace(afterName, '');
   return personalName.test(name) ? [name] : [];
 }
 
@@ -23,7 +24,7 @@ export function findAuthor({ metadata, passages, headline }: Subject): string | 
   const { above, below } = LINES_AROUND_HEADLINE;
   const nearby = headline ? passages.slice(Math.max(0, headline.index - above), headline.index + 1 + below) : [];
   const names = [
-    ...metadata.authors.map((name) => name.replace(/^[Bb]y(?: |(?=\p{Lu}))/u, '')),
+    ...metadata.authors.map((name) => name.replace(looseBy, '')),
     ...nearby.filter((line) => line !== headline).flatMap(nameInByline),
   ];
   const site = essence(metadata.siteName ?? '');

@@ -117,7 +117,7 @@ describe('around an article', () => {
     [
       'a newsletter’s footer',
       page(
-        `${paragraphs()}<div><p>You are getting this because you joined our list.</p><p>Too many? You can <a href="/out">unsubscribe</a>.</p></div>`,
+        `${paragraphs()}<div><p>You are getting this because you joined our list.</p><p>The Courier, 2 Mill Lane</p><p>Too many? You can <a href="/out">unsubscribe</a>.</p></div>`,
       ),
     ],
     ['the next story', page().replace('</main>', `<article><h2>Letters</h2><p>${chatter.repeat(8)}</article></main>`)],
@@ -230,6 +230,20 @@ describe('the whole article is found', () => {
     expect(heard(page(paragraphs(texts)))).toEqual(texts);
   });
 
+  it('in a novel of many chapters and short speeches', () => {
+    const chapters = Array.from({ length: 150 }, (_, nth) => [
+      `Chapter ${nth}`,
+      first,
+      '“Who goes there?”',
+      'Nobody came.',
+      second,
+    ]);
+    const html = chapters.map(
+      ([heading, ...texts]) => `<div class="chapter"><h2>${heading}</h2>${paragraphs(texts)}</div><hr>`,
+    );
+    expect(heard(bare(html.join('')))).toEqual(chapters.flat());
+  });
+
   it('in a poem of short lines', () => {
     const lines = Array.from({ length: 20 }, (_, nth) => `The river runs past mill ${nth}`);
     expect(heard(page(`<div><p>${lines.join('<br>')}</p></div>`))).toEqual(lines);
@@ -261,9 +275,10 @@ describe('a part that sites set apart is heard', () => {
       '<aside class="key-points"><ul><li>The deck is higher<li>The oak is local</ul></aside>',
       ['The deck is higher', 'The oak is local'],
     ],
+    ['<div><span class="block">Oak used</span><span class="block">Nine trees</span></div>', ['Oak used', 'Nine trees']],
     [`<figure><img src="a.jpg"></figure><p><em>${letter}</em></p>`, [letter]],
     [
-      `<h2><button aria-controls="more">The flood</button></h2><div id="more" hidden><p>${letter}</p></div>`,
+      `<h2><button aria-expanded="false" aria-controls="more">The flood</button></h2><div id="more" hidden><p>${letter}</p></div>`,
       ['The flood', letter],
     ],
     [

@@ -10,14 +10,17 @@ import { standingsOf, type Standing } from './standing';
 /** How much belief a passage needs. Losing a paragraph is worse than hearing a stray one. */
 const NEEDED = { usually: 0.45, ordinaryProse: 0.05, setPiece: 0.05 };
 const MAX_LABEL_SIZE = 50;
+const MAX_INGREDIENT_NAME_SIZE = 20;
 const MAX_HEADING_SIZE = 100;
 const STOCK_LINE = cues('siteLabel', 'pointerHeading');
 const POINTER = cues('pointerOpening');
 const WORDED_LIKE_PROSE = cues('appeal', 'selfPromotion');
 const FURNITURE = roles('caption', 'navigation', 'hidden');
-const NAMED_LIST = roles('keyPoints', 'recipe');
+const KEY_POINTS = roles('keyPoints');
+const SOCIAL_POST = roles('sharing');
+const RECIPE = roles('recipe');
 const TRANSCRIPT = roles('transcript');
-const ELSEWHERE = roles('hidden', 'otherStories', 'advert', 'overlay', 'appeal', 'byline');
+const ELSEWHERE = roles('hidden', 'otherStories', 'advert', 'overlay', 'byline');
 const addressOrShortcode = /^(?:(?:https?:\/\/|www\.|pic\.)\S+|\[[a-z_]+ [^\]]*=.*\])$/;
 
 /** A full sentence in italics may be a quotation that happens to follow a picture. */
@@ -33,22 +36,34 @@ function isDateline({ kind, size, text }: Passage): boolean {
 }
 
 /** What no listener wants, although the pages that the classifier learned from sometimes mark it as text. */
-function isNeverRead({ passage, cues, roles, inSmallBox, inEmbedNotice, isAboveText }: Standing): boolean {
+function isNeverRead({
+  passage,
+  cues,
+  roles,
+  inSmallBox,
+  inEmbedNotice,
+  inMailFooter,
+  isAboveText,
+}: Standing): boolean {
   // In a main heading, a word such as "Advertising" is a subject and not a label.
   if (cues & STOCK_LINE && passage.region.tag !== 'h2') return true;
   if (cues & POINTER && passage.shares.linked > 0.2) return true;
-  if (inSmallBox && (inEmbedNotice || roles & FURNITURE)) return true;
+  if (inMailFooter || (inSmallBox && (inEmbedNotice || roles & FURNITURE))) return true;
   return isCaption(passage) || (isAboveText && isDateline(passage)) || addressOrShortcode.test(passage.text);
 }
 
-/** What the markup names as a standfirst, key points, ingredients or a transcript, which those pages often leave unmarked. */
-function isAlwaysRead({ passage: { kind, shares, size }, cues, roles, isAmidText, introduces }: Standing): boolean {
-  if (!isAmidText || cues || roles & ELSEWHERE) return false;
-  if (introduces && size > MAX_LABEL_SIZE && shares.linked < 0.3) return true;
-  return shares.linked < 0.99 && Boolean(roles & (kind === 'item' ? NAMED_LIST | TRANSCRIPT : TRANSCRIPT));
+/** A standfirst, plain list, key point, ingredient, transcript or quoted post, which those pages often leave unmarked. */
+function isAlwaysRead({ passage, cues, roles, touchesText, isAmidText, inTextFlow, introduces }: Standing): boolean {
+  const { kind, shares, size, text, follows } = passage;
+  if (!touchesText || cues || roles & ELSEWHERE) return false;
+  if (kind === 'item' && roles & RECIPE) return shares.linked < 0.99 || size <= MAX_INGREDIENT_NAME_SIZE;
+  if (shares.linked > 0.3) return false;
+  if ((introduces && size > MAX_LABEL_SIZE) || (inTextFlow && isAmidText && follows !== 'media')) return true;
+  if (roles & KEY_POINTS) return kind === 'item' || endsSentence(text);
+  return Boolean(roles & (kind === 'quote' ? SOCIAL_POST : TRANSCRIPT));
 }
 
-/** A quotation, a table's row, or the heading of a section. */
+/** A section's heading, a quotation or a table's row. */
 function isSetPiece({ passage: { kind, shares, setting }, cues, roles, isAmidText, headsText }: Standing): boolean {
   if (kind === 'heading') return headsText && shares.inward < 0.9;
   return isAmidText && !cues && !(roles & ELSEWHERE) && shares.linked < 0.3 && (kind === 'quote' || setting.inRow);

@@ -2,8 +2,9 @@ import type { Opinion } from '../classifier/contextEvidence';
 import { cues, type Cues } from '../classifier/cues';
 import { placeOf } from '../classifier/layout';
 import { roles, type Roles } from '../classifier/roles';
+import { textTags } from '../classifier/strands';
 import type { Survey } from '../classifier/survey';
-import { summing, type Passage } from '../page/passage';
+import { summing, type Passage, type Region } from '../page/passage';
 import { essence } from '../page/text';
 
 /** A passage, with what is known of it once the classifier has spoken. */
@@ -15,8 +16,13 @@ export interface Standing {
   roles: Roles;
   inSmallBox: boolean;
   inEmbedNotice: boolean;
+  inMailFooter: boolean;
+  /** In a list or a run of lines that stands, with nothing but text, among the ordinary paragraphs. */
+  inTextFlow: boolean;
   /** Between the headline, or the first passage that is believed in, and the last. */
   isAmidText: boolean;
+  /** There, or in a box just below the last. */
+  touchesText: boolean;
   /** Above the first ordinary paragraph. */
   isAboveText: boolean;
   /** Named as the introduction, or worded like the page's description of itself. */
@@ -28,6 +34,8 @@ export interface Standing {
 }
 
 const MAX_SMALL_BOX_SIZE = 600;
+const MAX_FOOTER_SIZE = 250;
+const MAIL_FOOTER = cues('mailFooter');
 const EMBED_NOTICE = cues('embedNotice');
 const SITE_LABEL = cues('siteLabel');
 const STANDFIRST = roles('standfirst');
@@ -44,7 +52,16 @@ export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, '
   const opening = paragraphs.find(({ index }) => (survey.hunches[index] ?? 0) > 0.5)?.index ?? 0;
   const description = essence(metadata.description);
   const sizeIn = summing(passages, ({ size }) => size);
+  const linksIn = summing(passages, ({ links }) => links);
   const embedNoticesIn = summing(passages, ({ index }) => cuesAt(index) & EMBED_NOTICE);
+  const ownRoles = ({ index, parent }: Region): Roles =>
+    (regionRoles[index] ?? 0) | (parent && parent.to - parent.from === 1 && !parent.hasMedia ? ownRoles(parent) : 0);
+  const footer = passages.find(
+    ({ index }) =>
+      cuesAt(index) & MAIL_FOOTER &&
+      index > typical &&
+      layout.shareIn({ from: index, to: Infinity }) * layout.mass <= MAX_FOOTER_SIZE,
+  );
   const isText = (index: number): boolean => styles[index] === styles[typical] && isBelieved(beliefs[index]);
   const adjoinsText = (index: number, step: number): boolean =>
     isText(index + (cuesAt(index + step) & SITE_LABEL ? 2 * step : step));
@@ -55,8 +72,8 @@ export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, '
     const span = box ?? { from: index, to: index + 1 };
     const inline = inlineRoles[index] ?? 0;
     const isWrappedAlike = strands[index] === strands[typical];
-    const isBare =
-      region.tag === 'p' && !(boxRoles & ~OF_TEXT) && span.to - span.from === 1 && !box?.hasMedia && !box?.hasInput;
+    const isBare = !(boxRoles & ~OF_TEXT) && !box?.hasMedia && !box?.hasInput && linksIn(span) === 0;
+    const isBareParagraph = isBare && region.tag === 'p' && span.to - span.from === 1;
     return {
       passage,
       belief: beliefs[index] ?? 0,
@@ -64,14 +81,20 @@ export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, '
       roles: boxRoles | inline,
       inSmallBox: sizeIn(span) <= MAX_SMALL_BOX_SIZE,
       inEmbedNotice: embedNoticesIn(span) > 0,
+      inMailFooter: index >= (footer?.index ?? Infinity),
+      inTextFlow:
+        isBare &&
+        index > opening &&
+        box?.parent === passages[typical]?.region.parent &&
+        (textTags.has(box?.tag ?? '') || region.tag === 'span'),
       isAmidText: from < index && index < to,
+      touchesText: from < index && span.from <= to + 1,
       isAboveText: index < opening,
       introduces:
-        index < opening &&
-        (Boolean(((regionRoles[region.index] ?? 0) | inline) & STANDFIRST) || essence(text) === description),
+        index < opening && (Boolean((ownRoles(region) | inline) & STANDFIRST) || essence(text) === description),
       isOrdinary:
         styles[index] === styles[typical] &&
-        (isWrappedAlike || (isBare && (adjoinsText(index, -1) || adjoinsText(index, 1)))),
+        (isWrappedAlike || (isBareParagraph && (adjoinsText(index, -1) || adjoinsText(index, 1)))),
       headsText: from < index && isWrappedAlike && isText(index + 1),
     };
   });

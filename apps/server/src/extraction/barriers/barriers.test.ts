@@ -60,6 +60,7 @@ describe('a paywall', () => {
   it.each([
     'Readers tire of the words “subscribe to continue reading”, the editor said.',
     'Few visitors stay once a site has asked them to sign in to continue reading halfway down the page.',
+    'Subscribe to keep reading, it says, and I close the tab.',
     'Members of the council will read the full story of the flood at their next meeting.',
   ])('is not assumed of an article that ends: %s', (ending) => {
     expect(heard(page(`<div class="paywall">${paragraphs([...story, ending])}</div>`, notFree()))).toEqual([

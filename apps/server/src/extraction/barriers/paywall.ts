@@ -4,7 +4,7 @@ import type { Metadata } from '../page/metadata';
 import type { Survey } from '../classifier/survey';
 import { ancestry, holds, totalSize, type Passage } from '../page/passage';
 import { joiningOffer, paywallPrompt } from '../phrases/barrierPhrases';
-import { ownWords, type Scene } from './scene';
+import { countSelfMentions, ownWords, type Scene } from './scene';
 
 const gateNames = namedAny('(?:pay|reg|registration|login|subscriber?)-wall (?:content|article|paid)-gate barrier');
 const elsewhereNames = namedAny(String.raw`modal dialog popup comments? related\w* recommend\w* sidebar`);
@@ -36,7 +36,8 @@ function isToldByAuthor(line: Passage, body: Passage[]): boolean {
     (other) =>
       other !== line && other.region.parent === parent && other.region.tag === tag && other.region.names === names,
   );
-  return isAlike && line.shares.linked === 0 && !ownWords(line).split(/[.!] /).some(isBareDemand);
+  if (!isAlike || line.shares.linked > 0) return false;
+  return countSelfMentions([line]) > 0 || !ownWords(line).split(/[.!] /).some(isBareDemand);
 }
 
 /** A link or offer in a box that is named as a gate. Sites give that name to the paid text itself, too. */

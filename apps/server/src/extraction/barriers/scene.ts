@@ -12,7 +12,7 @@ export interface Scene {
 }
 
 const MAX_LINE_LENGTH = 1000;
-const ownStory =
+const firstPerson =
   /(?:^|\s)(?:i|my|ich|meine?|je|mon|yo|я)\s(?!am (?:not|human)|agree|accept|bin kein|stimme|ne suis pas|не робот)/g;
 
 export function isSeen({ region }: Passage): boolean {
@@ -41,11 +41,16 @@ export function asksForPassword({ elements }: Page): boolean {
   return elements.some((element) => element.tagName === 'input' && attribute(element, 'type') === 'password');
 }
 
+/** How often the writer speaks of themselves alone, which a site never does. */
+export function countSelfMentions(lines: Passage[]): number {
+  return lines.map(ownWords).join(' ').match(firstPerson)?.length ?? 0;
+}
+
 /** Articles about walls use the same words as walls do. They are marked up as articles, or told in the first person. */
 export function passesForArticle({ page, survey, body }: Scene): boolean {
   if (survey.metadata.markedAsArticle || page.elements.some(({ tagName }) => tagName === 'article')) return true;
   const statements = body.slice(0, 20).filter(({ text }) => !text.includes('?'));
-  return (statements.map(ownWords).join(' ').match(ownStory)?.length ?? 0) >= 2;
+  return countSelfMentions(statements) >= 2;
 }
 
 export function countSigns(...signs: boolean[]): number {

@@ -1,4 +1,4 @@
-import { attribute, textOf, type Element, type Page } from '../page/dom';
+import { ancestorsOf, attribute, textOf, type Element, type Page } from '../page/dom';
 import { totalSize, type Passage } from '../page/passage';
 import { consentWall, joiningWall, type WallWording } from '../phrases/wallPhrases';
 import { asksForPassword, countSigns, isSeen, isTitled, ownWords, passesForArticle, type Scene } from './scene';
@@ -13,10 +13,8 @@ function labelOf(element: Element): string {
 }
 
 /** A site's menus and footer offer to subscribe on every page. */
-function liesInMenu({ tagName, parentNode }: Element): boolean {
-  return (
-    /^(nav|header|footer)$/.test(tagName) || (parentNode !== null && 'tagName' in parentNode && liesInMenu(parentNode))
-  );
+function liesInMenu(element: Element): boolean {
+  return ancestorsOf(element).some(({ tagName }) => /^(nav|header|footer)$/.test(tagName));
 }
 
 function hasControl({ elements }: Page, wording: RegExp): boolean {

@@ -10,7 +10,7 @@ import type { Survey } from './survey';
 type FeatureReader = (passage: Passage) => number[];
 
 function append(row: number[], groups: Evidence[]): number[] {
-  for (const group of groups) for (const value of Object.values(group)) row.push(Number(value));
+  for (const group of groups) for (const name in group) row.push(+(group[name] ?? 0));
   return row;
 }
 

@@ -8,7 +8,7 @@ const TRUST: [Roles, number][] = [
   [roles('hidden', 'comments', 'footer', 'nextStory'), 0.04],
   [roles('navigation', 'aside', 'overlay', 'otherStories', 'caption', 'byline', 'notes'), 0.25],
 ];
-const ABOVE_HEADLINE = 0.25;
+const ABOVE_HEADLINE = 0.15;
 
 /** A first belief in each passage: its share of prose, less as far as its place speaks against it. */
 export function formHunches({ passages, regions, headline }: HeadedOutline, regionRoles: Roles[]): number[] {

@@ -1,5 +1,5 @@
 import type { Passage } from '../page/passage';
-import { endsSentence, essence } from '../page/text';
+import { endsSentence, essence, sizeOf } from '../page/text';
 import { bylineOpening, date } from '../phrases/clutterPhrases';
 import type { Survey } from './survey';
 
@@ -12,6 +12,7 @@ const SAMPLE_LENGTH = 300;
 const MAX_PLAIN_PAGE_LINES = 50;
 const PROBE_LENGTH = 50;
 const MAX_DECLARED_LENGTH = 30_000;
+const MIN_DECLARED_SHARE = 0.75;
 
 const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
 
@@ -84,14 +85,20 @@ function spelling({ text }: Passage): Evidence {
 }
 
 /** Makes the gatherer of what a passage shows by itself, and beside what the page declares. */
-export function lineEvidence({ passages, candidates, metadata, headline }: Survey): (passage: Passage) => Evidence[] {
+export function lineEvidence({
+  passages,
+  candidates,
+  metadata,
+  headline,
+  roughLayout,
+}: Survey): (passage: Passage) => Evidence[] {
   const copies = new Map<string, number[]>();
   for (const { text, index } of candidates) if (!copies.get(text)?.push(index)) copies.set(text, [index]);
   const [title, description] = [essence(metadata.titles.join()), essence(metadata.description)];
-  const declared =
-    metadata.articleBody.length > MAX_DECLARED_LENGTH
-      ? ''
-      : essence(metadata.articleBody.replace(/<[^<>]*>|&#?\w+;/g, ''));
+  // Some sites declare only the opening as the body, which says nothing of the rest.
+  const declaredSize = sizeOf(metadata.articleBody);
+  const isComparable = declaredSize <= MAX_DECLARED_LENGTH && declaredSize >= roughLayout.mass * MIN_DECLARED_SHARE;
+  const declared = !isComparable ? '' : essence(metadata.articleBody.replace(/<[^<>]*>|&#?\w+;/g, ''));
   const [author, site] = [metadata.authors[0], metadata.siteName];
 
   return (passage) => {
@@ -104,7 +111,7 @@ export function lineEvidence({ passages, candidates, metadata, headline }: Surve
       isHeadline: passage === headline,
       inTitle: isTelling && title.includes(probe),
       inDescription: isTelling && description.includes(probe),
-      inDeclaredBody: declared.length > SAMPLE_LENGTH && isTelling ? Number(declared.includes(probe)) : 0.5,
+      inDeclaredBody: isComparable && isTelling ? Number(declared.includes(probe)) : 0.5,
       namesAuthor: author !== undefined && text.includes(author),
       namesSite: site !== null && text.includes(site),
       onPlainPage: passages.length <= MAX_PLAIN_PAGE_LINES,

@@ -13,7 +13,7 @@ const roleNames = {
   overlay: 'modal popup dialog overlay',
   consent: 'consent gdpr cookies?-(?:notice|banner|bar|law|settings)',
   comments: 'comments? comment-list commentaires? kommentare? comentarios? disqus respond replies',
-  otherStories: String.raw`related\w* recommend\w* recirc\w* trending popular most-read more-(?:stories|from|on) outbrain taboola read-(?:more|next|also) see-also teaser`,
+  otherStories: String.raw`related\w* recommend\w* recirc\w* trending popular most-read more-(?:stories|from|on) outbrain taboola read-(?:more|next|also) see-also teaser ticker breaking-news`,
   advert: String.raw`ads? adv advert\w* ad-(?:slot|unit|box|container|wrapper) adsense adsbygoogle dfp sponsor\w* anzeige werbung reklama publicidade?`,
   appeal: String.raw`promo\w* newsletter\w* subscri(?:be|ption) sign-up login cta call-to-action donat(?:e|ion) form`,
   sharing: String.raw`shar(?:e|ing)\w* social\w* follow`,
@@ -24,22 +24,23 @@ const roleNames = {
   notes:
     'footnotes? endnotes references reflist bibliography sources hatnote disclaimer disclosure noprint nocontent nosnippet',
   standfirst:
-    'standfirst dek deck lede lead lead-text intro introduction sub-title sub-head sub-headline excerpt abstract chapo chapeau vorspann ingress perex entradilla sapo',
+    'standfirst strapline sub-heading sub-hed dek deck lede lead lead-text intro introduction sub-title sub-head sub-headline excerpt abstract chapo chapeau vorspann ingress perex entradilla sapo',
   keyPoints: 'key-(?:points|facts|takeaways) takeaways highlights summary tl-dr at-a-glance in-brief in-short',
   transcript: 'transcript speaker interview',
   folds: 'question answer faqs? accordion details',
-  recipe: String.raw`\w*ingredients? instructions? directions zutaten`,
+  recipe: String.raw`recipe \w*ingredients? instructions? directions zutaten`,
   body: '(?:article|entry|post|story|blog)-(?:body|content|text) rich-text prose',
+  nextStory: 'next-(?:article|story|post)',
   article: 'article',
   main: 'main',
 };
 
-export type Role = keyof typeof roleNames | 'hidden' | 'nextStory';
+export type Role = keyof typeof roleNames | 'hidden';
 /** A set of roles, one bit each. */
 export type Roles = number;
 
 const patterns = Object.values(roleNames).map(namedAny);
-export const allRoles = [...Object.keys(roleNames), 'hidden', 'nextStory'] as Role[];
+export const allRoles = [...Object.keys(roleNames), 'hidden'] as Role[];
 
 export function roles(...list: Role[]): Roles {
   return list.reduce((set, role) => set | (1 << allRoles.indexOf(role)), 0);
@@ -52,7 +53,8 @@ export interface PageRoles {
 }
 
 const [HIDDEN, COMMENTS, NEXT_STORY] = [roles('hidden'), roles('comments'), roles('nextStory')];
-const MIN_STORY_PROSE = 400;
+const OTHER_STORIES = roles('otherStories');
+const MIN_STORY_PROSE = 300;
 const OPENING_LINES = 3;
 
 function opensWithCommentCount({ from, to }: Region, passages: Passage[]): boolean {
@@ -60,19 +62,16 @@ function opensWithCommentCount({ from, to }: Region, passages: Passage[]): boole
   return to - from > 2 && opening?.kind === 'heading' && commentCount.test(opening.text.slice(0, 200).toLowerCase());
 }
 
-/** Makes the test for a further <article> that a site appends to a complete one. */
-function nextStoryTest({ passages, headline }: HeadedOutline): (region: Region) => boolean {
+/** Makes the reader of what an <article> apart from the headline's is: a teaser, or a story appended to a complete one. */
+function storyRoleReader({ passages, headline }: HeadedOutline): (region: Region) => Roles {
   const story = headline && ancestry(headline.region).findLast(({ tag }) => tag === 'article');
-  if (!story || summing(passages, proseIn)(story) < MIN_STORY_PROSE) return () => false;
-  return ({ tag, names, from, to }) =>
-    tag === 'article' &&
-    from >= story.to &&
-    passages
-      .slice(from, Math.min(to, from + OPENING_LINES))
-      .some(
-        ({ kind, region, shares }) =>
-          kind === 'heading' && (region.tag === 'h1' || shares.inward > 0.9 || names === story.names),
-      );
+  if (!story || summing(passages, proseIn)(story) < MIN_STORY_PROSE) return () => 0;
+  return ({ tag, names, from, to }) => {
+    if (tag !== 'article' || (from < story.to && to > story.from)) return 0;
+    const title = passages.slice(from, Math.min(to, from + OPENING_LINES)).find(({ kind }) => kind === 'heading');
+    const isLikeStory = title && (title.region.tag === 'h1' || title.shares.inward > 0.9 || names === story.names);
+    return isLikeStory ? NEXT_STORY : OTHER_STORIES;
+  };
 }
 
 export function findRoles(outline: HeadedOutline): PageRoles {
@@ -81,11 +80,9 @@ export function findRoles(outline: HeadedOutline): PageRoles {
     patterns.reduce((set, pattern, bit) => set | (Number(pattern.test(names)) << bit), 0),
   );
   const tagged = remembering((tag) => named(` ${tag} `));
-  const isNextStory = nextStoryTest(outline);
+  const storyRoleOf = storyRoleReader(outline);
   const shown = (region: Region): Roles =>
-    (region.hidden ? HIDDEN : 0) |
-    (opensWithCommentCount(region, passages) ? COMMENTS : 0) |
-    (isNextStory(region) ? NEXT_STORY : 0);
+    (region.hidden ? HIDDEN : 0) | (opensWithCommentCount(region, passages) ? COMMENTS : 0) | storyRoleOf(region);
   return {
     regionRoles: regions.map((region) => tagged(region.tag) | named(region.names) | shown(region)),
     inlineRoles: passages.map(({ inlineNames }) => named(inlineNames)),

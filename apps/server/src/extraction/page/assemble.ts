@@ -1,5 +1,5 @@
 import { defaultTreeAdapter as tree, type DefaultTreeAdapterTypes } from 'parse5';
-import { attribute, isElement, textOf, type Element, type Node } from './dom';
+import { ancestorsOf, attribute, isElement, textOf, type Element, type Node } from './dom';
 
 type Parent = DefaultTreeAdapterTypes.ParentNode;
 
@@ -19,7 +19,7 @@ function slotsIn({ childNodes }: Parent): Element[] {
 function attachShadow(template: Element): void {
   const host = template.parentNode;
   const shadow = (template as Partial<DefaultTreeAdapterTypes.Template>).content;
-  if (!host || !shadow) return;
+  if (!host?.childNodes.includes(template) || !shadow) return;
   const slots = new Map(slotsIn(shadow).map((slot) => [attribute(slot, 'name') ?? '', { slot, nodes: [] as Node[] }]));
   for (const node of host.childNodes) {
     if (node !== template) slots.get((isElement(node) && attribute(node, 'slot')) || '')?.nodes.push(node);
@@ -28,14 +28,10 @@ function attachShadow(template: Element): void {
   adopt(host, shadow.childNodes);
 }
 
-function liesWithin(node: Parent | null, ancestor: Element): boolean {
-  return node === ancestor || (node !== null && 'parentNode' in node && liesWithin(node.parentNode, ancestor));
-}
-
 /** Puts a part in place of its marker, and of the stand-in that follows the marker up to a closing comment. */
 function swapIn(marker: Element, part: Element): void {
   const parent = marker.parentNode;
-  if (!parent || liesWithin(marker, part)) return;
+  if (!parent || ancestorsOf(marker).includes(part)) return;
   const siblings = parent.childNodes;
   const from = siblings.indexOf(marker);
   const comment = (node: Node | undefined): string => (node && tree.isCommentNode(node) ? node.data : '');

@@ -22,7 +22,7 @@ const hidingStyle =
 const vanishingStyle = /(?:^|[;\s])(?:font-size|opacity|(?:max-)?height)\s*:\s*0(?:px|r?em|pt|%)?\s*(?:[;!]|$)/i;
 const hidingClass = /^(?:(?:is-|u-)?hidden|hide|invisible|d-none|vh|sr)$/i;
 const screenReaderClass =
-  /(?:sr[-_]?(?:only|text)|visually[-_]?hidden|hidden[-_]?visually|screen[-_]?readers?(?:[-_]?(?:text|only))?|show-for-sr|off-?screen|element-invisible|(?:a11y|assistive|accessib\w+|reader)[-_]?(?:text|hidden|hide|only|label))$/i;
+  /(?:sr[-_]?(?:only|text)|visually[-_]?hidden|hidden[-_]?visually|screen[-_]?readers?(?:[-_]?(?:text|only))?|show-for-sr|off-?screen|element-invisible|(?:a11y|assistive|accessible|accessibility|reader)[-_]?(?:text|hidden|hide|only|label))$/i;
 const shownWhenWide = /(?:^|\s)(?:\w+:|d-\w\w-)(?:block|flex|grid|inline)/;
 const foldNames = namedAny('accordion collapse collapsible faqs? tab-pane tab-panel spoiler expandable');
 
@@ -44,7 +44,7 @@ function readStyleSheets({ elements }: Page): { hidden: Set<string>; blocks: Set
         if (!/:(?:hover|focus)/.test(selectors))
           for (const name of selectors.match(/[.#][\w-]+/g) ?? []) shown.add(name);
         if (depth === 0 && blockStyle.test(declarations)) {
-          for (const name of selectors.match(/\.[\w-]+(?=\s*(?:,|$))/g) ?? []) blocks.add(name);
+          for (const name of selectors.trim().match(/\.[\w-]{1,100}(?=\s?(?:,|$))/g) ?? []) blocks.add(name);
         }
       }
     }
@@ -52,12 +52,11 @@ function readStyleSheets({ elements }: Page): { hidden: Set<string>; blocks: Set
   return { hidden: new Set([...hidden].filter((selector) => !shown.has(selector))), blocks };
 }
 
-/** The ids of the sections that a tab, or a button in a heading, unfolds. */
+/** The ids of the sections that a tab or a button unfolds. */
 function foldIds({ elements }: Page): Set<string> {
   const isOpener = (element: Element): boolean =>
-    /^(h\d|dt)$/.test(element.parentNode?.nodeName ?? '') ||
-    /^h\d$/.test(element.tagName) ||
-    attribute(element, 'role') === 'tab';
+    attribute(element, 'role') === 'tab' ||
+    (attribute(element, 'aria-expanded') !== undefined && attribute(element, 'aria-haspopup') === undefined);
   const controls = elements.filter((element) => attribute(element, 'aria-controls') && isOpener(element));
   return new Set(controls.flatMap((element) => attribute(element, 'aria-controls') ?? []));
 }

@@ -22,6 +22,13 @@ export function textOf(node: Node): string {
   return 'value' in node ? node.value : '';
 }
 
+/** The elements around a node, innermost first. */
+export function ancestorsOf(node: Node): Element[] {
+  const ancestors: Element[] = [];
+  for (let around = node.parentNode; around && 'tagName' in around; around = around.parentNode) ancestors.push(around);
+  return ancestors;
+}
+
 export function hasDescendant(element: Element, matches: (descendant: Element) => boolean): boolean {
   return element.childNodes.some((child) => isElement(child) && (matches(child) || hasDescendant(child, matches)));
 }

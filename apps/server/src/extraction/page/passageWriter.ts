@@ -1,4 +1,5 @@
-import type { Omission } from '@earmark/contract';
+import { Refusal, type Omission } from '@earmark/contract';
+import { MAX_PASSAGES } from '../limits';
 import { withoutTypedMarkers } from './noteMarkers';
 import { toPassage, type Passage, type Run, type Setting } from './passage';
 import { withoutAsides } from './unspoken';
@@ -61,7 +62,7 @@ export class PassageWriter {
     if (this.runs.length === 0) return;
     const passage = toPassage(this.runs, { index: this.passages.length, follows: this.follows });
     this.runs = [];
-    if (passage) this.passages.push(passage);
+    if (passage && this.passages.push(passage) > MAX_PASSAGES) throw new Refusal('ARTICLE_TOO_LONG');
     // A line of stars or dashes divides the text as a rule does.
     this.follows = passage ? undefined : 'rule';
   }

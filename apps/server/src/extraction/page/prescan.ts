@@ -4,8 +4,8 @@ import { MAX_SURPLUS_ATTRIBUTES, USUAL_ATTRIBUTES } from '../limits';
 /** A page's source without the bulk that the parser is slow at, and spends some thirty bytes a character on. */
 export interface LightSource {
   html: string;
-  /** The texts of scripts and style sheets, by the token that stands in their place. */
-  lifted: Map<string, string>;
+  /** Gives back the script or style sheet for the token that stands in its place, and any other text as it is. */
+  restore: (text: string) => string;
 }
 
 const value = String.raw`=\s*(?:"[^"]*"?|'[^']*'?|[^\s>]*)`;
@@ -15,6 +15,7 @@ const commentsAndTags = new RegExp(
 );
 const attributes = new RegExp(String.raw`([^\s/=]+)(?:\s*${value})?`, 'g');
 const rawTextEnds = new Map(['script', 'style', 'textarea'].map((name) => [name, new RegExp(`</${name}|$`, 'gi')]));
+const TOKEN = '\ue000';
 // Longer ones are inlined files, drawings and data for scripts.
 const MAX_ATTRIBUTE_LENGTH = 8000;
 
@@ -40,11 +41,14 @@ export function prescan(source: string): LightSource {
     if (!end || tag.startsWith('</') || tag.endsWith('/')) continue;
     const from = (end.lastIndex = markup.lastIndex + 1);
     const to = (markup.lastIndex = end.exec(source)?.index ?? from);
-    const token = `\ue000${lifted.size}`;
+    const token = `${TOKEN}${lifted.size}`;
     lifted.set(token, source.slice(from, to));
     replace(from, to, token);
   }
-  return { html: html + source.slice(copied), lifted };
+  return {
+    html: html + source.slice(copied),
+    restore: (text) => (text.startsWith(TOKEN) ? (lifted.get(text) ?? text) : text),
+  };
 }
 
 function surplusOf(tag: string): number {

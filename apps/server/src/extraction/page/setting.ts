@@ -9,8 +9,9 @@ const dropCapNames = namedAny('drop-caps? first-letter initial lettrine versal')
 
 /** A lone capital that is named or floated as an initial, or that a word lacking its own follows. */
 export function isDropCap(element: Element, names: string): boolean {
-  const [only, other] = element.childNodes;
-  if (!only || other || !('value' in only) || !/^\s*["“‘„«]?\p{Lu}\s*$/u.test(only.value)) return false;
+  const only = element.childNodes[0];
+  if (element.childNodes.length !== 1 || only?.nodeName !== '#text' || !/^\s*["“‘„«]?\p{Lu}\s*$/u.test(textOf(only)))
+    return false;
   if (dropCapNames.test(names) || /float\s*:/.test(attribute(element, 'style') ?? '')) return true;
   if (element.tagName !== 'div') return false;
   const siblings = element.parentNode?.childNodes.slice(0, 10).filter(isElement) ?? [];

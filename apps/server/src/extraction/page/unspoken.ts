@@ -1,4 +1,4 @@
-import { attribute, hasDescendant, isElement, tags, textOf, type Element } from './dom';
+import { ancestorsOf, attribute, hasDescendant, isElement, tags, textOf, type Element } from './dom';
 import { namedAny } from './names';
 import { isNoteMarker } from './noteMarkers';
 import type { Setting } from './passage';
@@ -19,7 +19,8 @@ const codeNames = namedAny(`
 const codeSigns = /[{}[\]<>=$_|\\/#@%&*+`]|\w\(|\w\.\w|\s--?\w|^ *[\w-]+:(?: |$)|^[A-Z]{3,} [a-z]/gm;
 
 const clockReading = /^[[(]?\d{1,2}(?::\d\d){1,2}[\])]?$/;
-const typedTimeMarks = / ?(?:\[\d{1,2}(?::\d\d){1,2}\]|\(0\d(?::\d\d){2}\)|^00(?::\d\d){2}\b)/g;
+const typedTimeMarks =
+  / ?(?:\[\d{1,2}(?::\d\d){1,2}\]|\((?:00|0\d:\d\d):\d\d\)|\(\d{1,2}(?::\d\d){1,2}\)(?=:)|^00(?::\d\d){2}\b)/g;
 const cueNames = namedAny('time-stamp time-code ts cue seek');
 const linkNotice = /^[\s,(]*(?:link )?opens (?:in )?(?:a )?new (?:tab|window)[\s.)]*$/i;
 const shortLink = /^(?:https?:\/\/)?(?:[\w-]+\.)+[a-z]{2,}\/(?=\w*[\dA-Z])\w{5,15}$/;
@@ -82,20 +83,29 @@ function isIcon(element: Element, isHidden: (element: Element) => boolean): bool
   return !hasTwin && !/^\p{Lu}$/u.test(textOf(element));
 }
 
+function liesInTranscript(element: Element): boolean {
+  return ancestorsOf(element).some((around) =>
+    /transcript|interview|speaker|utterance/i.test(attribute(around, 'class') ?? ''),
+  );
+}
+
 /** A transcript's time mark, a link's note that it opens a new tab, or a shortened address. */
 function isSignpost(element: Element, names: string): boolean {
   const [only, other] = element.childNodes;
   if (!only || other || !('value' in only) || only.value.length > 100) return false;
   const text = only.value.trim();
   const isControl = element.tagName === 'a' || element.tagName === 'button';
-  if (clockReading.test(text)) return isControl || cueNames.test(names) || /^\W?00:/.test(text);
+  if (clockReading.test(text))
+    return isControl || cueNames.test(names) || liesInTranscript(element) || /^\W?00:/.test(text);
   return linkNotice.test(text) || (isControl && shortLink.test(text));
 }
 
-/** Drops a transcript's typed time marks, and the handle that follows the name under a quoted post. */
+/** Drops a transcript's typed time marks, and the addresses and the writer's handle in a quoted post. */
 export function withoutAsides(text: string, { kind }: Setting): string {
   const said = text.includes(':') ? text.replace(typedTimeMarks, '') : text;
-  return kind === 'quote' ? said.replace(/ ?\(@[\w.@-]{1,60}\)/g, ',') : said;
+  return kind === 'quote'
+    ? said.replace(/ ?\(@[\w.@-]{1,60}\)/g, ',').replace(/ (?:https?:\/\/|pic\.\w+\.)\S+/g, '')
+    : said;
 }
 
 /** Whether an element holds nothing that a person reading the page aloud would say. */
@@ -110,6 +120,8 @@ export function isUnspoken(
   return (
     annotationNames.test(names) ||
     attribute(element, 'role') === 'tooltip' ||
+    // The term that has a tooltip may bear that name too, but it is never glued to the word before.
+    (names.includes(' tooltip ') && /[a-z]$/.test(textBefore)) ||
     isIcon(element, isHidden) ||
     isHoverCard(element, textBefore) ||
     isSignpost(element, names)

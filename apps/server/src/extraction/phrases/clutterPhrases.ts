@@ -24,7 +24,7 @@ const pointer = anyOf`
   (?:ähnliche|weitere|verwandte) (?:artikel|beiträge|themen), das könnte (?:sie|dich) auch interessieren,
   (?:[àa] )?(?:lire|voir) (?:aussi|également), sur le même (?:sujet|thème), articles? (?:similaires|liés),
   (?:le[ae]r?|ver) (?:también|más), (?:también )?[tl]e (?:puede|podría) interesar, (?:noticias|artículos|notícias) relacionad[ao]s,
-  (?:leia|veja|saiba) (?:também|mais), leggi anche, articoli correlati, lees (?:ook|meer), l[äæe]s (?:också|også|mere?|även),
+  (?:leia|veja|saiba) (?:também|mais), você (?:também )?pode gostar, vous aimerez aussi, potrebbe interessarti(?: anche)?, dowiedz się więcej, leggi anche, articoli correlati, lees (?:ook|meer), l[äæe]s (?:också|også|mere?|även),
   lue (?:myös|lisää), (?:prze)?(?:czytaj|zobacz) (?:także|też|również|więcej), čtěte také, čítajte (?:tiež|viac), související,
   kapcsolódó(?: cikkek)?, cite[șş]te [șş]i, sjá einnig, baca juga, xem thêm, i̇?lgili haberler, читайте (?:также|також),
   по теме, διαβάστε επίσης, [اإ]قرأ أيض\S*, (?:यह|ये) भी पढ़ें, 相关(?:阅读|文章|新闻), 延伸[阅閱][读讀], 関連記事, あわせて読みたい, 관련 ?기사
@@ -110,7 +110,7 @@ export const clutterPhrases = {
   appendixHeading: wholeLine(appendix),
   pointerOpening: new RegExp(String.raw`^[^\p{L}"“]{0,5}(?:${pointer}|read|watch|listen|video) ?[:：|>»→】–—]`, 'u'),
   credit: new RegExp(
-    String.raw`^(?!.*(?: \p{L}+){8}\.$)[(（[]?${creditRole}(?: ?[:：©/=]| (?:by|courtesy|via)(?: \S+){1,7}$)|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
+    String.raw`^[(（[]?${creditRole}(?!.*(?: \p{L}+){8}\.$)(?: ?[:：©/=]| (?:by|courtesy|via)(?: \S+){1,7}$)|©|(?:getty images|shutterstock|unsplash|/ ?(?:reuters|afp|dpa|ap))\)?$`,
     'u',
   ),
   appeal: new RegExp(String.raw`(?:^[^\p{L}"“‘«„]{0,3}|[.!?] )(?:please |you can )?${appeal}`, 'u'),
