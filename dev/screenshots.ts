@@ -12,9 +12,9 @@ const origin = `http://127.0.0.1:${process.env.PORT ?? 4700}`;
 
 // Made-up sites, saved in this order.
 const shelf: ArticleOptions[] = [
-  { title: 'What the owl hears', siteName: 'Night Garden', words: 600 },
-  { title: 'お茶の味と湯の温度', siteName: '茶房', language: 'ja', words: 400 },
-  { title: 'Warum der Wald nach Regen duftet', siteName: 'Waldpost', language: 'de', words: 300 },
+  { title: 'What the owl hears', siteName: 'Night Garden', words: 200 },
+  { title: 'お茶の味と湯の温度', siteName: '茶房', language: 'ja' },
+  { title: 'Warum der Wald nach Regen duftet', siteName: 'Waldpost', language: 'de' },
   { title: 'Why bread goes stale', siteName: 'Crumb & Crust', words: 450 },
   { title: 'The night train is back, and it is fully booked', siteName: 'The Slow Line', words: 750 },
 ];

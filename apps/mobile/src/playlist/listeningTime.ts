@@ -10,9 +10,9 @@ export function secondsLeft(article: Article, heardPercent: number, speed: numbe
   return (lengthOf(article) * (1 - heardPercent / FINISHED_PERCENT)) / speed;
 }
 
-/** "1 min" at the least, up to the likes of "2 h 5 min". */
+/** Such as "4 min" or "2 h 5 min", rounded up as an article's estimate is. */
 export function formatMinutes(seconds: number): string {
-  const minutes = Math.max(1, Math.round(seconds / 60));
+  const minutes = Math.max(1, Math.ceil(seconds / 60));
   const hours = Math.floor(minutes / 60);
   return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(' ');
 }

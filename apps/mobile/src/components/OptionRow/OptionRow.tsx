@@ -18,8 +18,6 @@ interface OptionRowProps {
   value?: string;
   /** Makes the row a switch. */
   checked?: boolean;
-  /** Makes the row one of several choices, ticked while true. */
-  chosen?: boolean;
   /** A link shows a chevron, since it leads somewhere. */
   kind?: 'link' | 'action' | 'destructive';
   onPress?: () => void;
@@ -32,14 +30,13 @@ export function OptionRow({
   detail,
   value,
   checked,
-  chosen,
   kind = 'link',
   onPress,
 }: OptionRowProps): ReactNode {
   const styles = useStyles();
   const largeText = useLargeText();
   const destructive = kind === 'destructive';
-  const role = checked !== undefined ? 'switch' : chosen !== undefined ? 'radio' : 'button';
+  const isSwitch = checked !== undefined;
   const content = (
     <>
       {icon && !largeText && <IconDisc icon={icon} size={36} tone={destructive ? 'critical' : 'neutral'} />}
@@ -70,15 +67,17 @@ export function OptionRow({
   }
   return (
     <Pressable
-      role={role}
-      aria-checked={checked ?? chosen}
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={checked}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-      {checked !== undefined && <SwitchMark on={checked} />}
-      {chosen && <Icon name="tick" size={20} color="accent" />}
-      {role === 'button' && kind === 'link' && <Icon name="chevronRight" size={16} color="inkFaint" />}
+      {isSwitch ? (
+        <SwitchMark on={checked} />
+      ) : (
+        kind === 'link' && <Icon name="chevronRight" size={16} color="inkFaint" />
+      )}
     </Pressable>
   );
 }

@@ -42,7 +42,7 @@ export function useSwipe(onSwipe: (direction: Direction) => void): Swiping {
 
   function rest(slidAway: boolean): void {
     if (slidAway) onSwipe('left');
-    // The list reuses this row for another article.
+    // The row may stay, as when deleting is refused offline.
     offset.set(0);
     setSwipe(undefined);
   }
