@@ -58,7 +58,7 @@ describe('the Player', () => {
   it('says why an article failed while the listener waited for it', async () => {
     const { id } = server.add('Tides', { state: 'extracting', audio: null });
     await openPlayer({ title: 'Tides' });
-    server.change(id, { state: 'failed', errorCode: 'QUOTA_EXCEEDED', error: 'Not enough minutes' });
+    server.change(id, { state: 'failed', estMinutes: 90, errorCode: 'QUOTA_EXCEEDED', error: 'Not enough minutes' });
     await act(syncPlaylist);
     expect(screen.getByText('Not enough minutes')).toBeVisible();
     await press('Upgrade');
