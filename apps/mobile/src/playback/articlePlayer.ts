@@ -1,7 +1,7 @@
 import { SEGMENT_SEC } from '@earmark/contract';
 import { explainFailure, isRefusal } from '../api';
 import { reportError } from '../services/crashReports';
-import { awaitsSound, findArticle, isOffline, TOP, usePlaybackStore, type Place } from '../stores';
+import { awaitsSound, findArticle, TOP, usePlaybackStore, type Place } from '../stores';
 import { siteNameOf } from '../utils/siteName';
 import type { SoundStatus } from './soundPlayer';
 import { beginningSec, leadSec, secondIn, secondsToWait, type Source } from './source';
@@ -124,8 +124,8 @@ export class ArticlePlayer {
 
   private limitSilence(): void {
     const now = Date.now();
-    const announced = Boolean(getState().waitSec) && !isOffline();
-    if (!awaitsSound(getState()) || announced) this.silentSince = this.triedSince = now;
+    if (!awaitsSound(getState())) this.silentSince = this.triedSince = now;
+    if (this.gathering) this.triedSince = now;
     if (now - this.triedSince > LONGEST_STALL_MS) this.dropMedium();
     if (now - this.silentSince > LONGEST_SILENCE_MS) setState({ wantsSound: false });
   }
@@ -133,6 +133,8 @@ export class ArticlePlayer {
   private receive(source: Source): void {
     const { heard } = this;
     const wanted = this.isWanted(source);
+    // A wait for a slow voice may take as long as the audio keeps growing.
+    if (source.audio.durationSec !== heard?.audio.durationSec && getState().waitSec) this.silentSince = Date.now();
     if (!heard?.medium) {
       if (wanted || source.medium) this.adopt(source, getState().place);
     } else if (heard.audio.id === source.audio.id) {

@@ -53,7 +53,7 @@ export class Supply {
     if (standInId && standInId !== wanted.id) this.ask(standInId, place, REPORT_MS);
   }
 
-  /** For when answers under way are about another place or speed, or may never come. */
+  /** For when answers under way are about another place, or may never come. */
   hurry(): void {
     this.errands.reset(TEXT);
   }

@@ -123,6 +123,17 @@ describe('a voice that is made more slowly than it is heard', () => {
     expect(Math.floor(silentSec / 60)).toBe(2);
   });
 
+  it('is waited for as long as it grows, and no longer', async () => {
+    const waitMinutes = async (minutes) => (jest.setSystemTime(Date.now() + minutes * 60_000), pass(250));
+    for (const spoken of [4, 5]) {
+      studio.speak(article, spoken);
+      await waitMinutes(8);
+    }
+    expect(playback().wantsSound).toBe(true);
+    await waitMinutes(11);
+    expect(playback().wantsSound).toBe(false);
+  });
+
   it('starts at once at a speed that it can keep up with', () => {
     app.changePreferences({ defaultSpeed: 1.2 });
     expect(player.playing).toBe(true);
