@@ -46,7 +46,7 @@ try {
     console.log(usage);
   } else {
     const server = await Promise.race([launch(options, exiting.signal), stopRequest]);
-    await stopRequest;
+    await Promise.race([stopRequest, server?.halted.then(() => (process.exitCode = 1))]);
     await server?.close();
   }
 } catch (error) {

@@ -62,6 +62,12 @@ export function checkoutProvider(api: Api, { db, settings, clock, log }: Platfor
     return reply.redirect(ticket.returnUrl, 303);
   });
 
+  // The account's records are being erased, and with them the only ones that this provider has.
+  api.delete(MANAGE_PATH, { schema: { querystring } }, async ({ query }, reply) => {
+    await readProviderMessage(secret, 'earmark-cancellation', query.token);
+    return reply.code(204).send();
+  });
+
   const rounds = setInterval(() => void takeDuePayments().catch((error: unknown) => log.warn(error)), MINUTE_MS);
   api.addHook('onListen', takeDuePayments).addHook('onClose', () => clearInterval(rounds));
 }

@@ -24,7 +24,7 @@ export function testLogin(api: Api, platform: Platform): void {
     { onRequest: onlyFromThisComputer, config: { rateLimit: false }, schema: { body: loginSchema } },
     async ({ body }) => {
       const { email } = body;
-      const { token, account } = await signIn(platform.db, {
+      const { token, account } = await signIn(platform, {
         googleSub: subjectFor(email),
         email,
         emailVerified: true,

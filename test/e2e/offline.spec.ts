@@ -1,6 +1,15 @@
 import { expectSound } from './support/audioClock';
 import { expect, test } from './support/fixtures';
-import { addUrl, button, download, expectOrder, openArticle, row, share } from './support/playlistPage';
+import {
+  addUrl,
+  button,
+  download,
+  downloadedFiles,
+  expectOrder,
+  openArticle,
+  row,
+  share,
+} from './support/playlistPage';
 
 // A phone has the app installed, so for a cold start only the API is cut off, and not the page itself.
 const api = ({ pathname }: URL) => /^\/(account|articles|audio|auth|entitlement|usage|voices)\b/.test(pathname);
@@ -16,10 +25,10 @@ async function expectToPlayAndRead(page, article) {
 }
 
 test.describe('with one of two articles downloaded', () => {
-  let tides;
+  let listener, tides;
 
   test.beforeEach(async ({ page, signIn, site }) => {
-    const listener = await signIn();
+    listener = await signIn();
     tides = await listener.save(site.publish({ title: 'Spring tides' }).url);
     await listener.save(site.publish({ title: 'Herring gulls' }).url);
     await page.goto('/');
@@ -46,10 +55,45 @@ test.describe('with one of two articles downloaded', () => {
 
     await expect(banner(page)).toBeVisible();
     await expectOrder(page, ['Spring tides']);
+    await expect(page.getByText('1 more article. Needs connection')).toBeVisible();
     await expectToPlayAndRead(page, tides);
 
     await page.unroute(api);
     await expectOrder(page, ['Herring gulls', 'Spring tides']);
+  });
+
+  test('the download follows a change of voice, and until then the row says whose it is', async ({ page }) => {
+    const { voices } = await listener.api.get('/voices?language=en');
+    const earlier = voices.find(({ id }) => id === tides.audio.voiceId);
+    const other = voices.find((voice) => !voice.locked && voice !== earlier);
+    const audio = await listener.api.post(`/articles/${tides.id}/audio`, { voiceId: other.id });
+    await page.route('**/audio/*/file?*', (route) => route.fulfill({ status: 503 }));
+    await page.reload();
+    await expect(row(page, 'Spring tides')).toContainText(`Downloaded in ${earlier.name}'s voice`);
+
+    await page.unrouteAll();
+    await expect.poll(() => downloadedFiles(page)).toEqual(Array(2).fill(expect.stringContaining(audio.id)));
+    await expect(row(page, 'Spring tides')).not.toContainText(earlier.name);
+  });
+
+  test('a double tap that confirms Clear downloads does nothing else', async ({ page }) => {
+    await button(page, 'Settings').click();
+    await button(page, 'Clear downloads').click();
+    const confirm = button(page.getByRole('dialog'), 'Clear downloads');
+    const autoDownload = page.getByRole('switch', { name: /Auto-download/, includeHidden: true });
+    await confirm.hover();
+    const { x, y, width, height } = await confirm.boundingBox();
+    // Lines the switch up under the finger.
+    await autoDownload.evaluate((element, top) => {
+      let page = element;
+      while (page.scrollHeight <= page.clientHeight) page = page.parentElement;
+      page.scrollTop += element.getBoundingClientRect().top - top;
+    }, y);
+
+    await page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 60 });
+
+    await expect(page.getByText('No downloads', { exact: true })).toBeVisible();
+    await expect(autoDownload).not.toBeChecked();
   });
 
   test('a server that accepts and never answers raises the banner, and the download still plays', async ({ page }) => {

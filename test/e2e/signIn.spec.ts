@@ -81,3 +81,30 @@ test.describe('a 401 returns to sign-in', () => {
     await expect.poll(() => downloadedFiles(page)).toEqual([]);
   });
 });
+
+test('a device empties itself when the account was deleted on another', async ({ page, signIn, site }) => {
+  const listener = await signIn({ tier: 'premium' });
+  await listener.save(site.publish({ title: 'Spring tides' }).url);
+  await page.goto('/');
+  await download(page, 'Spring tides');
+
+  await listener.api.delete('/account');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect.poll(() => downloadedFiles(page)).toEqual([]);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Spring tides|@example\.com/);
+});
+
+test('signing out offline ends the session with the next connection', async ({ page, context, signIn }) => {
+  const listener = await signIn();
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await context.setOffline(true);
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Continue with Google')).toBeVisible();
+  expect(await listener.api.get('/account')).toEqual(listener.account);
+
+  await Promise.all([page.waitForResponse('/auth/session'), context.setOffline(false)]);
+  await expect(listener.api.get('/account')).rejects.toThrow('401');
+});

@@ -19,6 +19,7 @@ test('acceptance check 8: trial start', async ({ page, signIn }) => {
   await expect(shown(page, 'Advertisement')).toBeVisible();
   await page.getByRole('button', { name: 'Remove ads' }).click();
   await expect(shown(page, '0 of 30 minutes used')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Premium' })).toContainText('€4.99 a month');
 
   await visitProvider(page, 'Start trial: Premium', 'Confirm');
 
@@ -65,4 +66,15 @@ test('a subscriber changes plan, then cancels and keeps it until the period ends
   await expect(shown(page, 'Unlimited (cancelled)')).toBeInViewport();
   const { periodEnd } = await listener.api.get('/entitlement');
   await expect(shown(page, `Yours until ${inWords(periodEnd)}`)).toBeVisible();
+});
+
+test('a failed renewal gives its deadline, and paying mends it', async ({ page, signIn }) => {
+  const listener = await signIn({ tier: 'plus' });
+  await page.goto('/subscription');
+  await visitProvider(page, 'Manage / cancel', 'Fail the next payment');
+  const { periodEnd } = await listener.api.get('/entitlement');
+  await expect(page.getByText('Your last payment failed')).toContainText(`before ${inWords(periodEnd)}`);
+
+  await visitProvider(page, 'Manage / cancel', 'Take the next payment');
+  await expect(page.getByText(/^Renews /)).toBeVisible();
 });

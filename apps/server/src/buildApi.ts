@@ -12,7 +12,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/accountRoutes';
-import { authenticate } from './accounts/authentication';
+import { requireSession } from './accounts/authentication';
 import { signInRoutes } from './accounts/signInRoutes';
 import { articleRoutes } from './articles/articleRoutes';
 import { audioRoutes } from './audio/audioRoutes';
@@ -85,9 +85,7 @@ export async function buildApi(platform: Platform, reader: PageReader): Promise<
     signedIn.addHook('onRoute', (route) => {
       route.schema = { ...route.schema, security: [{ session: [] }] };
     });
-    signedIn.addHook('onRequest', async (request) => {
-      request.user = await authenticate(platform, request);
-    });
+    requireSession(signedIn, platform);
     for (const mount of signedInRoutes) mount(signedIn, platform, reader);
     done();
   });

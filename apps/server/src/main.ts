@@ -8,7 +8,7 @@ try {
   const stopRequest = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   log.info({ role: settings.ROLE }, 'started');
 
-  await stopRequest;
+  await Promise.race([stopRequest, server.halted.then(() => (process.exitCode = 1))]);
   await server.close();
   log.info('stopped');
 } catch (error) {
@@ -16,3 +16,6 @@ try {
   console.error(error.message);
   process.exitCode = 1;
 }
+
+// A halted database leaves a timer running.
+if (process.exitCode) process.exit();

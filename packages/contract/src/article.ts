@@ -60,6 +60,7 @@ export const articleChangesSchema = z.object({
   articles: z.array(articleSchema),
   cursor: z.string().describe('Pass it as `since` in the next call'),
   more: z.boolean().describe('True when the next call should follow at once'),
+  afresh: z.boolean().default(false).describe('True when a listing of the whole playlist begins here'),
 });
 export type ArticleChanges = z.infer<typeof articleChangesSchema>;
 

@@ -48,6 +48,7 @@ async function fetchAudio(name: string, { fileUrl, bytes }: Audio, fetching: Fet
     await downloadFolder.remove(name);
     throw new Error(`Received ${size} of ${bytes} bytes`);
   } catch (cause) {
+    if (fetching.signal.aborted) throw cause;
     // Something else may have filled the disk in the meantime.
     await demandSpace(0);
     throw new Unreachable(cause);

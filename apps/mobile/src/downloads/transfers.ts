@@ -1,5 +1,6 @@
 import type { Audio } from '@earmark/contract';
-import { reportUnexpected } from '../api';
+import { reportUnexpected, Unreachable } from '../api';
+import { after } from '../services/clock';
 import { showToast, useDownloadProgressStore, useDownloadsStore, useUnfinishedDownloadsStore } from '../stores';
 import { without } from '../utils/without';
 import { fetchDownload, LowSpace } from './downloadFiles';
@@ -23,10 +24,10 @@ function retryLater({ audio, requested }: DueDownload, error: unknown): void {
   const setback = { failures: (setbacks.get(audio.id)?.failures ?? 0) + 1, resting: true };
   setbacks.set(audio.id, setback);
   const restMs = Math.min(LONGEST_REST_MS, FIRST_REST_MS * 2 ** (setback.failures - 1));
-  setTimeout(() => {
+  after(restMs, () => {
     setback.resting = false;
     reviewTransfers();
-  }, restMs);
+  });
   if (setback.failures > 1) return;
   reportUnexpected(error);
   if (requested) showToast('The download was interrupted. Earmark will keep trying');
@@ -47,7 +48,8 @@ async function transfer(due: DueDownload, signal: AbortSignal): Promise<void> {
     useDownloadsStore.setState({ [articleId]: download });
     dropUnfinished(articleId);
   } catch (error) {
-    if (signal.aborted) return;
+    // An unanswered call stops its own transfer, by putting the app offline.
+    if (signal.aborted && !(error instanceof Unreachable)) return;
     if (!(error instanceof LowSpace)) return retryLater(due, error);
     outOfSpace = true;
     dropUnfinished(articleId);

@@ -5,7 +5,7 @@ import { emptyPlaylist, useDownloadsStore, usePlaylistSizeStore, usePlaylistStor
 import { oneAtATime } from '../utils/oneAtATime';
 import { dropArticle, receiveArticles } from './articles';
 
-// The first listing carries no deletions, so a download that it leaves out has to be asked about.
+// A listing carries no deletions, so a known article that it leaves out has to be asked about.
 const unconfirmed = new Map<string, Article>();
 let listedWhole = false;
 
@@ -13,9 +13,19 @@ let listedWhole = false;
 export function resetPlaylist(): void {
   listedWhole = false;
   unconfirmed.clear();
-  for (const { article } of Object.values(useDownloadsStore.getState())) unconfirmed.set(article.id, article);
   usePlaylistStore.setState(emptyPlaylist, true);
-  receiveArticles([...unconfirmed.values()]);
+  receiveArticles(Object.values(useDownloadsStore.getState()).map(({ article }) => article));
+}
+
+/** A listing replaces what was known before it was asked for, even with older rows, as from a restored backup. */
+function doubt(known: Playlist['received']): void {
+  const received = new Map(usePlaylistStore.getState().received);
+  for (const [id, article] of known) {
+    if (received.get(id) !== article) continue;
+    unconfirmed.set(id, article);
+    received.set(id, { ...article, updatedAt: '' });
+  }
+  usePlaylistStore.setState({ received });
 }
 
 function storeSize({ all }: Playlist): void {
@@ -40,7 +50,9 @@ async function confirm(article: Article): Promise<void> {
 
 async function fetchChanges(): Promise<void> {
   for (let more = true; more;) {
-    const page = await api.listArticles(usePlaylistStore.getState().cursor);
+    const { cursor, received } = usePlaylistStore.getState();
+    const page = await api.listArticles(cursor);
+    if (!cursor || page.afresh) doubt(received);
     receiveArticles(page.articles);
     usePlaylistStore.setState({ cursor: page.cursor, failure: undefined });
     for (const { id } of page.articles) unconfirmed.delete(id);

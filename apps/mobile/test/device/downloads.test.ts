@@ -222,11 +222,11 @@ describe('automatic download', () => {
     expect(downloaded().sort()).toEqual(['Gulls', 'Tides']);
   });
 
-  it('tries ever more rarely while the failures last', async () => {
-    server.routes['GET /file'] = () => answer('', 503);
+  it.each(['GET /file', 'GET /audio/:id'])('tries ever more rarely while %s fails', async (route) => {
+    server.routes[route] = () => answer('', 503);
     await app.joinNetwork('wifi');
     await pass(600_000);
-    expect(server.calls('GET /file')).toHaveLength(18);
+    expect(server.calls(route)).toHaveLength(18);
   });
 
   it('does not bring back what the listener cleared, until it is switched off and on', async () => {

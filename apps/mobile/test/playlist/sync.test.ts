@@ -36,6 +36,18 @@ describe('the playlist', () => {
     expect(app.titles('favourites')).toEqual(['Tides']);
   });
 
+  it("takes a restored backup's older rows, and drops those that it lacks", async () => {
+    const [tides, gulls] = [server.add('Tides'), server.add('Gulls')];
+    const app = await launchSignedIn();
+    await app.toggleFavourite(tides.id);
+
+    server.remove(gulls.id);
+    server.routes['GET /articles'] = () => answer({ articles: [tides], cursor: '1', more: false, afresh: true });
+    await app.syncNow();
+
+    expect([app.titles(), app.titles('favourites')]).toEqual([['Tides'], []]);
+  });
+
   it('tells where a merged duplicate went', async () => {
     const [original, copy] = [server.add('Tides'), server.add('Tides, by a short link')];
     const app = await launchSignedIn();

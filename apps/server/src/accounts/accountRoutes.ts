@@ -32,7 +32,7 @@ export function accountRoutes(api: Api, platform: Platform): void {
     '/account',
     { schema: { summary: 'Delete the account', response: { 202: noContent } } },
     async ({ user }, reply) => {
-      await changeAccount(platform, user.id, startAccountDeletion);
+      await changeAccount(platform, user.id, (change) => startAccountDeletion(change, platform.settings));
       return reply.code(202).send();
     },
   );

@@ -3,7 +3,7 @@ import { Refusal, type Session } from '@earmark/contract';
 import { and, eq, gt, isNull, lte } from 'drizzle-orm';
 import type { Database } from '../platform/database/database';
 import { digest } from '../platform/digests';
-import { sessions, users, type UserRow } from '../platform/schema';
+import { orphanedSessions, sessions, users, type UserRow } from '../platform/schema';
 import { DAY_MS, shifted } from '../platform/time';
 import { toAccount } from './accountView';
 
@@ -19,13 +19,17 @@ export async function openSession(db: Database, user: UserRow, now: Date): Promi
 
 /** Finds a session's user. Use extends the session, with at most one write a day. */
 export async function resumeSession(db: Database, token: string, now: Date): Promise<UserRow> {
-  const isThisSession = eq(sessions.tokenHash, digest(token));
+  const tokenHash = digest(token);
+  const isThisSession = eq(sessions.tokenHash, tokenHash);
   const [session] = await db
     .select({ user: users, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(isThisSession, gt(sessions.expiresAt, now), isNull(users.deletedAt)));
-  if (!session) throw new Refusal('UNAUTHORIZED');
+  if (!session) {
+    const orphaned = (await db.$count(orphanedSessions, eq(orphanedSessions.tokenHash, tokenHash))) > 0;
+    throw new Refusal(orphaned ? 'ACCOUNT_DELETED' : 'UNAUTHORIZED');
+  }
 
   const expiresAt = shifted(now, IDLE_LIFETIME_MS);
   if (session.expiresAt < shifted(expiresAt, -DAY_MS))

@@ -1,14 +1,15 @@
 import { codeRequestSchema, codeSignInSchema, googleSignInSchema, Refusal, sessionSchema } from '@earmark/contract';
 import { noContent, type Api } from '../http/api';
 import type { Platform } from '../platform/platform';
+import { signedOutLimit } from './authentication';
 import { createGoogleVerifier } from './googleIdentity';
 import { signIn } from './signIn';
 import { mailSignInCode, redeemSignInCode } from './signInCodes';
 
 export function signInRoutes(api: Api, platform: Platform): void {
-  const { db, settings, mailer, log, clock } = platform;
+  const { settings, mailer, log } = platform;
   const verifyGoogleToken = createGoogleVerifier(settings);
-  const config = { rateLimit: { max: Math.ceil(settings.REQUESTS_PER_MINUTE / 20) } };
+  const config = { rateLimit: signedOutLimit(settings) };
 
   api.post(
     '/auth/google',
@@ -16,7 +17,7 @@ export function signInRoutes(api: Api, platform: Platform): void {
       config,
       schema: { summary: 'Sign in with a Google ID token', body: googleSignInSchema, response: { 200: sessionSchema } },
     },
-    async ({ body }) => signIn(db, await verifyGoogleToken(body.idToken), clock()),
+    async ({ body }) => signIn(platform, await verifyGoogleToken(body.idToken)),
   );
 
   api.post(

@@ -5,8 +5,9 @@ import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';
 import { updateArticle } from './articleRows';
 import { loadArticleWithText, withAudio } from './articleView';
+import { cursorSchema } from './cursors';
 import { deleteArticle } from './deleteArticle';
-import { cursorSchema, syncPlaylist } from './playlistSync';
+import { syncPlaylist } from './playlistSync';
 
 export function articleRoutes(api: Api, platform: Platform): void {
   const response = { 200: articleSchema };

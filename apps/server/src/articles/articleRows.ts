@@ -3,6 +3,8 @@ import type { AccountChange } from '../platform/accountChange';
 import { firstOrNotFound, type Database } from '../platform/database/database';
 import { articles, articleTexts, users, type ArticleRow } from '../platform/schema';
 
+const MARKED_REVISIONS = 200;
+
 export function inPlaylistOf(userId: string): SQL | undefined {
   return and(eq(articles.userId, userId), isNull(articles.deletedAt));
 }
@@ -30,9 +32,10 @@ export async function setPostedHtml(
 }
 
 export async function nextRevision({ tx, user }: AccountChange): Promise<number> {
+  const revisionMarks = sql`((random() * 1e6)::int || ${users.revisionMarks})[1:${MARKED_REVISIONS}]`;
   const rows = await tx
     .update(users)
-    .set({ revision: sql`${users.revision} + 1` })
+    .set({ revision: sql`${users.revision} + 1`, revisionMarks })
     .where(eq(users.id, user.id))
     .returning({ revision: users.revision });
   return firstOrNotFound(rows).revision;

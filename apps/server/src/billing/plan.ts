@@ -1,7 +1,7 @@
 import { tierLimits, type Entitlement, type EntitlementStatus, type Tier, type TierLimits } from '@earmark/contract';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../platform/database/database';
-import { subscriptions, type SubscriptionRow } from '../platform/schema';
+import { subscriptions, users, type SubscriptionRow } from '../platform/schema';
 import { DAY_MS, shifted } from '../platform/time';
 
 const GRACE_MS = 3 * DAY_MS;
@@ -32,10 +32,20 @@ function paymentAt({ status, periodEnd }: SubscriptionRow, now: Date): Plan['pay
   return status !== 'cancelled' && now >= periodEnd && now < shifted(periodEnd, GRACE_MS) ? 'pending' : null;
 }
 
+/** Free accounts count their minutes by the calendar month, in UTC. */
+export function monthStart(now: Date, monthsAhead = 0): Date {
+  return new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + monthsAhead));
+}
+
 export async function loadPlan(db: Database, userId: string, now: Date): Promise<Plan> {
-  const [subscription] = await db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
+  const [account] = await db
+    .select({ hadEarlierTrial: users.hadEarlierTrial, subscription: subscriptions })
+    .from(users)
+    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+    .where(eq(users.id, userId));
+  const subscription = account?.subscription;
   const status = subscription ? statusAt(subscription, now) : 'none';
-  const trialAvailable = !subscription?.trialEndsAt;
+  const trialAvailable = !account?.hadEarlierTrial && !subscription?.trialEndsAt;
   const payment = subscription ? paymentAt(subscription, now) : null;
 
   if (subscription && status !== 'none') {
@@ -43,14 +53,17 @@ export async function loadPlan(db: Database, userId: string, now: Date): Promise
     const periodEnd = shifted(subscription.periodEnd, status === 'past_due' ? GRACE_MS : 0);
     return { tier, status, limits: tierLimits[tier], periodStart, periodEnd, trialAvailable, payment };
   }
-  const monthStart = (ahead: number): Date => new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + ahead));
   return {
     tier: 'free',
     status,
     limits: tierLimits.free,
-    periodStart: monthStart(0),
-    periodEnd: monthStart(1),
+    periodStart: monthStart(now),
+    periodEnd: monthStart(now, 1),
     trialAvailable,
     payment,
   };
+}
+
+export async function isKnownToProvider(db: Database, userId: string): Promise<boolean> {
+  return (await db.$count(subscriptions, eq(subscriptions.userId, userId))) > 0;
 }

@@ -11,11 +11,13 @@ import { z } from 'zod';
 /** Keyed by audience: listeners see their own tickets, and must not be able to hand one back as an event. */
 interface Messages {
   'earmark-provider': ProviderTicket;
+  'earmark-cancellation': Pick<ProviderTicket, 'userId'>;
   'earmark-server': SubscriptionEvent;
 }
 
 const schemas: { [Audience in keyof Messages]: z.ZodType<Messages[Audience]> } = {
   'earmark-provider': providerTicketSchema,
+  'earmark-cancellation': providerTicketSchema.pick({ userId: true }),
   'earmark-server': subscriptionEventSchema,
 };
 

@@ -1,7 +1,7 @@
 import { hasSubscription, Refusal, TRIAL_DAYS, type PaidTier, type ProviderTicket } from '@earmark/contract';
 import type { Platform } from '../platform/platform';
 import type { Settings } from '../platform/settings';
-import { loadPlan } from './plan';
+import { isKnownToProvider, loadPlan } from './plan';
 import { signProviderMessage } from './providerMessages';
 
 function leadsToApp({ PUBLIC_URL, WEB_APP_URL }: Settings, returnUrl: string): boolean {
@@ -29,9 +29,8 @@ export async function checkoutPage(
   return withTicket(settings, settings.CHECKOUT_URL, { ...order, trialDays: plan.trialAvailable ? TRIAL_DAYS : 0 });
 }
 
-export async function managePage({ db, settings, clock }: Platform, ticket: ProviderTicket): Promise<string> {
-  const plan = await loadPlan(db, ticket.userId, clock());
+export async function managePage({ db, settings }: Platform, ticket: ProviderTicket): Promise<string> {
   // A former subscriber may still want to see to their card.
-  if (!hasSubscription(plan) && plan.trialAvailable) throw new Refusal('NOT_SUBSCRIBED');
+  if (!(await isKnownToProvider(db, ticket.userId))) throw new Refusal('NOT_SUBSCRIBED');
   return withTicket(settings, settings.MANAGE_URL, ticket);
 }

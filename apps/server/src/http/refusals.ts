@@ -1,6 +1,8 @@
 import { errorMessages, httpStatusOf, Refusal } from '@earmark/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+const POSTGRES_DISK_FULL = '53100';
+
 function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return new Refusal('NOT_FOUND');
@@ -8,7 +10,8 @@ function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new Refusal('INVALID_REQUEST', { message: `${errorMessages.INVALID_REQUEST}: ${error.message}` });
   }
-  return new Refusal('SERVER_ERROR', { cause: error });
+  const { code } = Object(error.cause) as { code?: string };
+  return new Refusal(code === POSTGRES_DISK_FULL ? 'SERVER_FULL' : 'SERVER_ERROR', { cause: error });
 }
 
 /** Gives every failure the shape `{ code, message }`. */

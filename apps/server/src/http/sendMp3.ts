@@ -21,6 +21,8 @@ export async function sendMp3(reply: FastifyReply, mp3: StoredMp3 | Uint8Array):
   const range = asked !== -2 && asked.type === 'bytes' && asked.length === 1 ? asked[0] : undefined;
   const { start, end } = range ?? { start: 0, end: mp3.length - 1 };
   const content = mp3 instanceof Uint8Array ? mp3.subarray(start, end + 1) : await mp3.read({ start, end });
+  // iOS resumes only a download that has a validator. A stored file never changes, so its length will do.
+  if (!(mp3 instanceof Uint8Array)) reply.header('etag', `"${mp3.length}"`);
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end}/${mp3.length}`);
   return reply
     .type('audio/mpeg')

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
+import type { DataDisk } from './dataDisk';
 import type { FileStore } from './files/fileStore';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail';
@@ -10,6 +11,7 @@ export interface Platform {
   db: Database;
   jobs: JobQueue;
   files: FileStore;
+  disk: DataDisk;
   mailer: Mailer | undefined;
   log: Logger;
   clock: () => Date;

@@ -10,12 +10,14 @@ import {
   saveRequestSchema,
   soundSourceSchema,
 } from '@earmark/contract';
+import type { onRequestHookHandler } from 'fastify';
 import { ownArticle } from '../articles/articleRows';
 import { withAudio } from '../articles/articleView';
 import { toAudio } from '../audio/audioView';
 import { findSoundSource } from '../audio/soundSource';
 import { idParams as params, noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
+import { demandRoom } from '../platform/dataDisk';
 import type { Platform } from '../platform/platform';
 import type { PageReader } from './reading/pageReader';
 import { saveArticle } from './saveArticle';
@@ -26,10 +28,15 @@ import { quoteRevoicing, revoice } from './speaking/revoicing';
 
 export function preparationRoutes(api: Api, platform: Platform, reader: PageReader): void {
   const response = { 200: articleSchema };
+  const onlyWithRoom: onRequestHookHandler = (_request, _reply, done) => {
+    demandRoom(platform.disk);
+    done();
+  };
 
   api.post(
     '/articles',
     {
+      onRequest: onlyWithRoom,
       // JSON escapes make posted HTML longer than it is.
       bodyLimit: 2 * MAX_PAGE_BYTES,
       schema: {
@@ -46,7 +53,7 @@ export function preparationRoutes(api: Api, platform: Platform, reader: PageRead
 
   api.post(
     '/articles/:id/retry',
-    { schema: { summary: 'Queue a failed article again', params, response } },
+    { onRequest: onlyWithRoom, schema: { summary: 'Queue a failed article again', params, response } },
     async ({ user, params: { id } }) => {
       const article = await changeAccount(platform, user.id, async (change) =>
         retryIfFailed(change, await ownArticle(change, id)),
@@ -58,6 +65,7 @@ export function preparationRoutes(api: Api, platform: Platform, reader: PageRead
   api.post(
     '/articles/:id/audio',
     {
+      onRequest: onlyWithRoom,
       schema: {
         summary: 'Speak an article in a voice; free if that audio exists',
         params,
@@ -83,7 +91,10 @@ export function preparationRoutes(api: Api, platform: Platform, reader: PageRead
 
   api.post(
     '/revoicing',
-    { schema: { summary: "Carry out a quote's orders", body: revoicingSchema, response: { 204: noContent } } },
+    {
+      onRequest: onlyWithRoom,
+      schema: { summary: "Carry out a quote's orders", body: revoicingSchema, response: { 204: noContent } },
+    },
     async ({ user, body }, reply) => {
       await revoice(platform, user.id, body);
       return reply.code(204).send();

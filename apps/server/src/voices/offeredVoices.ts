@@ -6,15 +6,11 @@ import { voices } from '../platform/schema';
 export async function publishVoices(db: Database, offered: VoiceDetails[]): Promise<void> {
   const rows = offered.map((details, rank) => ({ id: details.id, language: details.language, rank, details }));
   const ids = rows.map(({ id }) => id);
-  await db.transaction(async (tx) => {
-    // Workers that start together would otherwise deadlock on each other's rows.
-    await tx.execute(sql`lock table ${voices} in exclusive mode`);
-    await tx.delete(voices).where(notInArray(voices.id, ids));
-    await tx
-      .insert(voices)
-      .values(rows)
-      .onConflictDoUpdate({ target: voices.id, set: { rank: sql`excluded.rank`, details: sql`excluded.details` } });
-  });
+  await db.delete(voices).where(notInArray(voices.id, ids));
+  await db
+    .insert(voices)
+    .values(rows)
+    .onConflictDoUpdate({ target: voices.id, set: { rank: sql`excluded.rank`, details: sql`excluded.details` } });
 }
 
 export async function offeredVoices(db: Database, language?: string): Promise<VoiceDetails[]> {

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { connect } from '../../../../test/support/listener';
+import { startSite } from '../../../../test/support/site';
 import { readProviderMessage, signProviderMessage } from '../../src/billing/providerMessages';
 import { DAY_MS, HOUR_MS } from '../../src/platform/time';
 import { secondsUsed, startTestServer } from '../support/testServer';
 
 const BILLING_SECRET = 'a secret shared with the test provider';
+const provider = await startSite();
+afterAll(provider.close);
+const answerAsProvider = vi.fn((_, response) => response.writeHead(204).end());
+const MANAGE_URL = provider.serve(answerAsProvider);
 const server = await startTestServer({
   CHECKOUT_URL: 'https://pay.example/new',
-  MANAGE_URL: 'https://pay.example/manage',
+  MANAGE_URL,
   BILLING_SECRET,
   PRICE_PREMIUM: '€4.99',
   PRICE_PLUS: '€9.99',
@@ -144,9 +149,7 @@ describe("the provider's pages", () => {
 
   it('let only a subscriber manage, and return only to the app', async () => {
     const [{ api }, free] = [await subscriber(trial), await server.listener()];
-    expect((await api.post('/billing/manage', { returnUrl: server.origin })).url).toMatch(
-      'https://pay.example/manage?token=',
-    );
+    expect((await api.post('/billing/manage', { returnUrl: server.origin })).url).toMatch(`${MANAGE_URL}?token=`);
     await expect(api.post('/billing/manage', { returnUrl: 'https://elsewhere.example' })).rejects.toThrow(
       /400.*returnUrl/,
     );
@@ -191,6 +194,42 @@ describe('checkout', () => {
 
     expect(await standingOn(listener, 5)).toBe('premium active');
     expect(await secondsUsed(listener)).toBe(audio.durationSec);
+  });
+});
+
+describe('deleting an account', () => {
+  it('tells the provider to cancel, until it confirms', async () => {
+    answerAsProvider.mockImplementationOnce((_, response) => response.end('<h1>Manage your plan</h1>'));
+    const [free, { api, account }] = [await server.listener(), await subscriber(trial)];
+    await free.api.delete('/account');
+    await api.delete('/account');
+
+    await expect.poll(() => answerAsProvider.mock.calls.length).toBe(2);
+    for (const [{ method, url }] of answerAsProvider.mock.calls) {
+      const token = ticketIn({ url: provider.origin + url });
+      const message = await readProviderMessage(BILLING_SECRET, 'earmark-cancellation', token);
+      expect([method, message]).toEqual(['DELETE', { userId: account.id }]);
+    }
+  });
+
+  async function deleteAndReturn({ api, email }, daysLater = 0) {
+    await api.delete('/account');
+    server.advanceClock(daysLater * DAY_MS);
+    const listener = await server.listener({ email });
+    const { trialAvailable } = await listener.api.get('/entitlement');
+    return { ...listener, standing: [trialAvailable, await secondsUsed(listener)] };
+  }
+
+  it('brings no new trial or minutes, however often, until 30 days have passed', async () => {
+    const { email } = await subscriber(trial);
+    const second = await deleteAndReturn(await server.listener({ email, secondsUsed: 100 * 60 }));
+    const third = await deleteAndReturn(second);
+    expect([second.standing, third.standing]).toEqual(Array(2).fill([false, 30 * 60]));
+    expect((await deleteAndReturn(third, 30)).standing).toEqual([true, 0]);
+  });
+
+  it('leaves the trial and the minutes that were not used', async () => {
+    expect((await deleteAndReturn(await server.listener({ secondsUsed: 600 }))).standing).toEqual([true, 600]);
   });
 });
 

@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { articles, users } from '../../src/platform/schema';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -9,6 +11,7 @@ function device({ api }) {
   let cursor = '';
   async function fetchPage() {
     const page = await api.get(`/articles?since=${cursor}`);
+    if (page.afresh) items.clear();
     for (const article of page.articles) {
       if (article.deletedAt) items.delete(article.id);
       else items.set(article.id, article);
@@ -66,6 +69,24 @@ describe('playlist sync', () => {
     const items = await phone.catchUp();
     expect(items.size).toBe(45);
     expect(items).toEqual(await device(listener).catchUp());
+  });
+
+  it.each([0, 1, 3])('starts afresh when a backup was restored and %i articles were saved since', async (count) => {
+    const { db } = server.platform;
+    const listener = await server.listener();
+    const isOwner = eq(users.id, listener.account.id);
+    await listener.save(`${server.site.origin}/kept`);
+    const [backedUp] = await db.select().from(users).where(isOwner);
+    const lost = await listener.save(`${server.site.origin}/lost`);
+    const phone = device(listener);
+    await phone.catchUp();
+
+    await db.delete(articles).where(eq(articles.id, lost.id));
+    await db.update(users).set(backedUp).where(isOwner);
+    await saveMissingPages(listener, count);
+
+    expect(await phone.catchUp()).toEqual(await device(listener).catchUp());
+    expect(await phone.fetchPage()).toMatchObject({ articles: [], afresh: false });
   });
 
   it('names a cursor that it did not give', async () => {

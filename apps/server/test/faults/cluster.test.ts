@@ -14,7 +14,7 @@ describe.runIf(usesSharedServices)('two APIs and two workers that share no disk'
     return spawnServer({ ...firstApi.environment, DATA_DIR: folder, MODELS_DIR: folder, ...settings }).started();
   };
 
-  it('stream a growing article from either API, and finish it when its worker and an API are killed', async () => {
+  it('stream from either API, finish when a worker and an API are killed, and play with no worker left', async () => {
     const secondOrigin = `http://127.0.0.1:${await getPort()}`;
     await expect(connect(firstApi.origin).get('/health')).rejects.toThrow('503');
     const [secondApi, firstWorker] = await Promise.all([
@@ -33,12 +33,19 @@ describe.runIf(usesSharedServices)('two APIs and two workers that share no disk'
       expect(loudnessDb(await decodeMp3(await fetchBytes(new URL('0/0.mp3', playlistUrl))))).toBeGreaterThan(-26);
     }
 
-    await Promise.all([
+    const [secondWorker] = await Promise.all([
       start('second-worker', { ROLE: 'worker' }),
       firstWorker.stop('SIGKILL'),
       secondApi.stop('SIGKILL'),
     ]);
     await expectSpokenOnce(firstApi, listener, audio.articleId);
+
+    await secondWorker.stop('SIGKILL');
+    await expect
+      .poll(() => connect(firstApi.origin).get('/health').then(JSON.stringify, String))
+      .toMatch(/503.*NO_WORKER/);
+    const { fileUrl, bytes } = await listener.api.get(`/audio/${audio.id}`);
+    expect(await fetchBytes(fileUrl)).toHaveLength(bytes);
   });
 
   it('speak each of many articles once, though one worker is killed among them', async () => {

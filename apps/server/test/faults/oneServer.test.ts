@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import getPort from 'get-port';
 import { expect, it } from 'vitest';
 import { writeArticle } from '../../../../test/support/site';
@@ -8,7 +9,7 @@ import { fetchBytes, saveUntilPlayable, startTestServer } from '../support/testS
 
 // The production entry has no test login, so the accounts are made first, on the same data.
 const setup = await startTestServer();
-const listeners = await Promise.all(Array.from({ length: 6 }, () => setup.listener({ tier: 'premium' })));
+const listeners = await Promise.all(Array.from({ length: 7 }, () => setup.listener({ tier: 'premium' })));
 await setup.close();
 
 const start = () => spawnServer(setup.environment).started();
@@ -96,6 +97,23 @@ it.skipIf(usesSharedServices)('refuses a second server on the same embedded data
   expect(second.output()).toContain('Another Earmark server is using');
   expect(await listeners.pop().save(setup.site.publish().url)).toMatchObject({ state: 'ready' });
 });
+
+it.runIf(process.platform === 'linux' && !usesSharedServices)(
+  'says so and stops when its database can no longer write, and has lost nothing',
+  async () => {
+    const server = await start();
+    const { listener, audio } = await startLongRead();
+    const children = server.speechProcesses();
+
+    execFileSync('prlimit', ['--pid', String(server.pid), '--fsize=0']);
+
+    expect(await server.exitCode).toBe(1);
+    expect(server.output()).toMatch(/the database has halted[^]*"msg":"stopped"/);
+    await expectEnded(children);
+    await start();
+    await expectSpokenOnce(setup, listener, audio.articleId);
+  },
+);
 
 it('refuses to start with bad settings, and names each one', async () => {
   const server = spawnServer({ ...setup.environment, SIGNING_SECRET: '', PORT: 'eighty' });

@@ -25,6 +25,7 @@ export function spawnServer(environment: Record<string, string>) {
   onTestFinished(() => stop('SIGKILL'));
 
   const server = {
+    pid: child.pid,
     stop,
     exitCode,
     output: () => output,

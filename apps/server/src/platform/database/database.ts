@@ -14,6 +14,8 @@ export type Database = PgDatabase<SharedQueryResult>;
 export interface OpenDatabase {
   db: Database;
   queueConnection: ConstructorOptions;
+  /** Resolves if it stops for good, so that the process has to start again. */
+  halted?: Promise<void>;
   close(): Promise<void>;
 }
 

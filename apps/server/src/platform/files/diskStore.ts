@@ -1,10 +1,12 @@
 import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { demandRoom, type DataDisk } from '../dataDisk';
 import type { FileStore } from './fileStore';
 
-export function createDiskStore(root: string): FileStore {
+export function createDiskStore(root: string, disk: DataDisk): FileStore {
   return {
     async write(path, content) {
+      demandRoom(disk);
       await mkdir(dirname(join(root, path)), { recursive: true });
       await writeFile(join(root, path), content, { flush: true });
     },

@@ -21,6 +21,7 @@ export interface Jobs {
   'speak-preview': { voiceId: string };
   'remove-files': { folder: string };
   'erase-account': { userId: string };
+  'cancel-subscription': { userId: string };
   'forget-expired': object;
 }
 
@@ -50,5 +51,6 @@ export const jobKinds: Record<JobName, JobKind> = {
   'speak-preview': { atOnce: 4, queue: { retryLimit: 0, policy: 'exclusive' } },
   'remove-files': { atOnce: 2, queue: persistent },
   'erase-account': { atOnce: 1, queue: persistent },
+  'cancel-subscription': { atOnce: 2, queue: persistent },
   'forget-expired': { atOnce: 1, queue: {} },
 };

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import type { UserRow } from '../platform/schema';
+
+const CURSOR = /^(?:(\d{1,9})(?:\.(\d{1,9}))?(?:-(\d{1,9}))?)?$/;
+
+export const cursorSchema = z.string().regex(CURSOR, 'must be the cursor of an earlier answer');
+
+export interface Cursor {
+  /** The device has every change up to this one. */
+  revision: number;
+  /** Set while a listing is under way, which goes on with the saves before this one. */
+  savedBefore?: number;
+}
+
+/** Undefined for a revision of long ago. */
+function markOf(user: UserRow, revision: number): string | undefined {
+  return user.revisionMarks[user.revision - revision]?.toString();
+}
+
+export function writeCursor(user: UserRow, { revision, savedBefore }: Cursor): string {
+  const mark = markOf(user, revision);
+  return `${revision}${mark ? `.${mark}` : ''}${savedBefore === undefined ? '' : `-${savedBefore}`}`;
+}
+
+/** Undefined for none, and for one whose revision was lost when a backup was restored. */
+export function readCursor(user: UserRow, text = ''): Cursor | undefined {
+  const [, digits, mark, savedBefore] = CURSOR.exec(text) ?? [];
+  const revision = Number(digits);
+  if (!digits || revision > user.revision) return undefined;
+  const ownMark = markOf(user, revision);
+  if (mark && ownMark && mark !== ownMark) return undefined;
+  return { revision, savedBefore: savedBefore ? Number(savedBefore) : undefined };
+}
