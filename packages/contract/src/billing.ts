@@ -16,7 +16,9 @@ export const entitlementSchema = tierLimitsSchema.extend({
     .enum(['pending', 'failed'])
     .nullable()
     .describe('Set while a subscription awaits a payment that is due, even once the tier has turned free'),
-  prices: z.partialRecord(paidTierSchema, z.string()).describe("Each tier's monthly price, as it is to be shown"),
+  prices: z
+    .partialRecord(paidTierSchema, z.string().optional())
+    .describe("Each tier's monthly price, as it is to be shown"),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
