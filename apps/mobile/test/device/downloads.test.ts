@@ -1,7 +1,7 @@
 import { disk } from '../fakes/fileSystem';
 import { aborted, answer, refusal, SOUND } from '../fakes/server';
 import { rows } from '../fakes/sqlite';
-import { openStudio } from '../fakes/studio';
+import { offerVoices, voice } from '../fakes/voices';
 import { launchSignedIn, pass, phone, restart, server, storedFiles } from '../support/launch';
 import { afterHalfTheFile } from './halfFile';
 
@@ -92,9 +92,7 @@ describe('after a change of voice', () => {
   }
 
   beforeEach(async () => {
-    const studioRoutes = {};
-    openStudio({ routes: studioRoutes });
-    server.routes['GET /voices'] = studioRoutes['GET /voices'];
+    offerVoices(server, [voice('Linda', { id: 'linda' })]);
     ropes = server.add('Ropes');
     await app.syncNow();
     await app.downloadArticle(ropes.id);
