@@ -36,7 +36,7 @@ test('acceptance check 2: Playlist limit', async ({ page, signIn, site }) => {
 
   for (const save of [addUrl, share]) {
     await save(page, url);
-    await expect(page.getByText('Playlist full')).toBeVisible();
+    await expect(page.getByRole('dialog')).toContainText('Playlist full');
     await button(page.getByRole('dialog'), 'Upgrade').click();
     await expect(page).toHaveURL('/subscription');
   }

@@ -51,16 +51,16 @@ function retryAfterMs(reply: Reply): number {
 export async function whyRefused(reply: Reply, readBody: () => Promise<Buffer>): Promise<Refusal | Setback> {
   const { statusCode: status } = reply;
   if (status === 404 || status === 410) return new Refusal('PAGE_NOT_FOUND');
-  if (status === 408 || status === 504) return new Refusal('PAGE_TOO_SLOW');
+  if (status === 408) return new Refusal('PAGE_TOO_SLOW');
   if (status === 402) return obstructedBy('paywall');
 
   // Bot checks answer with the same statuses as members' pages and busy sites.
   const opening = (await readBody()).toString('utf8', 0, 65536).toLowerCase();
-  const isBusy = status === 429 || status === 502 || status === 503;
+  const isBusy = status === 429 || status >= 500;
   const promisesReturn = isBusy && headerOf(reply, 'retry-after') !== undefined;
   if (!promisesReturn && opening.match(challengeWording)) return obstructedBy('bot-check');
   if (isBusy) return new Setback(`Status ${status}`, retryAfterMs(reply));
   if (status === 401) return obstructedBy('paywall');
   if (status === 403) return obstructedBy(signInWording.test(opening) ? 'paywall' : 'bot-check');
-  return new Refusal(status >= 500 ? 'PAGE_UNREACHABLE' : 'UNREADABLE_PAGE');
+  return new Refusal('UNREADABLE_PAGE');
 }

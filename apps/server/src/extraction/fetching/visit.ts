@@ -103,9 +103,10 @@ export class Visit {
       const location = addressIn(reply, 'location');
       if (redirectStatuses.has(reply.statusCode) && location !== undefined) return { location };
       if (reply.statusCode >= 300) throw await whyRefused(reply, () => this.read(reply));
-      checkIsHtml(headerOf(reply, 'content-type'), pathname);
+      const refresh = addressIn(reply, 'refresh');
+      if (!/url/i.test(refresh ?? '')) checkIsHtml(headerOf(reply, 'content-type'), pathname);
       const bytes = await this.read(reply);
-      return { url: address, bytes, charset: charsetOf(reply), refresh: addressIn(reply, 'refresh') };
+      return { url: address, bytes, charset: charsetOf(reply), refresh };
     } finally {
       // Frees the connection of a body that was left unread.
       reply.body.on('error', () => undefined).destroy();

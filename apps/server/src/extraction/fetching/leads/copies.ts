@@ -14,6 +14,7 @@ function shownLength(node: Node): number {
 
 function isUnseen(frame: Element): boolean {
   return (
+    /^(about:|javascript:|$)/.test(attribute(frame, 'src') ?? '') ||
     isInNoscript(frame) ||
     attribute(frame, 'hidden') !== undefined ||
     ['width', 'height'].some((side) => /^[01](px)?$/.test(attribute(frame, side) ?? '')) ||
@@ -23,7 +24,7 @@ function isUnseen(frame: Element): boolean {
 
 function findMainFrame(page: Page): Element | undefined {
   if (shownLength(page.root) > MAX_TEXT_AROUND_FRAME) return undefined;
-  const frames = elementsNamed(page, 'iframe', 'frame').filter((frame) => attribute(frame, 'src') && !isUnseen(frame));
+  const frames = elementsNamed(page, 'iframe', 'frame').filter((frame) => !isUnseen(frame));
   if (frames.length === 1) return frames[0];
   return frames.find((frame) =>
     ['name', 'id'].some((name) => /main|content|body|article/i.test(attribute(frame, name) ?? '')),

@@ -30,6 +30,8 @@ describe('a script', () => {
     'const to = `/story` + "?a=1&b=2"; top.location.href = to',
     `setTimeout(function () { window.location.assign('${there}') }, 1500)`,
     `setTimeout("location.href = '${there}'", 0)`,
+    `function go() { location = '${there}' + location.hash } setTimeout(go, 100)`,
+    `location = decodeURIComponent('${encodeURIComponent(there)}')`,
     `window.onload = () => location.replace('${there}')`,
     `(function () { /* location = '/old' */ location = '${there}' })()`,
   ])('redirects with %s', (script) => {
@@ -53,6 +55,7 @@ describe('a script', () => {
 describe('an empty shell', () => {
   it.each([
     `<iframe src="${there}"></iframe><iframe src="/counter" width="1"></iframe>`,
+    `<frameset><frame src="${there}"><frame src="about:blank"></frameset>`,
     `<frameset><frame name="menu" src="/menu"><frame name="main" src="${there}"></frameset>`,
     `<base href="/story"><link rel="amphtml" href="?a=1&b=2"><body><noscript><iframe src="/tags"></iframe></noscript>`,
     `<noscript><meta http-equiv="refresh" content="0;url=${there}"></noscript>`,

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { parse, type AnyNode } from 'acorn';
 import { attribute, textOf, type Element, type Page } from '../../page/dom';
 import { resolveAddress } from '../resolveAddress';
@@ -13,15 +14,22 @@ const runsPromptly =
 /** Reads a script, without running it, for a change of address that depends on no condition and no click. */
 function targetOf(script: string): string | undefined {
   const variables = new Map<string, string | undefined>();
+  const functions = new Map<string, AnyNode>();
   const sourceOf = ({ start, end }: AnyNode): string => script.slice(start, end);
 
   function valueOf(node: AnyNode | null | undefined): string | undefined {
     if (node?.type === 'Literal') return typeof node.value === 'string' ? node.value : undefined;
     if (node?.type === 'Identifier') return variables.get(node.name);
     if (node?.type === 'TemplateLiteral' && node.quasis.length === 1) return node.quasis[0]?.value.cooked ?? undefined;
+    // A redirect often passes on the page's own query or fragment, which no article needs.
+    if (node && /location\.(hash|search)$/.test(sourceOf(node)) && node.type === 'MemberExpression') return '';
+    if (node?.type === 'CallExpression' && /^(decodeURI|unescape)/.test(sourceOf(node))) {
+      const encoded = valueOf(node.arguments[0]);
+      return encoded && unescape(encoded);
+    }
     if (node?.type !== 'BinaryExpression' || node.operator !== '+') return undefined;
     const [left, right] = [valueOf(node.left), valueOf(node.right)];
-    return left && right && (left + right).slice(0, MAX_SCRIPT_LENGTH);
+    return left && right !== undefined ? (left + right).slice(0, MAX_SCRIPT_LENGTH) : undefined;
   }
 
   function targetsIn(node: AnyNode): (string | undefined)[] {
@@ -40,6 +48,14 @@ function targetOf(script: string): string | undefined {
       case 'FunctionExpression':
       case 'ArrowFunctionExpression':
         return targetsIn(node.body);
+      case 'FunctionDeclaration':
+        functions.set(node.id?.name ?? '', node.body);
+        return [];
+      case 'Identifier': {
+        const body = functions.get(node.name);
+        // Each function is entered once, since it may call itself.
+        return body && functions.delete(node.name) ? targetsIn(body) : [];
+      }
       case 'VariableDeclaration':
         for (const { id, init } of node.declarations) variables.set(sourceOf(id), valueOf(init));
         return [];
@@ -71,9 +87,8 @@ function isRun(script: Element): boolean {
 }
 
 export function findScriptRedirect(page: Page, url: string): string | undefined {
-  const scripts = [
-    ...elementsNamed(page, 'script').filter(isRun).map(textOf),
-    ...elementsNamed(page, 'body').map((body) => attribute(body, 'onload') ?? ''),
-  ];
+  const [onLoad = ''] = elementsNamed(page, 'body').map((body) => attribute(body, 'onload'));
+  // The body's handler may call a function of any script.
+  const scripts = ['', ...elementsNamed(page, 'script').filter(isRun).map(textOf)].map((code) => `${code}\n;${onLoad}`);
   return resolveAddress(scripts.map(targetOf).find(Boolean), baseOf(page, url));
 }
