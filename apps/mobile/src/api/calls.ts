@@ -8,6 +8,7 @@ import {
   MAX_WAIT_SEC,
   providerPageSchema,
   revoicingQuoteSchema,
+  readAnswer,
   sessionSchema,
   soundSourceSchema,
   timedAudioSchema,
@@ -47,7 +48,7 @@ export const api = {
 
   async saveArticle(url: string, source: SaveSource): Promise<{ article: Article; duplicate: boolean }> {
     const { status, content } = await send('POST', '/articles', { body: { url, source } });
-    return { article: articleSchema.parse(content), duplicate: status !== 201 };
+    return { article: readAnswer(articleSchema, content), duplicate: status !== 201 };
   },
   listArticles: (since?: string): Promise<ArticleChanges> =>
     request('GET', '/articles', articleChangesSchema, { query: { since } }),

@@ -46,15 +46,25 @@ function startRest(): void {
   rest.ms = Math.min(rest.ms * 2, LONGEST_REST_MS);
 }
 
-async function deliver({ url, source }: QueuedSave): Promise<SaveOutcome> {
+/** On a slow line, a sync can bring word that the new item was merged before the call's own answer brings the item. */
+async function post({ url, source }: QueuedSave): Promise<SaveOutcome> {
+  const merges = new Map<string, string | null>();
+  const stopListening = articleRemoved.listen(({ articleId, mergedInto }) => merges.set(articleId, mergedInto));
+  const { article, duplicate } = await api.saveArticle(url, source).finally(stopListening);
+  const mergedInto = merges.get(article.id);
+  if (mergedInto) return { kind: 'duplicate', articleId: mergedInto };
+  receiveArticles([article]);
+  return { kind: duplicate ? 'duplicate' : 'saved', articleId: article.id };
+}
+
+async function deliver(save: QueuedSave): Promise<SaveOutcome> {
   try {
     // A deletion that can still be undone may be the room this save needs, or the very same article.
     await finishDeletions();
-    const { article, duplicate } = await api.saveArticle(url, source);
-    receiveArticles([article]);
-    unqueueSave(url);
+    const outcome = await post(save);
+    unqueueSave(save.url);
     rest.ms = SHORTEST_REST_MS;
-    return { kind: duplicate ? 'duplicate' : 'saved', articleId: article.id };
+    return outcome;
   } catch (error) {
     if (isRefusal(error, 'UNAUTHORIZED')) return { kind: 'signedOut' };
     if (error instanceof Unreachable) return { kind: 'queued' };

@@ -107,6 +107,20 @@ describe('a save', () => {
     expect(sent()).toHaveLength(1);
   });
 
+  it('that is merged before its own answer arrives leaves no second row', async () => {
+    const original = server.add('Tides');
+    const app = await launchSignedIn();
+    const answer = server.delayNextAnswer('POST /articles');
+    const saving = app.saveAddress(first, 'share');
+    await pass();
+    server.remove(server.live()[1].id, { mergedInto: original.id });
+    await app.syncNow();
+
+    answer();
+    expect(await saving).toEqual({ kind: 'duplicate', articleId: original.id });
+    expect(app.titles()).toEqual(['Tides']);
+  });
+
   it('survives a kill in the middle of its call', async () => {
     const app = await launchSignedIn();
     server.reach = 'silent';

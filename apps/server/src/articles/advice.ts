@@ -28,6 +28,6 @@ const languageNames = new Intl.DisplayNames('en', { type: 'language', fallback: 
 /** The line under a failure's message: why it happened, and what helps. */
 export function adviceFor({ errorCode, obstacle }: Pick<ArticleRow, 'errorCode' | 'obstacle'>): string | null {
   const language = obstacle?.language && languageNames.of(obstacle.language);
-  if (language) return `It's written in ${language}, which Earmark has no voice for.`;
+  if (language) return `It seems to be in ${language}, which Earmark has no voice for.`;
   return (obstacle ? byObstacle[obstacle.kind] : errorCode && byCode[errorCode]) ?? null;
 }

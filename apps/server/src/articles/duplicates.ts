@@ -48,7 +48,9 @@ async function findByText(change: AccountChange, page: ReadPage, route: string[]
   function repeats(saved: ArticleRow, savedText: string): boolean {
     const sharesTitle = saved.title === page.title;
     if (saved.id === atSamePage?.id && isOwnAddress(canonicalUrl, saved.canonicalUrl)) {
-      return sharesTitle || overlapOf(text, savedText) > 0.6;
+      // Some sites, such as webmail, show different pages under one title and tell them apart by the fragment.
+      const sharesFragment = new URL(saved.url).hash === new URL(page.finalUrl).hash;
+      return (sharesTitle && sharesFragment) || overlapOf(text, savedText) > 0.6;
     }
     if (knownIds.includes(saved.id) || claims.includes(saved.canonicalUrl)) {
       return isSameOrGrown(text, savedText) || (sharesTitle && isRevision(text, savedText));

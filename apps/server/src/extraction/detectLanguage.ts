@@ -53,8 +53,8 @@ export function detectLanguage(text: string): Language {
   const family = families.find((codes) => codes.includes(best)) ?? [best];
   const confidence = guesses.reduce((sum, { code, probability }) => sum + (family.includes(code) ? probability : 0), 0);
   const language = toLanguage(best);
-  if (confidence < MIN_CONFIDENCE) throw obstructedBy('language');
   if (!language) throw obstructedBy('language', wikipediaTags[best] ?? best);
+  if (confidence < MIN_CONFIDENCE) throw obstructedBy('language');
 
   const spelling = lookalikes[language];
   const count = (pattern: RegExp): number => sample.match(pattern)?.length ?? 0;

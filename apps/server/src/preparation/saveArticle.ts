@@ -54,11 +54,16 @@ async function saveAtOnce(change: AccountChange, request: SaveRequest): Promise<
   return { article: await markQueued(change, known.id), isNew: false };
 }
 
+/** A known link whose page could not be read is taken to lead where it did, unless it was seen to go elsewhere. */
+async function findUnmoved(change: AccountChange, { outcome, route }: Reading): Promise<ArticleRow | undefined> {
+  if (!(outcome instanceof Refusal)) return undefined;
+  const [known] = await articlesKnownBy(change, route.slice(0, 1));
+  if (route.length === 1) return known;
+  return (await articlesKnownBy(change, route.slice(1))).find(({ id }) => id === known?.id);
+}
+
 async function saveAfterGlance(change: AccountChange, request: SaveRequest, reading: Reading): Promise<Saved> {
-  const [known] = await articlesKnownBy(change, [request.url]);
-  const stillLeadsThere =
-    known && (reading.outcome instanceof Refusal || isOwnAddress(request.url, known.canonicalUrl));
-  const original = stillLeadsThere ? known : await findOriginal(change, reading);
+  const original = (await findUnmoved(change, reading)) ?? (await findOriginal(change, reading));
   if (original) {
     await assignAddress(change, request.url, original.id);
     return { article: await saveAgainWith(change, original, reading), isNew: false };

@@ -61,6 +61,7 @@ describe('saving an address', () => {
 
   it.each([
     ['a page for members', site.serve((_, reply) => reply.writeHead(402).end()), /paywall or sign-in.*extension/],
+    ['Swahili', site.publish({ language: 'sw' }).url, /Swahili/],
     ['a missing page', `${site.origin}/missing`, /Check the address/],
   ])('says what helps with %s', async (_, url, advice) => {
     expect((await (await server.listener()).save(url)).advice).toMatch(advice);
@@ -142,6 +143,15 @@ describe('posted HTML', () => {
       });
     }
     expect(await secondsUsed(listener)).toBe(charged);
+  });
+
+  it('of another page that differs only in its fragment is another article', async () => {
+    const listener = await server.listener();
+    for (const words of [60, 120]) {
+      const { html } = writeArticle({ title: 'Inbox', words });
+      await listener.settled((await listener.api.post('/articles', { url: `${membersOnly}#inbox/${words}`, html })).id);
+    }
+    expect(await playlistIds(listener)).toHaveLength(2);
   });
 
   it('is refused past the size limit', async () => {
@@ -260,6 +270,9 @@ describe('duplicates', () => {
     expect(second.title).toBe(newest.title);
     expect((await listener.save(latest)).id).toBe(second.id);
     expect(await playlistIds(listener)).toEqual([second.id, first.id]);
+
+    newest = { url: site.serve((_, response) => response.writeHead(402).end()) };
+    expect(await listener.save(latest)).toMatchObject({ obstacle: { kind: 'paywall' } });
   });
 
   it('start afresh after a deletion', async () => {
