@@ -126,7 +126,7 @@ export const below: Part[] = [
   ({ oneOf, words }) =>
     `<div>${oneOf('Tags:', 'Pages: 1')} <a href="/2">${oneOf('2', words(1, 1))}</a> <a href="/3">3</a></div>`,
   ({ words, oneOf }) =>
-    `<div${oneOf('', ' style="font-size:11px"')}><p>You received this ${words(6, 14)}.</p><p>${words(4, 12)}.</p><p>${words(2, 8)} or <a href="/leave">unsubscribe</a>.</p></div>`,
+    `<div${oneOf('', ' style="font-size:11px"')}><p>You received this email ${words(6, 14)}.</p><p>${words(4, 12)}.</p><p>${words(2, 8)} or <a href="/leave">unsubscribe</a>.</p></div>`,
   (pen) =>
     `<button>Read more</button><div hidden>${pen.some(1, 3, () => `<p>${pen.heard(pen.some(5, 7, () => `${pen.prose()} `))}</p>`)}</div>`,
   (pen) => `<aside><h2>${pen.words(2, 3)}</h2>${links(pen)}</aside>`,

@@ -76,6 +76,7 @@ describe('in the middle of an article', () => {
     ['h2', 'Sources'],
     ['h2', 'Advertising'],
     ['p', 'No.'],
+    ['p', 'Ann Pike is a retired editor who led the campaign for it.'],
     ['p', 'Sign up for our newsletter and win a ham, said the poster on the bridge, and half of the village did.'],
     ['p', 'An advertisement for carpenters drew sixty replies.'],
     ['p', '“Subscribe to our newsletter,” the mayor told the crowd.'],
@@ -229,6 +230,13 @@ describe('the whole article is found', () => {
     ];
     expect(heard(page(paragraphs(texts)))).toEqual(texts);
   });
+
+  it.each(['You got this!', 'I can unsubscribe from most things, but not from the weather.'])(
+    'down to “%s”',
+    (ending) => {
+      expect(heard(page(paragraphs([...story, ending])))).toEqual([...story, ending]);
+    },
+  );
 
   it('in a novel of many chapters and short speeches', () => {
     const chapters = Array.from({ length: 150 }, (_, nth) => [

@@ -8,13 +8,14 @@ import { bylineOpening, date } from '../phrases/clutterPhrases';
 import { standingsOf, type Standing } from './standing';
 
 /** How much belief a passage needs. Losing a paragraph is worse than hearing a stray one. */
-const NEEDED = { usually: 0.45, ordinaryProse: 0.05, setPiece: 0.05 };
+const NEEDED = { usually: 0.45, ifLikeText: 0.05 };
 const MAX_LABEL_SIZE = 50;
 const MAX_INGREDIENT_NAME_SIZE = 20;
 const MAX_HEADING_SIZE = 100;
 const STOCK_LINE = cues('siteLabel', 'pointerHeading');
 const POINTER = cues('pointerOpening');
 const WORDED_LIKE_PROSE = cues('appeal', 'selfPromotion');
+const CLOSING_NOTE = cues('signOff', 'biography', 'disclosure');
 const FURNITURE = roles('caption', 'navigation', 'hidden');
 const KEY_POINTS = roles('keyPoints');
 const SOCIAL_POST = roles('sharing');
@@ -42,13 +43,13 @@ function isNeverRead({
   roles,
   inSmallBox,
   inEmbedNotice,
-  inMailFooter,
+  inBackMatter,
   isAboveText,
 }: Standing): boolean {
   // In a main heading, a word such as "Advertising" is a subject and not a label.
   if (cues & STOCK_LINE && passage.region.tag !== 'h2') return true;
   if (cues & POINTER && passage.shares.linked > 0.2) return true;
-  if (inMailFooter || (inSmallBox && (inEmbedNotice || roles & FURNITURE))) return true;
+  if (inBackMatter || (inSmallBox && (inEmbedNotice || roles & FURNITURE))) return true;
   return isCaption(passage) || (isAboveText && isDateline(passage)) || addressOrShortcode.test(passage.text);
 }
 
@@ -71,16 +72,13 @@ function isSetPiece({ passage: { kind, shares, setting }, cues, roles, isAmidTex
 
 /** An author may write what reads like an appeal, so only a link or a change of type gives a real one away. */
 function isOrdinaryProse({ passage: { shares, text }, cues, isOrdinary, isAmidText }: Standing): boolean {
-  if (!isOrdinary || cues & ~WORDED_LIKE_PROSE || shares.small > 0.9 || !endsSentence(text)) return false;
+  const excused = WORDED_LIKE_PROSE | (isAmidText ? CLOSING_NOTE : 0);
+  if (!isOrdinary || cues & ~excused || shares.small > 0.9 || !endsSentence(text)) return false;
   return isAmidText && !cues ? shares.linked < 0.3 : shares.linked === 0 && shares.italic < 0.9 && shares.bold < 0.9;
 }
 
 function isRead(standing: Standing): boolean {
-  const needed = isOrdinaryProse(standing)
-    ? NEEDED.ordinaryProse
-    : isSetPiece(standing)
-      ? NEEDED.setPiece
-      : NEEDED.usually;
+  const needed = isOrdinaryProse(standing) || isSetPiece(standing) ? NEEDED.ifLikeText : NEEDED.usually;
   return (standing.belief >= needed || isAlwaysRead(standing)) && !isNeverRead(standing);
 }
 

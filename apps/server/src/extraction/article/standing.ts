@@ -1,6 +1,6 @@
 import type { Opinion } from '../classifier/contextEvidence';
 import { cues, type Cues } from '../classifier/cues';
-import { placeOf } from '../classifier/layout';
+import { placeOf, type Layout } from '../classifier/layout';
 import { roles, type Roles } from '../classifier/roles';
 import { textTags } from '../classifier/strands';
 import type { Survey } from '../classifier/survey';
@@ -16,7 +16,7 @@ export interface Standing {
   roles: Roles;
   inSmallBox: boolean;
   inEmbedNotice: boolean;
-  inMailFooter: boolean;
+  inBackMatter: boolean;
   /** In a list or a run of lines that stands, with nothing but text, among the ordinary paragraphs. */
   inTextFlow: boolean;
   /** Between the headline, or the first passage that is believed in, and the last. */
@@ -35,11 +35,24 @@ export interface Standing {
 
 const MAX_SMALL_BOX_SIZE = 600;
 const MAX_FOOTER_SIZE = 250;
+const MAX_APPENDIX_SHARE = 0.15;
 const MAIL_FOOTER = cues('mailFooter');
+const APPENDIX = cues('appendixHeading');
 const EMBED_NOTICE = cues('embedNotice');
 const SITE_LABEL = cues('siteLabel');
 const STANDFIRST = roles('standfirst');
 const OF_TEXT = roles('body', 'article');
+
+/** Where a newsletter's footer starts, or a list of sources below the last of the ordinary paragraphs. */
+function backMatterFrom({ passages, cues }: Survey, { shareIn, mass }: Layout, paragraphs: Passage[]): number {
+  const start = passages.find(({ index, kind }) => {
+    const [own, shareBelow] = [cues[index] ?? 0, shareIn({ from: index, to: Infinity })];
+    if (own & MAIL_FOOTER) return shareBelow < 0.5 && shareBelow * mass <= MAX_FOOTER_SIZE;
+    const isBelowText = index > (paragraphs.at(-1)?.index ?? Infinity) && shareBelow <= MAX_APPENDIX_SHARE;
+    return own & APPENDIX && kind === 'heading' && isBelowText;
+  });
+  return start?.index ?? Infinity;
+}
 
 export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, 'beliefs' | 'layout'>): Standing[] {
   const { passages, candidates, headline, strands, styles, regionRoles, inlineRoles, metadata } = survey;
@@ -56,12 +69,7 @@ export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, '
   const embedNoticesIn = summing(passages, ({ index }) => cuesAt(index) & EMBED_NOTICE);
   const ownRoles = ({ index, parent }: Region): Roles =>
     (regionRoles[index] ?? 0) | (parent && parent.to - parent.from === 1 && !parent.hasMedia ? ownRoles(parent) : 0);
-  const footer = passages.find(
-    ({ index }) =>
-      cuesAt(index) & MAIL_FOOTER &&
-      index > typical &&
-      layout.shareIn({ from: index, to: Infinity }) * layout.mass <= MAX_FOOTER_SIZE,
-  );
+  const backMatter = backMatterFrom(survey, layout, paragraphs);
   const isText = (index: number): boolean => styles[index] === styles[typical] && isBelieved(beliefs[index]);
   const adjoinsText = (index: number, step: number): boolean =>
     isText(index + (cuesAt(index + step) & SITE_LABEL ? 2 * step : step));
@@ -80,8 +88,8 @@ export function standingsOf(survey: Survey, { beliefs, layout }: Pick<Opinion, '
       cues: cuesAt(index),
       roles: boxRoles | inline,
       inSmallBox: sizeIn(span) <= MAX_SMALL_BOX_SIZE,
-      inEmbedNotice: embedNoticesIn(span) > 0,
-      inMailFooter: index >= (footer?.index ?? Infinity),
+      inEmbedNotice: box !== undefined && embedNoticesIn(box) > 0,
+      inBackMatter: index >= backMatter,
       inTextFlow:
         isBare &&
         index > opening &&

@@ -64,8 +64,8 @@ const signOff = anyOf`
 `;
 
 const mailFooter = anyOf`
-  ^you(?: are|['’]re| have|['’]ve)? (?:receiv(?:ed|ing)|getting|got) this, ^this (?:e-?mail|message|newsletter) was sent to, ^(?:our )?(?:mailing|postal) address(?: is)?:,
-  (?:update|manage|change) (?:your )?(?:e-?mail |subscription )?preferences, (?:^|[|·•?.] |can |or )unsubscribe\b, view (?:this e-?mail |it )?in (?:your |a )?browser,
+  ^you(?: are|['’]re| have|['’]ve)? (?:receiv(?:ed|ing)|getting|got) this (?:e-?mail|message|(?:news)?letter|because), ^this (?:e-?mail|message|newsletter) was sent to, ^(?:our )?(?:mailing|postal) address(?: is)?:,
+  (?:^|[|·•] |can )(?:update|manage) (?:your )?(?:e-?mail |subscription )?preferences, (?:^|[|·•?] |you can |or )unsubscribe(?: here| at any time| from th\w+ (?:list|e-?mails))?(?:\W*$| [|·•]), view (?:this e-?mail |it )?in (?:your |a )?browser,
   ^(?:sie erhalten|du erhältst) diese[n]? (?:e-mail|newsletter), newsletter ab(?:bestellen|melden), ^vous recevez cet, (?:se|vous) désabonner, ^recibes este, dar[st]e de baja
 `;
 
