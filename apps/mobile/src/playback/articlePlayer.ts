@@ -10,7 +10,8 @@ import type { TrackPlayer } from './trackPlayer';
 
 const { getState, setState } = usePlaybackStore;
 
-const MOST_FAILURES_IN_A_ROW = 3;
+const MOST_FAILURES_IN_A_ROW = 5;
+const RETRY_STEP_MS = 2000;
 // A player is slow to give up on a dead connection.
 const LONGEST_STALL_MS = 20_000;
 // After a longer silence the headphones may be off, so the listener has to press play.
@@ -35,7 +36,7 @@ export class ArticlePlayer {
   private swapAfter?: number;
   /** Holding back until enough is spoken to reach the end without stopping. */
   private gathering = false;
-  private failures = { count: 0, atSec: 0 };
+  private failures = { count: 0, atSec: 0, retryAt: 0 };
   private silentSince = Date.now();
   private triedSince = Date.now();
 
@@ -100,7 +101,8 @@ export class ArticlePlayer {
   recover(cause: Error): void {
     const atSec = getState().positionSec;
     const again = Math.abs(atSec - this.failures.atSec) < SEGMENT_SEC;
-    this.failures = { count: again ? this.failures.count + 1 : 1, atSec };
+    const earlier = again ? this.failures.count : 0;
+    this.failures = { count: earlier + 1, atSec, retryAt: Date.now() + earlier * RETRY_STEP_MS };
     this.dropMedium();
     if (this.failures.count < MOST_FAILURES_IN_A_ROW) return this.reconsider();
     reportError(cause);
@@ -182,7 +184,8 @@ export class ArticlePlayer {
     const waitSec = this.isWanted(heard) ? secondsToWait(heard, place, this.track.growingSpeed) : 0;
     this.gathering &&= waitSec > 0;
     const startSec = secondIn(heard, place);
-    const due = wantsSound && !this.gathering;
+    const resting = this.failures.count > 0 && Date.now() < this.failures.retryAt;
+    const due = wantsSound && !this.gathering && !resting;
     if (due && medium && startSec !== undefined) {
       this.track.hold({ uri: medium.uri, growing: medium.kind === 'stream', startSec });
     }

@@ -49,7 +49,7 @@ export class Errands {
   /** Abandons what is under way, and lets each errand run again at once. */
   reset(except?: string): void {
     for (const [name, { underWay }] of this.runs) {
-      if (name === except && underWay) continue;
+      if (name === except) continue;
       underWay?.abort();
       this.runs.delete(name);
     }

@@ -3,11 +3,15 @@ import { api } from '../api';
 import { openDownload } from '../downloads/downloads';
 import { receiveArticles } from '../playlist/articles';
 import { articleRemoved } from '../playlist/events';
+import { findArticle } from '../stores';
+import { isRewritten } from './positions';
 
 /** From the download if there is one. Undefined for a page that has not been read. */
 export async function fetchText(articleId: string): Promise<ArticleWithText | undefined> {
   const download = await openDownload(articleId);
-  if (download) return { ...download.article, sentences: download.audio.sentences, audios: [download.audio] };
+  if (download && !isRewritten(findArticle(articleId), download.article)) {
+    return { ...download.article, sentences: download.audio.sentences, audios: [download.audio] };
+  }
   const article = await api.getArticle(articleId);
   receiveArticles([articleSchema.parse(article)]);
   if (article.id !== articleId) articleRemoved.emit({ articleId, mergedInto: article.id });

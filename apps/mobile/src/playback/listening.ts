@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 import { findNext, findPrevious, isOutOfReach, moveQueueTo } from '../queue/queue';
-import { findArticle, nothingOpen, TOP, usePlaybackStore } from '../stores';
-import type { ListView } from '../types/listView';
+import { findArticle, nothingOpen, TOP, useDisplayStore, usePlaybackStore } from '../stores';
+import { wholeList, type ListView } from '../types/listView';
 import { ArticlePlayer } from './articlePlayer';
-import { CLOSING_SEC, forgetPosition, markFinished, recallPosition, rememberPosition } from './positions';
+import { CLOSING_SEC, forgetPosition, isRewritten, markFinished, recallPosition, rememberPosition } from './positions';
 import { countDownToSleep } from './sleep';
 import type { RemoteCommand } from './soundPlayer';
 import { TrackPlayer } from './trackPlayer';
@@ -52,7 +52,8 @@ export function playArticle(articleId: string, { view, sentence }: { view?: List
   if (findArticle(articleId)?.state === 'failed') return;
   const leftId = getState().articleId;
   if (articleId !== leftId) open(articleId);
-  if (articleId !== leftId || view) moveQueueTo(articleId, { leftId, view });
+  const { sort } = useDisplayStore.getState();
+  if (articleId !== leftId || view) moveQueueTo(articleId, { leftId, view: view ?? { ...wholeList, sort } });
   if (sentence !== undefined) player?.moveTo({ sentence, offsetSec: 0 });
   play();
 }
@@ -134,13 +135,17 @@ export function closeArticle(): void {
 
 /** Catches up with the playlist, the downloads and the time. */
 export function review(): void {
-  const { articleId, wantsSound, lengthSec } = getState();
+  const { articleId, text, wantsSound, lengthSec } = getState();
   const article = findArticle(articleId ?? '');
   if (article?.state === 'failed') {
     // Whoever chose it and is watching stays to read why.
     const handsFree = wantsSound && (queued || AppState.currentState === 'background');
     if (!handsFree || !openNext(0)) closeArticle();
     return;
+  }
+  if (article && isRewritten(article, text)) {
+    markHeard(article.id, false);
+    open(article.id, { byQueue: queued });
   }
   const stuck = article && queued && wantsSound && lengthSec === 0 && isOutOfReach(article);
   const next = stuck && findNext(article.id);

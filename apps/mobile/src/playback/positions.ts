@@ -1,3 +1,5 @@
+import type { Article } from '@earmark/contract';
+import { withdrawChoice } from '../queue/queue';
 import {
   FINISHED_PERCENT,
   findArticle,
@@ -7,6 +9,7 @@ import {
   usePreferencesStore,
   type Playback,
   type PlaybackState,
+  type Playlist,
 } from '../stores';
 import { without } from '../utils/without';
 
@@ -20,15 +23,29 @@ export const CLOSING_SEC = 0.9;
 
 function save(articleId: string, state: PlaybackState): void {
   const recent = Object.entries(without(usePositionsStore.getState(), articleId)).slice(1 - MOST_REMEMBERED);
-  usePositionsStore.setState({ ...Object.fromEntries(recent), [articleId]: state }, true);
+  const wordCount = findArticle(articleId)?.wordCount;
+  usePositionsStore.setState({ ...Object.fromEntries(recent), [articleId]: { ...state, wordCount } }, true);
 }
 
 export function markFinished(articleId: string): void {
   save(articleId, { heardPercent: FINISHED_PERCENT });
+  withdrawChoice(articleId);
 }
 
 export function forgetPosition(articleId: string): void {
   usePositionsStore.setState((positions) => without(positions, articleId), true);
+}
+
+/** The whole page may have taken a teaser's place. */
+export function isRewritten(article: Article | undefined, earlier: { wordCount?: number } | null): boolean {
+  return Boolean(article?.wordCount && earlier?.wordCount && article.wordCount !== earlier.wordCount);
+}
+
+export function forgetRewritten({ received }: Playlist, before: Playlist): void {
+  if (received === before.received) return;
+  for (const [id, state] of Object.entries(usePositionsStore.getState())) {
+    if (isRewritten(received.get(id), state)) forgetPosition(id);
+  }
 }
 
 export function rememberPosition({ articleId, voiceId, place, positionSec, lengthSec }: Playback): void {

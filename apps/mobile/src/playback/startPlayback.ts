@@ -17,7 +17,7 @@ import {
 import { stopAll } from '../utils/stopAll';
 import { closeArticle, cueArticle, followSpeed, playArticle, reconnect, review, track } from './listening';
 import { unpackArtwork } from './lockScreen';
-import { findLastUnfinishedId, forgetPosition, keepPosition, rememberPosition } from './positions';
+import { findLastUnfinishedId, forgetPosition, forgetRewritten, keepPosition, rememberPosition } from './positions';
 
 const { getState } = usePlaybackStore;
 
@@ -65,7 +65,10 @@ function cueChosen({ chosenIds: [articleId] }: { chosenIds: string[] }): void {
 
 function letGo({ articleId, mergedInto }: { articleId: string; mergedInto: string | null }): void {
   const { articleId: openId, wantsSound } = getState();
-  if (articleId === openId && mergedInto) (wantsSound ? playArticle : cueArticle)(mergedInto);
+  if (articleId === openId && mergedInto) {
+    if (wantsSound) playArticle(mergedInto, { view: useQueueStore.getState().view });
+    else cueArticle(mergedInto);
+  }
   if (articleId === getState().articleId) closeArticle();
   forgetPosition(articleId);
 }
@@ -78,6 +81,7 @@ export function startPlayback(): () => void {
     closeArticle,
     () => appState.remove(),
     attendToWaits(),
+    usePlaylistStore.subscribe(forgetRewritten),
     offerLastArticle(),
     usePlaybackStore.subscribe(keepPosition),
     usePlaybackStore.subscribe(syncNearEnd),

@@ -40,6 +40,11 @@ export function putNext(articleId: string): void {
   setState(({ chosenIds }) => ({ chosenIds: [...new Set([articleId, ...chosenIds])] }));
 }
 
+export function withdrawChoice(articleId: string): void {
+  const { chosenIds } = getState();
+  if (chosenIds.includes(articleId)) setState({ chosenIds: chosenIds.filter((id) => id !== articleId) });
+}
+
 /** Notes that an article is now open, in place of `leftId` if Previous should lead back there. */
 export function moveQueueTo(articleId: string, { leftId, view }: { leftId?: string | null; view?: ListView }): void {
   const queue = getState();

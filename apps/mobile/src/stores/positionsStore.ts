@@ -8,12 +8,14 @@ export interface Place {
 
 export const TOP: Place = { sentence: 0, offsetSec: 0 };
 
-/** A finished article keeps only its percentage. Format 1 has no `offsetSec`. */
+/** A finished article keeps no place. Format 1 has no `offsetSec`. */
 export interface PlaybackState extends Partial<Place> {
   voiceId?: string | null;
   positionSec?: number;
   speed?: number;
   heardPercent: number;
+  /** Of the text that was heard. */
+  wordCount?: number;
 }
 
 export const FINISHED_PERCENT = 100;

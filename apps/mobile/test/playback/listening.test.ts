@@ -103,6 +103,19 @@ describe('the position', () => {
     expect(player).toMatchObject({ playing: true, positionSec: 0 });
   });
 
+  it("is forgotten, with the mark and the text, when the whole page takes a teaser's place", async () => {
+    const [finished, open] = [studio.add('Finished'), studio.add('Open')];
+    await listenTo(open);
+    await app.downloadArticle(open.id);
+    player.elapse(5);
+    app.markHeard(finished.id, true);
+    for (const { id } of [finished, open]) server.change(id, { wordCount: 4000 });
+    await app.syncNow();
+    await pass();
+    expect(app.isFinished(finished.id)).toBe(false);
+    expect(playback()).toMatchObject({ positionSec: 0, wantsSound: true, text: { wordCount: 4000 } });
+  });
+
   it('is kept exactly for each article', async () => {
     const [first, second] = [studio.add('First'), studio.add('Second')];
     await listenTo(first);

@@ -55,6 +55,22 @@ describe('the next article', () => {
     expect(await hearEverything()).toBe('A C B D');
   });
 
+  it('is not one that was put next and has been heard since', async () => {
+    const [a, , c] = addAll('A', 'B', 'C');
+    await listenTo(a);
+    app.putNext(c.id);
+    app.markHeard(c.id, true);
+    expect(await hearEverything()).toBe('A B');
+  });
+
+  it('comes from the whole playlist when listening did not begin in a list', async () => {
+    const [shared, , tides] = addAll('Shared', 'Bees', 'Tides');
+    await listenTo(tides, { search: 'tides' });
+    app.playArticle(shared.id);
+    await pass();
+    expect(await hearEverything()).toBe('Shared Bees Tides');
+  });
+
   it('starts after a pause, at the same speed', async () => {
     await listenTo(addAll('A', 'B')[0]);
     app.changePreferences({ defaultSpeed: 1.37 });
