@@ -7,6 +7,7 @@ import {
   entitlementSchema,
   MAX_WAIT_SEC,
   providerPageSchema,
+  readAnswer,
   revoicingQuoteSchema,
   readAnswer,
   sessionSchema,
