@@ -1,4 +1,4 @@
-import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { create, toBinary } from '@bufbuild/protobuf';
@@ -9,7 +9,7 @@ import { floatTensor } from '../onnxSession';
 import { cutAt } from './edits';
 import { speedUpConvolutions } from './fastConvolutions';
 import { Graph } from './graph';
-import { marginOf } from './receptiveField';
+import { planWindows } from './planWindows';
 import { openRewritten } from './rewrittenModel';
 import { SAMPLES, type Stage } from './stages';
 import { writeCopy } from './writeCopy';
@@ -21,12 +21,13 @@ const inputOf = (length: number, channels = CHANNELS) => ({
 });
 
 /** A model of one convolution, between two signals named `before` and `after`. */
-async function writeModel({ taps = 5, dilation = 1, stride = 1, channels = CHANNELS } = {}) {
+async function writeModel({ taps = 5, dilation = 1, stride = 1, channels = CHANNELS, outputs = CHANNELS } = {}) {
   const type = { value: { case: 'tensorType' as const, value: { elemType: 1 } } };
   const graph = new Graph(create(ModelProtoSchema));
   const padding = ((taps - 1) * dilation + 1 - stride) / 2;
-  const weights = graph.floats(noise(channels * channels * taps), [channels, channels, taps]);
-  const inputs = [graph.name('x', 'before'), weights, graph.floats(noise(channels))];
+  const shape = stride > 1 ? [channels, outputs, taps] : [outputs, channels, taps];
+  const weights = graph.floats(noise(channels * outputs * taps), shape);
+  const inputs = [graph.name('x', 'before'), weights, graph.floats(noise(outputs))];
   const attributes = { pads: [padding, padding], dilations: [dilation], strides: [stride] };
   graph.name(graph.name(graph.add(stride > 1 ? 'ConvTranspose' : 'Conv', inputs, attributes), 'after'), 'y');
   const model = create(ModelProtoSchema, {
@@ -46,20 +47,21 @@ async function writeModel({ taps = 5, dilation = 1, stride = 1, channels = CHANN
   return path;
 }
 
-function rewrite(graph: Graph): Stage[] {
+function rewrite(graph: Graph, shortest = 3): Stage[] {
   const nodes = graph.nodesFor(['after'], ['before']);
-  const margin = marginOf(graph, nodes);
-  speedUpConvolutions(graph, nodes);
+  const windows = planWindows(graph, nodes, shortest);
+  speedUpConvolutions(graph, nodes, windows);
   return [
     { outputs: [cutAt(graph, 'before')] },
-    { outputs: [cutAt(graph, 'after')], margin },
+    { outputs: [cutAt(graph, 'after')], windows },
     { outputs: [graph.name('y', SAMPLES)] },
   ];
 }
 
-function compare(path: string, { using = rewrite, length = 50, channels = CHANNELS } = {}) {
-  const trial = inputOf(3, channels);
-  return compareWithOriginal(path, { trial, write: () => writeCopy(path, using, trial) }, inputOf(length, channels));
+function compare(path: string, { using = rewrite, length = 50, channels = CHANNELS, shortest = 3 } = {}) {
+  const trial = inputOf(shortest, channels);
+  const write = () => writeCopy(path, (graph) => using(graph, shortest), trial);
+  return compareWithOriginal(path, { trial, write }, inputOf(length, channels));
 }
 
 describe('a rewritten model', () => {
@@ -70,6 +72,9 @@ describe('a rewritten model', () => {
     { taps: 7, dilation: 12 },
     { taps: 11, dilation: 5 },
     { taps: 7, dilation: 3, channels: 32 },
+    { taps: 7, outputs: 1 },
+    { taps: 5, channels: 192 },
+    { taps: 11, dilation: 3, channels: 192 },
     { taps: 16, stride: 8 },
     { taps: 6, stride: 2 },
   ])('gives the same numbers over several windows with the convolution %o', async (shape) => {
@@ -77,6 +82,27 @@ describe('a rewritten model', () => {
       rewritten: true,
       same: true,
     });
+  });
+
+  it('gives the same numbers at every length, though its windows must be whole blocks', async () => {
+    const path = await writeModel({ taps: 3, dilation: 3 });
+    for (const length of [18, 19, 20, 35, 36, 37, 41, 53, 54, 55, 2730, 2731, 6001])
+      expect(await compare(path, { length, shortest: 18 }), String(length)).toEqual({ rewritten: true, same: true });
+    expect(await readFile(`${path}.rewritten/plan.json`, 'utf8')).toContain('"step":18');
+  });
+
+  it.each([
+    ['an earlier revision', /"origin":"\d+/, '"origin":"3'],
+    ['a field that is no longer read', /"windows":{.*?}/, '"reach":2'],
+  ])('is written again when its plan has %s', async (_case, current, former) => {
+    const path = await writeModel();
+    await compare(path);
+    const planFile = `${path}.rewritten/plan.json`;
+    const plan = await readFile(planFile, 'utf8');
+    await writeFile(planFile, plan.replace(current, former));
+    const using = vi.fn(rewrite);
+    expect(await compare(path, { using })).toEqual({ rewritten: true, same: true });
+    expect(using).toHaveBeenCalledOnce();
   });
 
   it('is written once, also when two processes want it together', async () => {

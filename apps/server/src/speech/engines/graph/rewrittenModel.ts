@@ -1,11 +1,12 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { z } from 'zod';
 import { floatOutput, openSession, type Session, type Tensors } from '../onnxSession';
 import { openStages } from './stagedSession';
-import { SAMPLES, type Stage } from './stages';
+import { SAMPLES, stageSchema } from './stages';
 
-/** Raise it when a rewrite improves, so that copies made by earlier versions are made again. */
-const REVISION = 3;
+/** Raise it when a rewrite changes, so that copies made by earlier versions are made again. */
+const REVISION = 4;
 /** 60 dB below the sound, where MP3 coding adds a thousand times as much. */
 const TOLERATED_ERROR = 1e-6;
 
@@ -15,13 +16,14 @@ export interface Rewriting {
   trial: Tensors;
 }
 
-export interface Plan {
+const planSchema = z.strictObject({
   /** Tells apart the files and revisions that a copy can be made from. */
-  origin: string;
-  stages: Stage[];
+  origin: z.string(),
+  stages: z.array(stageSchema),
   /** What the original model gives for the trial. */
-  trialSamples: number[];
-}
+  trialSamples: z.array(z.number()),
+});
+export type Plan = z.infer<typeof planSchema>;
 
 /** The samples among the outputs of a model, rewritten or not. */
 export function samplesOf(session: Session, outputs: Tensors): Float32Array {
@@ -42,7 +44,7 @@ export async function locateCopy(path: string): Promise<{ folder: string; planFi
 
 export async function openCopy(path: string, trial: Tensors): Promise<Session> {
   const { folder, planFile, origin } = await locateCopy(path);
-  const plan = JSON.parse(await readFile(planFile, 'utf8')) as Plan;
+  const plan = planSchema.parse(JSON.parse(await readFile(planFile, 'utf8')));
   if (plan.origin !== origin) throw new Error('The rewritten copy is out of date');
   const session = await openStages(folder, plan.stages);
   if (soundsTheSame(plan.trialSamples, samplesOf(session, await session.run(trial)))) return session;

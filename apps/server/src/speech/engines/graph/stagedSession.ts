@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { floatOutput, floatTensor, openSession, pick, type Session, type Tensors } from '../onnxSession';
-import { stageFile, type Stage } from './stages';
+import { stageFile, type Stage, type Windows } from './stages';
 
 /** Input values in one window, so that what is computed from them stays in the processor's cache. */
 const WINDOW_VALUES = 2 ** 17;
@@ -10,19 +10,22 @@ interface OpenStage extends Stage {
 }
 
 /** Each window is read with `margin` more at both sides, which makes the result the same as that of one run. */
-async function runInWindows(session: Session, margin: number, inputs: Tensors): Promise<Tensors> {
+async function runInWindows(session: Session, { margin, step = 1 }: Windows, inputs: Tensors): Promise<Tensors> {
   const [inputName = '', outputName = ''] = [...session.inputNames, ...session.outputNames];
   const signal = floatOutput(inputs, inputName);
   const [, length = 0, channels = 0] = inputs[inputName]?.dims ?? [];
-  const size = Math.ceil(length / Math.ceil(signal.length / WINDOW_VALUES));
+  const evenSize = length / Math.max(Math.ceil(signal.length / WINDOW_VALUES), length % step === 0 ? 1 : 2);
+  const size = step * Math.min(Math.ceil((evenSize + 2 * margin) / step), Math.floor(length / step));
+  if (size === 0) throw new Error('The utterance is too short for the rewritten model');
   let joined: Tensors | undefined;
-  for (let from = 0; from < length; from += size) {
-    const to = Math.min(length, from + size);
-    const [first, last] = [Math.max(0, from - margin), Math.min(length, to + margin)];
-    const window = floatTensor(signal.subarray(first * channels, last * channels), [1, last - first, channels]);
+  for (let from = 0, to; from < length; from = to) {
+    const first = Math.min(Math.max(0, from - margin), length - size);
+    const last = first + size;
+    to = last === length ? length : last - margin;
+    const window = floatTensor(signal.subarray(first * channels, last * channels), [1, size, channels]);
     const outputs = await session.run({ [inputName]: window });
     const values = floatOutput(outputs, outputName);
-    const perMoment = values.length / (last - first);
+    const perMoment = values.length / size;
     const width = outputs[outputName]?.dims[2] ?? 1;
     joined ??= {
       [outputName]: floatTensor(new Float32Array(length * perMoment), [1, (length * perMoment) / width, width]),
@@ -51,8 +54,8 @@ export async function openStages(folder: string, stages: Stage[]): Promise<Sessi
     outputNames,
     async run(inputs) {
       let held = inputs;
-      for (const [index, { session, margin }] of open.entries()) {
-        const outputs = await (margin === undefined ? session.run(held) : runInWindows(session, margin, held));
+      for (const [index, { session, windows }] of open.entries()) {
+        const outputs = await (windows ? runInWindows(session, windows, held) : session.run(held));
         held = pick({ ...held, ...outputs }, [...inputsOf(open.slice(index + 1)), ...outputNames]);
       }
       return held;

@@ -4,25 +4,14 @@ import { create, toBinary } from '@bufbuild/protobuf';
 import {
   ModelProtoSchema,
   TensorProto_DataLocation as DataLocation,
-  TensorProto_DataType as DataType,
   TensorProtoSchema,
-  ValueInfoProtoSchema,
   type TensorProto,
-  type ValueInfoProto,
 } from 'onnx-buf';
-import type { Graph } from './graph';
-import { stageFile, STRETCHES, type Stage } from './stages';
+import { describeValue, valuesReadBy, type Graph } from './graph';
+import { stageFile, type Stage } from './stages';
 
 const WEIGHTS_FILE = 'weights.bin';
 const PAGE_BYTES = 16_384;
-
-function floatValue(name: string, shape?: (number | 'any')[]): ValueInfoProto {
-  const dim = shape?.map((size) =>
-    size === 'any' ? {} : { value: { case: 'dimValue' as const, value: BigInt(size) } },
-  );
-  const tensor = { elemType: DataType.FLOAT, shape: dim && { dim } };
-  return create(ValueInfoProtoSchema, { name, type: { value: { case: 'tensorType', value: tensor } } });
-}
 
 /** ONNX Runtime maps weights from a file of their own, so they load at once and all processes share one copy. */
 async function moveToFile(tensor: TensorProto, file: FileHandle): Promise<TensorProto> {
@@ -38,7 +27,7 @@ async function moveToFile(tensor: TensorProto, file: FileHandle): Promise<Tensor
 /** Writes each stage as a model that starts from the whole model's inputs and the outputs of earlier stages. */
 export async function writeStages(graph: Graph, stages: Stage[], folder: string): Promise<void> {
   const { irVersion, opsetImport, graph: original } = graph.model;
-  const available = [...(original?.input ?? []), floatValue(STRETCHES, ['any'])];
+  const available = [...graph.inputs];
   const weights = await open(join(folder, WEIGHTS_FILE), 'w');
   try {
     for (const [index, { outputs }] of stages.entries()) {
@@ -46,12 +35,12 @@ export async function writeStages(graph: Graph, stages: Stage[], folder: string)
         outputs,
         available.map(({ name }) => name),
       );
-      const used = new Set(node.flatMap(({ input }) => input));
+      const used = new Set(node.flatMap(valuesReadBy));
       const initializer: TensorProto[] = [];
       for (const [name, tensor] of graph.constants)
         if (used.has(name)) initializer.push(await moveToFile(tensor, weights));
       const input = available.filter(({ name }) => used.has(name));
-      const output = outputs.map((name) => floatValue(name));
+      const output = outputs.map((name) => describeValue(name));
       // Known shapes decide which operators ONNX Runtime fuses, and so how it rounds.
       const valueInfo = original?.valueInfo.filter(({ name }) => used.has(name));
       const name = stageFile(index);
@@ -61,7 +50,7 @@ export async function writeStages(graph: Graph, stages: Stage[], folder: string)
         graph: { name, node, initializer, input, output, valueInfo },
       });
       await writeFile(join(folder, name), toBinary(ModelProtoSchema, model));
-      available.push(...outputs.map((signal) => floatValue(signal, [1, 'any', 'any'])));
+      available.push(...outputs.map((signal) => describeValue(signal, [1, 'any', 'any'])));
     }
   } finally {
     await weights.close();

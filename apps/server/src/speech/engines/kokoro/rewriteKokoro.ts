@@ -1,48 +1,41 @@
-import { readConvolution } from '../graph/convolution';
 import { cutAt, exposeDurations } from '../graph/edits';
-import { speedUpConvolutions, swapAxes } from '../graph/fastConvolutions';
-import { expected, inputOf, outputOf, type Graph } from '../graph/graph';
-import { SAMPLES, type Stage } from '../graph/stages';
+import { speedUpConvolutions } from '../graph/fastConvolutions';
+import { expected, inputOf, outputOf, type Graph, type GraphNode } from '../graph/graph';
+import { SAMPLES, SILENCE, type Stage } from '../graph/stages';
+import { rebuildResidualBlock } from './residualBlock';
+import { thinSilence } from './thinSilence';
 
-/** With time as the middle axis, a product with a row of 1/length is ten times quicker than ReduceMean. */
-function meanOverTime(graph: Graph, signal: string): string {
-  const rows = swapAxes(graph, signal);
-  const length = graph.add('Shape', [rows], { start: 1, end: 2 });
-  const share = graph.add('Reciprocal', [graph.add('CastLike', [length, graph.floats([0])])]);
-  const shares = graph.reshape(graph.add('Expand', [share, length]), [1, 1, -1]);
-  return swapAxes(graph, graph.add('MatMul', [shares, rows]));
-}
+const BLOCK_END = /generator\/[\w.]+\/Add_8_output_0$/;
+const UPSAMPLING_END = /generator\/Add_[25]_output_0$/;
 
 /**
- * Cuts Kokoro's generator, where nearly all its time goes, into a stage for each residual block. What comes before
- * stays as it is: the pitch is summed into a phase, so the least change in its rounding would shift the waveform.
+ * Cuts Kokoro's generator, where most of its time goes, into a stage for each residual block. What leads to the
+ * harmonics stays as it is: the pitch is summed into a phase, so the least change in rounding would shift the waveform.
  */
 export function rewriteKokoro(graph: Graph): Stage[] {
-  const nodes = graph.nodesFor(['waveform']);
-  const features = inputOf(
+  const waveform = 'waveform';
+  const nodes = graph.nodesFor([waveform]);
+  const part = (name: string): GraphNode =>
     expected(
-      nodes.find((node) => readConvolution(graph, node)?.transposed),
-      'upsampling',
-    ),
-  );
-  const harmonics = inputOf(
-    expected(
-      nodes.find(({ name }) => name.includes('/noise_convs.')),
-      'harmonic source',
-    ),
-  );
-  const generator = graph.nodesFor(['waveform'], [features, harmonics]);
-  const blockEnds = generator
-    .map(outputOf)
-    .filter((name) => /generator\/([\w.]+\/Add_8|Add_[25])_output_0$/.test(name));
+      nodes.find((node) => node.name.includes(name)),
+      name,
+    );
+  const loudness = outputOf(part('/N_proj/'));
+  const features = inputOf(part('/ups.0/'));
+  const harmonics = inputOf(part('/noise_convs.'));
+  const stageEnds = nodes.map(outputOf).filter((name) => BLOCK_END.test(name) || UPSAMPLING_END.test(name));
+  const untouchable = new Set(graph.nodesFor([harmonics]));
 
   const durations = exposeDurations(graph, nodes, 'Round');
-  speedUpConvolutions(graph, generator);
-  for (const node of generator)
-    if (node.opType === 'ReduceMean') graph.replace(node, meanOverTime(graph, inputOf(node)));
+  const frameWeights = thinSilence(graph, { loudness, features, harmonics, waveform }, graph.addInput(SILENCE));
+  for (const end of stageEnds) if (BLOCK_END.test(end)) rebuildResidualBlock(graph, end, frameWeights);
+  speedUpConvolutions(
+    graph,
+    graph.nodesFor([waveform]).filter((node) => !untouchable.has(node)),
+  );
   return [
-    { outputs: [cutAt(graph, features), cutAt(graph, harmonics), durations] },
-    ...blockEnds.map((end) => ({ outputs: [cutAt(graph, end)] })),
-    { outputs: [graph.name('waveform', SAMPLES)] },
+    { outputs: [...[loudness, frameWeights, features, harmonics].map((signal) => cutAt(graph, signal)), durations] },
+    ...stageEnds.map((end) => ({ outputs: [cutAt(graph, end)] })),
+    { outputs: [graph.name(waveform, SAMPLES)] },
   ];
 }

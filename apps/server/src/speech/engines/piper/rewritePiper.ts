@@ -1,13 +1,18 @@
 import { cutAt, exposeDurations } from '../graph/edits';
-import { speedUpConvolutions, swapAxes } from '../graph/fastConvolutions';
-import { expected, inputOf, outputOf, type Graph, type GraphNode } from '../graph/graph';
-import { marginOf } from '../graph/receptiveField';
+import { speedUpConvolutions } from '../graph/fastConvolutions';
+import { expected, inputOf, integerAttribute, outputOf, type Graph, type GraphNode } from '../graph/graph';
+import { planWindows } from '../graph/planWindows';
+import { swapAxes } from '../graph/rows';
 import { SAMPLES, type Stage } from '../graph/stages';
+import { attendNearby } from './nearbyAttention';
+
+/** One sound with its pads and both ends, each of which lasts a frame or more. */
+const FEWEST_FRAMES = 5;
 
 /** Masks only hide the padding in a batch, and we speak one utterance at a time. Adding zeros is left from training. */
 function dropIdleArithmetic(graph: Graph, nodes: GraphNode[]): void {
   const isMask = (value: string): boolean =>
-    !!graph.producer(graph.producer(graph.producer(value, 'Cast')?.input[0], 'Unsqueeze')?.input[0], 'Less');
+    !!graph.producer(graph.follow(value, ['Cast', 0], ['Unsqueeze', 0]), 'Less');
   const isZeros = (value: string): boolean => {
     const filled = graph.producer(value, 'ConstantOfShape');
     const filling = filled?.attribute[0]?.t?.rawData ?? [];
@@ -20,27 +25,67 @@ function dropIdleArithmetic(graph: Graph, nodes: GraphNode[]): void {
   }
 }
 
-/** Cuts a VITS model into its text encoder, its flow, and one stage for each upsampling of its decoder. */
+/** The text encoder pads in nodes of their own, which hides that its convolutions keep the length of their input. */
+function absorbPadding(graph: Graph, nodes: GraphNode[]): void {
+  for (const node of nodes) {
+    const [signal, ...parameters] = node.input;
+    const pad = node.opType === 'Conv' ? graph.producer(signal, 'Pad') : undefined;
+    if (!pad) continue;
+    const padding = (expected(graph.floatsOf(parameters[0])?.shape[2], 'constant weights') - 1) / 2;
+    graph.replace(node, graph.add('Conv', [inputOf(pad), ...parameters], { pads: [padding, padding] }));
+  }
+}
+
+/**
+ * The text encoder's result, and what each flow of the duration predictor starts from. These have hundreds of small
+ * nodes, and the time that ONNX Runtime takes to load a stage grows with the square of their number.
+ */
+function findEarlyCuts(graph: Graph, latent: string): string[][] {
+  const means = graph.follow(latent, ['Add', 0], ['Transpose', 0], ['MatMul', 1]);
+  const encoded = graph.follow(means, ['Transpose', 0], ['Split', 0], ['Mul', 0], ['Conv', 0]);
+  const flows = graph.nodesFor([latent]).flatMap(({ opType, input: [widened, condition] }) => {
+    const lengths = opType === 'Add' && graph.follow(widened, ['Conv', 0], ['Split', 0]);
+    return lengths && condition ? [{ lengths, condition }] : [];
+  });
+  const flowStarts = flows.map(({ lengths, condition }, index) => (index === 0 ? [lengths, condition] : [lengths]));
+  return encoded ? [[encoded], ...flowStarts] : [];
+}
+
+/** A stage for each upsampling. */
+function rewriteDecoder(graph: Graph, upsamplings: GraphNode[], samples: string): Stage[] {
+  const starts = upsamplings.map((node) => inputOf(node));
+  let shortest = FEWEST_FRAMES;
+  return upsamplings.map((upsampling, index) => {
+    const end = starts[index + 1] ?? samples;
+    const nodes = graph.nodesFor([end], starts.slice(0, index + 1));
+    const windows = planWindows(graph, nodes, shortest);
+    shortest *= integerAttribute(upsampling, 'strides')[0] ?? 1;
+    speedUpConvolutions(graph, nodes, windows);
+    return { outputs: [end === samples ? graph.name(swapAxes(graph, end), SAMPLES) : cutAt(graph, end)], windows };
+  });
+}
+
+/** Cuts a VITS model into its text encoder, its duration predictor, its flow and its decoder. */
 export function rewritePiper(graph: Graph): Stage[] {
   const nodes = graph.nodesFor(['output']);
-  const samples = inputOf(expected(graph.producer('output', 'Unsqueeze'), 'final Unsqueeze'));
   const afterNoise = nodes.slice(nodes.findLastIndex(({ opType }) => opType === 'RandomNormalLike'));
-  const latent = afterNoise.find(({ opType }) => opType === 'Add');
+  const latent = expected(
+    afterNoise.find(({ opType }) => opType === 'Add'),
+    'latent',
+  );
   const upsamplings = nodes.filter(({ opType }) => opType === 'ConvTranspose');
-  const decoderStarts = upsamplings.map((node) => inputOf(node));
-  const decoderEnds = [...decoderStarts.slice(1), samples];
-  const decoderParts = decoderEnds.map((end, index) => graph.nodesFor([end], decoderStarts.slice(0, index + 1)));
-  const margins = decoderParts.map((part) => marginOf(graph, part));
+  const decoderInput = inputOf(expected(upsamplings[0], 'upsampling'));
+  const earlyCuts = findEarlyCuts(graph, outputOf(latent));
 
   const durations = exposeDurations(graph, nodes, 'Ceil');
   dropIdleArithmetic(graph, nodes);
-  speedUpConvolutions(graph, nodes);
+  absorbPadding(graph, nodes);
+  for (const node of nodes) attendNearby(graph, node);
+  speedUpConvolutions(graph, graph.nodesFor([decoderInput]));
   return [
-    { outputs: [cutAt(graph, outputOf(expected(latent, 'latent'))), durations] },
-    { outputs: [cutAt(graph, expected(decoderStarts[0], 'upsampling'))] },
-    ...decoderEnds.map((end, index) => ({
-      outputs: [end === samples ? graph.name(swapAxes(graph, end), SAMPLES) : cutAt(graph, end)],
-      margin: margins[index],
-    })),
+    ...earlyCuts.map((signals) => ({ outputs: signals.map((signal) => cutAt(graph, signal)) })),
+    { outputs: [cutAt(graph, outputOf(latent)), durations] },
+    { outputs: [cutAt(graph, decoderInput)] },
+    ...rewriteDecoder(graph, upsamplings, graph.trace('output', ['Unsqueeze', 0])),
   ];
 }
