@@ -86,9 +86,9 @@ describe('the playlist', () => {
   });
 
   it("says how much is left to hear, at the listener's speed", () => {
-    expect(screen.getByText('6 articles · 1 h 10 min to hear')).toBeOnTheScreen();
+    expect(screen.getByText('6 of 20 articles · 1 h 10 min to hear')).toBeOnTheScreen();
     act(() => changePreferences({ defaultSpeed: 2 }));
-    expect(screen.getByText('6 articles · 35 min to hear at 2.00x')).toBeOnTheScreen();
+    expect(screen.getByText('6 of 20 articles · 35 min to hear at 2.00x')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Ropes, Harbour Review, 25 min left, Ready' })).toBeOnTheScreen();
   });
 

@@ -38,7 +38,7 @@ export function ControlPanel({ article, textShown, onToggleText }: ControlPanelP
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
-      <Scrubber />
+      <Scrubber key={article.id} />
       <Transport />
       <View style={[styles.chips, room < NARROWEST_IN_ONE_ROW && styles.wrapping]}>
         <VoiceChip article={article} withIcon={roomy} />

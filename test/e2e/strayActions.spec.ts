@@ -1,4 +1,5 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { expectSound } from './support/audioClock';
 import { expect, test } from './support/fixtures';
 import { button, download, expectOrder, openArticle, row } from './support/playlistPage';
 
@@ -16,6 +17,12 @@ async function doubleTap(target: Locator) {
     await page.clock.runFor(gapMs);
   }
   await page.clock.resume();
+}
+
+async function playOnToTides(page: Page) {
+  await expectSound(page, 'Herring gulls');
+  await page.locator('audio[title]').evaluate((audio: HTMLAudioElement) => (audio.currentTime = audio.duration - 0.2));
+  await expectSound(page, 'Spring tides');
 }
 
 test.beforeEach(async ({ page, signIn, site }) => {
@@ -76,8 +83,21 @@ test('a question about one article goes when the next one begins', async ({ page
   await button(page, 'Remove download').click();
   await expect(page.getByRole('dialog')).toBeVisible();
 
-  await page.locator('audio[title]').evaluate((audio: HTMLAudioElement) => (audio.currentTime = audio.duration - 0.2));
+  await playOnToTides(page);
 
-  await expect(page.getByRole('heading', { name: 'Spring tides' })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a scrubber drag that outlasts its article does not move the next one', async ({ page }) => {
+  await openArticle(page, 'Herring gulls');
+  await expectSound(page, 'Herring gulls');
+  const scrubber = page.getByRole('slider', { name: 'Position' });
+  await scrubber.hover();
+  await page.mouse.down();
+  await page.mouse.move(389, (await scrubber.boundingBox()).y + 24, { steps: 4 });
+
+  await playOnToTides(page);
+  await page.mouse.up();
+
+  await expectSound(page, 'Spring tides');
 });
