@@ -9,7 +9,6 @@ import {
   providerPageSchema,
   readAnswer,
   revoicingQuoteSchema,
-  readAnswer,
   sessionSchema,
   soundSourceSchema,
   timedAudioSchema,
