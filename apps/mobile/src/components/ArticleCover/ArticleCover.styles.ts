@@ -13,7 +13,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   page: {
     flexGrow: 1,
     padding: spacing.xl,
-    paddingRight: FOLD_SIZE,
+    paddingRight: FOLD_SIZE + spacing.xs,
     borderRadius: radii.card,
     borderTopRightRadius: 0,
   },
