@@ -46,5 +46,5 @@ export default function runInTime({ step, input, deadlineMs }: ReadingTask): Rea
 const rehearsal =
   '<p class="text">The reader’s <b>first</b> page is <a href="/">this one</a>, read 1 time.</p><p>Nobody hears it.</p>';
 const bytes = Buffer.from(`<title>Test</title><h1>Test</h1>${rehearsal.repeat(200)}`);
-const survey = surveyPage({ fetched: { url: 'https://example.com/', bytes }, isReload: false });
+const survey = surveyPage({ fetched: { url: 'https://example.com/', bytes, charset: 'utf-8' }, isReload: false });
 if ('article' in survey) narrate(survey.article);
