@@ -43,7 +43,7 @@ const ios = {
     const all = (kind) => attachments.flatMap((attachment) => attachment[kind] ?? []);
     const [[link], [page], texts] = ['link', 'page', 'text'].map(all);
     if (link || page) ios.stored = { type: 'weburl', weburls: [link ? { url: link, meta: '' } : preprocess(page)] };
-    else if (texts.length > 0) ios.stored = { type: 'text', text: texts.map((text) => `${text} `).join(',') };
+    else if (texts.length > 0) ios.stored = { type: 'text', text: texts.join(' ,') };
     else ios.stored = { type: 'media', files: all('picture').map((path) => ({ path, mimeType: 'image/png' })) };
     ios.openedBy = `earmark://dataUrl=earmarkShareKey?nonce=${randomUUID()}#${ios.stored.type}`;
     events.emit('link');
