@@ -54,7 +54,7 @@ await press('Download');
 await press(/^Speed, /);
 await page.getByLabel('Speed value').fill('1.37');
 await press('Close');
-await page.getByRole('slider', { name: 'Position' }).click({ position: { x: 136, y: 24 } });
+await page.getByRole('slider', { name: 'Position' }).click({ position: { x: 150, y: 24 } });
 await photograph('player');
 
 await page.emulateMedia({ colorScheme: 'dark' });
