@@ -15,6 +15,9 @@ import {
 
 export type GraphNode = NodeProto;
 
+/** The domain of the operators that ONNX Runtime adds to the standard ones. */
+export const RUNTIME_DOMAIN = 'com.microsoft';
+
 /** Nodes of these types, each left by the input with this index. */
 type Path = [opType: string, input: number][];
 
@@ -117,14 +120,14 @@ export class Graph {
   }
 
   /** Adds a node and returns its output. */
-  add(opType: string, input: string[], attributes: Record<string, number | number[]> = {}): string {
+  add(opType: string, input: string[], attributes: Record<string, number | number[]> = {}, domain = ''): string {
     const name = this.newName();
     const attribute = Object.entries(attributes).map(([key, value]) =>
       Array.isArray(value)
         ? { name: key, type: AttributeType.INTS, ints: value.map(BigInt) }
         : { name: key, type: AttributeType.INT, i: BigInt(value) },
     );
-    this.producers.set(name, create(NodeProtoSchema, { opType, name, input, output: [name], attribute }));
+    this.producers.set(name, create(NodeProtoSchema, { opType, domain, name, input, output: [name], attribute }));
     return name;
   }
 

@@ -11,9 +11,6 @@ export interface ToomCook {
   toOutputs: number[][];
 }
 
-/** Each real point adds 5 dB to the rounding errors, so a larger tile than this also uses imaginary ones. */
-const LARGEST_REAL_TILE = 16;
-
 /** A place at which polynomials, given as their coefficients, are evaluated. */
 interface Point {
   /** The weight of one coefficient of a polynomial with `terms` terms. */
@@ -48,9 +45,10 @@ function imaginaryPoints(angles: number[]): Point[] {
   }));
 }
 
-export function toomCook(outputs: number, taps: number): ToomCook {
+/** Each real point adds 5 dB to the rounding errors, so a tile beyond `largestRealTile` also uses imaginary ones. */
+export function toomCook(outputs: number, taps: number, largestRealTile: number): ToomCook {
   const size = outputs + taps - 1;
-  const real = size > LARGEST_REAL_TILE ? size - 2 : size;
+  const real = size > largestRealTile ? size - 2 : size;
   // Points at even angles keep rounding errors small where the customary 0, ±1, ±2, … do not.
   const angles = count(real).map((index) => (Math.PI * index) / real);
   const points =

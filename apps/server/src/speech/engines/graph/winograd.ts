@@ -1,5 +1,5 @@
 import type { Convolution } from './convolution';
-import type { Graph } from './graph';
+import { RUNTIME_DOMAIN, type Graph } from './graph';
 import { tabulate } from './tables';
 import { toomCook } from './toomCook';
 
@@ -13,6 +13,11 @@ function outputsPerTile({ inputs, outputs, taps }: Convolution): number {
   if (taps <= 3) return 6;
   if (inputs * outputs > 256 * 256) return 8;
   return taps <= 7 ? 12 : 10;
+}
+
+/** Narrow layers are a model's last, so little is left to magnify their rounding errors. */
+function largestRealTile({ inputs }: Convolution): number {
+  return inputs <= 64 ? 18 : 16;
 }
 
 /** A block is as many interleaved tiles as the dilation. */
@@ -52,7 +57,7 @@ export function convolveInTiles(
 ): string {
   const { inputs, outputs, taps, dilation } = convolution;
   const kept = outputsPerTile(convolution);
-  const { fromInputs, fromTaps, toOutputs } = toomCook(kept, taps);
+  const { fromInputs, fromTaps, toOutputs } = toomCook(kept, taps, largestRealTile(convolution));
   const points = fromInputs.length;
   const columns = inputs > MOST_INPUTS_IN_ONE_PIECE && outputs % PANEL_COLUMNS === 0 ? PANEL_COLUMNS : outputs;
   const panels = outputs / columns;
@@ -68,14 +73,16 @@ export function convolveInTiles(
     graph.reshape(values, [points, 1, -1, inputs]),
     graph.floats(weightsAtPoints(convolution, fromTaps, columns), [points, panels, inputs, columns]),
   ]);
-  const results = graph.add('MatMul', [
-    graph.floats(toOutputs.flat(), [kept, points]),
-    graph.reshape(products, [points, -1]),
-  ]);
+  const interpolation = graph.floats(toOutputs.flat(), [1, kept, points]);
+  if (panels === 1) {
+    // Taken block by block, the results come out in order.
+    const byBlock = [interpolation, graph.reshape(products, [points, -1, dilation * outputs])];
+    return graph.reshape(graph.add('FusedMatMul', byBlock, { transBatchB: 1 }, RUNTIME_DOMAIN), [-1, outputs]);
+  }
 
+  const results = graph.add('MatMul', [interpolation, graph.reshape(products, [1, points, -1])]);
   const swapped = (value: string, shape: number[]): string =>
     graph.add('Transpose', [graph.reshape(value, shape)], { perm: [0, 2, 1, 3] });
   const blocks = swapped(results, [1, kept * panels, -1, dilation * columns]);
-  const inOrder = panels === 1 || dilation === 1 ? blocks : swapped(blocks, [-1, panels, dilation, columns]);
-  return graph.reshape(inOrder, [-1, outputs]);
+  return graph.reshape(dilation === 1 ? blocks : swapped(blocks, [-1, panels, dilation, columns]), [-1, outputs]);
 }

@@ -7,7 +7,7 @@ import {
   TensorProtoSchema,
   type TensorProto,
 } from 'onnx-buf';
-import { describeValue, valuesReadBy, type Graph } from './graph';
+import { describeValue, RUNTIME_DOMAIN, valuesReadBy, type Graph } from './graph';
 import { stageFile, type Stage } from './stages';
 
 const WEIGHTS_FILE = 'weights.bin';
@@ -46,7 +46,7 @@ export async function writeStages(graph: Graph, stages: Stage[], folder: string)
       const name = stageFile(index);
       const model = create(ModelProtoSchema, {
         irVersion,
-        opsetImport,
+        opsetImport: [...opsetImport, { domain: RUNTIME_DOMAIN, version: 1n }],
         graph: { name, node, initializer, input, output, valueInfo },
       });
       await writeFile(join(folder, name), toBinary(ModelProtoSchema, model));
