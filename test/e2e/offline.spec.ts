@@ -85,9 +85,9 @@ test.describe('with one of two articles downloaded', () => {
     const { x, y, width, height } = await confirm.boundingBox();
     // Lines the switch up under the finger.
     await autoDownload.evaluate((element, top) => {
-      let page = element;
-      while (page.scrollHeight <= page.clientHeight) page = page.parentElement;
-      page.scrollTop += element.getBoundingClientRect().top - top;
+      let scroller = element;
+      while (scroller.scrollHeight <= scroller.clientHeight) scroller = scroller.parentElement;
+      scroller.scrollTop += element.getBoundingClientRect().top - top;
     }, y);
 
     await page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 60 });
@@ -143,5 +143,6 @@ test('a queued save that is refused later stays visible with its reason', async 
   await expect(row(page, 'Waiting')).toContainText('Playlist full');
 
   await listener.api.delete(`/articles/${others[0].id}`);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(row(page, title)).toContainText('Ready');
 });

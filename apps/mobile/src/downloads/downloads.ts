@@ -85,8 +85,11 @@ function copyArticleChanges(): void {
 
 function followAutoDownload({ autoDownloadWifi }: Preferences, before: Preferences): void {
   if (autoDownloadWifi === before.autoDownloadWifi) return;
+  const requested = Object.entries(useUnfinishedDownloadsStore.getState()).filter(([, one]) => one.requested);
+  useUnfinishedDownloadsStore.setState(Object.fromEntries(requested), true);
   useDeclinedDownloadsStore.setState({}, true);
   reviewTransfers();
+  void sweepDownloads();
 }
 
 export function startDownloads(): () => void {

@@ -1,9 +1,17 @@
 import type { Article } from '@earmark/contract';
 import { shallow } from 'zustand/shallow';
 import { api, explainFailure, isRefusal, Unreachable } from '../api';
-import { emptyPlaylist, useDownloadsStore, usePlaylistSizeStore, usePlaylistStore, type Playlist } from '../stores';
+import {
+  emptyPlaylist,
+  useDownloadsStore,
+  usePlaylistSizeStore,
+  usePlaylistStore,
+  useUnfinishedDownloadsStore,
+  type Playlist,
+} from '../stores';
 import { oneAtATime } from '../utils/oneAtATime';
 import { dropArticle, receiveArticles } from './articles';
+import { articleRemoved } from './events';
 
 // A listing carries no deletions, so a known article that it leaves out has to be asked about.
 const unconfirmed = new Map<string, Article>();
@@ -59,6 +67,9 @@ async function fetchChanges(): Promise<void> {
     more = page.more;
   }
   for (const article of unconfirmed.values()) await confirm(article);
+  for (const articleId of Object.keys(useUnfinishedDownloadsStore.getState())) {
+    if (!usePlaylistStore.getState().received.has(articleId)) articleRemoved.emit({ articleId, mergedInto: null });
+  }
   listedWhole = true;
   storeSize(usePlaylistStore.getState());
 }

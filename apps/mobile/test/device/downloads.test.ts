@@ -154,6 +154,23 @@ describe('an unfinished download', () => {
     expect(disk.files.get((await app.openDownload(tides.id)).uri)).toBe(SOUND.join(''));
   });
 
+  it('leaves nothing when its article is deleted after a kill', async () => {
+    await downloadHalf();
+    server.remove(tides.id);
+    app = await restart();
+    expectNoTrace();
+  });
+
+  it('leaves nothing when auto-download, which began it, is switched off', async () => {
+    afterHalfTheFile(aborted);
+    app.changePreferences({ autoDownloadWifi: true });
+    await app.joinNetwork('wifi');
+    expect(storedFiles()).toHaveLength(2);
+    app.changePreferences({ autoDownloadWifi: false });
+    await pass();
+    expectNoTrace();
+  });
+
   it('stops quietly with signing out', async () => {
     await downloadHalf();
     await app.signOut();

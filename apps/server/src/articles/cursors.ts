@@ -22,12 +22,10 @@ export function writeCursor(user: UserRow, { revision, savedBefore }: Cursor): s
   return `${revision}${mark ? `.${mark}` : ''}${savedBefore === undefined ? '' : `-${savedBefore}`}`;
 }
 
-/** Undefined for none, and for one whose revision was lost when a backup was restored. */
-export function readCursor(user: UserRow, text = ''): Cursor | undefined {
+/** Undefined when its revision may have been lost, as when a backup was restored. */
+export function readCursor(user: UserRow, text: string): Cursor | undefined {
   const [, digits, mark, savedBefore] = CURSOR.exec(text) ?? [];
   const revision = Number(digits);
-  if (!digits || revision > user.revision) return undefined;
-  const ownMark = markOf(user, revision);
-  if (mark && ownMark && mark !== ownMark) return undefined;
+  if (revision > user.revision || (mark && mark !== markOf(user, revision))) return undefined;
   return { revision, savedBefore: savedBefore ? Number(savedBefore) : undefined };
 }

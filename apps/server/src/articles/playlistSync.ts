@@ -56,8 +56,11 @@ async function listChanges(platform: Platform, user: UserRow, revision: number):
   return { ...page, cursor: writeCursor(user, { revision: last?.revision ?? revision }), afresh: false };
 }
 
-export function syncPlaylist(platform: Platform, user: UserRow, since?: string): Promise<ArticleChanges> {
+export async function syncPlaylist(platform: Platform, user: UserRow, since?: string): Promise<ArticleChanges> {
+  if (!since) return listPlaylist(platform, user, { revision: user.revision });
   const cursor = readCursor(user, since);
-  if (cursor && cursor.savedBefore === undefined) return listChanges(platform, user, cursor.revision);
-  return listPlaylist(platform, user, cursor ?? { revision: user.revision });
+  // Every change from the first, so that deletions also reach a client that ignores `afresh`.
+  if (!cursor) return { ...(await listChanges(platform, user, 0)), afresh: true };
+  if (cursor.savedBefore === undefined) return listChanges(platform, user, cursor.revision);
+  return listPlaylist(platform, user, cursor);
 }

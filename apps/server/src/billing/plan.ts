@@ -5,6 +5,8 @@ import { subscriptions, users, type SubscriptionRow } from '../platform/schema';
 import { DAY_MS, shifted } from '../platform/time';
 
 const GRACE_MS = 3 * DAY_MS;
+/** How long a provider may go on trying a payment that failed. */
+const RETRIES_MS = 30 * DAY_MS;
 
 /** What an account may do at one moment, and the period that its minutes count in. */
 export interface Plan {
@@ -26,9 +28,9 @@ function statusAt({ status, periodEnd, trialEndsAt }: SubscriptionRow, now: Date
   return now < shifted(periodEnd, GRACE_MS) ? 'past_due' : 'none';
 }
 
-/** The provider's word on a payment can come late, so its silence is believed only after the days of grace. */
+/** The provider's word on a payment can come late, so its silence is believed only after a while. */
 function paymentAt({ status, periodEnd }: SubscriptionRow, now: Date): Plan['payment'] {
-  if (status === 'past_due') return 'failed';
+  if (status === 'past_due') return now < shifted(periodEnd, RETRIES_MS) ? 'failed' : null;
   return status !== 'cancelled' && now >= periodEnd && now < shifted(periodEnd, GRACE_MS) ? 'pending' : null;
 }
 

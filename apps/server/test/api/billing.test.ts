@@ -175,6 +175,7 @@ describe('checkout', () => {
 
   it.each([
     ['has been silent for three days', [trial], 6.1],
+    ['has been silent for 30 days on a failed payment', [trial, failedPayment], 33.1],
     ['has given up', [trial, failedPayment, { ...trial, occurredAt: day(4), status: 'cancelled' }], 4.1],
   ])('opens again once the provider %s', async (_, events, count) => {
     const listener = await subscriber(...events);

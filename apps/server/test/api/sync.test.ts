@@ -89,6 +89,20 @@ describe('playlist sync', () => {
     expect(await phone.fetchPage()).toMatchObject({ articles: [], afresh: false });
   });
 
+  it('starts afresh, deletions included, from a cursor that is too old to be checked', async () => {
+    const listener = await server.listener();
+    const [deleted] = await saveMissingPages(listener, 2);
+    const phone = device(listener);
+    await phone.catchUp();
+    await listener.api.delete(`/articles/${deleted.id}`);
+    await server.platform.db.update(users).set({ revisionMarks: [] }).where(eq(users.id, listener.account.id));
+
+    expect(await phone.fetchPage()).toMatchObject({
+      afresh: true,
+      articles: [{ deletedAt: null }, { id: deleted.id }],
+    });
+  });
+
   it('names a cursor that it did not give', async () => {
     const { api } = await server.listener();
     await expect(api.get('/articles?since=yesterday')).rejects.toThrow(/400.*since must be the cursor/);

@@ -6,7 +6,7 @@ import { useAccountStore, useSubscriptionStore } from '../../stores';
 import { AskFirstRow } from './AskFirstRow';
 
 const DELETION =
-  "Your playlist, audio and settings will be erased. Each of your other devices empties itself when it next reaches the server. This can't be undone.";
+  "Your playlist, audio and settings will be erased. Each of your other devices empties itself when it next reaches the server, if that is within 30 days. This can't be undone.";
 
 export function AccountRows(): ReactNode {
   const { account } = useAccountStore();
