@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it } from 'vitest';
 import { audios } from '../../src/platform/schema';
 import { DAY_MS } from '../../src/platform/time';
+import { MOST_WAITS_FOR_VOICE } from '../../src/preparation/speaking/setbacks';
 import { offeredVoices, publishVoices } from '../../src/voices/offeredVoices';
 import { decodeMp3 } from '../support/sound';
 import { fetchBytes, secondsUsed, startTestServer } from '../support/testServer';
@@ -121,8 +122,11 @@ describe("changing an article's voice", () => {
     await speakIn(listener, article, female);
     const charged = await secondsUsed(listener);
 
-    await speakIn(listener, article, broken);
+    const { id } = await speakIn(listener, article, broken);
     await publishVoices(db, offered);
+    const setbacksSoFar = async () => (await db.select().from(audios).where(eq(audios.id, id)))[0].setbacks;
+    await expect.poll(setbacksSoFar).toBeGreaterThan(1);
+    await db.update(audios).set({ setbacks: MOST_WAITS_FOR_VOICE }).where(eq(audios.id, id));
 
     expect(await listener.settled(article.id)).toMatchObject({ state: 'ready', audio: { id: article.audio.id } });
     expect(await secondsUsed(listener)).toBe(charged);

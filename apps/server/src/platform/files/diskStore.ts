@@ -14,6 +14,7 @@ export function createDiskStore(root: string, disk: DataDisk): FileStore {
       const file = await open(join(root, path));
       return file.createReadStream(range);
     },
-    removeFolder: (path) => rm(join(root, path), { recursive: true, force: true }),
+    // A run that has yet to learn of a deletion may be writing into the folder.
+    removeFolder: (path) => rm(join(root, path), { recursive: true, force: true, maxRetries: 3 }),
   };
 }

@@ -18,6 +18,8 @@ const LONGEST_PAUSE_SEC = 30;
 export const MOST_SETBACKS = 2880;
 /** A text that a sound voice cannot speak will not improve with waiting. */
 const MOST_SPEECH_FAILURES = 3;
+/** About two minutes, in which the only worker that has a voice can restart. */
+export const MOST_WAITS_FOR_VOICE = 25;
 
 /** Gives the minutes back. The article returns to an earlier voice if it can, and fails if not. */
 async function giveUp(change: AccountChange, article: ArticleRow, audio: AudioRow, code: ErrorCode): Promise<void> {
@@ -41,6 +43,7 @@ async function giveUp(change: AccountChange, article: ArticleRow, audio: AudioRo
 /** Another worker may have a voice that this one lacks, so that is final only once nobody offers it. */
 async function isFinal({ tx }: AccountChange, article: ArticleRow, audio: AudioRow, code: ErrorCode): Promise<boolean> {
   if (code !== 'VOICE_UNAVAILABLE') return code === 'SPEECH_FAILED' && audio.setbacks >= MOST_SPEECH_FAILURES;
+  if (audio.setbacks < MOST_WAITS_FOR_VOICE) return false;
   return !(await offeredVoices(tx, article.language)).some(({ id }) => id === audio.voiceId);
 }
 
