@@ -1,6 +1,6 @@
 // Plain JavaScript, because it runs before anything is installed.
 import { exec } from 'node:child_process';
-import { existsSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { promisify } from 'node:util';
 
 const RECEIPT = 'node_modules/.package-lock.json';
@@ -46,4 +46,5 @@ async function install() {
 const oldestNode = readJson('package.json').engines.node.replace('>=', '');
 if (process.versions.node.localeCompare(oldestNode, 'en', { numeric: true }) < 0)
   stop(`Earmark needs Node ${oldestNode} or later, and this is ${process.versions.node}.`);
-if (changedAt(RECEIPT) < changedAt('package-lock.json')) await install();
+const recipes = ['package-lock.json', ...readdirSync('patches').map((name) => `patches/${name}`)];
+if (recipes.some((path) => changedAt(RECEIPT) < changedAt(path))) await install();
