@@ -3,9 +3,9 @@ import { explainFailure, isRefusal } from '../api';
 import { reportError } from '../services/crashReports';
 import { awaitsSound, findArticle, TOP, usePlaybackStore, type Place } from '../stores';
 import { siteNameOf } from '../utils/siteName';
+import { ArticleLoader } from './articleLoader';
 import type { SoundStatus } from './soundPlayer';
 import { beginningSec, leadSec, secondIn, secondsToWait, type Source } from './source';
-import { Supply } from './supply';
 import type { TrackPlayer } from './trackPlayer';
 
 const { getState, setState } = usePlaybackStore;
@@ -27,7 +27,7 @@ const OVERTAKING_RATIO = 1.5;
 export class ArticlePlayer {
   private readonly articleId: string;
   private readonly track: TrackPlayer;
-  private readonly supply: Supply;
+  private readonly loader: ArticleLoader;
   private readonly notBefore: number;
   private heard?: Source;
   /** Another voice, or a better medium, that waits for its moment. */
@@ -44,7 +44,7 @@ export class ArticlePlayer {
     this.articleId = articleId;
     this.track = track;
     this.notBefore = Date.now() + delayMs;
-    this.supply = new Supply(articleId, {
+    this.loader = new ArticleLoader(articleId, {
       speed: () => track.growingSpeed,
       onSource: (source) => this.receive(source),
       onDone: () => this.settle(),
@@ -53,14 +53,14 @@ export class ArticlePlayer {
   }
 
   close(): void {
-    this.supply.close();
+    this.loader.close();
     this.track.eject();
   }
 
   want(wantsSound: boolean): void {
     this.failures.count = 0;
     this.silentSince = this.triedSince = Date.now();
-    if (wantsSound && getState().problem) this.supply.hurry();
+    if (wantsSound && getState().problem) this.loader.hurry();
     setState(wantsSound ? { wantsSound, problem: null } : { wantsSound, sounding: false });
     this.settle();
   }
@@ -113,14 +113,14 @@ export class ArticlePlayer {
   settle(): void {
     this.limitSilence();
     this.handOver();
-    if (!getState().problem) this.supply.replenish(this.heard, this.incoming);
+    if (!getState().problem) this.loader.replenish(this.heard, this.incoming);
     this.label();
     if (this.heard) this.drive(this.heard);
   }
 
   /** After a change that the server should hear of at once. */
   private reconsider(): void {
-    this.supply.hurry();
+    this.loader.hurry();
     this.settle();
   }
 

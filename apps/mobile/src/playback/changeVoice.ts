@@ -2,7 +2,7 @@ import { api } from '../api';
 import { refreshSubscription } from '../billing/subscription';
 import { syncPlaylist } from '../playlist/playlistSync';
 import { usePlaybackStore, usePositionsStore } from '../stores';
-import { takeoverSentence } from './supply';
+import { takeoverSentence } from './articleLoader';
 
 /** The open article follows the playlist, so the new voice takes over by itself. */
 export async function changeVoice(

@@ -11,6 +11,7 @@ import { AppState, Platform } from 'react-native';
 import { tickClock } from '../services/clock';
 import { reportError } from '../services/crashReports';
 import { lockScreenOptions, toMetadata, type PatchedStatus } from './lockScreen';
+import { SilentLoop } from './silentLoop';
 import {
   looksSame,
   type SoundEvents,
@@ -19,7 +20,6 @@ import {
   type Track,
   type TrackLabel,
 } from './soundPlayer';
-import { Vigil } from './vigil';
 
 // iOS rewrites Now Playing on each report, so the finer positions that the text needs are read while it is on screen.
 const STATUS_INTERVAL_MS = 1000;
@@ -43,7 +43,7 @@ function hasEnded({ didJustFinish, playing, isBuffering, isLive, currentTime, du
 class PhonePlayer implements SoundPlayer {
   private readonly events: SoundEvents;
   private native?: AudioPlayer;
-  private vigil?: Vigil;
+  private silence?: SilentLoop;
   private track?: Track;
   private preloadedUri?: string;
   /** A track makes no sound until it has loaded and been placed at its start. */
@@ -75,8 +75,8 @@ class PhonePlayer implements SoundPlayer {
 
   stayAwake(awake: boolean): void {
     this.native ??= this.createNative();
-    this.vigil ??= new Vigil((playing) => this.events.onCommand?.({ name: playing ? 'play' : 'pause' }));
-    this.vigil.keep(awake);
+    this.silence ??= new SilentLoop((playing) => this.events.onCommand?.({ name: playing ? 'play' : 'pause' }));
+    this.silence.run(awake);
   }
 
   preload(uri: string): void {
@@ -126,9 +126,9 @@ class PhonePlayer implements SoundPlayer {
     const { native } = this;
     if (!native) return;
     this.pause();
-    this.vigil?.release();
+    this.silence?.release();
     if (this.preloadedUri) clearAllPreloadedSources().catch(reportError);
-    this.native = this.vigil = this.label = this.preloadedUri = this.pendingSeek = undefined;
+    this.native = this.silence = this.label = this.preloadedUri = this.pendingSeek = undefined;
     this.stage = 'empty';
     native.removeAllListeners('playbackStatusUpdate');
     native.clearLockScreenControls();

@@ -2,8 +2,8 @@ import { errorMessages, type Audio } from '@earmark/contract';
 import { isRefusal } from '../api';
 import { syncPlaylist } from '../playlist/playlistSync';
 import { findArticle, findDownload, isOffline, showToast, usePlaybackStore, type Place } from '../stores';
-import { Errands } from './errands';
 import { fetchText } from './fetchText';
+import { PacedRequests } from './pacedRequests';
 import { findSource, leadSec, secondIn, type Source } from './source';
 
 const { getState, setState } = usePlaybackStore;
@@ -14,7 +14,7 @@ const REPORT_MS = 5000;
 // A voice that is asked for this early in a sentence may still take that sentence.
 const BARELY_BEGUN_SEC = 0.5;
 
-interface SupplyOwner {
+interface ArticleLoaderOwner {
   speed(): number;
   onSource(source: Source): void;
   onDone(): void;
@@ -22,16 +22,16 @@ interface SupplyOwner {
 }
 
 /** Fetches whatever the open article lacks: its text, news of its preparation, and sound at the listener's place. */
-export class Supply {
+export class ArticleLoader {
   private readonly articleId: string;
-  private readonly owner: SupplyOwner;
-  private readonly errands: Errands;
+  private readonly owner: ArticleLoaderOwner;
+  private readonly requests: PacedRequests;
   private reportedSpeed?: number;
 
-  constructor(articleId: string, owner: SupplyOwner) {
+  constructor(articleId: string, owner: ArticleLoaderOwner) {
     this.articleId = articleId;
     this.owner = owner;
-    this.errands = new Errands({ onDone: () => owner.onDone(), onFailed: (error) => this.fail(error) });
+    this.requests = new PacedRequests({ onDone: () => owner.onDone(), onFailed: (error) => this.fail(error) });
   }
 
   /** Cheap enough to call on every change. */
@@ -41,10 +41,10 @@ export class Supply {
     const wanted = article?.audio;
     if (!text && (wanted || !article)) {
       const fetch = (): ReturnType<typeof fetchText> => fetchText(this.articleId);
-      this.errands.run(TEXT, REPORT_MS, fetch, (fetched) => setState({ text: fetched ?? null }));
+      this.requests.run(TEXT, REPORT_MS, fetch, (fetched) => setState({ text: fetched ?? null }));
     }
     // The playlist's own polling stands still on a locked Android phone.
-    if (!wanted) return wantsSound ? this.errands.run('playlist', 2 * URGENT_MS, syncPlaylist) : undefined;
+    if (!wanted) return wantsSound ? this.requests.run('playlist', 2 * URGENT_MS, syncPlaylist) : undefined;
 
     const replacing = heard?.medium && heard.audio.id !== wanted.id;
     const latest = [incoming, heard].find((source) => source?.audio.id === wanted.id);
@@ -55,11 +55,11 @@ export class Supply {
 
   /** For when answers under way are about another place, or may never come. */
   hurry(): void {
-    this.errands.reset(TEXT);
+    this.requests.reset(TEXT);
   }
 
   close(): void {
-    this.errands.reset();
+    this.requests.reset();
   }
 
   private follow({ id }: Audio, latest: Source | undefined, place: Place): void {
@@ -84,7 +84,7 @@ export class Supply {
     const report = { sentence, speed: this.owner.speed() };
     const fetch = (signal: AbortSignal): Promise<Source> =>
       findSource({ id, articleId: this.articleId }, report, signal);
-    this.errands.run(id, intervalMs, fetch, (source) => {
+    this.requests.run(id, intervalMs, fetch, (source) => {
       this.reportedSpeed = report.speed;
       this.owner.onSource(source);
     });

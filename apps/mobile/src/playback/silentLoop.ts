@@ -8,7 +8,7 @@ const TICK_MS = 250;
  * Plays silence while the listener waits for sound. Without it iOS suspends a locked app, and Android gives up its wake
  * lock and sends none of the reports that stand in for timers.
  */
-export class Vigil {
+export class SilentLoop {
   private readonly native: AudioPlayer;
   private state: 'off' | 'starting' | 'on' = 'off';
 
@@ -17,7 +17,7 @@ export class Vigil {
     this.native = createAudioPlayer(silence, { updateInterval: TICK_MS, keepAudioSessionActive: true });
     this.native.loop = true;
     this.native.addListener('playbackStatusUpdate', () => {
-      // The report may be a late echo of `keep`, so ask the player itself.
+      // The report may be a late echo of `run`, so ask the player itself.
       const { playing, isBuffering } = this.native.currentStatus;
       if (!isBuffering && this.state === (playing ? 'off' : 'on')) {
         this.state = 'off';
@@ -31,7 +31,7 @@ export class Vigil {
     });
   }
 
-  keep(awake: boolean): void {
+  run(awake: boolean): void {
     if (awake === (this.state !== 'off')) return;
     this.state = awake ? 'starting' : 'off';
     if (awake) this.native.play();

@@ -3,18 +3,18 @@ import { isRefusal, Unreachable } from '../api';
 const RETRY_MS = 2000;
 const MOST_REFUSALS = 5;
 
-interface ErrandsOwner {
+interface PacedRequestsOwner {
   onDone(): void;
   onFailed(error: unknown): void;
 }
 
 /** Named requests that may be asked for at any time. Each runs once at a time, and no more often than its interval. */
-export class Errands {
-  private readonly owner: ErrandsOwner;
+export class PacedRequests {
+  private readonly owner: PacedRequestsOwner;
   private readonly runs = new Map<string, { beganAt: number; underWay?: AbortController; unanswered?: boolean }>();
   private refusals = 0;
 
-  constructor(owner: ErrandsOwner) {
+  constructor(owner: PacedRequestsOwner) {
     this.owner = owner;
   }
 
@@ -46,7 +46,7 @@ export class Errands {
     );
   }
 
-  /** Abandons what is under way, and lets each errand run again at once. */
+  /** Abandons what is under way, and lets each request run again at once. */
   reset(except?: string): void {
     for (const [name, { underWay }] of this.runs) {
       if (name === except) continue;
