@@ -16,7 +16,7 @@ const examples = {
 };
 
 /** A value with every field of a JSON Schema filled in. `choose` picks the value of each enum. */
-function exampleOf(json: any, choose: (options: string[], path: string) => string, path = ''): any {
+function exampleOf(json, choose: (options: string[], path: string) => string, path = '') {
   if (json.enum) return choose(json.enum, path);
   if (json.anyOf ?? json.oneOf) return exampleOf((json.anyOf ?? json.oneOf)[0], choose, path);
   if (json.items) return [exampleOf(json.items, choose, path)];
@@ -37,7 +37,7 @@ const enumFields = Object.entries(contract).flatMap(([name, schema]) => {
   return fields;
 });
 
-function without(value: any, [name = '', ...rest]: string[]): unknown {
+function without(value, [name = '', ...rest]: string[]): unknown {
   if (Array.isArray(value)) return value.map((item) => without(item, [name, ...rest]));
   return { ...value, [name]: rest.length > 0 ? without(value[name], rest) : undefined };
 }
