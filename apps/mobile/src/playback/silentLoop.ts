@@ -40,7 +40,7 @@ export class SilentLoop {
 
   release(): void {
     this.native.removeAllListeners('playbackStatusUpdate');
-    this.keep(false);
+    this.run(false);
     this.native.release();
   }
 }
