@@ -64,14 +64,7 @@ test('a commute: one tap plays each unheard article once, across a restart and a
   await expectSound(page, 'Saved on the way');
   await expect(button(page, 'Play')).toBeVisible();
 
-  const order = [
-    'The first tap',
-    'Die Gezeiten',
-    'Begun yesterday',
-    'Am Hafen',
-    'A newer save',
-    'Saved on the way',
-  ];
+  const order = ['The first tap', 'Die Gezeiten', 'Begun yesterday', 'Am Hafen', 'A newer save', 'Saved on the way'];
   expect(ended()).toEqual(order);
   expect([...new Set(heard.map(({ title }) => title))]).toEqual(order);
   const { sentences } = await listener.api.get(`/audio/${begun.audio.id}`);

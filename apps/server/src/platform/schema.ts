@@ -10,7 +10,6 @@ import {
   type SubscriptionEvent,
   type TextBlock,
   type ThemeChoice,
-  type TimedSentence,
   type VoiceDetails,
 } from '@earmark/contract';
 import {

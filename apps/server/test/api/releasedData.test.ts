@@ -5,7 +5,8 @@ import { createBrotliDecompress } from 'node:zlib';
 import { extract } from 'tar';
 import { describe, expect, it } from 'vitest';
 import { temporaryFolder } from '../../../../test/support/serverProcess';
-import release from '../fixtures/format-1.json';
+import format1 from '../fixtures/format-1.json';
+import format2 from '../fixtures/format-2.json';
 import { expectSpokenOnce } from '../support/interruption';
 import { streamedMp3 } from '../support/streams';
 import { fetchBytes, startTestServer } from '../support/testServer';
@@ -23,8 +24,12 @@ async function startOnFixture(name: string) {
   return startTestServer({ DATA_DIR: folder });
 }
 
-describe('a data folder of format 1', async () => {
-  const server = await startOnFixture('format-1');
+const onFormat2 = await startOnFixture('format-2');
+
+describe.each([
+  [1, format1, await startOnFixture('format-1')],
+  [2, format2, onFormat2],
+])('a data folder of format %i', async (_, release, server) => {
   const listener = await server.listener({ email: release.email });
 
   it.each(Object.entries(release.answers))('answers %s as it did', async (path, answer) => {
@@ -55,9 +60,17 @@ describe('a data folder of format 1 whose server was killed while speaking an ar
 
   it('finishes the chosen voice, charges only that, and clears away the broken-off audio', async () => {
     server.advanceClock(Date.parse('2027-01-09T06:30:00Z') - Date.now());
-    const listener = await server.listener({ email: release.email });
+    const listener = await server.listener({ email: format1.email });
     const [{ id, audio }] = (await listener.api.get('/articles')).articles;
     expect(audio.voiceId).toBe('espeak-en-male');
     await expectSpokenOnce(server, listener, id);
   });
+});
+
+it('finishes a format 2 article around the sentences that were kept when its server was killed', async () => {
+  const { email, articleId, lengthsSec } = format2.interrupted;
+  onFormat2.advanceClock(Date.parse(format2.madeAt) - Date.now());
+  const { sentences } = await expectSpokenOnce(onFormat2, await onFormat2.listener({ email }), articleId);
+  const kept = lengthsSec.findLastIndex(Boolean);
+  expect(sentences[kept + 1].startSec - sentences[kept].startSec).toBeCloseTo(lengthsSec[kept], 2);
 });
