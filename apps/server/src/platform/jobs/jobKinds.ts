@@ -32,6 +32,8 @@ interface JobKind {
   atOnce?: number;
   /** The most that run at once for one account, on all workers together. */
   perAccount?: number;
+  /** Nobody waits for it, so a dead worker's jobs are looked for less often. New jobs start at once either way. */
+  isChore?: boolean;
   queue: Omit<Queue, 'name'>;
 }
 
@@ -41,7 +43,7 @@ const shortRun = { ...persistent, retryDelayMax: 30, deleteAfterSeconds: 60, pol
 
 /** A dead-letter queue is listed before the queue that feeds it, since it must exist first. */
 export const jobKinds: Record<JobName, JobKind> = {
-  'give-up-article': { atOnce: 1, queue: persistent },
+  'give-up-article': { isChore: true, atOnce: 1, queue: persistent },
   'read-article': { atOnce: 96, perAccount: 8, queue: { retryLimit: 3, deadLetter: 'give-up-article' } },
   // The speech pool orders open runs by when they are due, so there is a slot for every listener.
   'speak-for-listener': { atOnce: 200, queue: shortRun },
@@ -49,8 +51,8 @@ export const jobKinds: Record<JobName, JobKind> = {
   'speak-backlog': { queue: shortRun },
   'join-audio': { atOnce: 4, queue: persistent },
   'speak-preview': { atOnce: 4, queue: { retryLimit: 0, policy: 'exclusive' } },
-  'remove-files': { atOnce: 2, queue: persistent },
-  'erase-account': { atOnce: 1, queue: persistent },
-  'cancel-subscription': { atOnce: 2, queue: persistent },
-  'forget-expired': { atOnce: 1, queue: {} },
+  'remove-files': { isChore: true, atOnce: 2, queue: persistent },
+  'erase-account': { isChore: true, atOnce: 1, queue: persistent },
+  'cancel-subscription': { isChore: true, atOnce: 2, queue: persistent },
+  'forget-expired': { isChore: true, atOnce: 1, queue: {} },
 };

@@ -68,7 +68,7 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
         limit: atOnce,
         options: {
           pollingIntervalSeconds: 1,
-          notifyPollingIntervalSeconds: 2,
+          notifyPollingIntervalSeconds: jobKinds[name].isChore ? 15 : 2,
           groupConcurrency: jobKinds[name].perAccount,
         },
         handle: (job) => run(handler, job),

@@ -21,7 +21,7 @@ const STUCK_SEC = 90;
 const OUTRUN = 3;
 
 /** A run's time on one core: short enough to be fair, and long enough to be worth a job. */
-const RUN_COST_SEC = { listener: 1, backlog: 2.5 };
+const RUN_COST_SEC = { listener: 1, backlog: 3.5 };
 const MOST_SENTENCES_IN_RUN = 24;
 
 export interface PlannedSentence {

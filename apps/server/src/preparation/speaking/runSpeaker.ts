@@ -7,11 +7,11 @@ import { readSentences, type Sentence } from '../../narration/narratedSentences'
 import { changeAccount, isGone, unlessGone } from '../../platform/accountChange';
 import type { AudioJob } from '../../platform/jobs/jobKinds';
 import type { Platform } from '../../platform/platform';
-import { audios, sentenceClaims } from '../../platform/schema';
+import { audios, sentenceClaims, type AudioRow } from '../../platform/schema';
 import { shifted } from '../../platform/time';
 import type { SpeechService } from '../../speech/speechService';
 import { queueBacklog } from './backlog';
-import { claimRun, isBeingHeard, type Planner } from './claims';
+import { claimRun, isBeingHeard, type Planner, type Run } from './claims';
 import type { Materials } from './outlook';
 import { RunsInFlight } from './runsInFlight';
 import { setBack } from './setbacks';
@@ -49,13 +49,13 @@ export class RunSpeaker {
         claimRun(change, { ...job, jobId, materials, planner }),
       );
       await inFlight.followClaims();
-      if (!run) return true;
-      await Promise.all([inFlight.speak(run, materials, signal), this.queueMore(job)]);
-      await this.queueMore(job);
+      if (!run) await queueBacklog(platform);
+      else await this.speak(job, run, materials, signal);
     } catch (error) {
       await this.releaseClaims(jobId);
       if (signal.aborted) throw error;
       if (!isGone(error)) await setBack(platform, job, error).catch(unlessGone);
+      await queueBacklog(platform);
     }
     return true;
   }
@@ -82,11 +82,18 @@ export class RunSpeaker {
     return undefined;
   }
 
-  private async queueMore(job: AudioJob): Promise<void> {
+  private async speak(job: AudioJob, run: Run, materials: Materials, signal: AbortSignal): Promise<void> {
+    const { platform, inFlight } = this;
+    await Promise.all([
+      inFlight.speak(run, materials, signal),
+      this.queueForListener(job, run.audio),
+      queueBacklog(platform),
+    ]);
+    await this.queueForListener(job, await findAudio(platform.db, { id: job.audioId }));
+  }
+
+  private async queueForListener(job: AudioJob, audio: AudioRow): Promise<void> {
     const { db, jobs } = this.platform;
-    if (isBeingHeard(await findAudio(db, { id: job.audioId }))) {
-      await jobs.send(db, 'speak-for-listener', job, { singletonKey: job.audioId });
-    }
-    await queueBacklog(this.platform);
+    if (isBeingHeard(audio)) await jobs.send(db, 'speak-for-listener', job, { singletonKey: job.audioId });
   }
 }

@@ -24,7 +24,7 @@ export async function takeSpeechJobs(platform: Platform, speech: SpeechService):
     await jobs.work(name, async (job, signal, jobId) => {
       await speaker.releaseClaims(jobId);
       const hadVoice = await speaker.speakNext(job, planner, signal, jobId);
-      await (hadVoice ? queueBacklog(platform) : jobs.send(db, name, job, { singletonKey: job.audioId }));
+      if (!hadVoice) await jobs.send(db, name, job, { singletonKey: job.audioId });
     });
   }
   await jobs.work(
@@ -33,8 +33,8 @@ export async function takeSpeechJobs(platform: Platform, speech: SpeechService):
       await speaker.releaseClaims(jobId);
       const next = await nextInBacklog(platform);
       if (!next) return;
-      await speaker.speakNext(next, forBacklog, signal, jobId);
-      await queueBacklog(platform);
+      const hadVoice = await speaker.speakNext(next, forBacklog, signal, jobId);
+      if (!hadVoice) await queueBacklog(platform);
     },
     settings.SPEECH_PROCESSES + SPARE_RUNS,
   );
