@@ -46,5 +46,6 @@ async function install() {
 const oldestNode = readJson('package.json').engines.node.replace('>=', '');
 if (process.versions.node.localeCompare(oldestNode, 'en', { numeric: true }) < 0)
   stop(`Earmark needs Node ${oldestNode} or later, and this is ${process.versions.node}.`);
-const recipes = ['package-lock.json', ...readdirSync('patches').map((name) => `patches/${name}`)];
+const patches = readdirSync('patches').filter((name) => name.endsWith('.patch'));
+const recipes = ['package-lock.json', ...patches.map((name) => `patches/${name}`)];
 if (recipes.some((path) => changedAt(RECEIPT) < changedAt(path))) await install();
