@@ -77,7 +77,7 @@ test('changing the theme leaves playback running', async ({ page, signIn, site }
   const listener = await signIn();
   const { title } = await listener.save(site.publish({ words: 200 }).url);
   await page.goto('/');
-  await page.getByRole('button', { name: title }).click();
+  await page.getByRole('button', { name: `${title},` }).click();
   await expectSound(page, title);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
