@@ -84,11 +84,14 @@ export class RunSpeaker {
 
   private async speak(job: AudioJob, run: Run, materials: Materials, signal: AbortSignal): Promise<void> {
     const { platform, inFlight } = this;
-    await Promise.all([
-      inFlight.speak(run, materials, signal),
-      this.queueForListener(job, run.audio),
-      queueBacklog(platform),
-    ]);
+    const { firstKept, allKept } = inFlight.speak(run, materials, signal);
+    const queueMore = async (): Promise<void> => {
+      // Until its short title is spoken, an opening has every core, and starting other jobs would take one from it.
+      if (run.indexes[0] === 0) await firstKept;
+      await this.queueForListener(job, run.audio);
+      await queueBacklog(platform);
+    };
+    await Promise.all([allKept, queueMore()]);
     await this.queueForListener(job, await findAudio(platform.db, { id: job.audioId }));
   }
 

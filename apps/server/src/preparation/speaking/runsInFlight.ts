@@ -10,6 +10,11 @@ import { keepSentence } from './keepSentence';
 import type { Materials } from './outlook';
 import { currentDueSec } from './runPlans';
 
+interface RunProgress {
+  firstKept: Promise<void>;
+  allKept: Promise<void>;
+}
+
 /** The runs that this worker is speaking. */
 export class RunsInFlight {
   private readonly runs = new Map<string, { run: Run; ticket: Ticket; stopper: AbortController }>();
@@ -17,23 +22,24 @@ export class RunsInFlight {
   constructor(private readonly platform: Platform) {}
 
   /** Keeps each sentence as soon as it is spoken, if it is still this run's. The first fault stops the rest, and is thrown. */
-  async speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): Promise<void> {
+  speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): RunProgress {
     const stopper = new AbortController();
     const stop = (reason: unknown): void => stopper.abort(reason);
     const ticket = { dueSec: run.dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
     setMaxListeners(Infinity, ticket.signal);
     this.runs.set(run.id, { run, ticket, stopper });
-    await Promise.all(
-      run.indexes.map((index) =>
-        recorder
-          .record(sentences[index] ?? [], ticket, run)
-          .then((clip) => keepSentence(this.platform, run, index, clip))
-          .catch(unlessGone)
-          .catch(stop),
-      ),
+    const keeping = run.indexes.map((index) =>
+      recorder
+        .record(sentences[index] ?? [], ticket, run)
+        .then((clip) => keepSentence(this.platform, run, index, clip))
+        .catch(unlessGone)
+        .catch(stop),
     );
-    this.runs.delete(run.id);
-    stopper.signal.throwIfAborted();
+    const allKept = Promise.all(keeping).then(() => {
+      this.runs.delete(run.id);
+      stopper.signal.throwIfAborted();
+    });
+    return { firstKept: Promise.race(keeping), allKept };
   }
 
   /** Follows what any process has done to their claims: a listener may have moved, changed voice or deleted. */
