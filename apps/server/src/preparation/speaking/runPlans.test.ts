@@ -19,10 +19,10 @@ const forListener = (picture, changes?, debtSec = 0) =>
   planForListener(outlook(picture, changes), { reportedSec: NOW, debtSec });
 
 describe('the order of work', () => {
-  it('is: a listener in silence, one about to run out, an opening, a batch of them, one well ahead, the backlog', () => {
+  it('is: a listener about to run out, one in silence, an opening, a batch of them, one well ahead, the backlog', () => {
     const dues = [
-      forListener('..........').run,
       forListener('##........', { speed: 1.5 }).run,
+      forListener('..........').run,
       planOpening(outlook('....'), 0),
       planOpening(outlook('....'), 19),
       forListener('########..').run,

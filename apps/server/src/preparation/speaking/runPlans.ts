@@ -3,8 +3,8 @@ import { minimumLeadSec, REPORT_LAPSE_SEC } from '@earmark/contract';
 // Work is ordered by the second at which it is due. These place each kind of work on that one scale.
 /** A listener in silence is overdue by this much, and the opening of an article that was only saved can wait as long. */
 const GRACE_SEC = 2;
-/** A listener's next sentence is wanted this long before they would reach it. */
-const SAFETY_SEC = 6;
+/** A sentence is wanted this long before its listener would reach it, since a stall is worse than a late start. */
+const SAFETY_SEC = 14;
 /** Each other opening that an account is waiting for delays this one, so that a lone save passes a batch. */
 const OPENING_DELAY = { eachSec: 2, mostSec: 20 };
 export const BACKLOG_DELAY_SEC = 24 * 3600;
@@ -132,15 +132,16 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
   const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
   const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
   const isStuck = ({ claimDueSec = nowSec }: Upcoming): boolean => Math.abs(claimDueSec - nowSec) > STUCK_SEC;
-  const soonestSec = nowSec - GRACE_SEC + Math.max(0, debtSec - HONEST_DEBT_SEC) / 2;
+  const isSilent = upcoming.some((sentence) => isAwaited(sentence) && !sentence.spoken);
+  const penaltySec = Math.max(0, debtSec - HONEST_DEBT_SEC) / 2;
+  const startSec = nowSec - GRACE_SEC + penaltySec;
 
   function dueSecOf(sentence: Upcoming): number {
-    const reachedSec = reportedSec + sentence.afterSec / speed;
+    if (isAwaited(sentence)) return startSec;
     const costSec = sentence.seconds / corePace;
-    // Never due before it could be done, or a slow voice would keep quick work waiting.
-    return isAwaited(sentence)
-      ? soonestSec
-      : Math.max(soonestSec + costSec, reachedSec - SAFETY_SEC - reloadSec - costSec);
+    const dueSec = reportedSec + sentence.afterSec / speed - SAFETY_SEC - reloadSec - costSec + penaltySec;
+    // A long piece of work never holds up a start, nor any piece the start of its own listener.
+    return isSilent || costSec > GRACE_SEC ? Math.max(dueSec, startSec + costSec) : dueSec;
   }
 
   function nextRun(): RunPlan | undefined {
@@ -148,14 +149,15 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
     const [next] = free;
     if (!next) return undefined;
     if (isAwaited(next))
-      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(free.filter(isAwaited), soonestSec, true) : undefined;
+      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(free.filter(isAwaited), startSec, true) : undefined;
 
     const inFlight = upcoming.filter(
       ({ index, claimDueSec }) => claimDueSec !== undefined && index < next.index,
     ).length;
     if (debtSec >= MOST_DEBT_SEC.ahead || inFlight >= Math.min(cores + 1, (OUTRUN * speed) / corePace))
       return undefined;
-    return runOf(within(free, corePace * RUN_COST_SEC.listener), dueSecOf(next), needsSeveralCores(outlook, next));
+    const run = dueSecOf(next) < nowSec ? [next] : within(free, corePace * RUN_COST_SEC.listener);
+    return runOf(run, dueSecOf(next), needsSeveralCores(outlook, next));
   }
 
   const moved = sentences.flatMap(({ index, claimDueSec }) => {
