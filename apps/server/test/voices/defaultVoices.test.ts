@@ -59,7 +59,7 @@ describe.each(['en_US-ljspeech-medium', 'en_US-john-medium'])('%s', (voiceId) =>
       paragraph('Nobody knew.'),
     ];
     const { sound, sentences } = await hear(speech, voiceId, blocks);
-    expect(findPauses(sound, 0.36).slice(0, -1)).toMatchObject([
+    expect(findPauses(sound, 0.36)).toMatchObject([
       { seconds: expect.closeTo(0.6, 1), endSec: expect.closeTo(sentences[1]?.startSec ?? NaN, 1) },
       { seconds: expect.closeTo(0.4, 1), endSec: expect.closeTo(sentences[3]?.startSec ?? NaN, 1) },
     ]);
