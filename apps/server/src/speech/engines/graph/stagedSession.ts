@@ -3,7 +3,7 @@ import { floatOutput, floatTensor, openSession, pick, type Session, type Tensors
 import { stageFile, type Stage, type Windows } from './stages';
 
 /** Input values in one window, so that what is computed from them stays in the processor's cache. */
-const WINDOW_VALUES = 2 ** 17;
+const WINDOW_VALUES = 2 ** 16;
 
 interface OpenStage extends Stage {
   session: Session;
