@@ -40,7 +40,8 @@ export class ProcessHandle {
 
   constructor(private readonly limits: ProcessLimits) {
     this.child = fork(programPath('speechProcess'), {
-      execArgv: [],
+      // Its garbage is a few large buffers, which a small young generation frees sooner.
+      execArgv: ['--max-semi-space-size=1'],
       env: { GLIBC_TUNABLES, ...process.env },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
