@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { buildApi } from './buildApi';
 import type { Api } from './http/api';
+import { followBulletins } from './platform/bulletins';
 import { openEmbedded } from './platform/database/embedded';
 import { openPostgres } from './platform/database/postgres';
 import { watchDataDisk, type DataDisk } from './platform/dataDisk';
@@ -71,8 +72,9 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     const reader = keep(createPageReader({ allowedAddresses: settings.FETCH_ALLOW, staysWarm: ROLE !== 'api' }));
     const speech = ROLE !== 'api' && keep(await startSpeech({ settings, log }));
     const jobs = keep(await openJobQueue(queueConnection, log));
+    const bulletins = keep(await followBulletins(jobs));
     const files = await openFiles(settings, disk);
-    const platform = { settings, db, jobs, files, disk, mailer: createSmtpMailer(settings), log, clock };
+    const platform = { settings, db, jobs, bulletins, files, disk, mailer: createSmtpMailer(settings), log, clock };
 
     if (speech) {
       keep(await joinWorkers(platform, speech));

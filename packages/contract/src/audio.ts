@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LONGEST_PLAYER_LEAD_SEC } from './headStart';
 import { clampSpeed } from './speed';
 import { voiceChoiceSchema } from './voice';
 
@@ -53,7 +54,15 @@ export type AudioOrder = z.infer<typeof audioOrderSchema>;
 /** A listener who has not reported for this long no longer comes first. */
 export const REPORT_LAPSE_SEC = 30;
 
-export const listenerReportSchema = z.object({ sentence: sentenceIndex, speed: z.number().overwrite(clampSpeed) });
+export const listenerReportSchema = z.object({
+  sentence: sentenceIndex,
+  speed: z.number().overwrite(clampSpeed),
+  leadSec: z
+    .number()
+    .max(LONGEST_PLAYER_LEAD_SEC)
+    .optional()
+    .describe('The least sound that the player can start with'),
+});
 export type ListenerReport = z.infer<typeof listenerReportSchema>;
 
 export const soundSourceSchema = z.object({

@@ -4,14 +4,22 @@ export const SEGMENT_SEC = 2;
 // A measured pace wavers, so plan for a little less of it.
 const PACE_TRUST = 0.85;
 
-/** The HLS target duration: slow voices go quiet for longer, and players give up after 3.5 unchanged ones. */
+/** AVPlayer is said to start no sooner than with three target durations. */
+export const LONGEST_PLAYER_LEAD_SEC = 3 * SEGMENT_SEC;
+/** ExoPlayer starts no sooner than this. */
+const SHORTEST_LEAD_SEC = 2.5;
+/** The time from asking for a playlist to having its new segment, on a mobile network. */
+const FETCH_SEC = 0.7;
+const USUAL_SENTENCE_SEC = 6;
+
+/** The HLS target duration. Players that have run dry give up after 3.5 of them, which is time for a long sentence. */
 export function reloadIntervalSec(pace: number): number {
-  return Math.min(10, Math.max(SEGMENT_SEC, Math.ceil(20 / pace)));
+  return Math.min(10, Math.max(SEGMENT_SEC, Math.ceil(USUAL_SENTENCE_SEC / pace)));
 }
 
-/** The audio a player uses up between two reloads, plus one segment. AVPlayer wants three reloads' worth. */
+/** The audio that a player uses up before it can have fetched more. */
 export function minimumLeadSec(reloadSec: number, speed: number): number {
-  return Math.max(reloadSec * speed + SEGMENT_SEC, reloadSec * 3);
+  return Math.max(SHORTEST_LEAD_SEC, (reloadSec + FETCH_SEC) * speed);
 }
 
 interface Race {

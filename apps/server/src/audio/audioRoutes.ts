@@ -1,7 +1,6 @@
 import { audioQuerySchema, MAX_WAIT_SEC, timedAudioSchema } from '@earmark/contract';
 import { idParams as params, type Api } from '../http/api';
 import type { Platform } from '../platform/platform';
-import { pollUntil } from '../platform/pollUntil';
 import { findAudio } from './audioRows';
 import { isComplete, toAudio, wholeSeconds } from './audioView';
 import { loadTimings } from './spokenSentences';
@@ -18,7 +17,8 @@ export function audioRoutes(api: Api, platform: Platform): void {
       },
     },
     async ({ user, params: { id }, query: { beyondSec, sentencesFrom } }) => {
-      const audio = await pollUntil(
+      const audio = await platform.bulletins.waitUntil(
+        id,
         () => findAudio(platform.db, { id, userId: user.id }),
         (row) => beyondSec === undefined || isComplete(row) || (row.playable && wholeSeconds(row) > beyondSec),
         MAX_WAIT_SEC,

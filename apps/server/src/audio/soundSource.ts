@@ -1,6 +1,5 @@
 import { MAX_WAIT_SEC, type ListenerReport, type SoundSource } from '@earmark/contract';
 import type { Platform } from '../platform/platform';
-import { pollUntil } from '../platform/pollUntil';
 import type { AudioRow } from '../platform/schema';
 import { findAudio } from './audioRows';
 import { isComplete, streamAddress, toAudio } from './audioView';
@@ -10,14 +9,15 @@ import { canStartAt, loadLengths, locateSentence, toMillisecond } from './spoken
 export async function findSoundSource(
   platform: Platform,
   audioId: string,
-  { sentence, speed }: ListenerReport,
+  report: ListenerReport,
 ): Promise<SoundSource> {
-  const { db } = platform;
+  const { db, bulletins } = platform;
+  const { sentence } = report;
   async function look(): Promise<{ row: AudioRow; settled: boolean }> {
     const row = await findAudio(db, { id: audioId });
-    return { row, settled: isComplete(row) || !row.reportedAt || (await canStartAt(db, row, sentence, speed)) };
+    return { row, settled: isComplete(row) || !row.reportedAt || (await canStartAt(db, row, report)) };
   }
-  const { row, settled } = await pollUntil(look, (found) => found.settled, MAX_WAIT_SEC);
+  const { row, settled } = await bulletins.waitUntil(audioId, look, (found) => found.settled, MAX_WAIT_SEC);
 
   const audio = toAudio(platform, row);
   const lengthsSec = (await loadLengths(db, row)).map((seconds) => seconds && toMillisecond(seconds));

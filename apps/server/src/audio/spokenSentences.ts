@@ -1,4 +1,4 @@
-import { minimumLeadSec, type TimedSentence } from '@earmark/contract';
+import { minimumLeadSec, type ListenerReport, type TimedSentence } from '@earmark/contract';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { sentencePlaces } from '../narration/narratedSentences';
 import { firstOrNotFound, type Database } from '../platform/database/database';
@@ -36,10 +36,12 @@ export function unbroken(lengths: Lengths): number[] {
 }
 
 /** Whether enough is spoken from a sentence on for a player to start there. */
-export async function canStartAt(db: Database, audio: AudioRow, first: number, speed: number): Promise<boolean> {
-  const lengths = await loadLengths(db, audio, first, LEAD_SENTENCES);
+export async function canStartAt(db: Database, audio: AudioRow, report: ListenerReport): Promise<boolean> {
+  const lengths = await loadLengths(db, audio, report.sentence, LEAD_SENTENCES);
   const leadSec = unbroken(lengths).reduce((sum, seconds) => sum + seconds, 0);
-  return !lengths.includes(null) || leadSec >= minimumLeadSec(audio.reloadSec, speed);
+  return (
+    !lengths.includes(null) || leadSec >= Math.max(minimumLeadSec(audio.reloadSec, report.speed), report.leadSec ?? 0)
+  );
 }
 
 export interface LocatedSentence extends SentenceRow {

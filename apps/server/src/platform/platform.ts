@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Bulletins } from './bulletins';
 import type { Database } from './database/database';
 import type { DataDisk } from './dataDisk';
 import type { FileStore } from './files/fileStore';
@@ -10,6 +11,7 @@ export interface Platform {
   settings: Settings;
   db: Database;
   jobs: JobQueue;
+  bulletins: Bulletins;
   files: FileStore;
   disk: DataDisk;
   mailer: Mailer | undefined;

@@ -8,8 +8,8 @@ export interface Recorder {
   cores: number;
   /** Seconds of audio that one core makes in a second, as last measured. */
   corePace: number;
-  /** Stops with the ticket's signal. A hurried sentence is shared between cores. */
-  record(sentence: Sentence, ticket: Ticket, manner?: { hurried: boolean }): Promise<Clip>;
+  /** Stops with the ticket's signal. A sentence that one core cannot speak `withinSec` is shared between several. */
+  record(sentence: Sentence, ticket: Ticket, withinSec?: number): Promise<Clip>;
 }
 
 export interface SpeechService {

@@ -29,7 +29,7 @@ describe('the speech service', () => {
       paragraph(`${cutInTheOpening} ${SENTENCE}`),
       paragraph(SENTENCE),
     ];
-    const { sentences, sound } = await hear(speech, VOICE, blocks, { hurried: true });
+    const { sentences, sound } = await hear(speech, VOICE, blocks, { withinSec: 0 });
     expect(sentences).toHaveLength(4);
     expect(findPauses(sound, 0.27).slice(0, 3)).toMatchObject(
       [0.6, 0.28, 0.4].map((seconds, index) => ({

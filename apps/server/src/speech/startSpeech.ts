@@ -11,6 +11,9 @@ import { createRecorder } from './recording/recorder';
 import { joinClips } from './sound/clip';
 import type { Recorder, SpeechService } from './speechService';
 
+/** A sample is kept for everyone and should show the voice at its best, so it is seldom cut. */
+const PREVIEW_WITHIN_SEC = 4;
+
 /** The next best takes the place of a voice that is withdrawn. After a passing fault, the first article opens it. */
 async function openDefaultVoices(library: VoiceLibrary, voices: CheckedVoices): Promise<CheckedVoice[]> {
   const defaults = library.list().filter(({ language, premium }) => language === 'en' && !premium);
@@ -26,7 +29,7 @@ async function recordPreview(recorder: Recorder, language: Language): Promise<Ui
   const blocks = [{ kind: 'paragraph' as const, text: previewTexts[language], bold: [] }];
   const sentences = readSentences(writeSsml({ title: '', blocks, language }));
   const ticket = dueNow();
-  return joinClips(await Promise.all(sentences.map((one) => recorder.record(one, ticket, { hurried: true })))).mp3;
+  return joinClips(await Promise.all(sentences.map((one) => recorder.record(one, ticket, PREVIEW_WITHIN_SEC)))).mp3;
 }
 
 /** Resolves once every process can speak with the default English voices at once. */

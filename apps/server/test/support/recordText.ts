@@ -9,10 +9,10 @@ export async function recordSentences(
   speech: SpeechService,
   voiceId: string,
   sentences: Sentence[],
-  hurried = false,
+  withinSec = Infinity,
 ): Promise<Clip[]> {
   const recorder = await speech.openRecorder(voiceId);
-  return Promise.all(sentences.map((sentence) => recorder.record(sentence, dueNow(), { hurried })));
+  return Promise.all(sentences.map((sentence) => recorder.record(sentence, dueNow(), withinSec)));
 }
 
 /** A paragraph as a listener would get it: narrated, spoken and encoded as MP3. */

@@ -37,7 +37,7 @@ export async function hear(
   speech: SpeechService,
   voiceId: string,
   blocks: TextBlock[],
-  { hurried = false, language = 'en' } = {},
+  { withinSec = Infinity, language = 'en' } = {},
 ) {
-  return playClips(await recordSentences(speech, voiceId, narrate(blocks, language), hurried));
+  return playClips(await recordSentences(speech, voiceId, narrate(blocks, language), withinSec));
 }

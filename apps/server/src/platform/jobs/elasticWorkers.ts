@@ -13,25 +13,30 @@ interface Crew<Data> {
  * pg-boss's own `localConcurrency` wakes every idle worker for each job, and their queries would delay first sound.
  */
 export async function startElasticWorkers<Data>(boss: PgBoss, crew: Crew<Data>): Promise<void> {
-  let hired = 0;
-  let busy = 0;
+  const hired = new Set<Promise<string>>();
+  const busy = new Set<Promise<string>>();
+  const idle = (): Promise<string>[] => [...hired].filter((worker) => !busy.has(worker));
+
+  async function dismiss(worker: Promise<string>): Promise<void> {
+    hired.delete(worker);
+    await boss.offWork(crew.name, { id: await worker, wait: false });
+  }
 
   async function hire(): Promise<void> {
-    hired += 1;
-    const workerId: Promise<string> = boss.work<Data>(crew.name, crew.options, async ([job]) => {
-      busy += 1;
+    const worker: Promise<string> = boss.work<Data>(crew.name, crew.options, async ([job]) => {
+      busy.add(worker);
       try {
-        if (busy >= hired && hired < crew.limit && !crew.isStopping()) await hire();
+        if (idle().length === 0 && hired.size < crew.limit && !crew.isStopping()) await hire();
         if (job) await crew.handle(job);
       } finally {
-        busy -= 1;
-        if (hired - busy > 1) {
-          hired -= 1;
-          await boss.offWork(crew.name, { id: await workerId, wait: false });
-        }
+        // This one stays, since it alone will look for a job that had to wait for the end of this one.
+        const spare = hired.has(worker) ? idle() : [];
+        busy.delete(worker);
+        await Promise.all(spare.map(dismiss));
       }
     });
-    await workerId;
+    hired.add(worker);
+    await worker;
   }
 
   await hire();

@@ -21,6 +21,8 @@ export interface JobQueue {
   ): Promise<void>;
   work<Name extends JobName>(name: Name, handler: JobHandler<Name>, atOnce?: number): Promise<void>;
   schedule(name: JobName, cron: string): Promise<void>;
+  /** PostgreSQL's LISTEN, on a connection that the queue keeps alive. */
+  listen(channel: string, hear: (payload: string) => void): Promise<{ close(): Promise<void> }> | undefined;
   close(): Promise<void>;
 }
 
@@ -68,13 +70,14 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
         limit: atOnce,
         options: {
           pollingIntervalSeconds: 1,
-          notifyPollingIntervalSeconds: jobKinds[name].isChore ? 15 : 2,
+          notifyPollingIntervalSeconds: jobKinds[name].isChore ? 15 : 5,
           groupConcurrency: jobKinds[name].perAccount,
         },
         handle: (job) => run(handler, job),
         isStopping: () => stopping,
       }),
     schedule: (name, cron) => boss.schedule(name, cron),
+    listen: (channel, hear) => boss.getDb().listen?.(channel, hear, () => undefined),
     async close() {
       stopping = true;
       await boss.stop({ timeout: DRAIN_MS });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_SPEED, REPORT_LAPSE_SEC } from '@earmark/contract';
+import { MAX_SPEED } from '@earmark/contract';
 import { and, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
 import { ownArticle } from '../../articles/articleRows';
 import { findAudio, updateAudio } from '../../audio/audioRows';
@@ -7,8 +7,16 @@ import { isComplete } from '../../audio/audioView';
 import type { AccountChange } from '../../platform/accountChange';
 import type { Database } from '../../platform/database/database';
 import { articles, audios, sentenceClaims, users, type AudioRow } from '../../platform/schema';
-import { loadOutlook, type Materials } from './outlook';
-import { BACKLOG_DELAY_SEC, planBacklog, planForListener, planOpening, type Outlook, type RunPlan } from './runPlans';
+import { isBeingHeard, loadOutlook, type Materials } from './outlook';
+import {
+  BACKLOG_DELAY_SEC,
+  planBacklog,
+  planForListener,
+  planOpening,
+  totalSec,
+  type Outlook,
+  type RunPlan,
+} from './runPlans';
 
 /** The audio that an account may have ahead of others each second, however many articles it claims to be hearing. */
 function priorityPace({ cores, corePace }: Outlook): number {
@@ -22,10 +30,6 @@ export interface Run extends RunPlan {
 }
 
 export type Planner = (change: AccountChange, audio: AudioRow, outlook: Outlook) => Promise<RunPlan | undefined>;
-
-export function isBeingHeard({ reportedAt }: AudioRow): boolean {
-  return Date.now() - Number(reportedAt) < REPORT_LAPSE_SEC * 1000;
-}
 
 /** Someone who is waiting for this audio has stopped listening to their others. */
 async function putOffOtherAudios(tx: Database, { id, userId }: AudioRow, nowSec: number): Promise<void> {
@@ -42,7 +46,7 @@ async function putOffOtherAudios(tx: Database, { id, userId }: AudioRow, nowSec:
 export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
   if (!isBeingHeard(audio)) return undefined;
   const debtSec = Math.max(0, user.priorityUntilSec - outlook.nowSec);
-  const { run, moved } = planForListener(outlook, { reportedSec: Number(audio.reportedAt) / 1000, debtSec });
+  const { run, moved } = planForListener(outlook, debtSec);
   for (const { index, dueSec } of moved) {
     const claim = and(eq(sentenceClaims.audioId, audio.id), eq(sentenceClaims.sentence, index));
     await tx.update(sentenceClaims).set({ dueSec }).where(claim);
@@ -94,7 +98,7 @@ export async function claimRun(
   const audio = await updateAudio(tx, audioId, {
     reloadSec: outlook.reloadSec,
     pace: outlook.cores * outlook.corePace,
-    expectedSec: outlook.sentences.reduce((sum, { seconds }) => sum + seconds, 0),
+    expectedSec: totalSec(outlook.sentences),
     backlogFrom: before.backlogFrom ?? new Date(),
   });
   const plan = await planner(change, audio, outlook);

@@ -8,6 +8,7 @@ import { removeLateFiles } from '../../audio/discardAudio';
 import { loadSentenceRows } from '../../audio/spokenSentences';
 import { settleQuota } from '../../billing/quota';
 import { changeAccount, type AccountChange } from '../../platform/accountChange';
+import { postBulletin } from '../../platform/bulletins';
 import type { AudioJob } from '../../platform/jobs/jobKinds';
 import type { Platform } from '../../platform/platform';
 import type { AudioRow, SentenceRow } from '../../platform/schema';
@@ -33,6 +34,7 @@ async function complete(change: AccountChange, audioId: string): Promise<void> {
   const audio = await updateAudio(tx, audioId, { storagePath, chargedSec, backlogFrom: null });
   await jobs.send(tx, 'remove-files', { folder: sentencesFolder(audio) }, { startAfter: SENTENCES_LINGER_SEC });
   if ((await ownArticle(change, audio.articleId)).audioId === audioId) await makeCurrent(change, audio);
+  await postBulletin(tx, audioId);
 }
 
 /** Once every sentence is spoken, lays them end to end as the finished file and settles the minutes. */

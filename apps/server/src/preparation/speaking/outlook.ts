@@ -1,4 +1,4 @@
-import { reloadIntervalSec } from '@earmark/contract';
+import { reloadIntervalSec, REPORT_LAPSE_SEC } from '@earmark/contract';
 import { eq } from 'drizzle-orm';
 import { loadLengths, type Lengths } from '../../audio/spokenSentences';
 import type { Sentence } from '../../narration/narratedSentences';
@@ -19,6 +19,10 @@ function forecast(lengths: Lengths, guesses: number[]): number[] {
     guessedSec += lengths[index] ? guess : 0;
   });
   return guesses.map((guess, index) => lengths[index] ?? (guess * spokenSec) / guessedSec);
+}
+
+export function isBeingHeard({ reportedAt }: AudioRow): boolean {
+  return Date.now() - Number(reportedAt) < REPORT_LAPSE_SEC * 1000;
 }
 
 /** What a run of an audio needs, fetched before the account is locked. */
@@ -44,6 +48,7 @@ export async function loadOutlook(
       claimDueSec: claimDues.get(index),
     })),
     from: audio.fromSentence,
+    reportedSec: (isBeingHeard(audio) ? Number(audio.reportedAt) : Date.now()) / 1000,
     speed: audio.reportedSpeed ?? user.defaultSpeed,
     // A playlist's target duration may never change once a player has seen it.
     reloadSec: audio.reloadSec || reloadIntervalSec(cores * corePace),

@@ -1,4 +1,4 @@
-import { minimumLeadSec, REPORT_LAPSE_SEC } from '@earmark/contract';
+import { LONGEST_PLAYER_LEAD_SEC, minimumLeadSec, REPORT_LAPSE_SEC } from '@earmark/contract';
 
 // Work is ordered by the second at which it is due. These place each kind of work on that one scale.
 /** A listener in silence is overdue by this much, and the opening of an article that was only saved can wait as long. */
@@ -21,8 +21,12 @@ const STUCK_SEC = 90;
 const OUTRUN = 3;
 
 /** A run's time on one core: short enough to be fair, and long enough to be worth a job. */
-const RUN_COST_SEC = { listener: 1, backlog: 3.5 };
+const RUN_COST_SEC = { listener: 1, backlog: 8 };
 const MOST_SENTENCES_IN_RUN = 24;
+/** Gives even the slowest voice work for two cores. */
+const SHORTEST_BACKLOG_RUN_SEC = 12;
+/** A listener who has not reported for longer has probably paused. */
+const REPORT_INTERVAL_SEC = 10;
 
 export interface PlannedSentence {
   index: number;
@@ -37,6 +41,8 @@ export interface Outlook {
   sentences: PlannedSentence[];
   /** Where the listener is, or is expected to begin. */
   from: number;
+  /** When they were there. */
+  reportedSec: number;
   speed: number;
   reloadSec: number;
   cores: number;
@@ -47,8 +53,8 @@ export interface Outlook {
 export interface RunPlan {
   indexes: number[];
   dueSec: number;
-  /** Whether its sentences are cut into clauses for several cores. */
-  hurried: boolean;
+  /** How long each of them may take to speak. */
+  withinSec: number[];
   /** Set on an opening, which stays this far from due so that it never passes a listener in need. */
   slackSec?: number;
 }
@@ -59,6 +65,9 @@ interface Upcoming extends PlannedSentence {
 }
 
 const isFree = ({ spoken, claimDueSec }: PlannedSentence): boolean => !spoken && claimDueSec === undefined;
+
+export const totalSec = (sentences: PlannedSentence[]): number =>
+  sentences.reduce((sum, { seconds }) => sum + seconds, 0);
 
 /** The sentences that begin within `seconds` of the start of the first. */
 function within(sentences: PlannedSentence[], seconds: number): Upcoming[] {
@@ -72,21 +81,33 @@ function within(sentences: PlannedSentence[], seconds: number): Upcoming[] {
   return upcoming;
 }
 
-function runOf(sentences: PlannedSentence[], dueSec: number, hurried: boolean): RunPlan | undefined {
-  const indexes = sentences.slice(0, MOST_SENTENCES_IN_RUN).map(({ index }) => index);
-  return indexes.length > 0 ? { indexes, dueSec, hurried } : undefined;
+/** The time that is left for a sentence once those before it are spoken, if its player is not to run dry. */
+function spareSec(outlook: Outlook, index: number): number {
+  const { sentences, from, reportedSec, speed, reloadSec, cores, corePace, nowSec } = outlook;
+  if (index < from) return Infinity;
+  const before = sentences.slice(from, index);
+  const speakingSec = totalSec(before.filter(({ spoken }) => !spoken)) / (cores * corePace);
+  const listeningSec = (totalSec(before) - minimumLeadSec(reloadSec, speed)) / speed;
+  return listeningSec - speakingSec - Math.min(nowSec - reportedSec, REPORT_INTERVAL_SEC);
 }
 
-/** What a player needs before it starts, with room for sentences that turn out shorter than forecast. */
+function runOf(outlook: Outlook, sentences: PlannedSentence[], dueSec: number): RunPlan | undefined {
+  const indexes = sentences.slice(0, MOST_SENTENCES_IN_RUN).map(({ index }) => index);
+  return indexes.length > 0
+    ? { indexes, dueSec, withinSec: indexes.map((index) => spareSec(outlook, index)) }
+    : undefined;
+}
+
+/** What any player needs before it starts, with room for sentences that turn out shorter than forecast. */
 function openingSec({ reloadSec, speed }: Outlook): number {
-  return minimumLeadSec(reloadSec, speed) * 1.2;
+  return Math.max(minimumLeadSec(reloadSec, speed), LONGEST_PLAYER_LEAD_SEC) * 1.2;
 }
 
 export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | undefined {
   const opening = within(outlook.sentences.slice(outlook.from), openingSec(outlook));
   const delaySec = Math.min(OPENING_DELAY.mostSec, otherOpenings * OPENING_DELAY.eachSec);
-  const costSec = opening.reduce((sum, { seconds }) => sum + seconds, 0) / outlook.corePace;
-  const run = runOf(opening.filter(isFree), outlook.nowSec + GRACE_SEC + costSec + delaySec, true);
+  const costSec = totalSec(opening) / outlook.corePace;
+  const run = runOf(outlook, opening.filter(isFree), outlook.nowSec + GRACE_SEC + costSec + delaySec);
   return run && { ...run, slackSec: (run.dueSec - outlook.nowSec) / 2 };
 }
 
@@ -99,26 +120,12 @@ export function currentDueSec(
   return slackSec && !claim.isHeard ? Math.max(claim.dueSec, nowSec + slackSec) : claim.dueSec;
 }
 
-/** Whether the listener could reach a sentence before one core had spoken it. */
-function needsSeveralCores(
-  { sentences, from, speed, reloadSec, corePace }: Outlook,
-  { index, seconds }: PlannedSentence,
-): boolean {
-  return within(sentences.slice(from), (seconds / corePace + reloadSec) * speed).some((near) => near.index === index);
-}
-
 /** Goes on from the listener's sentence to the end, and then fills in from the top. */
 export function planBacklog(outlook: Outlook): RunPlan | undefined {
   const { sentences, from, corePace, nowSec } = outlook;
   const free = [...sentences.slice(from), ...sentences.slice(0, from)].filter(isFree);
-  const run = within(free, corePace * RUN_COST_SEC.backlog);
-  return run[0] && runOf(run, nowSec + BACKLOG_DELAY_SEC, needsSeveralCores(outlook, run[0]));
-}
-
-export interface Listening {
-  reportedSec: number;
-  /** How long the quickest listener would need to hear what this account has lately had ahead of others. */
-  debtSec: number;
+  const run = within(free, Math.max(SHORTEST_BACKLOG_RUN_SEC, corePace * RUN_COST_SEC.backlog));
+  return runOf(outlook, run, nowSec + BACKLOG_DELAY_SEC);
 }
 
 export interface ListenerPlan {
@@ -127,8 +134,9 @@ export interface ListenerPlan {
   moved: { index: number; dueSec: number }[];
 }
 
-export function planForListener(outlook: Outlook, { reportedSec, debtSec }: Listening): ListenerPlan {
-  const { sentences, from, speed, reloadSec, cores, corePace, nowSec } = outlook;
+/** `debtSec` is how long the quickest listener would need to hear what the account has lately had ahead of others. */
+export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan {
+  const { sentences, from, reportedSec, speed, reloadSec, cores, corePace, nowSec } = outlook;
   const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
   const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
   const isStuck = ({ claimDueSec = nowSec }: Upcoming): boolean => Math.abs(claimDueSec - nowSec) > STUCK_SEC;
@@ -149,7 +157,7 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
     const [next] = free;
     if (!next) return undefined;
     if (isAwaited(next))
-      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(free.filter(isAwaited), startSec, true) : undefined;
+      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(outlook, free.filter(isAwaited), startSec) : undefined;
 
     const inFlight = upcoming.filter(
       ({ index, claimDueSec }) => claimDueSec !== undefined && index < next.index,
@@ -157,7 +165,7 @@ export function planForListener(outlook: Outlook, { reportedSec, debtSec }: List
     if (debtSec >= MOST_DEBT_SEC.ahead || inFlight >= Math.min(cores + 1, (OUTRUN * speed) / corePace))
       return undefined;
     const run = dueSecOf(next) < nowSec ? [next] : within(free, corePace * RUN_COST_SEC.listener);
-    return runOf(run, dueSecOf(next), needsSeveralCores(outlook, next));
+    return runOf(outlook, run, dueSecOf(next));
   }
 
   const moved = sentences.flatMap(({ index, claimDueSec }) => {

@@ -11,13 +11,15 @@ import { audios, sentenceClaims, type AudioRow } from '../../platform/schema';
 import { shifted } from '../../platform/time';
 import type { SpeechService } from '../../speech/speechService';
 import { queueBacklog } from './backlog';
-import { claimRun, isBeingHeard, type Planner, type Run } from './claims';
-import type { Materials } from './outlook';
+import { claimRun, forListener, type Planner, type Run } from './claims';
+import { isBeingHeard, type Materials } from './outlook';
 import { RunsInFlight } from './runsInFlight';
 import { setBack } from './setbacks';
 
 /** A job waits this long for a voice that is being fetched or loaded, and then makes room for other jobs. */
 const VOICE_WAIT_MS = 2000;
+/** For this long a first sound has every core. Starting other jobs would take one from it. */
+const FIRST_SOUND_MS = 800;
 const MOST_CACHED_SENTENCES = 50_000;
 
 /** What every speech job does: claim a run, speak it, and queue the jobs for what follows. */
@@ -49,8 +51,8 @@ export class RunSpeaker {
         claimRun(change, { ...job, jobId, materials, planner }),
       );
       await inFlight.followClaims();
-      if (!run) await queueBacklog(platform);
-      else await this.speak(job, run, materials, signal);
+      if (run) await this.speak(job, run, materials, signal);
+      else if (planner !== forListener) await queueBacklog(platform);
     } catch (error) {
       await this.releaseClaims(jobId);
       if (signal.aborted) throw error;
@@ -84,14 +86,13 @@ export class RunSpeaker {
 
   private async speak(job: AudioJob, run: Run, materials: Materials, signal: AbortSignal): Promise<void> {
     const { platform, inFlight } = this;
-    const { firstKept, allKept } = inFlight.speak(run, materials, signal);
+    const kept = inFlight.speak(run, materials, signal);
     const queueMore = async (): Promise<void> => {
-      // Until its short title is spoken, an opening has every core, and starting other jobs would take one from it.
-      if (run.indexes[0] === 0) await firstKept;
+      if (run.indexes[0] === run.audio.fromSentence) await Promise.race([kept, sleep(FIRST_SOUND_MS)]);
       await this.queueForListener(job, run.audio);
       await queueBacklog(platform);
     };
-    await Promise.all([allKept, queueMore()]);
+    await Promise.all([kept, queueMore()]);
     await this.queueForListener(job, await findAudio(platform.db, { id: job.audioId }));
   }
 

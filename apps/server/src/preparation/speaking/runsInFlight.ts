@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@earmark/contract';
 import { eq, inArray, isNotNull, max, min } from 'drizzle-orm';
 import { unlessGone } from '../../platform/accountChange';
@@ -6,14 +7,13 @@ import type { Platform } from '../../platform/platform';
 import { audios, sentenceClaims } from '../../platform/schema';
 import type { Ticket } from '../../speech/pool/speechPool';
 import type { Run } from './claims';
-import { keepSentence } from './keepSentence';
+import { keepSentences, type SpokenSentence } from './keepSentences';
 import type { Materials } from './outlook';
 import { currentDueSec } from './runPlans';
 
-interface RunProgress {
-  firstKept: Promise<void>;
-  allKept: Promise<void>;
-}
+/** A run that is not due for this long keeps its sentences once a second, since a transaction for each is dear. */
+const UNHURRIED_SEC = 5;
+const KEEPING_INTERVAL_MS = 1000;
 
 /** The runs that this worker is speaking. */
 export class RunsInFlight {
@@ -21,25 +21,46 @@ export class RunsInFlight {
 
   constructor(private readonly platform: Platform) {}
 
-  /** Keeps each sentence as soon as it is spoken, if it is still this run's. The first fault stops the rest, and is thrown. */
-  speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): RunProgress {
+  /** Speaks and keeps a run's sentences. The first fault stops the rest, and is thrown. */
+  async speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): Promise<void> {
     const stopper = new AbortController();
-    const stop = (reason: unknown): void => stopper.abort(reason);
     const ticket = { dueSec: run.dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
     setMaxListeners(Infinity, ticket.signal);
     this.runs.set(run.id, { run, ticket, stopper });
-    const keeping = run.indexes.map((index) =>
-      recorder
-        .record(sentences[index] ?? [], ticket, run)
-        .then((clip) => keepSentence(this.platform, run, index, clip))
-        .catch(unlessGone)
-        .catch(stop),
-    );
-    const allKept = Promise.all(keeping).then(() => {
-      this.runs.delete(run.id);
+
+    const unkept: SpokenSentence[] = [];
+    const unspoken = new Set<Promise<unknown>>();
+    for (const [at, sentence] of run.indexes.entries()) {
+      const recording = recorder
+        .record(sentences[sentence] ?? [], ticket, run.withinSec[at])
+        .then(
+          (clip) => unkept.push({ sentence, ...clip }),
+          (fault: unknown) => stopper.abort(fault),
+        )
+        .finally(() => unspoken.delete(recording));
+      unspoken.add(recording);
+    }
+    try {
+      while (unspoken.size + unkept.length > 0) {
+        const canWait = !run.slackSec && ticket.dueSec > Date.now() / 1000 + UNHURRIED_SEC;
+        if (canWait) await Promise.race([Promise.all(unspoken), sleep(KEEPING_INTERVAL_MS)]);
+        if (unkept.length > 0) await this.keep(run, unkept.splice(0));
+        else if (unspoken.size > 0) await Promise.race(unspoken);
+      }
       stopper.signal.throwIfAborted();
-    });
-    return { firstKept: Promise.race(keeping), allKept };
+    } finally {
+      stopper.abort();
+      this.runs.delete(run.id);
+    }
+  }
+
+  private async keep(run: Run, sentences: SpokenSentence[]): Promise<void> {
+    try {
+      await keepSentences(this.platform, run, sentences);
+    } catch (error) {
+      unlessGone(error);
+      await this.followClaims();
+    }
   }
 
   /** Follows what any process has done to their claims: a listener may have moved, changed voice or deleted. */

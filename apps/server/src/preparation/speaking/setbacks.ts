@@ -50,10 +50,10 @@ async function isFinal({ tx }: AccountChange, article: ArticleRow, audio: AudioR
 /** After a fault, pauses an audio with all that it has kept, or gives it up. Gives the seconds of the pause. */
 export function setBack(platform: Platform, job: AudioJob, error: unknown): Promise<number> {
   const code = error instanceof Refusal ? error.code : 'INTERRUPTED';
-  platform.log.warn({ ...job, code, err: error }, 'audio set back');
   return changeAccount(platform, job.userId, async (change) => {
     const audio = await findAudio(change.tx, { id: job.audioId });
     const article = await ownArticle(change, audio.articleId);
+    platform.log.warn({ ...job, code, err: error }, 'audio set back');
     const now = new Date();
     // Runs that were in flight together met the same fault.
     const setbacks = audio.setbacks + (audio.backlogFrom && audio.backlogFrom > now ? 0 : 1);

@@ -7,6 +7,7 @@ import { forBacklog, forListener, forOpening } from './claims';
 import { joinAudio } from './joinAudioJob';
 import { RunSpeaker } from './runSpeaker';
 
+const CORES_PER_RUN = 2;
 /** Runs that stand ready, so that no core waits while another run is stored. */
 const SPARE_RUNS = 2;
 
@@ -36,7 +37,7 @@ export async function takeSpeechJobs(platform: Platform, speech: SpeechService):
       const hadVoice = await speaker.speakNext(next, forBacklog, signal, jobId);
       if (!hadVoice) await queueBacklog(platform);
     },
-    settings.SPEECH_PROCESSES + SPARE_RUNS,
+    Math.ceil(settings.SPEECH_PROCESSES / CORES_PER_RUN) + SPARE_RUNS,
   );
   await jobs.work('join-audio', (job) => joinAudio(platform, job).catch(unlessGone));
   await queueBacklog(platform);

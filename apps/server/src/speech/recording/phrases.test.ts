@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { SpokenRun, Utterance } from '../../narration/utterance';
-import { planPhrases } from './phrases';
+import { planPhrases, shortestSentenceSec } from './phrases';
 
 const LONG =
   'On the evening that I took the ferry, the only other passenger was a woman, and she was carrying a cello.';
@@ -13,17 +13,31 @@ function utterance(text: string, from = 0, breakMs = 0): Utterance {
 const textOf = ({ runs }: { runs: SpokenRun[] }) => runs.map(({ text }) => text).join('');
 
 describe('planning phrases', () => {
-  it('cuts a sentence into clauses only when someone is waiting for it', () => {
-    expect(planPhrases([utterance(LONG)], { hurried: false }).map(textOf)).toEqual([LONG]);
-    expect(planPhrases([utterance(LONG)], { hurried: true }).map(textOf)).toEqual([
+  it('cuts a sentence into clauses only as far as it is too long', () => {
+    expect(planPhrases([utterance(LONG)]).map(textOf)).toEqual([LONG]);
+    expect(planPhrases([utterance(LONG)], 2).map(textOf)).toEqual([
       'On the evening that I took the ferry, ',
       'the only other passenger was a woman, ',
       'and she was carrying a cello.',
     ]);
   });
 
+  it.each([
+    'The council voted on Tuesday |to close the old bridge to cars.',
+    'Engineers had warned us twice, |although the pier looked sound from the shore.',
+    'Nearly three hundred and twenty workers |were sent home without pay.',
+    'Die Gemeinde beschloss gestern |die Sperrung sämtlicher Brücken.',
+    'नगर परिषद ने मंगलवार की बैठक में |पुराना पुल बंद करने का फ़ैसला किया।',
+    '市議会の建設委員会は|古い橋の閉鎖を決めました。',
+    'Kaupunginvaltuusto päätti tiistaina sulkea vanhan sillan autoilta.',
+  ])('halves a sentence only where a reader might breathe: %s', (marked) => {
+    const sentence = [utterance(marked.replace('|', ''))];
+    const phrases = planPhrases(sentence, shortestSentenceSec(sentence) / 2);
+    expect(phrases.map(textOf).join('|')).toBe(marked);
+  });
+
   it('leaves short clauses with their sentence', () => {
-    expect(planPhrases([utterance('Yes, she said, it was cold, wet and dark.')], { hurried: true })).toHaveLength(1);
+    expect(planPhrases([utterance('Yes, she said, it was cold, wet and dark.')], 0.5)).toHaveLength(1);
   });
 
   it('pauses longest at a break, then after a sentence, then a clause, then a word', () => {
@@ -32,23 +46,27 @@ describe('planning phrases', () => {
       [utterance('Four.', 1, 400)],
       [utterance('Five.', 2)],
     ];
-    const silences = sentences.flatMap((one) => planPhrases(one, { hurried: false })).map((phrase) => phrase.silences);
+    const silences = sentences.flatMap((one) => planPhrases(one)).map((phrase) => phrase.silences);
     const pauses = silences.slice(1).map(({ beforeSec }, index) => silences[index].afterSec + beforeSec);
     expect(pauses).toEqual([0.03, 0.15, 0.28, 0.4].map((seconds) => expect.closeTo(seconds)));
   });
 
   it('keeps every character and its emphasis', () => {
     const text = fc.string({
-      unit: fc.constantFrom('harbour ', 'lights', ', ', '; ', ' — ', '港の灯り、', '🎻'),
+      unit: fc.constantFrom('harbour ', 'lights', 'with ', ', ', '; ', ' — ', '港の灯り、', '🎻'),
       minLength: 1,
     });
     const marked = (runs: SpokenRun[]) =>
       runs.flatMap((run) => [...run.text].map((letter) => [letter, run.emphasised]));
     fc.assert(
-      fc.property(fc.array(fc.record({ text, emphasised: fc.boolean() }), { minLength: 1 }), (runs) => {
-        const phrases = planPhrases([{ ...utterance(''), runs }], { hurried: true });
-        expect(marked(phrases.flatMap((phrase) => phrase.runs))).toEqual(marked(runs));
-      }),
+      fc.property(
+        fc.array(fc.record({ text, emphasised: fc.boolean() }), { minLength: 1 }),
+        fc.integer({ min: 1, max: 9 }),
+        (runs, longestSec) => {
+          const phrases = planPhrases([{ ...utterance(''), runs }], longestSec);
+          expect(marked(phrases.flatMap((phrase) => phrase.runs))).toEqual(marked(runs));
+        },
+      ),
       { seed: 1 },
     );
   });
