@@ -73,7 +73,7 @@ export default defineConfig(
     'components',
     'hooks',
     ['account', 'playback'],
-    ['downloads', 'queue'],
+    ['downloads', 'queue', 'sound'],
     ['playlist', 'voices', 'billing', 'ads'],
     ['api', 'stores'],
     ['services', 'theme'],

@@ -1,12 +1,13 @@
-import { errorMessages, type Audio } from '@earmark/contract';
+import { errorMessages, type ArticleWithText, type Audio } from '@earmark/contract';
 import { isRefusal } from '../api';
 import { syncPlaylist } from '../playlist/playlistSync';
 import { findArticle, findDownload, isOffline, showToast, usePlaybackStore, type Place } from '../stores';
 import { fetchText } from './fetchText';
 import { PacedRequests } from './pacedRequests';
 import { findSource, leadSec, secondIn, type Source } from './source';
+import type { TrackPlayer } from './trackPlayer';
 
-const { getState, setState } = usePlaybackStore;
+const { getState } = usePlaybackStore;
 
 const TEXT = 'text';
 const URGENT_MS = 500;
@@ -15,24 +16,21 @@ const REPORT_MS = 5000;
 const BARELY_BEGUN_SEC = 0.5;
 
 interface ArticleLoaderOwner {
-  speed(): number;
+  onText(text: ArticleWithText | null): void;
   onSource(source: Source): void;
-  onDone(): void;
   onFailed(error: unknown): void;
 }
 
 /** Fetches whatever the open article lacks: its text, news of its preparation, and sound at the listener's place. */
 export class ArticleLoader {
-  private readonly articleId: string;
-  private readonly owner: ArticleLoaderOwner;
-  private readonly requests: PacedRequests;
+  private readonly requests = new PacedRequests((error) => this.fail(error));
   private reportedSpeed?: number;
 
-  constructor(articleId: string, owner: ArticleLoaderOwner) {
-    this.articleId = articleId;
-    this.owner = owner;
-    this.requests = new PacedRequests({ onDone: () => owner.onDone(), onFailed: (error) => this.fail(error) });
-  }
+  constructor(
+    private readonly articleId: string,
+    private readonly track: TrackPlayer,
+    private readonly owner: ArticleLoaderOwner,
+  ) {}
 
   /** Cheap enough to call on every change. */
   replenish(heard: Source | undefined, incoming: Source | undefined): void {
@@ -41,7 +39,7 @@ export class ArticleLoader {
     const wanted = article?.audio;
     if (!text && (wanted || !article)) {
       const fetch = (): ReturnType<typeof fetchText> => fetchText(this.articleId);
-      this.requests.run(TEXT, REPORT_MS, fetch, (fetched) => setState({ text: fetched ?? null }));
+      this.requests.run(TEXT, REPORT_MS, fetch, (fetched) => this.owner.onText(fetched ?? null));
     }
     // The playlist's own polling stands still on a locked Android phone.
     if (!wanted) return wantsSound ? this.requests.run('playlist', 2 * URGENT_MS, syncPlaylist) : undefined;
@@ -68,7 +66,7 @@ export class ArticleLoader {
     if (!latest || (downloaded && latest.medium?.kind !== 'download')) return this.ask(id, place, URGENT_MS);
     if (!wantsSound) return;
     if (secondIn(latest, place) === undefined) return this.ask(id, place, URGENT_MS);
-    const speed = this.owner.speed();
+    const speed = this.track.growingSpeed;
     const nearEdge = 1000 * Math.min(waitSec ?? Infinity, leadSec(latest, place) / speed) < REPORT_MS;
     if (!latest.audio.complete) this.ask(id, place, nearEdge || speed !== this.reportedSpeed ? URGENT_MS : REPORT_MS);
   }
@@ -81,7 +79,7 @@ export class ArticleLoader {
   }
 
   private ask(id: string, { sentence }: Place, intervalMs: number): void {
-    const report = { sentence, speed: this.owner.speed() };
+    const report = { sentence, speed: this.track.growingSpeed, leadSec: this.track.player.leadSec };
     const fetch = (signal: AbortSignal): Promise<Source> =>
       findSource({ id, articleId: this.articleId }, report, signal);
     this.requests.run(id, intervalMs, fetch, (source) => {

@@ -1,10 +1,10 @@
 import { SEGMENT_SEC } from '@earmark/contract';
 import { explainFailure, isRefusal } from '../api';
 import { reportError } from '../services/crashReports';
+import type { SoundStatus } from '../sound/soundPlayer';
 import { awaitsSound, findArticle, TOP, usePlaybackStore, type Place } from '../stores';
 import { siteNameOf } from '../utils/siteName';
 import { ArticleLoader } from './articleLoader';
-import type { SoundStatus } from './soundPlayer';
 import { beginningSec, leadSec, secondIn, secondsToWait, type Source } from './source';
 import type { TrackPlayer } from './trackPlayer';
 
@@ -25,10 +25,7 @@ const OVERTAKING_RATIO = 1.5;
 
 /** The open article's state machine. Each event changes a fact, and `settle` brings the sound in line with them all. */
 export class ArticlePlayer {
-  private readonly articleId: string;
-  private readonly track: TrackPlayer;
   private readonly loader: ArticleLoader;
-  private readonly notBefore: number;
   private heard?: Source;
   /** Another voice, or a better medium, that waits for its moment. */
   private incoming?: Source;
@@ -40,14 +37,17 @@ export class ArticlePlayer {
   private silentSince = Date.now();
   private triedSince = Date.now();
 
-  constructor(articleId: string, track: TrackPlayer, delayMs: number) {
-    this.articleId = articleId;
-    this.track = track;
-    this.notBefore = Date.now() + delayMs;
-    this.loader = new ArticleLoader(articleId, {
-      speed: () => track.growingSpeed,
+  constructor(
+    private readonly articleId: string,
+    private readonly track: TrackPlayer,
+    private readonly notBefore: number,
+  ) {
+    this.loader = new ArticleLoader(articleId, track, {
+      onText: (text) => {
+        setState({ text });
+        this.settle();
+      },
       onSource: (source) => this.receive(source),
-      onDone: () => this.settle(),
       onFailed: (error) => this.meetRefusal(error),
     });
   }
@@ -145,6 +145,7 @@ export class ArticlePlayer {
     } else if (wanted) {
       this.incoming = source;
     }
+    this.settle();
   }
 
   private handOver(): void {
@@ -159,6 +160,7 @@ export class ArticlePlayer {
       const gains = incoming.medium?.kind === 'download' || track.speed > track.speedLimit;
       this.swapAfter = gains ? (this.swapAfter ?? sentence) : undefined;
       if (gains && (!sounding || sentence !== this.swapAfter)) this.adopt(incoming, place);
+      else if (gains && incoming.medium?.kind === 'file') track.player.preload(incoming.medium.uri);
     } else if (!sounding || offsetSec < REPEATABLE_SEC) {
       const start = { sentence, offsetSec: 0 };
       const tooSlow = (incoming.audio.pace ?? Infinity) < OVERTAKING_RATIO * track.growingSpeed;
@@ -201,13 +203,11 @@ export class ArticlePlayer {
 
   // From the first tap on, since a phone lets only an app on screen take the lock screen.
   private label(): void {
-    const { heard, incoming } = this;
+    const { heard } = this;
     const article = findArticle(this.articleId);
     if (!article || !getState().wantsSound) return;
     const span = { beginningSec: heard ? beginningSec(heard) : 0, lengthSec: heard?.timeline.lengthSec ?? 0 };
     this.track.player.describe({ title: article.title, site: siteNameOf(article), ...span });
-    const awaitsFile = incoming?.medium?.kind === 'file' && this.track.speed > this.track.speedLimit;
-    if (awaitsFile && incoming.medium) this.track.player.preload(incoming.medium.uri);
   }
 
   private isWanted({ audio }: Source): boolean {

@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 import { findNext, findPrevious, isOutOfReach, moveQueueTo } from '../queue/queue';
+import type { RemoteCommand } from '../sound/soundPlayer';
 import { findArticle, nothingOpen, TOP, useDisplayStore, usePlaybackStore } from '../stores';
 import { wholeList, type ListView } from '../types/listView';
 import { ArticlePlayer } from './articlePlayer';
 import { CLOSING_SEC, forgetPosition, isRewritten, markFinished, recallPosition, rememberPosition } from './positions';
 import { countDownToSleep } from './sleep';
-import type { RemoteCommand } from './soundPlayer';
 import { TrackPlayer } from './trackPlayer';
 
 const { getState, setState } = usePlaybackStore;
@@ -36,7 +36,7 @@ function open(articleId: string, { byQueue = false, delayMs = 0 } = {}): Article
   if (getState().sounding) rememberPosition(getState());
   player?.close();
   queued = byQueue;
-  player = new ArticlePlayer(articleId, track, delayMs);
+  player = new ArticlePlayer(articleId, track, Date.now() + delayMs);
   const { wantsSound, sleep } = getState();
   setState({ ...nothingOpen, ...recallPosition(articleId), articleId, wantsSound, sleep });
   return player;

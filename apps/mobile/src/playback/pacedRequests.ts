@@ -3,27 +3,16 @@ import { isRefusal, Unreachable } from '../api';
 const RETRY_MS = 2000;
 const MOST_REFUSALS = 5;
 
-interface PacedRequestsOwner {
-  onDone(): void;
-  onFailed(error: unknown): void;
-}
+type Fetch<Result> = (signal: AbortSignal) => Promise<Result>;
 
 /** Named requests that may be asked for at any time. Each runs once at a time, and no more often than its interval. */
 export class PacedRequests {
-  private readonly owner: PacedRequestsOwner;
   private readonly runs = new Map<string, { beganAt: number; underWay?: AbortController; unanswered?: boolean }>();
   private refusals = 0;
 
-  constructor(owner: PacedRequestsOwner) {
-    this.owner = owner;
-  }
+  constructor(private readonly onFailed: (error: unknown) => void) {}
 
-  run<Result>(
-    name: string,
-    intervalMs: number,
-    fetch: (signal: AbortSignal) => Promise<Result>,
-    take?: (result: Result) => void,
-  ): void {
+  run<Result>(name: string, intervalMs: number, fetch: Fetch<Result>, take?: (result: Result) => void): void {
     const last = this.runs.get(name);
     if (last && (last.underWay || Date.now() - last.beganAt < (last.unanswered ? RETRY_MS : intervalMs))) return;
     const beganAt = Date.now();
@@ -35,13 +24,12 @@ export class PacedRequests {
         this.runs.set(name, { beganAt });
         this.refusals = 0;
         take?.(result);
-        this.owner.onDone();
       },
       (error: unknown) => {
         if (underWay.signal.aborted) return;
         this.runs.set(name, { beganAt, unanswered: true });
         const mayPass = isRefusal(error, 'SERVER_ERROR', 'RATE_LIMITED') && (this.refusals += 1) < MOST_REFUSALS;
-        if (!mayPass && !(error instanceof Unreachable)) this.owner.onFailed(error);
+        if (!mayPass && !(error instanceof Unreachable)) this.onFailed(error);
       },
     );
   }

@@ -1,7 +1,7 @@
 import { errorMessages, type Voice } from '@earmark/contract';
 import { NEEDS_CONNECTION } from '../api';
+import { createSoundPlayer } from '../sound/createSoundPlayer';
 import { isOffline, showToast, usePlaybackStore, usePreferencesStore, usePreviewStore } from '../stores';
-import { createSoundPlayer } from './createSoundPlayer';
 import { pause, play } from './listening';
 
 const LONGEST_SILENCE_MS = 15_000;

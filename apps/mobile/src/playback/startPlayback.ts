@@ -4,6 +4,7 @@ import { syncPlaylist } from '../playlist/playlistSync';
 import { moveQueueTo } from '../queue/queue';
 import { every } from '../services/clock';
 import { reportError } from '../services/crashReports';
+import { unpackArtwork } from '../sound/lockScreen';
 import {
   awaitsSound,
   onReconnect,
@@ -16,7 +17,6 @@ import {
 } from '../stores';
 import { stopAll } from '../utils/stopAll';
 import { closeArticle, cueArticle, followSpeed, playArticle, reconnect, review, track } from './listening';
-import { unpackArtwork } from './lockScreen';
 import { findLastUnfinishedId, forgetPosition, forgetRewritten, keepPosition, rememberPosition } from './positions';
 
 const { getState } = usePlaybackStore;

@@ -1,18 +1,16 @@
 import { MAX_SPEED } from '@earmark/contract';
+import { createSoundPlayer } from '../sound/createSoundPlayer';
+import type { SoundEvents, SoundPlayer, SoundStatus, Track } from '../sound/soundPlayer';
 import { usePreferencesStore } from '../stores';
-import { createSoundPlayer } from './createSoundPlayer';
-import type { SoundEvents, SoundPlayer, SoundStatus, Track } from './soundPlayer';
 
 /** Remembers what the sound player was told, so that nothing is said twice and a change from outside stands out. */
 export class TrackPlayer {
   readonly player: SoundPlayer;
-  private readonly events: Required<SoundEvents>;
   private loaded?: Track;
   private running = false;
   private state: SoundStatus['state'] = 'paused';
 
-  constructor(events: Required<SoundEvents>) {
-    this.events = events;
+  constructor(private readonly events: Required<SoundEvents>) {
     this.player = createSoundPlayer({
       ...events,
       onStatus: (status) => this.receive(status),

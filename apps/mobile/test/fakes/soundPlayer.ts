@@ -3,7 +3,7 @@ const STEP_SEC = 0.1;
 /** In order of creation: the article's player, then the one for samples. */
 export const players = [];
 
-/** Stands in for src/playback/createSoundPlayer. Like a real player, it reports only after a call has returned. */
+/** Stands in for src/sound/createSoundPlayer. Like a real player, it reports only after a call has returned. */
 export function createSoundPlayer(events) {
   const player = {
     maxGrowingSpeed: 3,

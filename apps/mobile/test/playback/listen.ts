@@ -2,7 +2,7 @@ import * as mockSound from '../fakes/soundPlayer';
 import { openStudio } from '../fakes/studio';
 import { launchSignedIn, pass, restart, server } from '../support/launch';
 
-jest.mock('../../src/playback/createSoundPlayer', () => mockSound);
+jest.mock('../../src/sound/createSoundPlayer', () => mockSound);
 
 export let app;
 export let player;

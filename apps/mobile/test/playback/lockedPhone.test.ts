@@ -159,6 +159,12 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     expect(phone.lockScreen.elapsedSec).toBeCloseTo(heardSec.Tides, 0);
   });
 
+  it('asks for as much of a stream as its player needs to start', async () => {
+    await tapAndLock(studio.add('Tides', { spoken: 5 }));
+    await stayLocked(1);
+    expect(server.calls('PUT /audio/:id/listener')[0].body.leadSec).toBe({ ios: 6, android: undefined }[system]);
+  });
+
   it('3.00x holds for a stream, or comes with its file', async () => {
     const article = studio.add('Tides', { spoken: 20 });
     app.changePreferences({ defaultSpeed: 3 });

@@ -13,7 +13,7 @@ import { openStudio } from '../fakes/studio';
 import { press, settle } from '../settings/openScreen';
 import { server } from '../support/launch';
 
-jest.mock('../../src/playback/createSoundPlayer', () => require('../fakes/soundPlayer'));
+jest.mock('../../src/sound/createSoundPlayer', () => require('../fakes/soundPlayer'));
 
 export { press, settle };
 export const [player] = players;

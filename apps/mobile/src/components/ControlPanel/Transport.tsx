@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNeighbours } from '../../hooks/useNeighbours';
 import { goToNext, goToPrevious, skipBy } from '../../playback/listening';
-import { SKIP_SEC } from '../../playback/soundPlayer';
+import { SKIP_SEC } from '../../sound/soundPlayer';
 import { usePlaybackStore } from '../../stores';
 import { IconButton } from '../IconButton';
 import { PlayButton } from '../PlayButton';

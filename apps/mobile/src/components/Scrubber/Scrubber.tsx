@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { seekTo } from '../../playback/listening';
-import { SKIP_SEC } from '../../playback/soundPlayer';
+import { SKIP_SEC } from '../../sound/soundPlayer';
 import { usePlaybackStore, usePreferencesStore } from '../../stores';
 import { formatClock, speakClock } from '../../utils/clock';
 import { AppText } from '../AppText';

@@ -10,7 +10,6 @@ const STATUS_INTERVAL_MS = 50;
 class BrowserPlayer implements SoundPlayer {
   readonly maxGrowingSpeed = MAX_SPEED;
 
-  private readonly events: SoundEvents;
   private readonly element = new Audio();
   private track?: Track;
   private label?: TrackLabel;
@@ -21,8 +20,7 @@ class BrowserPlayer implements SoundPlayer {
   private wanted = false;
   private ticker?: number;
 
-  constructor(events: SoundEvents) {
-    this.events = events;
+  constructor(private readonly events: SoundEvents) {
     const { element } = this;
     for (const change of ['playing', 'waiting', 'pause', 'timeupdate']) {
       element.addEventListener(change, () => this.report());

@@ -47,6 +47,8 @@ export interface SoundEvents {
 /** Plays one track at a time. It reports no position from before the latest `load` or `seek`. */
 export interface SoundPlayer {
   readonly maxGrowingSpeed: number;
+  /** Set if it cannot start with as little of a stream as others can. */
+  readonly leadSec?: number;
   /** Takes the lock screen, or updates it. Cheap when little has changed. */
   describe(label: TrackLabel): void;
   /** Keeps a locked phone from suspending the app while there is no sound. */

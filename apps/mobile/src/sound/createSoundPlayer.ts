@@ -1,4 +1,4 @@
-import { MAX_SPEED, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
+import { LONGEST_PLAYER_LEAD_SEC, MAX_SPEED, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
 import {
   clearAllPreloadedSources,
   createAudioPlayer,
@@ -41,7 +41,6 @@ function hasEnded({ didJustFinish, playing, isBuffering, isLive, currentTime, du
 }
 
 class PhonePlayer implements SoundPlayer {
-  private readonly events: SoundEvents;
   private native?: AudioPlayer;
   private silence?: SilentLoop;
   private track?: Track;
@@ -56,12 +55,14 @@ class PhonePlayer implements SoundPlayer {
   private label?: TrackLabel;
   private reading?: ReturnType<typeof setTimeout>;
 
-  constructor(events: SoundEvents) {
-    this.events = events;
-  }
+  constructor(private readonly events: SoundEvents) {}
 
   get maxGrowingSpeed(): number {
     return Platform.OS === 'ios' ? IOS_MAX_STREAM_SPEED : MAX_SPEED;
+  }
+
+  get leadSec(): number | undefined {
+    return Platform.OS === 'ios' ? LONGEST_PLAYER_LEAD_SEC : undefined;
   }
 
   // Each activation rebuilds Android's media session, so later labels only change the text.
