@@ -25,7 +25,7 @@ export async function postBulletin(db: Database, subject: string): Promise<void>
   await db.execute(sql`select pg_notify(${CHANNEL}, ${subject})`);
 }
 
-export async function followBulletins(jobs: JobQueue): Promise<Bulletins> {
+export async function followBulletins(jobs: Pick<JobQueue, 'listen'>): Promise<Bulletins> {
   const news = new EventEmitter().setMaxListeners(Infinity);
   const listening = await jobs.listen(CHANNEL, (subject) => news.emit(subject));
   return {

@@ -24,10 +24,10 @@ afterEach(async () => {
   backlogHeld = false;
 });
 
-async function startOnBusyServer(words = 900, options = { tier: 'premium' }) {
+async function startOnBusyServer(words = 900, options = { tier: 'premium' }, paragraphs?) {
   backlogHeld = true;
   const listener = await server.listener(options);
-  const audio = await saveUntilPlayable(listener, server.site.publish({ words }).url);
+  const audio = await saveUntilPlayable(listener, server.site.publish({ words, paragraphs }).url);
   const article = articleWithTextSchema.parse(await listener.api.get(`/articles/${audio.articleId}`));
   cleanUps.push(() => listener.api.delete(`/articles/${article.id}`));
   const speakIn = (voiceId, more?) => listener.api.post(`/articles/${article.id}/audio`, { voiceId, ...more });
@@ -76,6 +76,17 @@ describe('a listener far into an unfinished article', () => {
     await expect
       .poll(async () => (await report(listener, audio, 0, 2)) && leadSec(), { interval: 500 })
       .toBeGreaterThan(80);
+  });
+
+  it('is given as much sound to start with as their player needs', async () => {
+    const { listener, audio, late } = await startOnBusyServer(
+      900,
+      undefined,
+      Array.from({ length: 30 }, (_, day) => `It is day ${day}. The tide is out. We walk on the sand. Nobody speaks.`),
+    );
+    const ask = () => listener.api.put(`/audio/${audio.id}/listener`, { sentence: late, speed: 0.5, leadSec: 6 });
+    const url = await vi.waitUntil(async () => (await ask()).url, { timeout: 60_000 });
+    expect((await decodeMp3(await streamedMp3(url))).seconds).toBeGreaterThanOrEqual(5.9);
   });
 
   it("is refused a sentence that the article lacks, and another account's audio", async () => {

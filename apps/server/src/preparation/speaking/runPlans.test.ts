@@ -47,6 +47,20 @@ describe('the order of work', () => {
     expect(currentDueSec(opening, { dueSec, isHeard: true }, NOW)).toBe(dueSec);
   });
 
+  it("keeps a slow voice's sentences in their order whatever their length, and behind a listener in silence", () => {
+    const state = outlook('##..', { corePace: 1.5, speed: 3 });
+    state.sentences[2].seconds = 15;
+    const long = planForListener(state, 0).run;
+    state.sentences[2].claimDueSec = long.dueSec;
+    const short = planForListener(state, 0).run;
+
+    const [longDueSec, shortDueSec] = [long, short].map((run) =>
+      currentDueSec(run, { ...run, isHeard: true }, NOW + 5),
+    );
+    expect(longDueSec).toBeLessThanOrEqual(shortDueSec);
+    expect(longDueSec).toBeGreaterThan(forListener('....', { nowSec: NOW + 5 }).run.dueSec + 1);
+  });
+
   it('puts an account that claims to hear more than anyone could behind openings, and then in the backlog', () => {
     expect(forListener('....', {}, 50).run.dueSec).toBeGreaterThan(planOpening(outlook('....'), 0).dueSec);
     expect(forListener('##..', {}, 60).run).toBeUndefined();

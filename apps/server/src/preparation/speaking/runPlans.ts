@@ -19,6 +19,7 @@ const MOST_DEBT_SEC = { ahead: 60, inSilence: 120 };
 const STUCK_SEC = 90;
 /** A listener's voice gets cores enough to outrun them by this much. */
 const OUTRUN = 3;
+const SLOW_CORE_PACE = 3;
 
 /** A run's time on one core: short enough to be fair, and long enough to be worth a job. */
 const RUN_COST_SEC = { listener: 1, backlog: 8 };
@@ -57,6 +58,8 @@ export interface RunPlan {
   withinSec: number[];
   /** Set on an opening, which stays this far from due so that it never passes a listener in need. */
   slackSec?: number;
+  /** Its sentences take so long that it never falls overdue, or it would hold up listeners in silence. */
+  isSlow: boolean;
 }
 
 interface Upcoming extends PlannedSentence {
@@ -93,9 +96,9 @@ function spareSec(outlook: Outlook, index: number): number {
 
 function runOf(outlook: Outlook, sentences: PlannedSentence[], dueSec: number): RunPlan | undefined {
   const indexes = sentences.slice(0, MOST_SENTENCES_IN_RUN).map(({ index }) => index);
-  return indexes.length > 0
-    ? { indexes, dueSec, withinSec: indexes.map((index) => spareSec(outlook, index)) }
-    : undefined;
+  if (indexes.length === 0) return undefined;
+  const isSlow = outlook.corePace < SLOW_CORE_PACE && indexes[0] !== outlook.from;
+  return { indexes, dueSec, withinSec: indexes.map((index) => spareSec(outlook, index)), isSlow };
 }
 
 /** What any player needs before it starts, with room for sentences that turn out shorter than forecast. */
@@ -113,11 +116,12 @@ export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | 
 
 /** When a run in flight is due, given what its claims now say. */
 export function currentDueSec(
-  { slackSec }: RunPlan,
+  { slackSec, isSlow }: RunPlan,
   claim: { dueSec: number; isHeard: boolean },
   nowSec: number,
 ): number {
-  return slackSec && !claim.isHeard ? Math.max(claim.dueSec, nowSec + slackSec) : claim.dueSec;
+  if (slackSec && !claim.isHeard) return Math.max(claim.dueSec, nowSec + slackSec);
+  return isSlow ? Math.max(claim.dueSec, nowSec) : claim.dueSec;
 }
 
 /** Goes on from the listener's sentence to the end, and then fills in from the top. */
@@ -148,8 +152,8 @@ export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan
     if (isAwaited(sentence)) return startSec;
     const costSec = sentence.seconds / corePace;
     const dueSec = reportedSec + sentence.afterSec / speed - SAFETY_SEC - reloadSec - costSec + penaltySec;
-    // A long piece of work never holds up a start, nor any piece the start of its own listener.
-    return isSilent || costSec > GRACE_SEC ? Math.max(dueSec, startSec + costSec) : dueSec;
+    // Nothing holds up the start of its own listener.
+    return isSilent ? Math.max(dueSec, startSec + GRACE_SEC / 4) : dueSec;
   }
 
   function nextRun(): RunPlan | undefined {

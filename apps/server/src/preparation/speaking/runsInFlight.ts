@@ -24,7 +24,8 @@ export class RunsInFlight {
   /** Speaks and keeps a run's sentences. The first fault stops the rest, and is thrown. */
   async speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): Promise<void> {
     const stopper = new AbortController();
-    const ticket = { dueSec: run.dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
+    const dueSec = currentDueSec(run, { ...run, isHeard: false }, Date.now() / 1000);
+    const ticket = { dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
     setMaxListeners(Infinity, ticket.signal);
     this.runs.set(run.id, { run, ticket, stopper });
 
@@ -42,10 +43,11 @@ export class RunsInFlight {
     }
     try {
       while (unspoken.size + unkept.length > 0) {
+        const interval = sleep(KEEPING_INTERVAL_MS, undefined, { ref: false });
+        if (unkept.length === 0) await Promise.race(unspoken);
         const canWait = !run.slackSec && ticket.dueSec > Date.now() / 1000 + UNHURRIED_SEC;
-        if (canWait) await Promise.race([Promise.all(unspoken), sleep(KEEPING_INTERVAL_MS)]);
+        if (canWait) await Promise.race([Promise.all(unspoken), interval]);
         if (unkept.length > 0) await this.keep(run, unkept.splice(0));
-        else if (unspoken.size > 0) await Promise.race(unspoken);
       }
       stopper.signal.throwIfAborted();
     } finally {
@@ -78,9 +80,10 @@ export class RunsInFlight {
       .innerJoin(audios, eq(audios.id, sentenceClaims.audioId))
       .where(inArray(runId, [...this.runs.keys()]))
       .groupBy(runId);
+    const nowSec = Date.now() / 1000;
     for (const [id, { run, ticket, stopper }] of runs) {
       const claim = claims.find((found) => found.runId === id);
-      if (claim) ticket.dueSec = currentDueSec(run, claim, Date.now() / 1000);
+      if (claim) ticket.dueSec = currentDueSec(run, claim, nowSec);
       else stopper.abort(new Refusal('NOT_FOUND'));
     }
   }
