@@ -11,6 +11,7 @@ const { getState } = usePlaybackStore;
 
 const TEXT = 'text';
 const URGENT_MS = 500;
+const SOON_MS = 1000;
 const REPORT_MS = 5000;
 // A voice that is asked for this early in a sentence may still take that sentence.
 const BARELY_BEGUN_SEC = 0.5;
@@ -42,7 +43,7 @@ export class ArticleLoader {
       this.requests.run(TEXT, REPORT_MS, fetch, (fetched) => this.owner.onText(fetched ?? null));
     }
     // The playlist's own polling stands still on a locked Android phone.
-    if (!wanted) return wantsSound ? this.requests.run('playlist', 2 * URGENT_MS, syncPlaylist) : undefined;
+    if (!wanted) return wantsSound ? this.requests.run('playlist', SOON_MS, syncPlaylist) : undefined;
 
     const replacing = heard?.medium && heard.audio.id !== wanted.id;
     const latest = [incoming, heard].find((source) => source?.audio.id === wanted.id);
@@ -66,9 +67,11 @@ export class ArticleLoader {
     if (!latest || (downloaded && latest.medium?.kind !== 'download')) return this.ask(id, place, URGENT_MS);
     if (!wantsSound) return;
     if (secondIn(latest, place) === undefined) return this.ask(id, place, URGENT_MS);
+    if (latest.audio.complete) return;
     const speed = this.track.growingSpeed;
+    if (speed !== this.reportedSpeed) return this.ask(id, place, URGENT_MS);
     const nearEdge = 1000 * Math.min(waitSec ?? Infinity, leadSec(latest, place) / speed) < REPORT_MS;
-    if (!latest.audio.complete) this.ask(id, place, nearEdge || speed !== this.reportedSpeed ? URGENT_MS : REPORT_MS);
+    this.ask(id, place, nearEdge ? SOON_MS : REPORT_MS);
   }
 
   /** The audio that reads until the wanted one can. */
