@@ -106,6 +106,16 @@ describe("a listener's runs", () => {
   });
 });
 
+it('ends an article with its shortest sentences, unless a listener is near them', () => {
+  const order = (picture) => {
+    const state = outlook(picture);
+    state.sentences.at(-1).seconds = 9;
+    return planBacklog(state).indexes;
+  };
+  expect(order('#####...')).toEqual([7, 5, 6]);
+  expect(order('#...')).toEqual([1, 2, 3]);
+});
+
 it('plans every sentence exactly once, wherever and however fast the listener goes', () => {
   const moves = fc.array(fc.record({ from: fc.nat(59), speed: fc.double({ min: 0.5, max: 3, noNaN: true }) }));
   const property = fc.property(moves, fc.constantFrom(0.5, 10, 300), (reports, corePace) => {

@@ -129,6 +129,9 @@ export function planBacklog(outlook: Outlook): RunPlan | undefined {
   const { sentences, from, corePace, nowSec } = outlook;
   const free = [...sentences.slice(from), ...sentences.slice(0, from)].filter(isFree);
   const run = within(free, Math.max(SHORTEST_BACKLOG_RUN_SEC, corePace * RUN_COST_SEC.backlog));
+  // With the short ones last, all cores finish an article together.
+  const isLastAndFar = run.length * 2 > free.length && run.every(({ index }) => spareSec(outlook, index) > SAFETY_SEC);
+  if (isLastAndFar) run.sort((first, second) => second.seconds - first.seconds);
   return runOf(outlook, run, nowSec + BACKLOG_DELAY_SEC);
 }
 

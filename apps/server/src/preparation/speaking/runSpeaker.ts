@@ -19,7 +19,7 @@ import { setBack } from './setbacks';
 /** A job waits this long for a voice that is being fetched or loaded, and then makes room for other jobs. */
 const VOICE_WAIT_MS = 2000;
 /** For this long a first sound has every core. Starting other jobs would take one from it. */
-const FIRST_SOUND_MS = 800;
+const FIRST_SOUND_MS = 500;
 const MOST_CACHED_SENTENCES = 50_000;
 
 /** What every speech job does: claim a run, speak it, and queue the jobs for what follows. */

@@ -6,7 +6,14 @@ import { MODELS_PER_PROCESS, type Command, type Reply, type SpeechRequest, type 
  * On Linux, has malloc keep and reuse the large blocks that a model frees after every layer, in huge pages. By
  * default each goes back to the system, and faulting it in again can take as long as the arithmetic.
  */
-const GLIBC_TUNABLES = ['mmap_max=0', `trim_threshold=${2 ** 30}`, 'hugetlb=1', 'tcache_count=0', 'mxfast=0']
+const GLIBC_TUNABLES = [
+  'mmap_max=0',
+  `trim_threshold=${2 ** 30}`,
+  'hugetlb=1',
+  'tcache_count=0',
+  'mxfast=0',
+  'arena_max=1',
+]
   .map((setting) => `glibc.malloc.${setting}`)
   .join(':');
 
