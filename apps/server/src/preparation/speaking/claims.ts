@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_SPEED } from '@earmark/contract';
-import { and, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { ownArticle } from '../../articles/articleRows';
 import { findAudio, updateAudio } from '../../audio/audioRows';
 import { isComplete } from '../../audio/audioView';
@@ -14,6 +14,7 @@ import {
   planForListener,
   planOpening,
   totalSec,
+  type ListenerPlan,
   type Outlook,
   type RunPlan,
 } from './runPlans';
@@ -43,14 +44,20 @@ async function putOffOtherAudios(tx: Database, { id, userId }: AudioRow, nowSec:
     .where(inArray(sentenceClaims.audioId, heard));
 }
 
+async function moveClaims(tx: Database, { id }: AudioRow, moved: ListenerPlan['moved']): Promise<void> {
+  const dues = JSON.stringify(Object.fromEntries(moved.map(({ index, dueSec }) => [index, dueSec])));
+  const dueSec = sql`(${dues}::text::jsonb ->> ${sentenceClaims.sentence}::text)::float8`;
+  await tx
+    .update(sentenceClaims)
+    .set({ dueSec })
+    .where(and(eq(sentenceClaims.audioId, id), isNotNull(dueSec)));
+}
+
 export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
   if (!isBeingHeard(audio)) return undefined;
   const debtSec = Math.max(0, user.priorityUntilSec - outlook.nowSec);
   const { run, moved } = planForListener(outlook, debtSec);
-  for (const { index, dueSec } of moved) {
-    const claim = and(eq(sentenceClaims.audioId, audio.id), eq(sentenceClaims.sentence, index));
-    await tx.update(sentenceClaims).set({ dueSec }).where(claim);
-  }
+  if (moved.length > 0) await moveClaims(tx, audio, moved);
   if (!run) return undefined;
   if (run.indexes[0] === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
   const runSec = run.indexes.reduce((sum, index) => sum + (outlook.sentences[index]?.seconds ?? 0), 0);

@@ -9,6 +9,8 @@ type Method = (graph: Graph, rows: string, convolution: Convolution) => string;
 
 /** Tiles for more taps would round too coarsely. */
 const MOST_TAPS = 11;
+/** With no more than this many for each result, moving tiles about costs more than the arithmetic that it saves. */
+const FEW_PRODUCTS = 96;
 
 const pointwise: Method = (graph, rows, { inputs, outputs, weight, bias }) => {
   const weights = tabulate([1, inputs, outputs], (tap, input, output) => weight(input, output, tap));
@@ -25,6 +27,17 @@ const toOneChannel: Method = (graph, rows, { inputs, taps, dilation, padding, we
     [graph.reshape(shares, [1, taps, -1]), graph.floats(shifts, [1, taps, taps]), graph.floats(bias)],
     { pads: [padding, padding], dilations: [dilation] },
   );
+};
+
+/** ONNX Runtime has its quickest plain convolution only for two dimensions. */
+const asImage: Method = (graph, rows, { inputs, outputs, taps, dilation, padding, weight, bias }) => {
+  const weights = tabulate([outputs, inputs, taps], (output, input, tap) => weight(input, output, tap));
+  const image = graph.add('Transpose', [graph.reshape(rows, [1, 1, -1, inputs])], { perm: [0, 3, 1, 2] });
+  const result = graph.add('Conv', [image, graph.floats(weights, [outputs, inputs, 1, taps]), graph.floats(bias)], {
+    pads: [0, padding, 0, padding],
+    dilations: [1, dilation],
+  });
+  return graph.reshape(graph.add('Transpose', [result], { perm: [0, 2, 3, 1] }), [-1, outputs]);
 };
 
 /** Gives spare rows at the end, unless the input is whole blocks. */
@@ -61,10 +74,11 @@ const upsampling: Method = (graph, rows, convolution) => {
   return sliceRows(graph, graph.reshape(sideBySide, [-1, outputs]), start, end);
 };
 
-function methodFor({ transposed, taps, outputs }: Convolution, windows?: Windows): Method {
+function methodFor({ transposed, taps, inputs, outputs }: Convolution, windows?: Windows): Method {
   if (transposed) return upsampling;
   if (taps === 1) return pointwise;
   if (outputs === 1) return toOneChannel;
+  if (inputs * taps <= FEW_PRODUCTS) return asImage;
   return windows?.step ? inWholeBlocks : atAnyLength;
 }
 

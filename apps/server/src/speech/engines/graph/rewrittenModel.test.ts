@@ -71,6 +71,7 @@ describe('a rewritten model', () => {
     { taps: 5, dilation: 6 },
     { taps: 7, dilation: 12 },
     { taps: 11, dilation: 5 },
+    { taps: 3, dilation: 2, channels: 32 },
     { taps: 7, dilation: 3, channels: 32 },
     { taps: 7, outputs: 1 },
     { taps: 5, channels: 192 },
