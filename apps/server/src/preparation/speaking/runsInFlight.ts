@@ -1,7 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal } from '@earmark/contract';
-import { eq, inArray, isNotNull, max, min } from 'drizzle-orm';
+import { eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
 import { unlessGone } from '../../platform/accountChange';
 import type { Platform } from '../../platform/platform';
 import { audios, sentenceClaims } from '../../platform/schema';
@@ -15,44 +14,75 @@ import { currentDueSec } from './runPlans';
 const UNHURRIED_SEC = 5;
 const KEEPING_INTERVAL_MS = 1000;
 
+interface Recording {
+  ticket: Ticket;
+  cancel(): void;
+  /** Never rejects. */
+  ended: Promise<unknown>;
+}
+
 /** The runs that this worker is speaking. */
 export class RunsInFlight {
-  private readonly runs = new Map<string, { run: Run; ticket: Ticket; stopper: AbortController }>();
+  /** Each run's unspoken sentences. */
+  private readonly runs = new Map<Run, Map<number, Recording>>();
 
   constructor(private readonly platform: Platform) {}
 
-  /** Speaks and keeps a run's sentences. The first fault stops the rest, and is thrown. */
-  async speak(run: Run, { sentences, recorder }: Materials, signal: AbortSignal): Promise<void> {
-    const stopper = new AbortController();
-    const dueSec = currentDueSec(run, { ...run, isHeard: false }, Date.now() / 1000);
-    const ticket = { dueSec, signal: AbortSignal.any([signal, stopper.signal]) };
-    setMaxListeners(Infinity, ticket.signal);
-    this.runs.set(run.id, { run, ticket, stopper });
-
+  /** Speaks and keeps those of a run's sentences that stay its own. The first fault stops the rest, and is thrown. */
+  async speak(run: Run, { sentences, recorder }: Materials, jobSignal: AbortSignal): Promise<void> {
+    const fault = new AbortController();
+    const dueSec = currentDueSec(run, { dueSec: run.dueSec, isHeard: false }, Date.now() / 1000);
+    const unspoken = new Map<number, Recording>();
     const unkept: SpokenSentence[] = [];
-    const unspoken = new Set<Promise<unknown>>();
     for (const [at, sentence] of run.indexes.entries()) {
-      const recording = recorder
+      const canceller = new AbortController();
+      const ticket = { dueSec, signal: AbortSignal.any([jobSignal, fault.signal, canceller.signal]) };
+      setMaxListeners(Infinity, ticket.signal);
+      const ended = recorder
         .record(sentences[sentence] ?? [], ticket, run.withinSec[at])
-        .then(
-          (clip) => unkept.push({ sentence, ...clip }),
-          (fault: unknown) => stopper.abort(fault),
-        )
-        .finally(() => unspoken.delete(recording));
-      unspoken.add(recording);
+        .then((clip) => unkept.push({ sentence, ...clip }))
+        .catch((error: unknown) => canceller.signal.aborted || fault.abort(error))
+        .finally(() => unspoken.delete(sentence));
+      unspoken.set(sentence, { ticket, ended, cancel: () => canceller.abort() });
     }
+
+    this.runs.set(run, unspoken);
     try {
       while (unspoken.size + unkept.length > 0) {
-        const interval = sleep(KEEPING_INTERVAL_MS, undefined, { ref: false });
-        if (unkept.length === 0) await Promise.race(unspoken);
-        const canWait = !run.slackSec && ticket.dueSec > Date.now() / 1000 + UNHURRIED_SEC;
-        if (canWait) await Promise.race([Promise.all(unspoken), interval]);
+        await timeToKeep(run, [...unspoken.values()], unkept.length > 0);
         if (unkept.length > 0) await this.keep(run, unkept.splice(0));
       }
-      stopper.signal.throwIfAborted();
+      fault.signal.throwIfAborted();
     } finally {
-      stopper.abort();
-      this.runs.delete(run.id);
+      fault.abort();
+      this.runs.delete(run);
+    }
+  }
+
+  /** Follows what any process has done to their claims: a listener may have moved, changed voice or deleted. */
+  async followClaims(): Promise<void> {
+    const runs = [...this.runs];
+    if (runs.length === 0) return;
+    const { runId, sentence, dueSec } = sentenceClaims;
+    const runIds = runs.map(([run]) => run.id);
+    const claims = await this.platform.db
+      .select({
+        runId,
+        dues: sql<Record<number, number>>`json_object_agg(${sentence}, ${dueSec})`,
+        isHeard: isNotNull(max(audios.reportedAt)).mapWith(Boolean),
+      })
+      .from(sentenceClaims)
+      .innerJoin(audios, eq(audios.id, sentenceClaims.audioId))
+      .where(inArray(runId, runIds))
+      .groupBy(runId);
+    const nowSec = Date.now() / 1000;
+    for (const [run, unspoken] of runs) {
+      const { dues, isHeard = false } = claims.find((found) => found.runId === run.id) ?? {};
+      for (const [index, recording] of unspoken) {
+        const claimedSec = dues?.[index];
+        if (claimedSec) recording.ticket.dueSec = currentDueSec(run, { dueSec: claimedSec, isHeard }, nowSec);
+        else recording.cancel();
+      }
     }
   }
 
@@ -64,27 +94,12 @@ export class RunsInFlight {
       await this.followClaims();
     }
   }
+}
 
-  /** Follows what any process has done to their claims: a listener may have moved, changed voice or deleted. */
-  async followClaims(): Promise<void> {
-    const runs = [...this.runs];
-    if (runs.length === 0) return;
-    const { runId, dueSec } = sentenceClaims;
-    const claims = await this.platform.db
-      .select({
-        runId,
-        dueSec: min(dueSec).mapWith(Number),
-        isHeard: isNotNull(max(audios.reportedAt)).mapWith(Boolean),
-      })
-      .from(sentenceClaims)
-      .innerJoin(audios, eq(audios.id, sentenceClaims.audioId))
-      .where(inArray(runId, [...this.runs.keys()]))
-      .groupBy(runId);
-    const nowSec = Date.now() / 1000;
-    for (const [id, { run, ticket, stopper }] of runs) {
-      const claim = claims.find((found) => found.runId === id);
-      if (claim) ticket.dueSec = currentDueSec(run, claim, nowSec);
-      else stopper.abort(new Refusal('NOT_FOUND'));
-    }
-  }
+async function timeToKeep({ slackSec }: Run, unspoken: Recording[], hasSome: boolean): Promise<void> {
+  const interval = sleep(KEEPING_INTERVAL_MS, undefined, { ref: false });
+  const endings = unspoken.map(({ ended }) => ended);
+  if (!hasSome) await Promise.race(endings);
+  const canWait = !slackSec && unspoken.every(({ ticket }) => ticket.dueSec > Date.now() / 1000 + UNHURRIED_SEC);
+  if (canWait) await Promise.race([Promise.all(endings), interval]);
 }
