@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LONGEST_PLAYER_LEAD_SEC } from './headStart';
+import { MOST_LEAD_RELOADS } from './headStart';
 import { clampSpeed } from './speed';
 import { voiceChoiceSchema } from './voice';
 
@@ -57,11 +57,12 @@ export const REPORT_LAPSE_SEC = 30;
 export const listenerReportSchema = z.object({
   sentence: sentenceIndex,
   speed: z.number().overwrite(clampSpeed),
-  leadSec: z
-    .number()
-    .max(LONGEST_PLAYER_LEAD_SEC)
+  leadReloads: z
+    .int()
+    .min(0)
+    .max(MOST_LEAD_RELOADS)
     .optional()
-    .describe('The least sound that the player can start with'),
+    .describe("How many of the stream's target durations the player needs before it starts"),
 });
 export type ListenerReport = z.infer<typeof listenerReportSchema>;
 

@@ -4,8 +4,8 @@ export const SEGMENT_SEC = 2;
 // A measured pace wavers, so plan for a little less of it.
 const PACE_TRUST = 0.85;
 
-/** AVPlayer is said to start no sooner than with three target durations. */
-export const LONGEST_PLAYER_LEAD_SEC = 3 * SEGMENT_SEC;
+/** AVPlayer is said to start no sooner than with this many target durations. */
+export const MOST_LEAD_RELOADS = 3;
 /** ExoPlayer starts no sooner than this. */
 const SHORTEST_LEAD_SEC = 2.5;
 /** The time from asking for a playlist to having its new segment, on a mobile network. */

@@ -82,7 +82,7 @@ export class ArticleLoader {
   }
 
   private ask(id: string, { sentence }: Place, intervalMs: number): void {
-    const report = { sentence, speed: this.track.growingSpeed, leadSec: this.track.player.leadSec };
+    const report = { sentence, speed: this.track.growingSpeed, leadReloads: this.track.player.leadReloads };
     const fetch = (signal: AbortSignal): Promise<Source> =>
       findSource({ id, articleId: this.articleId }, report, signal);
     this.requests.run(id, intervalMs, fetch, (source) => {

@@ -1,4 +1,4 @@
-import { LONGEST_PLAYER_LEAD_SEC, MAX_SPEED, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
+import { MAX_SPEED, MOST_LEAD_RELOADS, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
 import {
   clearAllPreloadedSources,
   createAudioPlayer,
@@ -61,8 +61,8 @@ class PhonePlayer implements SoundPlayer {
     return Platform.OS === 'ios' ? IOS_MAX_STREAM_SPEED : MAX_SPEED;
   }
 
-  get leadSec(): number | undefined {
-    return Platform.OS === 'ios' ? LONGEST_PLAYER_LEAD_SEC : undefined;
+  get leadReloads(): number | undefined {
+    return Platform.OS === 'ios' ? MOST_LEAD_RELOADS : undefined;
   }
 
   // Each activation rebuilds Android's media session, so later labels only change the text.

@@ -47,8 +47,8 @@ export interface SoundEvents {
 /** Plays one track at a time. It reports no position from before the latest `load` or `seek`. */
 export interface SoundPlayer {
   readonly maxGrowingSpeed: number;
-  /** Set if it cannot start with as little of a stream as others can. */
-  readonly leadSec?: number;
+  /** Set if it needs so many of a stream's target durations before it starts. */
+  readonly leadReloads?: number;
   /** Takes the lock screen, or updates it. Cheap when little has changed. */
   describe(label: TrackLabel): void;
   /** Keeps a locked phone from suspending the app while there is no sound. */

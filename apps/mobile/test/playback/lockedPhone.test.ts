@@ -162,7 +162,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
   it('asks for as much of a stream as its player needs to start', async () => {
     await tapAndLock(studio.add('Tides', { spoken: 5 }));
     await stayLocked(1);
-    expect(server.calls('PUT /audio/:id/listener')[0].body.leadSec).toBe({ ios: 6, android: undefined }[system]);
+    expect(server.calls('PUT /audio/:id/listener')[0].body.leadReloads).toBe({ ios: 3, android: undefined }[system]);
   });
 
   it('3.00x holds for a stream, or comes with its file', async () => {

@@ -37,11 +37,11 @@ export function unbroken(lengths: Lengths): number[] {
 
 /** Whether enough is spoken from a sentence on for a player to start there. */
 export async function canStartAt(db: Database, audio: AudioRow, report: ListenerReport): Promise<boolean> {
-  const lengths = await loadLengths(db, audio, report.sentence, LEAD_SENTENCES);
+  const { sentence: first, speed, leadReloads = 0 } = report;
+  const lengths = await loadLengths(db, audio, first, LEAD_SENTENCES);
   const leadSec = unbroken(lengths).reduce((sum, seconds) => sum + seconds, 0);
-  return (
-    !lengths.includes(null) || leadSec >= Math.max(minimumLeadSec(audio.reloadSec, report.speed), report.leadSec ?? 0)
-  );
+  const neededSec = Math.max(minimumLeadSec(audio.reloadSec, speed), leadReloads * audio.reloadSec);
+  return !lengths.includes(null) || leadSec >= neededSec;
 }
 
 export interface LocatedSentence extends SentenceRow {

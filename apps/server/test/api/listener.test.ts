@@ -84,7 +84,7 @@ describe('a listener far into an unfinished article', () => {
       undefined,
       Array.from({ length: 30 }, (_, day) => `It is day ${day}. The tide is out. We walk on the sand. Nobody speaks.`),
     );
-    const ask = () => listener.api.put(`/audio/${audio.id}/listener`, { sentence: late, speed: 0.5, leadSec: 6 });
+    const ask = () => listener.api.put(`/audio/${audio.id}/listener`, { sentence: late, speed: 0.5, leadReloads: 3 });
     const url = await vi.waitUntil(async () => (await ask()).url, { timeout: 60_000 });
     expect((await decodeMp3(await streamedMp3(url))).seconds).toBeGreaterThanOrEqual(5.9);
   });

@@ -48,6 +48,14 @@ it('keeps other queries out of a transaction, so that they outlast its failure',
   expect([await has(5), await has(6)]).toEqual([false, true]);
 });
 
+it('answers a query that waits behind a failing script', async () => {
+  const [script, query] = await Promise.allSettled([
+    connection.exec('BEGIN; SELECT 1 / 0; COMMIT'),
+    add(connection, 7),
+  ]);
+  expect([script.status, query.status]).toEqual(['rejected', 'fulfilled']);
+});
+
 it('keeps only so many plans', async () => {
   for (let count = 0; count < 500; count++) await connection.query(`select ${count}`);
   expect((await client.query('select from pg_prepared_statements')).rows.length).toBeLessThan(210);

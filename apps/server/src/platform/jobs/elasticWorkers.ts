@@ -22,22 +22,23 @@ export async function startElasticWorkers<Data>(boss: PgBoss, crew: Crew<Data>):
     await boss.offWork(crew.name, { id: await worker, wait: false });
   }
 
-  async function hire(): Promise<void> {
+  async function hireIfNeeded(): Promise<void> {
+    if (idle().length > 0 || busy.size >= crew.limit || crew.isStopping()) return;
     const worker: Promise<string> = boss.work<Data>(crew.name, crew.options, async ([job]) => {
       busy.add(worker);
       try {
-        if (idle().length === 0 && hired.size < crew.limit && !crew.isStopping()) await hire();
+        await hireIfNeeded();
         if (job) await crew.handle(job);
       } finally {
         // This one stays, since it alone will look for a job that had to wait for the end of this one.
         const spare = hired.has(worker) ? idle() : [];
         busy.delete(worker);
-        await Promise.all(spare.map(dismiss));
+        await Promise.all([...spare.map(dismiss), hireIfNeeded()]);
       }
     });
     hired.add(worker);
     await worker;
   }
 
-  await hire();
+  await hireIfNeeded();
 }

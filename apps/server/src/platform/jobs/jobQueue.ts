@@ -22,7 +22,7 @@ export interface JobQueue {
   work<Name extends JobName>(name: Name, handler: JobHandler<Name>, atOnce?: number): Promise<void>;
   schedule(name: JobName, cron: string): Promise<void>;
   /** PostgreSQL's LISTEN, on a connection that the queue keeps alive. */
-  listen(channel: string, hear: (payload: string) => void): Promise<{ close(): Promise<void> }> | undefined;
+  listen(channel: string, hear: (payload: string) => void): Promise<{ close(): Promise<void> } | undefined>;
   close(): Promise<void>;
 }
 
@@ -77,7 +77,14 @@ export async function openJobQueue(connection: ConstructorOptions, log: Logger):
         isStopping: () => stopping,
       }),
     schedule: (name, cron) => boss.schedule(name, cron),
-    listen: (channel, hear) => boss.getDb().listen?.(channel, hear, () => undefined),
+    async listen(channel, hear) {
+      try {
+        return await boss.getDb().listen?.(channel, hear, () => undefined);
+      } catch (err) {
+        log.warn({ err }, 'the database refused LISTEN, so sound will start up to a second late');
+        return undefined;
+      }
+    },
     async close() {
       stopping = true;
       await boss.stop({ timeout: DRAIN_MS });

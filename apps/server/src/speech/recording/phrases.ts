@@ -1,3 +1,4 @@
+import type { Language } from '@earmark/contract';
 import type { Sentence } from '../../narration/narratedSentences';
 import type { SpokenRun } from '../../narration/utterance';
 import { shortestSpokenSec } from '../pool/spokenLength';
@@ -22,9 +23,9 @@ function gapAfter(runs: SpokenRun[], endsSentence: boolean): number {
 }
 
 /** One phrase per utterance, or several for one that is longer than `longestSec`, so that cores can share it. */
-export function planPhrases(sentence: Sentence, longestSec = Infinity): Phrase[] {
+export function planPhrases(sentence: Sentence, language: Language, longestSec = Infinity): Phrase[] {
   const pieces = sentence.flatMap(({ runs: whole, breakMs }) =>
-    cutAtBreaths(whole, longestSec).map((runs, at, { length }) => ({
+    cutAtBreaths(whole, longestSec, language).map((runs, at, { length }) => ({
       runs,
       breakSec: at === length - 1 ? breakMs / 1000 : 0,
     })),

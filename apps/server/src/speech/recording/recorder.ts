@@ -18,7 +18,9 @@ export function createRecorder(pool: SpeechPool, voices: CheckedVoices, voice: C
         Math.max(withinSec, UNNOTICED_SEC) * corePace,
         shortestSentenceSec(sentence) / pool.size,
       );
-      const phrases = planPhrases(sentence, longestSec).map((phrase) => voices.speak(voice, phrase, ticket));
+      const phrases = planPhrases(sentence, voice.language, longestSec).map((phrase) =>
+        voices.speak(voice, phrase, ticket),
+      );
       return joinClips(await unlessAborted(Promise.all(phrases), ticket.signal));
     },
   };
