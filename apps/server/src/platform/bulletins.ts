@@ -8,7 +8,10 @@ const CHANNEL = 'bulletins';
 /** A bulletin is lost while a connection is down. */
 const LONGEST_PAUSE_MS = 1000;
 
-/** How a call learns of a worker's result, which may come from another machine. */
+/** The subject that tells workers to look whether their sentences are still wanted. Other subjects are ids. */
+export const CLAIMS_WITHDRAWN = 'claims withdrawn';
+
+/** How calls and workers learn of each other's changes, which may come from another machine. */
 export interface Bulletins {
   /** Reads again at each bulletin on the subject. Gives the last reading if time runs out. */
   waitUntil<Value>(
@@ -17,6 +20,7 @@ export interface Bulletins {
     isDone: (value: Value) => boolean,
     limitSec: number,
   ): Promise<Value>;
+  follow(subject: string, hear: () => void): void;
   close(): Promise<void>;
 }
 
@@ -47,6 +51,7 @@ export async function followBulletins(jobs: Pick<JobQueue, 'listen'>): Promise<B
         }
       }
     },
+    follow: (subject, hear) => void news.on(subject, hear),
     close: async () => listening?.close(),
   };
 }

@@ -123,7 +123,7 @@ describe('deleting an article', () => {
     await expect.poll(() => server.filesOf(impatient)).toEqual([`${next.audio.id}/whole.mp3`]);
   });
 
-  it('frees the cores for the next article, even of a sentence that is under way', async () => {
+  it('frees the cores, even of a sentence that is under way', async () => {
     const silence = vi.spyOn(SpeechPool.prototype, 'speak').mockReturnValue(new Promise(() => undefined));
     const { id } = await listener.api.post('/articles', { url: server.site.publish().url });
     await expect.poll(() => silence.mock.lastCall).toBeDefined();
@@ -131,7 +131,6 @@ describe('deleting an article', () => {
     silence.mockRestore();
 
     await listener.api.delete(`/articles/${id}`);
-    await listener.save(server.site.publish().url);
 
     await expect.poll(() => signal.aborted).toBe(true);
   });

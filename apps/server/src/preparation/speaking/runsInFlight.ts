@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
 import { unlessGone } from '../../platform/accountChange';
+import { CLAIMS_WITHDRAWN } from '../../platform/bulletins';
 import type { Platform } from '../../platform/platform';
 import { audios, sentenceClaims } from '../../platform/schema';
 import type { Ticket } from '../../speech/pool/speechPool';
@@ -26,7 +27,11 @@ export class RunsInFlight {
   /** Each run's unspoken sentences. */
   private readonly runs = new Map<Run, Map<number, Recording>>();
 
-  constructor(private readonly platform: Platform) {}
+  constructor(private readonly platform: Platform) {
+    platform.bulletins.follow(CLAIMS_WITHDRAWN, () => {
+      this.followClaims().catch((err: unknown) => platform.log.warn({ err }, 'could not follow withdrawn claims'));
+    });
+  }
 
   /** Speaks and keeps those of a run's sentences that stay its own. The first fault stops the rest, and is thrown. */
   async speak(run: Run, { sentences, recorder }: Materials, jobSignal: AbortSignal): Promise<void> {
