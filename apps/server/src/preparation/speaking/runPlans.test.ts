@@ -85,7 +85,10 @@ describe("a listener's runs", () => {
 
   it('stop once they are well ahead, which is further for a quick listener', () => {
     expect(forListener('#########...').run).toBeUndefined();
-    expect(forListener('#########...', { speed: 2 }).run.indexes).toEqual([9, 10]);
+    expect(forListener('#########...', { speed: 2 }).run).toMatchObject({
+      indexes: [9, 10],
+      withinSec: [expect.closeTo(19.8), expect.closeTo(22.175)],
+    });
   });
 
   it('take one core for a fast voice, and as many as a slow one needs', () => {
