@@ -128,11 +128,11 @@ export function currentDueSec(
 export function planBacklog(outlook: Outlook): RunPlan | undefined {
   const { sentences, from, corePace, nowSec } = outlook;
   const free = [...sentences.slice(from), ...sentences.slice(0, from)].filter(isFree);
-  const run = within(free, Math.max(SHORTEST_BACKLOG_RUN_SEC, corePace * RUN_COST_SEC.backlog));
+  const runSec = Math.max(SHORTEST_BACKLOG_RUN_SEC, corePace * RUN_COST_SEC.backlog);
   // With the short ones last, all cores finish an article together.
-  const isLastAndFar = run.length * 2 > free.length && run.every(({ index }) => spareSec(outlook, index) > SAFETY_SEC);
-  if (isLastAndFar) run.sort((first, second) => second.seconds - first.seconds);
-  return runOf(outlook, run, nowSec + BACKLOG_DELAY_SEC);
+  const isFarEnd = totalSec(free) < 2 * runSec && free.every(({ index }) => spareSec(outlook, index) > SAFETY_SEC);
+  if (isFarEnd) free.sort((first, second) => second.seconds - first.seconds);
+  return runOf(outlook, within(free, runSec), nowSec + BACKLOG_DELAY_SEC);
 }
 
 export interface ListenerPlan {

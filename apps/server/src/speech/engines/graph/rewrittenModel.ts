@@ -6,7 +6,7 @@ import { openStages } from './stagedSession';
 import { SAMPLES, stageSchema } from './stages';
 
 /** Raise it when a rewrite changes, so that copies made by earlier versions are made again. */
-const REVISION = 6;
+const REVISION = 7;
 /** 60 dB below the sound, where MP3 coding adds a thousand times as much. */
 const TOLERATED_ERROR = 1e-6;
 

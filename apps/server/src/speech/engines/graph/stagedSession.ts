@@ -3,7 +3,7 @@ import { floatOutput, floatTensor, openSession, pick, type Session, type Tensors
 import { stageFile, type Stage, type Windows } from './stages';
 
 /** Input values in one window, so that what is computed from them stays in the processor's cache. */
-const WINDOW_VALUES = 2 ** 16;
+const WINDOW_VALUES = 50_000;
 
 interface OpenStage extends Stage {
   session: Session;
@@ -14,11 +14,12 @@ async function runInWindows(session: Session, { margin, step = 1 }: Windows, inp
   const [inputName = '', outputName = ''] = [...session.inputNames, ...session.outputNames];
   const signal = floatOutput(inputs, inputName);
   const [, length = 0, channels = 0] = inputs[inputName]?.dims ?? [];
-  const evenSize = length / Math.max(Math.ceil(signal.length / WINDOW_VALUES), length % step === 0 ? 1 : 2);
-  const size = step * Math.min(Math.ceil((evenSize + 2 * margin) / step), Math.floor(length / step));
-  if (size === 0) throw new Error('The utterance is too short for the rewritten model');
+  if (length < step) throw new Error('The utterance is too short for the rewritten model');
+  const inSteps = (moments: number): number => step * Math.min(Math.ceil(moments / step), Math.floor(length / step));
+  const windows = Math.max(Math.ceil(signal.length / WINDOW_VALUES), length % step === 0 ? 1 : 2);
   let joined: Tensors | undefined;
   for (let from = 0, to; from < length; from = to) {
+    const size = inSteps(Math.min(length / windows + margin, length - from) + margin);
     const first = Math.min(Math.max(0, from - margin), length - size);
     const last = first + size;
     to = last === length ? length : last - margin;

@@ -51,11 +51,12 @@ function findEarlyCuts(graph: Graph, latent: string): string[][] {
   return encoded ? [[encoded], ...flowStarts] : [];
 }
 
-/** A stage for each upsampling. */
+/** Each upsampling but the last opens a stage. Handed over, its large input would keep the garbage collector busy. */
 function rewriteDecoder(graph: Graph, upsamplings: GraphNode[], samples: string): Stage[] {
-  const starts = upsamplings.map((node) => inputOf(node));
+  const openers = upsamplings.slice(0, -1);
+  const starts = openers.map((node) => inputOf(node));
   let shortest = FEWEST_FRAMES;
-  return upsamplings.map((upsampling, index) => {
+  return openers.map((upsampling, index) => {
     const end = starts[index + 1] ?? samples;
     const nodes = graph.nodesFor([end], starts.slice(0, index + 1));
     const windows = planWindows(graph, nodes, shortest);
