@@ -117,6 +117,8 @@ it('ends an article with its shortest sentences, unless a listener is near them'
   };
   expect(order('#####...')).toEqual([7, 5, 6]);
   expect(order('#...')).toEqual([1, 2, 3]);
+  expect(order('#####'.padEnd(30, '.')).slice(0, 3)).toEqual([29, 5, 6]);
+  expect(order('#####'.padEnd(60, '.')).slice(0, 3)).toEqual([5, 6, 7]);
 });
 
 it('plans every sentence exactly once, wherever and however fast the listener goes', () => {

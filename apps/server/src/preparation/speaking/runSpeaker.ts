@@ -11,7 +11,7 @@ import { audios, sentenceClaims, type AudioRow } from '../../platform/schema';
 import { shifted } from '../../platform/time';
 import type { SpeechService } from '../../speech/speechService';
 import { queueBacklog } from './backlog';
-import { claimRun, forListener, type Planner, type Run } from './claims';
+import { claimRun, type Planner, type Run } from './claims';
 import { isBeingHeard, type Materials } from './outlook';
 import { RunsInFlight } from './runsInFlight';
 import { setBack } from './setbacks';
@@ -21,6 +21,8 @@ const VOICE_WAIT_MS = 2000;
 /** For this long a first sound has every core. Starting other jobs would take one from it. */
 const FIRST_SOUND_MS = 500;
 const MOST_CACHED_SENTENCES = 50_000;
+
+type RunOutcome = 'spoken' | 'set-back' | 'nothing-planned' | 'voice-not-ready';
 
 /** What every speech job does: claim a run, speak it, and queue the jobs for what follows. */
 export class RunSpeaker {
@@ -41,25 +43,26 @@ export class RunSpeaker {
     this.inFlight = new RunsInFlight(platform);
   }
 
-  /** Speaks the run that the planner picks, if any. Gives false when the voice is not ready yet. */
-  async speakNext(job: AudioJob, planner: Planner, signal: AbortSignal, jobId: string): Promise<boolean> {
+  /** Speaks the run that the planner picks, if any. */
+  async speakNext(job: AudioJob, planner: Planner, signal: AbortSignal, jobId: string): Promise<RunOutcome> {
     const { platform, inFlight } = this;
     try {
       const materials = await this.gatherMaterials(job);
-      if (!materials) return false;
+      if (!materials) return 'voice-not-ready';
       const run = await changeAccount(platform, job.userId, (change) =>
         claimRun(change, { ...job, jobId, materials, planner }),
       );
       await inFlight.followClaims();
-      if (run) await this.speak(job, run, materials, signal);
-      else if (planner !== forListener) await queueBacklog(platform);
+      if (!run) return 'nothing-planned';
+      await this.speak(job, run, materials, signal);
+      return 'spoken';
     } catch (error) {
       await this.releaseClaims(jobId);
       if (signal.aborted) throw error;
       if (!isGone(error)) await setBack(platform, job, error).catch(unlessGone);
       await queueBacklog(platform);
+      return 'set-back';
     }
-    return true;
   }
 
   /** Also the first step of every job, which may be the retry of one whose worker died. */

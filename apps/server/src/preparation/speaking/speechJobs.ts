@@ -18,24 +18,25 @@ export async function takeSpeechJobs(platform: Platform, speech: SpeechService):
   // The embedded database has one worker, so there is no need to wait until the queue gives its last one up for dead.
   if (!settings.DATABASE_URL) await db.delete(sentenceClaims);
 
-  for (const [name, planner] of [
-    ['speak-for-listener', forListener],
-    ['speak-opening', forOpening],
-  ] as const) {
-    await jobs.work(name, async (job, signal, jobId) => {
-      await speaker.releaseClaims(jobId);
-      const hadVoice = await speaker.speakNext(job, planner, signal, jobId);
-      if (!hadVoice) await jobs.send(db, name, job, { singletonKey: job.audioId });
-    });
-  }
+  await jobs.work('speak-for-listener', async (job, signal, jobId) => {
+    await speaker.releaseClaims(jobId);
+    const outcome = await speaker.speakNext(job, forListener, signal, jobId);
+    if (outcome === 'voice-not-ready') await jobs.send(db, 'speak-for-listener', job, { singletonKey: job.audioId });
+  });
+  await jobs.work('speak-opening', async (job, signal, jobId) => {
+    await speaker.releaseClaims(jobId);
+    const outcome = await speaker.speakNext(job, forOpening, signal, jobId);
+    if (outcome === 'voice-not-ready') await jobs.send(db, 'speak-opening', job, { singletonKey: job.audioId });
+    if (outcome === 'nothing-planned') await queueBacklog(platform);
+  });
   await jobs.work(
     'speak-backlog',
     async (_job, signal, jobId) => {
       await speaker.releaseClaims(jobId);
       const next = await nextInBacklog(platform);
       if (!next) return;
-      const hadVoice = await speaker.speakNext(next, forBacklog, signal, jobId);
-      if (!hadVoice) await queueBacklog(platform);
+      const outcome = await speaker.speakNext(next, forBacklog, signal, jobId);
+      if (outcome === 'voice-not-ready' || outcome === 'nothing-planned') await queueBacklog(platform);
     },
     Math.ceil(settings.SPEECH_PROCESSES / CORES_PER_RUN) + SPARE_RUNS,
   );
