@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { headStartSec, reloadIntervalSec } from './headStart';
+import { headStartSec, reloadIntervalSec, startingLeadSec } from './headStart';
 
 it('asks little of a voice that outruns the listener', () => {
   expect(headStartSec({ pace: 40, speed: 1, remainingSec: 1200 })).toBeCloseTo(2.7);
@@ -9,6 +9,12 @@ it('asks little of a voice that outruns the listener', () => {
 
 it('gives slow voices a longer target duration', () => {
   expect([60, 4, 1.2, 0.5].map(reloadIntervalSec)).toEqual([2, 2, 5, 10]);
+});
+
+it('lets the first reload find nothing new when a voice is not much faster than its listener', () => {
+  expect(startingLeadSec(2, { pace: 5, speed: 3 })).toBeCloseTo(11.1);
+  expect(startingLeadSec(2, { pace: 5, speed: 1 })).toBeCloseTo(2.7);
+  expect(startingLeadSec(2, { pace: 40, speed: 3 })).toBeCloseTo(8.1);
 });
 
 it('has the whole article spoken before the listener reaches its end', () => {

@@ -11,6 +11,8 @@ const SHORTEST_LEAD_SEC = 2.5;
 /** The time from asking for a playlist to having its new segment, on a mobile network. */
 const FETCH_SEC = 0.7;
 const USUAL_SENTENCE_SEC = 6;
+/** A voice that is not this many times as fast as its listener may spend a whole reload interval on one sentence. */
+const EASY_OUTRUN = 2.5;
 
 /** The HLS target duration. Players that have run dry give up after 3.5 of them, which is time for a long sentence. */
 export function reloadIntervalSec(pace: number): number {
@@ -28,6 +30,11 @@ interface Race {
   speed: number;
   /** Audio from the listener's position to the expected end. */
   remainingSec: number;
+}
+
+/** The audio that a stream needs before it is offered. A player that finds no more asks again in half the time. */
+export function startingLeadSec(reloadSec: number, { pace, speed }: Pick<Race, 'pace' | 'speed'>): number {
+  return minimumLeadSec(pace < EASY_OUTRUN * speed ? 1.5 * reloadSec : reloadSec, speed);
 }
 
 /** How much audio must lie ahead of a listener so that they reach the end without catching up. */

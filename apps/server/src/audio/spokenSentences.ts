@@ -1,4 +1,4 @@
-import { minimumLeadSec, type ListenerReport, type TimedSentence } from '@earmark/contract';
+import { startingLeadSec, type ListenerReport, type TimedSentence } from '@earmark/contract';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { sentencePlaces } from '../narration/narratedSentences';
 import { firstOrNotFound, type Database } from '../platform/database/database';
@@ -40,7 +40,8 @@ export async function canStartAt(db: Database, audio: AudioRow, report: Listener
   const { sentence: first, speed, leadReloads = 0 } = report;
   const lengths = await loadLengths(db, audio, first, LEAD_SENTENCES);
   const leadSec = unbroken(lengths).reduce((sum, seconds) => sum + seconds, 0);
-  const neededSec = Math.max(minimumLeadSec(audio.reloadSec, speed), leadReloads * audio.reloadSec);
+  const { reloadSec, pace } = audio;
+  const neededSec = Math.max(startingLeadSec(reloadSec, { pace: pace ?? Infinity, speed }), leadReloads * reloadSec);
   return !lengths.includes(null) || leadSec >= neededSec;
 }
 

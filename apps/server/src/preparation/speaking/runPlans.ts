@@ -1,4 +1,4 @@
-import { minimumLeadSec, MOST_LEAD_RELOADS, REPORT_LAPSE_SEC } from '@earmark/contract';
+import { minimumLeadSec, MOST_LEAD_RELOADS, REPORT_LAPSE_SEC, startingLeadSec } from '@earmark/contract';
 
 // Work is ordered by the second at which it is due. These place each kind of work on that one scale.
 /** A listener in silence is overdue by this much, and the opening of an article that was only saved can wait as long. */
@@ -102,8 +102,8 @@ function runOf(outlook: Outlook, sentences: PlannedSentence[], dueSec: number): 
 }
 
 /** What any player needs before it starts, with room for sentences that turn out shorter than forecast. */
-function openingSec({ reloadSec, speed }: Outlook): number {
-  return Math.max(minimumLeadSec(reloadSec, speed), MOST_LEAD_RELOADS * reloadSec) * 1.2;
+function openingSec({ reloadSec, speed, cores, corePace }: Outlook): number {
+  return Math.max(startingLeadSec(reloadSec, { pace: cores * corePace, speed }), MOST_LEAD_RELOADS * reloadSec) * 1.2;
 }
 
 export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | undefined {

@@ -1,5 +1,6 @@
 import type { SpeechPool } from '../pool/speechPool';
-import { joinClips } from '../sound/clip';
+import { shortestSpokenSec } from '../pool/spokenLength';
+import { joinClips, type Clip } from '../sound/clip';
 import type { Recorder } from '../speechService';
 import type { CheckedVoice, CheckedVoices } from './checkedVoices';
 import { planPhrases, shortestSentenceSec } from './phrases';
@@ -18,10 +19,13 @@ export function createRecorder(pool: SpeechPool, voices: CheckedVoices, voice: C
         Math.max(withinSec, UNNOTICED_SEC) * corePace,
         shortestSentenceSec(sentence) / pool.size,
       );
-      const phrases = planPhrases(sentence, voice.language, longestSec).map((phrase) =>
-        voices.speak(voice, phrase, ticket),
+      // A sentence is heard only when it is whole, which is soonest if its longest phrase is begun first.
+      const longestFirst = [...planPhrases(sentence, voice.language, longestSec).entries()].sort(
+        ([, first], [, second]) => shortestSpokenSec(second.runs) - shortestSpokenSec(first.runs),
       );
-      return joinClips(await unlessAborted(Promise.all(phrases), ticket.signal));
+      const clips: Promise<Clip>[] = [];
+      for (const [place, phrase] of longestFirst) clips[place] = voices.speak(voice, phrase, ticket);
+      return joinClips(await unlessAborted(Promise.all(clips), ticket.signal));
     },
   };
 }
