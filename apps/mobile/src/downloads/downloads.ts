@@ -20,26 +20,42 @@ import { readDownload, withoutAddresses, type OpenedDownload } from './downloadF
 import { sweepDownloads } from './sweep';
 import { requestTransfer, reviewTransfers } from './transfers';
 
+function forgetRefusal(articleId: string): void {
+  useDeclinedDownloadsStore.setState((declined) => without(declined, articleId), true);
+}
+
 export async function downloadArticle(articleId: string): Promise<void> {
   if (isOffline()) return showToast('Downloading needs a connection');
   const audio = findArticle(articleId)?.audio;
   if (!audio?.complete) return showToast(errorMessages.AUDIO_NOT_READY);
+  forgetRefusal(articleId);
   await requestTransfer(audio);
 }
 
-function discard(articleIds: string[]): Promise<void> {
+function dropTransfers(articleIds: string[]): Promise<void> {
   useDownloadProgressStore.setState((progress) => without(progress, ...articleIds), true);
   useUnfinishedDownloadsStore.setState((unfinished) => without(unfinished, ...articleIds), true);
-  useDownloadsStore.setState((downloads) => without(downloads, ...articleIds), true);
   reviewTransfers();
   return sweepDownloads();
+}
+
+function discard(articleIds: string[]): Promise<void> {
+  useDownloadsStore.setState((downloads) => without(downloads, ...articleIds), true);
+  return dropTransfers(articleIds);
 }
 
 function everyArticleId(): string[] {
   return Object.keys({ ...useDownloadsStore.getState(), ...useUnfinishedDownloadsStore.getState() });
 }
 
-/** Removes or cancels downloads at the listener's wish. Auto-download leaves them until it is next switched on. */
+/** Stops the transfer under way, and keeps it from starting by itself. A download in an earlier voice stays. */
+export function cancelDownload(articleId: string): Promise<void> {
+  const unfinished = useUnfinishedDownloadsStore.getState()[articleId];
+  if (unfinished) useDeclinedDownloadsStore.setState({ [articleId]: unfinished.audioId });
+  return dropTransfers([articleId]);
+}
+
+/** Removes downloads at the listener's wish. Auto-download leaves them until it is next switched on. */
 export function removeDownloads(...articleIds: string[]): Promise<void> {
   useDeclinedDownloadsStore.setState(Object.fromEntries(articleIds.map((articleId) => [articleId, true])));
   return discard(articleIds);
@@ -65,7 +81,7 @@ export function forgetDownloads(): void {
 }
 
 function forgetDownload({ articleId }: { articleId: string }): void {
-  useDeclinedDownloadsStore.setState((declined) => without(declined, articleId), true);
+  forgetRefusal(articleId);
   if (everyArticleId().includes(articleId)) void discard([articleId]);
 }
 
@@ -87,7 +103,7 @@ function followAutoDownload({ autoDownloadWifi }: Preferences, before: Preferenc
   if (autoDownloadWifi === before.autoDownloadWifi) return;
   const requested = Object.entries(useUnfinishedDownloadsStore.getState()).filter(([, one]) => one.requested);
   useUnfinishedDownloadsStore.setState(Object.fromEntries(requested), true);
-  useDeclinedDownloadsStore.setState({}, true);
+  if (autoDownloadWifi) useDeclinedDownloadsStore.setState({}, true);
   reviewTransfers();
   void sweepDownloads();
 }

@@ -31,7 +31,7 @@ export function dueDownloads(): DueDownload[] {
     const download = findDownload(id);
     if (!audio?.complete || audio.id === download?.audioId) return [];
     if (unfinished[id]?.requested) return [{ audio, requested: true, wifiOnly: false }];
-    const wanted = download !== undefined || (autoDownloadWifi && place < NEWEST_KEPT && !declined[id]);
+    const wanted = download ? declined[id] !== audio.id : autoDownloadWifi && place < NEWEST_KEPT && !declined[id];
     return wanted && (onWifi || !autoDownloadWifi) ? [{ audio, requested: false, wifiOnly: autoDownloadWifi }] : [];
   });
 }

@@ -24,8 +24,8 @@ export const useUnfinishedDownloadsStore = createDeviceStore<Record<string, { au
   {},
 );
 
-/** The ids of articles whose download the listener removed. */
-export const useDeclinedDownloadsStore = createDeviceStore<Record<string, boolean>>('declinedDownloads', {});
+/** By article id: true where the listener removed the download, or the id of the audio whose transfer they cancelled. */
+export const useDeclinedDownloadsStore = createDeviceStore<Record<string, true | string>>('declinedDownloads', {});
 
 /** The finished share, from 0 to 1, of each download under way, by article id. */
 export const useDownloadProgressStore = create<Record<string, number>>(() => ({}));

@@ -112,6 +112,34 @@ describe('after a change of voice', () => {
     expect((await app.openDownload(ropes.id)).audio.id).toBe(ropes.audio.id);
   });
 
+  describe('and a cancelled transfer', () => {
+    beforeEach(async () => {
+      app.changePreferences({ autoDownloadWifi: true });
+      await app.joinNetwork('wifi');
+      afterHalfTheFile(aborted);
+      await changeToJohn();
+      await app.cancelDownload(ropes.id);
+      await pass();
+    });
+
+    it('the earlier one stays, and the new voice comes only when asked for', async () => {
+      app.changePreferences({ autoDownloadWifi: false });
+      app = await restart();
+      await pass(60_000);
+      expect((await app.openDownload(ropes.id)).audio.id).toBe(ropes.audio.id);
+      expect(storedFiles().join()).not.toContain(app.findArticle(ropes.id).audio.id);
+
+      await app.downloadArticle(ropes.id);
+      expect(label()).toBe('Downloaded');
+    });
+
+    it('the download follows the next change', async () => {
+      const { audio } = server.speakAgain(ropes.id);
+      await pass(20_000);
+      expect(app.findDownload(ropes.id).audioId).toBe(audio.id);
+    });
+  });
+
   it('the download waits for Wi-Fi where auto-download does', async () => {
     app.changePreferences({ autoDownloadWifi: true });
     await changeToJohn();
@@ -181,7 +209,7 @@ describe('an unfinished download', () => {
 
   it('can be cancelled and started again at once', async () => {
     await downloadHalf();
-    void app.removeDownloads(tides.id);
+    void app.cancelDownload(tides.id);
     await app.downloadArticle(tides.id);
     expect(disk.files.get((await app.openDownload(tides.id)).uri)).toBe(SOUND.join(''));
   });

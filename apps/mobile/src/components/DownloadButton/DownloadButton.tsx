@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { downloadArticle, removeDownloads } from '../../downloads/downloads';
+import { cancelDownload, downloadArticle, removeDownloads } from '../../downloads/downloads';
 import { useArticle, useDownload, useDownloadProgress } from '../../stores';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
@@ -26,7 +26,13 @@ export function DownloadButton({ articleId }: { articleId: string }): ReactNode 
     <View>
       {progress !== undefined && <ProgressCircle label="Download" value={progress} />}
       {progress !== undefined ? (
-        <IconButton icon="stop" iconSize={14} color="accent" label="Cancel download" onPress={remove} />
+        <IconButton
+          icon="stop"
+          iconSize={14}
+          color="accent"
+          label="Cancel download"
+          onPress={() => void cancelDownload(articleId)}
+        />
       ) : upToDate ? (
         <IconButton
           icon="downloaded"
