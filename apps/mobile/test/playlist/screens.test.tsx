@@ -1,3 +1,4 @@
+import { errorMessages } from '@earmark/contract';
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
@@ -6,6 +7,8 @@ import { RefreshControl } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { ArticleList } from '../../src/components';
+import { downloadArticle } from '../../src/downloads/downloads';
+import { resetPlaylist, syncPlaylist } from '../../src/playlist/playlistSync';
 import { usePositionsStore } from '../../src/stores/positionsStore';
 import { wholeList } from '../../src/types/listView';
 import { refusal } from '../fakes/server';
@@ -91,6 +94,18 @@ describe('the Playlist screen', () => {
     server.routes['GET /articles'] = list;
     await press('Try again');
     expect(screen.getByText('Share an article from any app or tap + to add one.')).toBeOnTheScreen();
+  });
+
+  it.each(['SERVER_ERROR', 'RATE_LIMITED'])('counts the articles that a start with %s leaves out', async (code) => {
+    const [tides] = ['Tides', 'Gulls', 'Ropes'].map((title) => server.add(title));
+    await syncPlaylist();
+    await downloadArticle(tides.id);
+    resetPlaylist();
+    server.routes['GET /articles'] = () => refusal(code);
+    await openApp();
+
+    expect(screen.getByText(/^1 downloaded/)).toBeOnTheScreen();
+    expect(screen.getByText(`2 more articles couldn't be loaded. ${errorMessages[code]}`)).toBeOnTheScreen();
   });
 
   it('marks progress and what is finished, without drawing again for every tick', async () => {

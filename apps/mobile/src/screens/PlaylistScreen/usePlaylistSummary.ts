@@ -2,11 +2,12 @@ import { formatSpeed, NORMAL_SPEED } from '@earmark/contract';
 import { useListedArticles } from '../../hooks/useListedArticles';
 import { formatMinutes, secondsLeft } from '../../playlist/listeningTime';
 import {
-  useOffline,
+  useDownloadsStore,
   usePlaylistStore,
   usePositionsStore,
   usePreferencesStore,
   useSubscriptionStore,
+  useSyncStalled,
 } from '../../stores';
 import { wholeList } from '../../types/listView';
 import { counted } from '../../utils/counted';
@@ -15,9 +16,10 @@ function useArticleCount(): string {
   const count = usePlaylistStore(({ all }) => all.length);
   const loaded = usePlaylistStore(({ cursor }) => cursor !== undefined);
   const limit = useSubscriptionStore(({ entitlement }) => entitlement?.playlistLimit);
-  const offline = useOffline();
+  const downloaded = useDownloadsStore((downloads) => Object.keys(downloads).length);
+  const stalled = useSyncStalled();
 
-  if (!loaded) return offline ? `${count} downloaded` : 'Updating…';
+  if (!loaded) return stalled ? `${downloaded} downloaded` : 'Updating…';
   // After a subscription ends, the playlist may hold more than its limit.
   if (limit && count <= limit) return `${count} of ${limit} articles`;
   return counted(count, 'article');
