@@ -23,7 +23,7 @@ export default defineConfig({
     name: 'Earmark',
     description: 'Save articles to your Earmark playlist and listen to them on your phone.',
     // activeTab opens one page, on a click. The server allows any origin, so no host permission is needed.
-    permissions: ['activeTab', 'scripting', 'contextMenus', 'storage'],
+    permissions: ['activeTab', 'scripting', 'contextMenus', 'storage', 'alarms'],
     // Firefox's default policy would also turn a self-hosted server's http into https.
     content_security_policy: { extension_pages: "script-src 'self'; object-src 'self'" },
     ...(browser === 'firefox' ? firefox : chromium),

@@ -1,7 +1,9 @@
 import { afterEach, expect, it, vi } from 'vitest';
+import { fakeBrowser } from 'wxt/testing/fake-browser';
 import { serverAnswering } from '../test/fakeServer';
 import { chooseServer, emailAwaitingCode, requestCode, signIn, signOut } from './account';
-import { serverAddress, session } from './stored';
+import { keepEndingFormerSessions } from './formerSessions';
+import { formerSessions, serverAddress, session } from './stored';
 
 await vi.hoisted(async () => vi.stubGlobal('chrome', (await import('wxt/testing/fake-browser')).fakeBrowser));
 
@@ -44,4 +46,28 @@ it('signs out here and on the server', async () => {
 
   expect(await session.getValue()).toBeNull();
   await expect.poll(() => requests).toMatchObject([{ call: 'DELETE /auth/session', bearer: 'Bearer the-token' }]);
+  await expect.poll(() => formerSessions.getValue()).toEqual([]);
+});
+
+it.each([
+  [204, undefined],
+  [401, { code: 'ACCOUNT_DELETED', message: 'Your account has been deleted' }],
+])('ends a session left offline on its own server alone, which answers %i', async (status, answer) => {
+  const own = await serverAnswering(status, answer);
+  await session.setValue({ token: 'the-token', email });
+  const offline = vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Failed to fetch'));
+  await signOut();
+  await expect.poll(() => offline).toHaveBeenCalled();
+  offline.mockRestore();
+  const other = await serverAnswering(204);
+  await session.setValue({ token: 'the-next-token', email });
+
+  fakeBrowser.alarms.onAlarm.removeAllListeners();
+  keepEndingFormerSessions();
+  for (const alarm of await fakeBrowser.alarms.getAll()) await fakeBrowser.alarms.onAlarm.trigger(alarm);
+
+  await expect.poll(() => formerSessions.getValue()).toEqual([]);
+  expect(own.requests).toMatchObject([{ call: 'DELETE /auth/session', bearer: 'Bearer the-token' }]);
+  expect(other.requests).toEqual([]);
+  expect(await session.getValue()).toEqual({ token: 'the-next-token', email });
 });

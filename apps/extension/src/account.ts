@@ -8,7 +8,8 @@ import {
   SIGN_IN_CODE_MINUTES,
 } from '@earmark/contract';
 import { callServer } from './api';
-import { awaitedCode, serverAddress, session } from './stored';
+import { endFormerSessions } from './formerSessions';
+import { awaitedCode, formerSessions, serverAddress, session } from './stored';
 
 export async function chooseServer(typed: string): Promise<void> {
   const address = findWebAddress(typed);
@@ -42,11 +43,12 @@ export async function signIn(email: string, typedCode: string): Promise<void> {
   await awaitedCode.removeValue();
 }
 
-/** This browser is signed out even when the server cannot be told. */
+/** This browser is signed out at once, even when the server cannot be told yet. */
 export async function signOut(): Promise<void> {
   const token = (await session.getValue())?.token;
+  if (!token) return;
+  const server = await serverAddress.getValue();
+  await formerSessions.setValue([...(await formerSessions.getValue()), { server, token }]);
   await session.removeValue();
-  callServer('DELETE', '/auth/session', { token }).catch((error: unknown) =>
-    console.warn('The session was not ended on the server', error),
-  );
+  void endFormerSessions();
 }

@@ -1,5 +1,5 @@
 import { errorMessages, readRefusal, Refusal } from '@earmark/contract';
-import { serverAddress, session } from './stored';
+import { serverAddress, session, type FormerSession } from './stored';
 
 // Browsers stop an extension's background worker when a request takes thirty seconds.
 const ANSWER_WITHIN_MS = 25_000;
@@ -32,10 +32,10 @@ async function fetchJson(address: string, request: RequestInit): Promise<Answer>
 export async function callServer(
   method: 'GET' | 'POST' | 'DELETE',
   path: string,
-  { body, token }: { body?: object; token?: string } = {},
+  { body, former }: { body?: object; former?: FormerSession } = {},
 ): Promise<Answer> {
-  const server = await serverAddress.getValue();
-  const bearer = token ?? (await session.getValue())?.token;
+  const server = former?.server ?? (await serverAddress.getValue());
+  const bearer = former?.token ?? (await session.getValue())?.token;
   const headers = new Headers();
   if (bearer) headers.set('Authorization', `Bearer ${bearer}`);
   if (body) headers.set('Content-Type', 'application/json');
@@ -46,7 +46,7 @@ export async function callServer(
   const refusal = readRefusal(answer.content);
   if (!refusal) throw new Unreachable();
   if (answer.status !== 401 || !bearer) throw new Refusal(refusal.code, refusal);
-  await session.removeValue();
+  if (!former) await session.removeValue();
   throw new Refusal('UNAUTHORIZED');
 }
 

@@ -7,6 +7,14 @@ export const serverAddress = storage.defineItem<string>('local:serverAddress', {
 
 export const session = storage.defineItem<{ token: string; email: string }>('local:session');
 
+export interface FormerSession {
+  server: string;
+  token: string;
+}
+
+/** Sessions that this browser has left, and that their servers have not ended yet. */
+export const formerSessions = storage.defineItem<FormerSession[]>('local:formerSessions', { fallback: [] });
+
 /** The popup closes while the listener looks for the e-mail, and must reopen at the code. */
 export const awaitedCode = storage.defineItem<{ email: string; expiresAt: number }>('session:awaitedCode');
 

@@ -1,5 +1,6 @@
 import { browser } from 'wxt/browser';
 import { defineBackground } from 'wxt/utils/define-background';
+import { keepEndingFormerSessions } from '../formerSessions';
 import { answerSaveRequests } from '../saving/backgroundSave';
 import { chosenLink } from '../stored';
 
@@ -25,4 +26,5 @@ export default defineBackground(() => {
     if (linkUrl) saveLink(linkUrl);
   });
   answerSaveRequests();
+  keepEndingFormerSessions();
 });
