@@ -10,7 +10,7 @@ import {
   type Playlist,
 } from '../stores';
 import { oneAtATime } from '../utils/oneAtATime';
-import { dropArticle, receiveArticles } from './articles';
+import { dropArticle, editArticles, receiveArticles } from './articles';
 import { articleRemoved } from './events';
 
 // A listing carries no deletions, so a known article that it leaves out has to be asked about.
@@ -36,6 +36,13 @@ function doubt(known: Playlist['received']): void {
   usePlaylistStore.setState({ received });
 }
 
+/** A deleted article stays hidden from slow answers. One that a later call lists is back, as from a restored backup. */
+function revealRestored(listed: Article[], { received, edits }: Playlist): void {
+  const wasDeleted = (id: string): boolean => edits.get(id)?.hidden === true && !received.has(id);
+  const restoredIds = listed.flatMap(({ id, deletedAt }) => (!deletedAt && wasDeleted(id) ? id : []));
+  if (restoredIds.length > 0) editArticles(restoredIds, { hidden: false });
+}
+
 function storeSize({ all }: Playlist): void {
   const size = { all: all.length, favourites: all.filter(({ favourite }) => favourite).length };
   if (listedWhole && !shallow(size, usePlaylistSizeStore.getState())) usePlaylistSizeStore.setState(size);
@@ -58,9 +65,10 @@ async function confirm(article: Article): Promise<void> {
 
 async function fetchChanges(): Promise<void> {
   for (let more = true; more;) {
-    const { cursor, received } = usePlaylistStore.getState();
-    const page = await api.listArticles(cursor);
-    if (!cursor || page.afresh) doubt(received);
+    const before = usePlaylistStore.getState();
+    const page = await api.listArticles(before.cursor);
+    if (!before.cursor || page.afresh) doubt(before.received);
+    revealRestored(page.articles, before);
     receiveArticles(page.articles);
     usePlaylistStore.setState({ cursor: page.cursor, failure: undefined });
     for (const { id } of page.articles) unconfirmed.delete(id);

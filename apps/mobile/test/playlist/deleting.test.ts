@@ -1,3 +1,4 @@
+import { answer } from '../fakes/server';
 import { launchSignedIn, pass, server } from '../support/launch';
 
 describe('a deleted article', () => {
@@ -30,6 +31,25 @@ describe('a deleted article', () => {
     server.change(tides.id, { favourite: true });
     await app.syncNow();
     expect(app.titles()).toEqual(['Ropes', 'Gulls']);
+  });
+
+  it('stays away when a slow sync from before the deletion lists it', async () => {
+    server.change(tides.id, { favourite: true });
+    const release = server.delayNextAnswer('GET /articles');
+    const syncing = app.syncNow();
+    await pass();
+    await app.finishDeletions();
+    release();
+    await syncing;
+    expect(app.titles()).toEqual(['Ropes', 'Gulls']);
+  });
+
+  it('returns with a restored backup', async () => {
+    await app.finishDeletions();
+    server.routes['GET /articles'] = () =>
+      answer({ articles: [tides, ...server.live()], cursor: '1', more: false, afresh: true });
+    await app.syncNow();
+    expect(app.titles()).toEqual(['Ropes', 'Tides', 'Gulls']);
   });
 
   it('makes room at once for a new save, which ends the offer of Undo', async () => {
