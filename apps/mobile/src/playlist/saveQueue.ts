@@ -1,4 +1,4 @@
-import { useQueuedSavesStore, type QueuedSave, type SaveRefusal } from '../stores';
+import { updateShare, useQueuedSavesStore, type QueuedSave, type SaveRefusal } from '../stores';
 
 function changeSaves(change: (saves: QueuedSave[]) => QueuedSave[]): void {
   useQueuedSavesStore.setState(({ saves }) => ({ saves: change(saves) }));
@@ -16,6 +16,10 @@ export function unqueueSave(url: string): void {
   changeSaves((saves) => saves.filter((save) => save.url !== url));
 }
 
+export function isQueued(url: string): boolean {
+  return useQueuedSavesStore.getState().saves.some((save) => save.url === url);
+}
+
 /** The saves that are not on their first attempt. */
 export function heldSaves(): QueuedSave[] {
   return useQueuedSavesStore.getState().saves.filter(({ standing }) => standing !== 'new');
@@ -30,5 +34,6 @@ export function resumeInterruptedSaves(): void {
 
 /** They belong to the account that the device holds, even if they were shared after its session ended. */
 export function forgetQueuedSaves(): void {
+  for (const { url } of useQueuedSavesStore.getState().saves) updateShare({ url, outcome: { kind: 'discarded' } });
   changeSaves(() => []);
 }

@@ -17,7 +17,7 @@ import { receiveArticles } from './articles';
 import { finishDeletions } from './deleting';
 import { addressSaved, articleRemoved } from './events';
 import { hasRoom, onRoomMade } from './room';
-import { heldSaves, holdSave, queueSave, unqueueSave } from './saveQueue';
+import { heldSaves, holdSave, isQueued, queueSave, unqueueSave } from './saveQueue';
 
 export const ALREADY_SAVED = 'Already saved. Moved to the top';
 
@@ -66,7 +66,8 @@ async function deliver(save: QueuedSave): Promise<SaveOutcome> {
     rest.ms = SHORTEST_REST_MS;
     return outcome;
   } catch (error) {
-    if (isRefusal(error, 'UNAUTHORIZED')) return { kind: 'signedOut' };
+    // A deleted account takes its queue with it.
+    if (isRefusal(error, 'UNAUTHORIZED')) return { kind: isQueued(save.url) ? 'signedOut' : 'discarded' };
     if (error instanceof Unreachable) return { kind: 'queued' };
     startRest();
     const code = error instanceof Refusal ? error.code : 'SERVER_ERROR';

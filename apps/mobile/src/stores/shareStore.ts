@@ -3,7 +3,7 @@ import type { SaveRefusal } from './queuedSavesStore';
 
 export type SaveOutcome =
   | { kind: 'saved' | 'duplicate'; articleId: string }
-  | { kind: 'queued' | 'signedOut' }
+  | { kind: 'queued' | 'signedOut' | 'discarded' }
   | { kind: 'refused'; refusal: SaveRefusal };
 
 export interface Share {

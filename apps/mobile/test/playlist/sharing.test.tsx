@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { errorMessages, tierLimits } from '@earmark/contract';
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { useSessionStore } from '../../src/stores';
-import { answer, newAccount } from '../fakes/server';
+import { syncPlaylist } from '../../src/playlist/playlistSync';
+import { useQueuedSavesStore, useSessionStore } from '../../src/stores';
+import { answer, newAccount, refusal } from '../fakes/server';
 import { shareSheet } from '../fakes/shareIntent';
 import { server } from '../support/launch';
 import { after, button, openApp, press, signIn } from './openApp';
@@ -98,6 +99,19 @@ it.each([
   server.account = nextAccount();
   await after(signIn);
   expect(saves()).toHaveLength(count);
+});
+
+it.each([
+  ['the share itself', 'ACCOUNT_DELETED'],
+  ['a sync, while the link waits', 'PLAYLIST_FULL'],
+])('a share is dropped, and its card says so, when a deleted account is met by %s', async (_, code) => {
+  server.routes['POST /articles'] = () => refusal(code);
+  await shareToOpenApp({ link });
+  server.routes['GET /articles'] = () => refusal('ACCOUNT_DELETED');
+  await after(syncPlaylist);
+
+  shows('The account it was meant for is no longer on this device. Sign in, then share it again.');
+  expect(useQueuedSavesStore.getState().saves).toEqual([]);
 });
 
 describe('the card of a share', () => {

@@ -62,6 +62,14 @@ function cardFor({ url, outcome }: Share, { navigation, article, owner }: Surrou
           : `This link from ${site} joins your playlist as soon as you do.`,
         actions: [{ ...done, label: 'OK' }],
       };
+    case 'discarded':
+      return {
+        icon: 'alert',
+        tone: 'caution',
+        title: "Couldn't save this link",
+        message: 'The account it was meant for is no longer on this device. Sign in, then share it again.',
+        actions: [{ ...done, label: 'OK' }],
+      };
     case 'noLink':
       return {
         icon: 'link',
