@@ -93,6 +93,24 @@ test('signs in with a mailed code and saves a members-only page, which the app t
   await expectReport(await desktop.clickToolbarButton(tab), 'Already in your playlist');
 });
 
+test('copies the text of nested shadow roots, without their scripts or drafts', async ({ desktop, saver, site }) => {
+  const shadow = (content) => `<x-part><template shadowrootmode="open">${content}</template></x-part>`;
+  const secrets = '<script>"secret"</script><input value="secret"><div contenteditable>secret</div>';
+  const inner = shadow(
+    `<p onclick="secret">${'The tide came in over the flats, and the gulls rose. '.repeat(30)}</p>${secrets}`,
+  );
+  const url = site.serve((_, response) =>
+    response.writeHead(200, html).end(`<title>Tides</title>${shadow(inner + secrets)}`),
+  );
+
+  const posting = desktop.browser.waitForEvent('request', (request) => request.method() === 'POST');
+  await expectReport(await desktop.clickToolbarButton(await desktop.open(url)), 'Saved to playlist');
+
+  expect((await posting).postDataJSON().html).not.toContain('secret');
+  const [{ id }] = (await saver.api.get('/articles')).articles;
+  await expect.poll(async () => (await saver.api.get(`/articles/${id}`)).text ?? '').toContain('the gulls rose');
+});
+
 test('saves a link from its context menu, and says so if the page proves unreadable', async ({
   desktop,
   saver,
