@@ -12,7 +12,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/accountRoutes';
-import { requireSession } from './accounts/authentication';
+import { addSessionCheck } from './accounts/authentication';
 import { signInRoutes } from './accounts/signInRoutes';
 import { articleRoutes } from './articles/articleRoutes';
 import { audioRoutes } from './audio/audioRoutes';
@@ -56,6 +56,11 @@ export async function buildApi(platform: Platform, reader: PageReader): Promise<
   api.addHook('onRoute', ({ schema }) => {
     if (schema?.response) schema.response = { ...schema.response, default: refusalSchema.describe('A refusal') };
   });
+  // A phone's HTTP cache would keep addresses, text and audio on disk after sign-out or deletion.
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
 
   // Sessions travel in a header and never in cookies, so any origin may call, browser extensions included.
   await api.register(cors, {
@@ -80,12 +85,13 @@ export async function buildApi(platform: Platform, reader: PageReader): Promise<
     },
   });
 
+  addSessionCheck(api, platform);
   for (const mount of openRoutes) mount(api, platform);
   await api.register((signedIn: Api, _options, done) => {
     signedIn.addHook('onRoute', (route) => {
       route.schema = { ...route.schema, security: [{ session: [] }] };
     });
-    requireSession(signedIn, platform);
+    signedIn.addHook('onRequest', api.requireSession);
     for (const mount of signedInRoutes) mount(signedIn, platform, reader);
     done();
   });

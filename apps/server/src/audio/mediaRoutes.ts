@@ -1,6 +1,5 @@
 import { Refusal } from '@earmark/contract';
 import { z } from 'zod';
-import { authenticate } from '../accounts/authentication';
 import { idParams, type Api } from '../http/api';
 import { sendMp3 } from '../http/sendMp3';
 import { checkSignature } from '../http/signedAddresses';
@@ -31,12 +30,15 @@ export function mediaRoutes(api: Api, platform: Platform): void {
         querystring: z.object({ signature: z.string().optional() }),
         security: [{ session: [] }, {}],
       },
+      onRequest: async (request, reply) => {
+        if (!request.query.signature) await api.requireSession(request, reply);
+      },
     },
     async (request, reply) => {
       const { id } = request.params;
       const { signature } = request.query;
       if (signature) checkSignature(platform, fileRoute(id), signature);
-      const userId = signature ? undefined : (await authenticate(platform, request)).id;
+      const userId = signature ? undefined : request.user.id;
 
       const { storagePath, bytes } = await findAudio(db, { id, userId });
       if (!storagePath) throw new Refusal('AUDIO_NOT_READY');
@@ -62,7 +64,7 @@ export function mediaRoutes(api: Api, platform: Platform): void {
     async ({ params }, reply) => {
       const audio = await findStream(params);
       const playlist = writePlaylist(params.first, await loadLengths(db, audio, params.first), audio.reloadSec);
-      return reply.type('application/vnd.apple.mpegurl').header('cache-control', 'no-store').send(playlist);
+      return reply.type('application/vnd.apple.mpegurl').send(playlist);
     },
   );
 

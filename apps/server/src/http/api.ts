@@ -10,6 +10,10 @@ import { z } from 'zod';
 import type { UserRow } from '../platform/schema';
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    /** For `onRequest`: a call meets only one rate limit, and that on dead tokens must come before the route's. */
+    requireSession: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+  }
   interface FastifyRequest {
     /** Set on signed-in routes only. */
     user: UserRow;

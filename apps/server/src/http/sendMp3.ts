@@ -26,6 +26,6 @@ export async function sendMp3(reply: FastifyReply, mp3: StoredMp3 | Uint8Array):
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end}/${mp3.length}`);
   return reply
     .type('audio/mpeg')
-    .headers({ 'accept-ranges': 'bytes', 'content-length': end - start + 1, 'cache-control': 'private, no-cache' })
+    .headers({ 'accept-ranges': 'bytes', 'content-length': end - start + 1 })
     .send(content);
 }

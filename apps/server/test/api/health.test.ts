@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { statfsSync } from 'node:fs';
 import { ne, sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -21,12 +22,26 @@ const open = connect(server.origin);
 
 it('limits calls with dead tokens, and not those of a live session from the same address', async () => {
   const { api, account } = await server.listener();
-  const callWith = (token) => fetch(`${server.origin}/articles`, { headers: { authorization: `Bearer ${token}` } });
-  for (let call = 0; call < REQUESTS_PER_MINUTE / 20; call++) expect((await callWith(`dead-${call}`)).status).toBe(401);
+  const paths = ['/articles', `/audio/${randomUUID()}/file`];
+  const callDead = (path) => fetch(server.origin + path, { headers: { authorization: `Bearer ${randomUUID()}` } });
+  for (let call = 0; call < REQUESTS_PER_MINUTE / 20; call++)
+    expect((await callDead(paths[call % 2])).status).toBe(401);
 
-  const refused = await callWith('one-more');
-  expect([refused.status, refused.headers.has('retry-after')]).toEqual([429, true]);
+  for (const path of paths) {
+    const refused = await callDead(path);
+    expect([refused.status, refused.headers.has('retry-after')]).toEqual([429, true]);
+  }
   expect(await api.get('/account')).toEqual(account);
+});
+
+it('lets no cache keep an account, its text or its audio', async () => {
+  const { save, token } = await server.listener();
+  const { id, audio } = await save(server.site.publish().url);
+  for (const address of ['/account', '/articles', `/articles/${id}`, `/audio/${audio.id}/file`, audio.fileUrl]) {
+    const answer = await fetch(new URL(address, server.origin), { headers: { authorization: `Bearer ${token}` } });
+    await answer.arrayBuffer();
+    expect([answer.status, answer.headers.get('cache-control')], address).toEqual([200, 'no-store']);
+  }
 });
 
 it.skipIf(settings.S3_ENDPOINT)('on a full disk, says so and refuses saves, while audio plays or waits', async () => {
