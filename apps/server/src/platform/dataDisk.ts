@@ -7,7 +7,8 @@ import type { Settings } from './settings';
 const RESERVE_BYTES = 32 * 2 ** 20;
 
 export interface DataDisk {
-  isFull(): boolean;
+  /** Whether it is full, or would be with `comingBytes` more on it. */
+  isFull(comingBytes?: number): boolean;
 }
 
 /** The disk under `DATA_DIR`. Each change between full and not is logged once. */
@@ -16,17 +17,18 @@ export function watchDataDisk({ DATA_DIR, DATABASE_URL, S3_ENDPOINT }: Settings,
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   let wasFull = false;
   return {
-    isFull() {
+    isFull(comingBytes = 0) {
       const { bavail, bsize } = statfsSync(DATA_DIR);
       const freeBytes = bavail * bsize;
       const full = freeBytes < RESERVE_BYTES;
       if (full && !wasFull) log.error({ freeBytes }, 'the disk under DATA_DIR is full, so new articles are refused');
       if (wasFull && !full) log.info({ freeBytes }, 'the disk under DATA_DIR has room again');
-      return (wasFull = full);
+      wasFull = full;
+      return freeBytes - comingBytes < RESERVE_BYTES;
     },
   };
 }
 
-export function demandRoom(disk: DataDisk): void {
-  if (disk.isFull()) throw new Refusal('SERVER_FULL');
+export function demandRoom(disk: DataDisk, comingBytes?: number): void {
+  if (disk.isFull(comingBytes)) throw new Refusal('SERVER_FULL');
 }
