@@ -43,9 +43,16 @@ async function install() {
   clearInterval(progress);
 }
 
-const oldestNode = readJson('package.json').engines.node.replace('>=', '');
-if (process.versions.node.localeCompare(oldestNode, 'en', { numeric: true }) < 0)
-  stop(`Earmark needs Node ${oldestNode} or later, and this is ${process.versions.node}.`);
+/** Knows only `^` and `>=`, since `semver` is not installed yet. */
+function isNodeWithin(range) {
+  const oldest = range.replace(/^\D+/, '');
+  if (range.startsWith('^') && parseInt(process.versions.node) !== parseInt(oldest)) return false;
+  return process.versions.node.localeCompare(oldest, 'en', { numeric: true }) >= 0;
+}
+
+const supportedNodes = readJson('package.json').engines.node;
+if (!supportedNodes.split(' || ').some(isNodeWithin))
+  stop(`Earmark needs Node ${supportedNodes}, and this is ${process.versions.node}.`);
 const patches = readdirSync('patches').filter((name) => name.endsWith('.patch'));
 const recipes = ['package-lock.json', ...patches.map((name) => `patches/${name}`)];
 if (recipes.some((path) => changedAt(RECEIPT) < changedAt(path))) await install();
