@@ -2,6 +2,7 @@ import type { Language } from '@earmark/contract';
 import { remember } from '../remember';
 import { addressRules } from './addresses';
 import { capitalsRule, initialismRule } from './capitals';
+import { dollarSignRules } from './dollarSigns';
 import { abbreviationRules } from './english/abbreviations';
 import { codeRules } from './english/codes';
 import { dateRules } from './english/dates';
@@ -34,6 +35,7 @@ const wordRulesOf = remember((language: Language): Rule[] =>
     typographyRules,
     addressRules(language),
     scriptRules(language),
+    dollarSignRules(language),
     capitalsRule(language),
     ...(language === 'en'
       ? [romanNumeralRules, stateRules, abbreviationRules, symbolRules]

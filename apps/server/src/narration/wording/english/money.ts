@@ -38,7 +38,7 @@ function sayPrice(sign: string, numeral: string, scale: string | undefined, cont
   const wholeWords = withCurrency(sayAmount(whole, scale), sign, isAdjective || (whole === '1' && !scale));
   if (change === '00') return wholeWords;
 
-  const coin = coins[sign]?.[isAdjective || change === '01' ? 0 : 1];
+  const coin = coins[sign.slice(-1)]?.[isAdjective || change === '01' ? 0 : 1];
   if (!coin) return withCurrency(cardinal(numeral), sign, isAdjective);
   const changeWords = `${cardinal(String(Number(change)))} ${coin}`;
   return whole === '0' ? changeWords : `${wholeWords}${isAdjective ? '' : ' and'} ${changeWords}`;

@@ -70,6 +70,34 @@ it.each([
   ['zh', '2008年有2个', '二零零八年有两个'],
 ])('%s says %s as "%s"', (language, written, spoken) => expect(said(written, language)).toBe(spoken));
 
+it.each([
+  ['es', 'Cuesta $500.', 'Cuesta quinientos.'],
+  ['es', 'Pagó en 2020 $500', 'Pagó en dos mil veinte quinientos'],
+  ['es', '$200 la noche', 'doscientos la noche'],
+  ['es', '$500.00 pesos', 'quinientos pesos'],
+  ['es', '$500 dólares', 'quinientos dólares'],
+  ['es', '$5 millones de pesos', 'cinco millones de pesos'],
+  ['es', '$5M', 'cinco millones'],
+  ['es', '$500 MXN', 'quinientos pesos mexicanos'],
+  ['es', '500 $ MXN', 'quinientos pesos mexicanos'],
+  ['es', '$5-$10 MXN', 'cinco a diez pesos mexicanos'],
+  ['es', '$5 millones COP', 'cinco millones de pesos colombianos'],
+  ['es', 'CLP $500', 'quinientos pesos chilenos'],
+  ['es', 'RD$500', 'quinientos pesos dominicanos'],
+  ['es', 'US$500', 'quinientos dólares estadounidenses'],
+  ['es', 'US $500', 'quinientos dólares estadounidenses'],
+  ['es', '500 $', 'quinientos dólares'],
+  ['de', '$500 CAD', 'fünfhundert Kanadische Dollar'],
+  ['en', '$500 pesos', 'five hundred pesos'],
+  ['en', '$500 in pesos', 'five hundred dollars in pesos'],
+  ['en', '$500 COP', 'five hundred Colombian pesos'],
+  ['en', 'with $100 billion COP money', 'with one hundred billion dollars cop money'],
+  ['en', '$5.50 USD', 'five US dollars and fifty cents'],
+  ['en', '$5m CAD', 'five million Canadian dollars'],
+])('%s takes the currency of %s from the text: "%s"', (language, written, spoken) => {
+  expect(said(written, language)).toBe(spoken);
+});
+
 it('says a grouped number as it says the bare digits', () => {
   fc.assert(
     fc.property(fc.integer({ min: 10_000, max: 999_999 }), fc.constantFrom(...languages), (value, language) => {

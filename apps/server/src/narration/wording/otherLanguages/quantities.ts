@@ -27,31 +27,37 @@ function moneyRules(language: Language): Rule[] {
   const signs = new Map([...currencySigns, ...bySpelling(localSigns[language] ?? {})]);
   const SIGN = anyOf(signs.keys());
   const AMOUNT = `(${numeralPattern(language)})(?:,[-–])?((?: ?${scaleWordPattern(language)}){0,2})`;
+  // Latin America writes both pesos and dollars as "$500", so only the amount is certain. Spain writes "500 $".
+  const ifCertain = (leadingSign?: string): string | undefined =>
+    language === 'es' && leadingSign === '$' ? undefined : leadingSign;
 
   function sayPrice(before: string, sign = '', written = '', scale = ''): string {
     const numeral = written.replace(/[.,]00$/, '');
+    if (!sign) return numeral + scale;
     const link = /(?:ll|lh|li)[ioóõãa]|000.?000$/.test(numeral + scale) ? (afterMillions[language] ?? '') : '';
     const count = scale ? 1000 : governingCount(valueOfNumeral(numeral, language), before, language);
     const price = withMeasure(numeral + scale + link, count, signs.get(sign) ?? '', language);
-    // In Spanish a bare "$" may be pesos, so the sign is read without naming a country.
+    // A bare sign names no country.
     if (language === 'es' && sign === '$') return price.replace(/ estadounidenses?/, '');
     return language === 'fr' ? price.replace('de euros', 'd’euros').replace(' des États-Unis', '') : price;
   }
 
   // A range names its currency once, at the end.
-  const sayRange = (low = '', high = '', sign = ''): string => `${low.replace(/[.,]00$/, '')}–${high} ${sign}`;
+  const sayRange = (low = '', high = '', sign = ''): string =>
+    `${low.replace(/[.,]00$/, '')}–${high} ${sign}`.trimEnd();
   const NUMERAL = `(${numeralPattern(language)})`;
 
   return [
     rule(String.raw`${WORD_START}(${SIGN}) ?${NUMERAL} ?[-–~] ?\1? ?${AMOUNT}`, ([, sign, low, high = '', scale]) =>
-      sayRange(low, high + scale, sign),
+      sayRange(low, high + scale, ifCertain(sign)),
     ),
     rule(String.raw`${NUMERAL}(?: ?${SIGN})? ?[-–~] ?${NUMERAL} ?(${SIGN})`, ([, low, high, sign]) =>
       sayRange(low, high, sign),
     ),
     rangeRule(language),
-    rule(String.raw`${WORD_START}(?<!\d )(${SIGN})\.? ?${AMOUNT}`, ([, sign, numeral, scale], { before }) =>
-      sayPrice(before, sign, numeral, scale),
+    rule(
+      String.raw`${WORD_START}(?:(?<!\d )|(?=${SIGN}\d))(${SIGN})\.? ?${AMOUNT}`,
+      ([, sign, numeral, scale], { before }) => sayPrice(before, ifCertain(sign), numeral, scale),
     ),
     rule(
       String.raw`${AMOUNT} ?(?:de |di |d['’])?(${SIGN})${WORD_END}(?:${INNER_STOP})?`,
