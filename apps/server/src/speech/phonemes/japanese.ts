@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { IpadicFeatures, Tokenizer } from 'kuromoji';
 import { readCount } from './japaneseCounting';
+import { guessReading, withDictionaryForms } from './rareKanji';
 
 let loading: Promise<Tokenizer<IpadicFeatures>> | undefined;
 
@@ -14,10 +15,11 @@ async function loadDictionary(): Promise<Tokenizer<IpadicFeatures>> {
   return promisify(builder.build.bind(builder))();
 }
 
-function pronounce({ pronunciation, surface_form }: IpadicFeatures): string {
+function pronounce({ pronunciation, surface_form }: IpadicFeatures, tokenizer: Tokenizer<IpadicFeatures>): string {
   return (pronunciation ?? surface_form)
     .replace(/[ぁ-ゖ]/g, (hiragana) => String.fromCharCode(hiragana.charCodeAt(0) + 0x60))
-    .replace(/[\p{Script=Han}・]/gu, ' ')
+    .replace(/\p{Script=Han}/gu, (kanji) => guessReading(kanji, tokenizer))
+    .replaceAll('・', ' ')
     .replaceAll('ヲ', 'オ');
 }
 
@@ -34,15 +36,18 @@ function continuesWord(token: IpadicFeatures, previous: IpadicFeatures): boolean
 export async function readJapanese(text: string): Promise<string[]> {
   const tokenizer = await (loading ??= loadDictionary());
   const words: IpadicFeatures[][] = [];
-  for (const token of tokenizer.tokenize(text.replace(/[\p{Cc}\p{Cs}\u{10000}-\u{10ffff}]/gu, ' '))) {
+  const legible = withDictionaryForms(text).replace(/[\p{Cc}\p{Cs}\u{10000}-\u{10ffff}]/gu, ' ');
+  for (const token of tokenizer.tokenize(legible)) {
     const word = words.at(-1);
     const previous = word?.at(-1);
     if (word && previous && continuesWord(token, previous)) word.push(token);
     else words.push([token]);
   }
-  return words.map((word, index) => {
-    if (!isNumeral(word[0])) return word.map(pronounce).join('');
-    const parts = word.map((token) => ({ written: token.surface_form, spoken: pronounce(token) }));
-    return readCount(parts, words[index - 1]?.at(-1)?.surface_form ?? '');
+  return words.flatMap((word, index) => {
+    const parts = word.map((token) => ({ written: token.surface_form, spoken: pronounce(token, tokenizer) }));
+    if (isNumeral(word[0])) return readCount(parts, words[index - 1]?.at(-1)?.surface_form ?? '');
+    const reading = parts.map(({ spoken }) => spoken).join('');
+    // A romanised kanji must be a word of its own, since voices skip Latin letters among kana.
+    return reading.split(' ').filter(Boolean);
   });
 }

@@ -29,6 +29,11 @@ describe('Japanese', () => {
     ['百八十', 'ヒャクハチジュー'],
     ['九時十分', 'クジ ジュップン'],
     ['一本', 'イッポン'],
+    ['𠮟る', 'シカル'],
+    ['髙橋が補塡', 'タカハシ ガ ホテン'],
+    ['爆誕', 'バク タン'],
+    ['檸爆', 'Ning バク'],
+    ['𩸽と檸檬', 'Hokke ト Ning Meng'],
   ])('%s is read %s', async (text, reading) => {
     expect((await readJapanese(text)).join(' ')).toBe(reading);
   });
