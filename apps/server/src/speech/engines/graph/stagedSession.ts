@@ -4,6 +4,8 @@ import { stageFile, type Stage, type Windows } from './stages';
 
 /** Input values in one window, so that what is computed from them stays in the processor's cache. */
 const WINDOW_VALUES = 50_000;
+/** Margins are computed twice, so a window grows until it is this many of them. */
+const MARGINS_IN_WINDOW = 32;
 
 interface OpenStage extends Stage {
   session: Session;
@@ -16,7 +18,8 @@ async function runInWindows(session: Session, { margin, step = 1 }: Windows, inp
   const [, length = 0, channels = 0] = inputs[inputName]?.dims ?? [];
   if (length < step) throw new Error('The utterance is too short for the rewritten model');
   const inSteps = (moments: number): number => step * Math.min(Math.ceil(moments / step), Math.floor(length / step));
-  const windows = Math.max(Math.ceil(signal.length / WINDOW_VALUES), length % step === 0 ? 1 : 2);
+  const longest = Math.max(WINDOW_VALUES / channels, MARGINS_IN_WINDOW * margin);
+  const windows = Math.max(Math.ceil(length / longest), length % step === 0 ? 1 : 2);
   let joined: Tensors | undefined;
   for (let from = 0, to; from < length; from = to) {
     const size = inSteps(Math.min(length / windows + margin, length - from) + margin);

@@ -8,6 +8,8 @@ import { attendNearby } from './nearbyAttention';
 
 /** One sound with its pads and both ends, each of which lasts a frame or more. */
 const FEWEST_FRAMES = 5;
+/** High-quality models have four. */
+const LIGHT_MODEL_UPSAMPLINGS = 3;
 
 /** Masks only hide the padding in a batch, and we speak one utterance at a time. Adding zeros is left from training. */
 function dropIdleArithmetic(graph: Graph, nodes: GraphNode[]): void {
@@ -51,9 +53,10 @@ function findEarlyCuts(graph: Graph, latent: string): string[][] {
   return encoded ? [[encoded], ...flowStarts] : [];
 }
 
-/** Each upsampling but the last opens a stage. Handed over, its large input would keep the garbage collector busy. */
+/** A stage for each upsampling. */
 function rewriteDecoder(graph: Graph, upsamplings: GraphNode[], samples: string): Stage[] {
-  const openers = upsamplings.slice(0, -1);
+  // In a light model, handing over the last one's large input would cost more in garbage than a stage gains.
+  const openers = upsamplings.length === LIGHT_MODEL_UPSAMPLINGS ? upsamplings.slice(0, -1) : upsamplings;
   const starts = openers.map((node) => inputOf(node));
   let shortest = FEWEST_FRAMES;
   return openers.map((upsampling, index) => {
