@@ -38,6 +38,7 @@ export async function startStandInHub(files: Files) {
   const pinnedFiles = { ...files };
   const faults = {
     down: false,
+    refuses: false,
     hasOnlyMain: false,
     answersAfter: Promise.resolve(),
     garbles: false,
@@ -73,6 +74,7 @@ export async function startStandInHub(files: Files) {
   const server = createServer(async (request, response) => {
     await faults.answersAfter;
     if (faults.down) return response.writeHead(503).end();
+    if (faults.refuses) return response.writeHead(403).end();
     const url = new URL(request.url ?? '', `http://${request.headers.host}`);
     const [, repository, revision, path] = /^(?:\/api\/models)?\/(.+)\/(?:tree|resolve)\/(\w+)(.*)/.exec(
       decodeURI(url.pathname),

@@ -55,6 +55,10 @@ export class HubListing {
       const files = (await listRepository(hubUrl, repository, signal)).filter((file) =>
         mayBe(pins.get(file.path), file),
       );
+      // A proxy may refuse for a while, so a file counts as gone only after an hour of asking.
+      const hasLostSome = this.files.some(({ path }) => !files.some((file) => file.path === path));
+      if (hasLostSome && this.retryMs < LONGEST_RETRY_MS)
+        throw new Error('The model hub lists fewer files than before');
       // Kept before it counts, so that a folder which cannot be written to promises no downloads.
       await mkdir(folder, { recursive: true });
       await writeFile(join(folder, KEPT_ANSWER), JSON.stringify(files));
@@ -63,14 +67,19 @@ export class HubListing {
       return this.consultLater(error);
     }
     this.retryMs = FIRST_RETRY_MS;
+    if (this.files.length === 0) this.consultIn(LONGEST_RETRY_MS);
     this.options.onHubFound();
   }
 
   /** After a fault of the hub. While it stays out of reach, it is asked ever less often. */
   consultLater(error: unknown): void {
     if (this.options.signal.aborted || this.retry) return;
-    this.retry = setTimeout(() => void this.consult(), this.retryMs).unref();
+    this.consultIn(this.retryMs);
     this.retryMs = Math.min(2 * this.retryMs, LONGEST_RETRY_MS);
     this.options.onHubLost(error);
+  }
+
+  private consultIn(delayMs: number): void {
+    this.retry = setTimeout(() => void this.consult(), delayMs).unref();
   }
 }

@@ -81,15 +81,18 @@ describe('the voices on offer', () => {
     expect(native(await open())).toEqual([JOHN, 'kokoro-af_heart', 'kokoro-af_bella']);
   });
 
-  it('grow when a hub that was down comes back', async () => {
+  it.each([
+    ['down', 30_000],
+    ['refuses', 3_600_000],
+  ])('grow when a hub comes back (%s)', async (fault, waitMs) => {
     const { hub, open } = await setUp();
     takeOverTime();
-    hub.faults.down = true;
+    hub.faults[fault] = true;
     const library = await open();
     expect(native(library)).toEqual([]);
 
-    hub.faults.down = false;
-    vi.advanceTimersByTime(30_000);
+    hub.faults[fault] = false;
+    vi.advanceTimersByTime(waitMs);
     await nextChange(library);
     expect(native(library)).toEqual([JOHN]);
   });
@@ -136,6 +139,18 @@ describe('a passing fault leaves a voice on offer, and it speaks afterwards:', (
     expect(native(library)).toEqual([JOHN]);
 
     hub.faults[fault] = false;
+    expect(await library.recipe(JOHN)).toMatchObject({ model: modelPath });
+  });
+
+  it('a hub that refuses for a while', async () => {
+    const { open, hub, modelPath } = await setUp();
+    await open();
+    hub.faults.refuses = true;
+    const library = await open();
+    await expect(library.recipe(JOHN)).rejects.toSatisfy(isPassing);
+    expect(native(library)).toEqual([JOHN]);
+
+    hub.faults.refuses = false;
     expect(await library.recipe(JOHN)).toMatchObject({ model: modelPath });
   });
 
