@@ -48,7 +48,7 @@ export class ArticleLoader {
     const replacing = heard?.medium && heard.audio.id !== wanted.id;
     const latest = [incoming, heard].find((source) => source?.audio.id === wanted.id);
     this.follow(wanted, latest, replacing ? takeoverPlace(heard) : place);
-    const standInId = heard?.medium ? undefined : this.findStandInId(wanted);
+    const standInId = heard?.medium ? undefined : this.findStandInId(wanted, heard);
     if (standInId && standInId !== wanted.id) this.ask(standInId, place, REPORT_MS);
   }
 
@@ -63,8 +63,7 @@ export class ArticleLoader {
 
   private follow({ id }: Audio, latest: Source | undefined, place: Place): void {
     const { wantsSound, waitSec } = getState();
-    const downloaded = findDownload(this.articleId)?.audioId === id;
-    if (!latest || (downloaded && latest.medium?.kind !== 'download')) return this.ask(id, place, URGENT_MS);
+    if (!latest || this.hasBetterMedium(latest)) return this.ask(id, place, URGENT_MS);
     if (!wantsSound) return;
     if (secondIn(latest, place) === undefined) return this.ask(id, place, URGENT_MS);
     if (latest.audio.complete) return;
@@ -74,11 +73,16 @@ export class ArticleLoader {
     this.ask(id, place, nearEdge ? SOON_MS : REPORT_MS);
   }
 
+  private hasBetterMedium({ audio, medium }: Source): boolean {
+    if (findDownload(this.articleId)?.audioId === audio.id) return medium?.kind !== 'download';
+    return audio.complete && medium?.kind === 'stream' && this.track.isHeldBack;
+  }
+
   /** The audio that reads until the wanted one can. */
-  private findStandInId(wanted: Audio): string | undefined {
+  private findStandInId(wanted: Audio, heard: Source | undefined): string | undefined {
     const { text, voiceId } = getState();
     if (isOffline()) return findDownload(this.articleId)?.audioId;
-    return wanted.complete ? undefined : text?.audios.find((audio) => audio.voiceId === voiceId)?.id;
+    return wanted.complete ? undefined : (heard?.audio ?? text?.audios.find((audio) => audio.voiceId === voiceId))?.id;
   }
 
   private ask(id: string, { sentence }: Place, intervalMs: number): void {

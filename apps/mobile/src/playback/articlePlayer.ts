@@ -152,15 +152,17 @@ export class ArticlePlayer {
     const { heard, incoming, track } = this;
     if (!heard || !incoming || !this.isWanted(incoming)) return;
     const { place, sounding } = getState();
-    if (!heard.medium) return this.adopt(incoming, place);
+    if (!heard.medium) return secondIn(incoming, place) === undefined ? undefined : this.adopt(incoming, place);
 
     const soonSec = heard.timeline.secondOf(place) + SENTENCE_PAUSE_SEC;
     const { sentence, offsetSec } = heard.timeline.placeReached(place.sentence, soonSec);
     if (incoming.audio.id === heard.audio.id) {
-      const gains = incoming.medium?.kind === 'download' || track.speed > track.speedLimit;
-      this.swapAfter = gains ? (this.swapAfter ?? sentence) : undefined;
-      if (gains && (!sounding || sentence !== this.swapAfter)) this.adopt(incoming, place);
-      else if (gains && incoming.medium?.kind === 'file') track.player.preload(incoming.medium.uri);
+      const gains = incoming.medium?.kind === 'download' || track.isHeldBack;
+      this.swapAfter ??= sentence;
+      // A file is asked for again once it would gain, which shows that it can still be reached.
+      if (!gains) this.incoming = this.swapAfter = undefined;
+      else if (!sounding || sentence !== this.swapAfter) this.adopt(incoming, place);
+      else if (incoming.medium?.kind === 'file') track.player.preload(incoming.medium.uri);
     } else if (!sounding || offsetSec < REPEATABLE_SEC) {
       const start = { sentence, offsetSec: 0 };
       const tooSlow = (incoming.audio.pace ?? Infinity) < OVERTAKING_RATIO * track.growingSpeed;

@@ -27,6 +27,10 @@ export class TrackPlayer {
     return this.loaded?.growing ? this.player.maxGrowingSpeed : MAX_SPEED;
   }
 
+  get isHeldBack(): boolean {
+    return this.speed > this.speedLimit;
+  }
+
   get growingSpeed(): number {
     return Math.min(this.speed, this.player.maxGrowingSpeed);
   }

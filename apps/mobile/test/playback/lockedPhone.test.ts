@@ -176,6 +176,22 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     expect([phone.front.rate, phone.preloaded]).toEqual([3, system === 'ios' ? [phone.front.uri] : []]);
   });
 
+  it('a buffered stream plays on when the speed is raised without a connection', async () => {
+    const article = studio.add('Tides', { spoken: 20 });
+    await tapAndLock(article);
+    studio.speak(article);
+    await stayLocked(15);
+    const { uri } = phone.front;
+    server.reach = 'down';
+    app.changePreferences({ defaultSpeed: 3 });
+    await stayLocked(15);
+    expect([phone.front.uri, playback().sounding]).toEqual([uri, true]);
+
+    server.reach = 'up';
+    await stayLocked(15);
+    expect(phone.front.rate).toBe(3);
+  });
+
   it('the text on screen follows the voice more finely than the player reports', async () => {
     await tapAndLock(studio.add('Tides'));
     await app.moveTo('active');

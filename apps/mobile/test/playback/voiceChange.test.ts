@@ -44,6 +44,25 @@ describe('a change of voice', () => {
     expect(playback()).toMatchObject({ voiceId: 'john', place: { sentence: 7 } });
   });
 
+  it('lets the old voice read on after a fault of the player, while the new one has nothing yet', async () => {
+    await changeTo('john');
+    await listenFor(8);
+    player.fail();
+    await pass();
+    expect(heard()).toEqual(['linda', 63, true]);
+  });
+
+  it('does so too when the old voice was itself chosen since the article was opened', async () => {
+    await changeTo('john');
+    await speak();
+    await listenFor(8);
+    await changeTo('heart');
+    await listenFor(6);
+    player.fail();
+    await pass();
+    expect([playback().voiceId, player.playing]).toEqual(['john', true]);
+  });
+
   it('waits openly for a voice too slow ever to overtake the old one', async () => {
     studio.pace = 0.8;
     await changeTo('john');
