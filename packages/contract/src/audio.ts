@@ -17,6 +17,8 @@ export const audioSchema = z.object({
 });
 export type Audio = z.infer<typeof audioSchema>;
 
+export const audioListSchema = z.object({ audios: z.array(audioSchema) });
+
 /** The `block` of the sentences that speak the title. */
 export const TITLE_BLOCK = -1;
 

@@ -14,11 +14,16 @@ export function fluencyOf(voiceId: string): Fluency {
   return voiceId.startsWith('accented-') ? 'accented' : 'native';
 }
 
-/** Whether a voice is more fluent than every other that a finished article has. It then costs no minutes. */
+/** Whether a voice is more fluent than every other that has finished an article. It then costs no minutes. */
 export function improvesOn(voiceId: string, audios: { voiceId: string; complete: boolean }[]): boolean {
   const rankOf = (id: string): number => fluencySchema.options.indexOf(fluencyOf(id));
-  const others = audios.filter((audio) => audio.voiceId !== voiceId);
-  return others.some(({ complete }) => complete) && others.every((other) => rankOf(voiceId) < rankOf(other.voiceId));
+  const others = audios.filter((audio) => audio.complete && audio.voiceId !== voiceId);
+  return others.length > 0 && others.every((other) => rankOf(voiceId) < rankOf(other.voiceId));
+}
+
+/** What a voice has already spoken of an article is paid for. */
+export function minutesToFinish(wholeMinutes: number, spokenSec = 0): number {
+  return Math.max(1, wholeMinutes - Math.floor(spokenSec / 60));
 }
 
 export const voiceDetailsSchema = z.object({

@@ -3,6 +3,7 @@ import {
   articleChangesSchema,
   articleSchema,
   articleWithTextSchema,
+  audioListSchema,
   audioSchema,
   entitlementSchema,
   MAX_WAIT_SEC,
@@ -54,6 +55,8 @@ export const api = {
     request('GET', '/articles', articleChangesSchema, { query: { since } }),
   getArticle: (id: string): Promise<ArticleWithText> =>
     request('GET', `/articles/${encodeURIComponent(id)}`, articleWithTextSchema),
+  listAudios: async (articleId: string): Promise<Audio[]> =>
+    (await request('GET', `/articles/${articleId}/audio`, audioListSchema)).audios,
   setFavourite: (id: string, favourite: boolean): Promise<Article> =>
     request('PATCH', `/articles/${id}`, articleSchema, { body: { favourite } }),
   retryArticle: (id: string): Promise<Article> => request('POST', `/articles/${id}/retry`, articleSchema),

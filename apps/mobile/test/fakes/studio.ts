@@ -82,6 +82,7 @@ export function openStudio(server) {
       const text = { text: '', blocks, sentences, audios: audiosOf(id).map(view), spokenVoiceIds };
       return articleOf(id) ? answer({ ...articleOf(id), ...text }) : refusal('NOT_FOUND');
     },
+    'GET /articles/:id/audio': ({ id }) => answer({ audios: audiosOf(id).map(view) }),
     'POST /articles/:id/audio'({ id, body: { voiceId, makeDefault = true } }) {
       if (makeDefault) server.routes['PUT /account/voice']({ body: { voiceId } });
       return answer(publish(audiosOf(id).find((audio) => audio.voiceId === voiceId) ?? newAudio(id, voiceId)).audio);

@@ -60,6 +60,20 @@ it('says that no minutes are left, and offers an upgrade in place of the switch'
   expect(screen.queryByText('Switch to John')).toBeNull();
 });
 
+it('asks only for the minutes that a voice has yet to speak', async () => {
+  amend('GET /usage', { secondsSynthesized: 29 * 60 });
+  const usual = server.routes['GET /articles/:id/audio'];
+  server.routes['GET /articles/:id/audio'] = async (call) => {
+    const [linda] = (await usual(call).json()).audios;
+    return answer({ audios: [linda, { ...linda, voiceId: 'john', complete: false, durationSec: 125 }] });
+  };
+  await openSheet();
+  await press(/^John/, 'radio');
+  expect(screen.getByText(/John uses about 1 min of the 1 you have left/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Switch to John' })).toBeOnTheScreen();
+  expect(server.calls('GET /articles/:id')).toHaveLength(1);
+});
+
 it('acts on the article that it was opened for when the next one starts', async () => {
   studio.add('Bees');
   const { id } = await openSheet();

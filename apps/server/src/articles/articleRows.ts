@@ -9,7 +9,10 @@ export function inPlaylistOf(userId: string): SQL | undefined {
   return and(eq(articles.userId, userId), isNull(articles.deletedAt));
 }
 
-export async function ownArticle({ tx, user }: AccountChange, articleId: string): Promise<ArticleRow> {
+export async function ownArticle(
+  { tx, user }: Pick<AccountChange, 'tx' | 'user'>,
+  articleId: string,
+): Promise<ArticleRow> {
   return firstOrNotFound(
     await tx
       .select()

@@ -1,10 +1,11 @@
 import { errorMessages, estimateMinutes, type Article, type ArticleWithText, type TextBlock } from '@earmark/contract';
 import { and, eq } from 'drizzle-orm';
+import { audiosOfArticle } from '../audio/audioRows';
 import { isComplete, toAudio } from '../audio/audioView';
 import { sentencePlaces } from '../narration/narratedSentences';
 import { firstOrNotFound } from '../platform/database/database';
 import type { Platform } from '../platform/platform';
-import { articles, audios, type ArticleRow, type AudioRow } from '../platform/schema';
+import { articles, type ArticleRow, type AudioRow } from '../platform/schema';
 import { adviceFor } from './advice';
 import { loadText } from './articleRows';
 
@@ -48,7 +49,7 @@ export async function loadArticleWithText(
   if (row.mergedInto) return loadArticleWithText(platform, userId, row.mergedInto);
 
   const { blocks, ssml } = await loadText(db, articleId);
-  const spoken = await db.select().from(audios).where(eq(audios.articleId, articleId));
+  const spoken = await audiosOfArticle(db, articleId);
   const current = spoken.find(({ id }) => id === row.audioId);
   return {
     ...toArticle(platform, row, current),

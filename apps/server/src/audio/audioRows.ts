@@ -13,6 +13,10 @@ export async function findAudio(db: Database, { id, userId }: { id: string; user
   );
 }
 
+export function audiosOfArticle(db: Database, articleId: string): Promise<AudioRow[]> {
+  return db.select().from(audios).where(eq(audios.articleId, articleId));
+}
+
 export async function updateAudio(db: Database, id: string, fields: Partial<AudioRow>): Promise<AudioRow> {
   return firstOrNotFound(await db.update(audios).set(fields).where(eq(audios.id, id)).returning());
 }

@@ -94,7 +94,9 @@ describe('a listener far into an unfinished article', () => {
     const sentence = article.sentences.length;
     await expect(report(listener, audio, sentence)).rejects.toThrow(`numbered 0 to ${sentence - 1}`);
     await expect(speakIn(MALE, { sentence })).rejects.toThrow('INVALID_REQUEST');
-    await expect(report(await server.listener(), audio, 0)).rejects.toThrow('404');
+    const stranger = await server.listener();
+    await expect(report(stranger, audio, 0)).rejects.toThrow('404');
+    await expect(stranger.api.get(`/articles/${article.id}/audio`)).rejects.toThrow('404');
   });
 });
 
@@ -119,6 +121,7 @@ describe('a change of voice in mid-article', () => {
     const left = changed.audios.find(({ id }) => id === audio.id);
     expect(left.durationSec).toBeLessThan(60);
     expect(changed.spokenVoiceIds).toEqual([MALE]);
+    expect(await listener.api.get(`/articles/${article.id}/audio`)).toEqual({ audios: changed.audios });
     expect((await report(listener, left, 0)).url).toBe(audio.streamUrl);
     expect((await report(listener, left, late)).url).toBeNull();
     expect(await secondsUsed(listener)).toBe(left.durationSec + changed.audio.durationSec);

@@ -189,6 +189,8 @@ describe('re-voicing', () => {
     const used = await secondsUsed(listener);
     expect(await quoteFor(listener, article)).toMatchObject({ orders: [{ voiceId: 'linda' }], minutes: 0 });
 
+    // A change of mind before either has finished costs nothing.
+    for (const voice of [linda, john]) await speakIn(listener, article, voice);
     const { id } = await speakIn(listener, article, linda);
     // This server has no native voice, so a basic one speaks under its name.
     const rename = (voiceId) => db.update(audios).set({ voiceId }).where(eq(audios.id, id));

@@ -32,7 +32,7 @@ interface Proposal {
 /** A voice that costs minutes is proposed first, and one that costs nothing applies at once. */
 export function VoiceChange({ article, language, onUpgrade }: VoiceChangeProps): ReactNode {
   const { voices, loading } = useVoices(language);
-  const { minutesLeft, isPaidFor, isCostless } = useVoiceCosts(article);
+  const { minutesLeft, isPaidFor, isCostless, minutesFor } = useVoiceCosts(article);
   // A free account holds one voice for each language, so for it a switch always changes the default.
   const subscribed = useSubscriptionStore(({ entitlement }) => entitlement?.premiumVoices ?? false);
   const [asDefault, setAsDefault] = useState(false);
@@ -63,13 +63,10 @@ export function VoiceChange({ article, language, onUpgrade }: VoiceChangeProps):
   if (voices.length === 0) return <Awaiting subject="the voices" {...loading} />;
 
   const costly = proposal && !isCostless(proposal.voice) ? proposal.voice : undefined;
-  const needsUpgrade = proposal?.upgradeHelps ?? (costly && minutesLeft < article.estMinutes);
+  const minutes = costly ? minutesFor(costly) : article.estMinutes;
+  const needsUpgrade = proposal?.upgradeHelps ?? (costly && minutesLeft < minutes);
   const newArticles = `new ${languageNames[language]} articles`;
-  const cost = describeCost(
-    costly?.name ?? 'A new voice',
-    voices.every(isCostless) ? 0 : article.estMinutes,
-    minutesLeft,
-  );
+  const cost = describeCost(costly?.name ?? 'A new voice', voices.every(isCostless) ? 0 : minutes, minutesLeft);
   return (
     <>
       <VoiceList

@@ -1,7 +1,7 @@
 import { estimateMinutes, improvesOn, Refusal, WORDS_PER_MINUTE } from '@earmark/contract';
 import { and, eq } from 'drizzle-orm';
 import { loadText } from '../../articles/articleRows';
-import { findAudio, updateAudio } from '../../audio/audioRows';
+import { audiosOfArticle, findAudio, updateAudio } from '../../audio/audioRows';
 import { isComplete, wholeSeconds } from '../../audio/audioView';
 import { noCharge, reserveQuota, settleQuota } from '../../billing/quota';
 import { countWords } from '../../extraction/countWords';
@@ -26,7 +26,7 @@ export async function audioInVoice(
 
 /** An article that was paid for in a basic or accented voice is spoken again for nothing by a more fluent one. */
 export async function isFreeImprovement({ tx }: AccountChange, articleId: string, voiceId: string): Promise<boolean> {
-  const ordered = await tx.select().from(audios).where(eq(audios.articleId, articleId));
+  const ordered = await audiosOfArticle(tx, articleId);
   return improvesOn(
     voiceId,
     ordered.map((audio) => ({ ...audio, complete: isComplete(audio) })),

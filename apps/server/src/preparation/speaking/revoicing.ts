@@ -1,4 +1,4 @@
-import { estimateMinutes, type Revoicing, type RevoicingQuote } from '@earmark/contract';
+import { estimateMinutes, minutesToFinish, type Revoicing, type RevoicingQuote } from '@earmark/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { inPlaylistOf } from '../../articles/articleRows';
 import { isComplete } from '../../audio/audioView';
@@ -20,7 +20,8 @@ async function minutesFor(
 ): Promise<number> {
   const known = await audioInVoice(change, article.id, voiceId);
   if ((known && isComplete(known)) || (await isFreeImprovement(change, article.id, voiceId))) return 0;
-  return Math.max(estimateMinutes(article.wordCount), Math.ceil(current.expectedSec / 60));
+  const wholeMinutes = Math.max(estimateMinutes(article.wordCount), Math.ceil(current.expectedSec / 60));
+  return minutesToFinish(wholeMinutes, known?.chargedSec);
 }
 
 /** What it takes for their languages' default voices to read these articles, as far down the list as minutes reach. */
