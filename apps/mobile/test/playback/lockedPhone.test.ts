@@ -187,7 +187,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     await stayLocked(15);
     expect([phone.front.uri, playback().sounding]).toEqual([uri, true]);
 
-    server.reach = 'up';
+    server.reach = 'answers';
     await stayLocked(15);
     expect(phone.front.rate).toBe(3);
   });

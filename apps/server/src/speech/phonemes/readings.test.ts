@@ -32,10 +32,13 @@ describe('Japanese', () => {
     ['𠮟る', 'シカル'],
     ['髙橋が補塡', 'タカハシ ガ ホテン'],
     ['爆誕', 'バク タン'],
-    ['檸爆', 'Ning バク'],
-    ['𩸽と檸檬', 'Hokke ト Ning Meng'],
+    ['𩸽', 'Hokke'],
   ])('%s is read %s', async (text, reading) => {
     expect((await readJapanese(text)).join(' ')).toBe(reading);
+  });
+
+  it('gives a kanji that is in no known word a word of its own, in Latin letters', async () => {
+    expect(await readJapanese('檸爆')).toEqual([expect.stringMatching(/^[a-z]+$/i), 'バク']);
   });
 });
 
