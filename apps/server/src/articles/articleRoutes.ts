@@ -1,9 +1,17 @@
-import { articleChangesSchema, articlePatchSchema, articleSchema, articleWithTextSchema } from '@earmark/contract';
+import {
+  articleChangesSchema,
+  articlePatchSchema,
+  articleSchema,
+  articleWithTextSchema,
+  audioListSchema,
+} from '@earmark/contract';
+import { audiosOfArticle } from '../audio/audioRows';
+import { toAudio } from '../audio/audioView';
 import { z } from 'zod';
 import { idParams as params, noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';
-import { updateArticle } from './articleRows';
+import { ownArticle, updateArticle } from './articleRows';
 import { loadArticleWithText, withAudio } from './articleView';
 import { cursorSchema } from './cursors';
 import { deleteArticle } from './deleteArticle';
@@ -28,6 +36,15 @@ export function articleRoutes(api: Api, platform: Platform): void {
     '/articles/:id',
     { schema: { summary: 'An article with its text', params, response: { 200: articleWithTextSchema } } },
     ({ user, params: { id } }) => loadArticleWithText(platform, user.id, id),
+  );
+
+  api.get(
+    '/articles/:id/audio',
+    { schema: { summary: "An article's audios, without its text", params, response: { 200: audioListSchema } } },
+    async ({ user, params: { id } }) => {
+      await ownArticle({ tx: platform.db, user }, id);
+      return { audios: (await audiosOfArticle(platform.db, id)).map((audio) => toAudio(platform, audio)) };
+    },
   );
 
   api.patch(

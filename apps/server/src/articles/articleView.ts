@@ -5,7 +5,7 @@ import { isComplete, toAudio } from '../audio/audioView';
 import { sentencePlaces } from '../narration/narratedSentences';
 import { firstOrNotFound } from '../platform/database/database';
 import type { Platform } from '../platform/platform';
-import { articles, type ArticleRow, type AudioRow } from '../platform/schema';
+import { articles, audios, type ArticleRow, type AudioRow } from '../platform/schema';
 import { adviceFor } from './advice';
 import { loadText } from './articleRows';
 

@@ -1,21 +1,11 @@
-import { audioListSchema, audioQuerySchema, MAX_WAIT_SEC, timedAudioSchema } from '@earmark/contract';
-import { ownArticle } from '../articles/articleRows';
+import { audioQuerySchema, MAX_WAIT_SEC, timedAudioSchema } from '@earmark/contract';
 import { idParams as params, type Api } from '../http/api';
 import type { Platform } from '../platform/platform';
-import { audiosOfArticle, findAudio } from './audioRows';
+import { findAudio } from './audioRows';
 import { isComplete, toAudio, wholeSeconds } from './audioView';
 import { loadTimings } from './spokenSentences';
 
 export function audioRoutes(api: Api, platform: Platform): void {
-  api.get(
-    '/articles/:id/audio',
-    { schema: { summary: "An article's audios, without its text", params, response: { 200: audioListSchema } } },
-    async ({ user, params: { id } }) => {
-      await ownArticle({ tx: platform.db, user }, id);
-      return { audios: (await audiosOfArticle(platform.db, id)).map((audio) => toAudio(platform, audio)) };
-    },
-  );
-
   api.get(
     '/audio/:id',
     {
