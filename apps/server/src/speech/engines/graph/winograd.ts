@@ -10,8 +10,7 @@ const MOST_INPUTS_IN_ONE_PIECE = 128;
 /** Larger tiles save more arithmetic, but round more coarsely and multiply the weights to be held. */
 function outputsPerTile({ inputs, outputs, taps }: Convolution): number {
   if (inputs * outputs > 512 * 512) return 4;
-  if (inputs * outputs >= 256 * 512) return taps === 3 ? 2 : 4;
-  if (inputs * outputs > 256 * 256) return 8;
+  if (inputs * outputs > 256 * 256) return taps === 3 ? 2 : 4;
   if (taps <= 3) return 6;
   return taps <= 7 ? 12 : 10;
 }
