@@ -5,9 +5,9 @@ import {
   articleWithTextSchema,
   audioListSchema,
 } from '@earmark/contract';
+import { z } from 'zod';
 import { audiosOfArticle } from '../audio/audioRows';
 import { toAudio } from '../audio/audioView';
-import { z } from 'zod';
 import { idParams as params, noContent, type Api } from '../http/api';
 import { changeAccount } from '../platform/accountChange';
 import type { Platform } from '../platform/platform';

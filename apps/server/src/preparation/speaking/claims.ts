@@ -60,7 +60,7 @@ export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
   if (moved.length > 0) await moveClaims(tx, audio, moved);
   if (!run) return undefined;
   if (run.indexes[0] === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
-  const runSec = totalSec(outlook.sentences.filter(({ index }) => run.indexes.includes(index)));
+  const runSec = totalSec(run.indexes.flatMap((index) => outlook.sentences[index] ?? []));
   const priorityUntilSec = outlook.nowSec + debtSec + runSec / priorityPace(outlook);
   await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
   return run;

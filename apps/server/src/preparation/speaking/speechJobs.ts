@@ -18,17 +18,17 @@ export async function takeSpeechJobs(platform: Platform, speech: SpeechService):
   // The embedded database has one worker, so there is no need to wait until the queue gives its last one up for dead.
   if (!settings.DATABASE_URL) await db.delete(sentenceClaims);
 
-  await jobs.work('speak-for-listener', async (job, signal, jobId) => {
-    await speaker.releaseClaims(jobId);
-    const outcome = await speaker.speakNext(job, forListener, signal, jobId);
-    if (outcome === 'voice-not-ready') await jobs.send(db, 'speak-for-listener', job, { singletonKey: job.audioId });
-  });
-  await jobs.work('speak-opening', async (job, signal, jobId) => {
-    await speaker.releaseClaims(jobId);
-    const outcome = await speaker.speakNext(job, forOpening, signal, jobId);
-    if (outcome === 'voice-not-ready') await jobs.send(db, 'speak-opening', job, { singletonKey: job.audioId });
-    if (outcome === 'nothing-planned') await queueBacklog(platform);
-  });
+  for (const { name, planner, leavesRestToBacklog } of [
+    { name: 'speak-for-listener', planner: forListener, leavesRestToBacklog: false },
+    { name: 'speak-opening', planner: forOpening, leavesRestToBacklog: true },
+  ] as const) {
+    await jobs.work(name, async (job, signal, jobId) => {
+      await speaker.releaseClaims(jobId);
+      const outcome = await speaker.speakNext(job, planner, signal, jobId);
+      if (outcome === 'voice-not-ready') await jobs.send(db, name, job, { singletonKey: job.audioId });
+      if (outcome === 'nothing-planned' && leavesRestToBacklog) await queueBacklog(platform);
+    });
+  }
   await jobs.work(
     'speak-backlog',
     async (_job, signal, jobId) => {
