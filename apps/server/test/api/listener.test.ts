@@ -133,6 +133,20 @@ describe('a change of voice in mid-article', () => {
     expect(await secondsUsed(listener)).toBe(resumed.durationSec + changed.audio.durationSec);
   });
 
+  it('is quoted without the minutes that a voice spoke before it was left', async () => {
+    const { listener, audio, article, speakIn } = await startOnBusyServer();
+    const quoteFor = async (voiceId) => {
+      await listener.api.put('/account/voice', { voiceId });
+      return (await listener.api.post('/revoicing/quote', { articleIds: [article.id] })).minutes;
+    };
+    await vi.waitUntil(async () => (await report(listener, audio, 0, 3)).audio.durationSec > 120, { timeout: 60_000 });
+    const wholeMinutes = await quoteFor(MALE);
+    await speakIn(MALE);
+
+    expect(wholeMinutes).toBe(6);
+    expect(await quoteFor(FEMALE)).toBe(wholeMinutes - 2);
+  });
+
   it('can use the minutes that the old voice had reserved', async () => {
     const { speakIn } = await startOnBusyServer(3200, { tier: 'free' });
     expect(await speakIn(MALE)).toMatchObject({ voiceId: MALE });
