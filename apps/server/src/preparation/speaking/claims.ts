@@ -14,7 +14,7 @@ import {
   planForListener,
   planOpening,
   totalSec,
-  type ListenerPlan,
+  type DueSentence,
   type Outlook,
   type RunPlan,
 } from './runPlans';
@@ -44,7 +44,7 @@ async function putOffOtherAudios(tx: Database, { id, userId }: AudioRow, nowSec:
     .where(inArray(sentenceClaims.audioId, heard));
 }
 
-async function moveClaims(tx: Database, { id }: AudioRow, moved: ListenerPlan['moved']): Promise<void> {
+async function moveClaims(tx: Database, { id }: AudioRow, moved: DueSentence[]): Promise<void> {
   const dues = JSON.stringify(Object.fromEntries(moved.map(({ index, dueSec }) => [index, dueSec])));
   const dueSec = sql`(${dues}::text::jsonb ->> ${sentenceClaims.sentence}::text)::float8`;
   await tx
@@ -59,8 +59,8 @@ export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
   const { run, moved } = planForListener(outlook, debtSec);
   if (moved.length > 0) await moveClaims(tx, audio, moved);
   if (!run) return undefined;
-  if (run.indexes[0] === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
-  const runSec = totalSec(run.indexes.flatMap((index) => outlook.sentences[index] ?? []));
+  if (run.sentences[0]?.index === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
+  const runSec = totalSec(run.sentences.flatMap(({ index }) => outlook.sentences[index] ?? []));
   const priorityUntilSec = outlook.nowSec + debtSec + runSec / priorityPace(outlook);
   await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
   return run;
@@ -112,10 +112,13 @@ export async function claimRun(
   if (!plan) return undefined;
 
   const run = { ...plan, id: randomUUID(), audio };
-  const claim = { audioId, jobId, runId: run.id, dueSec: plan.dueSec };
+  const claim = { audioId, jobId, runId: run.id };
   await tx
     .insert(sentenceClaims)
-    .values(plan.indexes.map((sentence) => ({ ...claim, sentence })))
-    .onConflictDoUpdate({ target: [sentenceClaims.audioId, sentenceClaims.sentence], set: claim });
+    .values(plan.sentences.map(({ index, dueSec }) => ({ ...claim, sentence: index, dueSec })))
+    .onConflictDoUpdate({
+      target: [sentenceClaims.audioId, sentenceClaims.sentence],
+      set: { ...claim, dueSec: sql`excluded.due_sec` },
+    });
   return run;
 }

@@ -26,6 +26,8 @@ function outlook(picture: string, changes = {}) {
   };
 }
 const forListener = (picture, changes?, debtSec = 0) => planForListener(outlook(picture, changes), debtSec);
+const indexesOf = (run) => run?.sentences.map(({ index }) => index) ?? [];
+const firstDueSec = (run) => run.sentences[0].dueSec;
 
 describe('the order of work', () => {
   it('is: a listener about to run out, one in silence, an opening, a batch of them, one well ahead, the backlog', () => {
@@ -36,14 +38,14 @@ describe('the order of work', () => {
       planOpening(outlook('....'), 19),
       forListener('########..').run,
       planBacklog(outlook('##..')),
-    ].map(({ dueSec }) => dueSec);
+    ].map(firstDueSec);
     expect(dues).toEqual([...new Set(dues)].sort((first, second) => first - second));
   });
 
   it('keeps an opening behind a listener in silence however long it has waited, unless they are waiting for it', () => {
     const opening = planOpening(outlook('....', { nowSec: NOW - 60 }), 0);
-    const { dueSec } = forListener('....').run;
-    expect(currentDueSec(opening, { ...opening, isHeard: false }, NOW)).toBeGreaterThan(dueSec);
+    const dueSec = firstDueSec(forListener('....').run);
+    expect(currentDueSec(opening, { dueSec: firstDueSec(opening), isHeard: false }, NOW)).toBeGreaterThan(dueSec);
     expect(currentDueSec(opening, { dueSec, isHeard: true }, NOW)).toBe(dueSec);
   });
 
@@ -51,18 +53,18 @@ describe('the order of work', () => {
     const state = outlook('##..', { corePace: 1.5, speed: 3 });
     state.sentences[2].seconds = 15;
     const long = planForListener(state, 0).run;
-    state.sentences[2].claimDueSec = long.dueSec;
+    state.sentences[2].claimDueSec = firstDueSec(long);
     const short = planForListener(state, 0).run;
 
     const [longDueSec, shortDueSec] = [long, short].map((run) =>
-      currentDueSec(run, { ...run, isHeard: true }, NOW + 5),
+      currentDueSec(run, { dueSec: firstDueSec(run), isHeard: true }, NOW + 5),
     );
     expect(longDueSec).toBeLessThanOrEqual(shortDueSec);
-    expect(longDueSec).toBeGreaterThan(forListener('....', { nowSec: NOW + 5 }).run.dueSec + 1);
+    expect(longDueSec).toBeGreaterThan(firstDueSec(forListener('....', { nowSec: NOW + 5 }).run) + 1);
   });
 
   it('puts an account that claims to hear more than anyone could behind openings, and then in the backlog', () => {
-    expect(forListener('....', {}, 50).run.dueSec).toBeGreaterThan(planOpening(outlook('....'), 0).dueSec);
+    expect(firstDueSec(forListener('....', {}, 50).run)).toBeGreaterThan(firstDueSec(planOpening(outlook('....'), 0)));
     expect(forListener('##..', {}, 60).run).toBeUndefined();
     expect(forListener('....', {}, 120).run).toBeUndefined();
   });
@@ -70,13 +72,23 @@ describe('the order of work', () => {
 
 describe("a listener's runs", () => {
   it('begin at their sentence, for which there is no time to spare', () => {
-    const { indexes, withinSec } = forListener('##........', { from: 7 }).run;
-    expect(indexes).toEqual([7, 8]);
-    expect(withinSec[0]).toBeLessThan(0);
+    const { run } = forListener('##........', { from: 7 });
+    expect(indexesOf(run)).toEqual([7, 8]);
+    expect(run.sentences[0].withinSec).toBeLessThan(0);
+  });
+
+  it('stay whole when they are late, with each sentence due only as the listener nears it', () => {
+    const { sentences } = forListener('##........', { corePace: 12.5 }).run;
+    expect(sentences.map(({ index, dueSec }) => [index, dueSec - NOW])).toEqual([
+      [2, expect.closeTo(-6.4)],
+      [3, expect.closeTo(-1.4)],
+      [4, expect.closeTo(3.6)],
+    ]);
   });
 
   it('have less time for a quicker listener, an older report, and unspoken sentences on the way', () => {
-    const spareSec = (picture, changes?) => forListener(picture, { corePace: 1.25, ...changes }).run.withinSec[0];
+    const spareSec = (picture, changes?) =>
+      forListener(picture, { corePace: 1.25, ...changes }).run.sentences[0].withinSec;
     expect(spareSec('###.')).toBeCloseTo(12.3);
     expect(spareSec('###.', { speed: 3 })).toBeCloseTo(2.3);
     expect(spareSec('###.', { reportedSec: NOW - 4 })).toBeCloseTo(8.3);
@@ -85,21 +97,25 @@ describe("a listener's runs", () => {
 
   it('stop once they are well ahead, which is further for a quick listener', () => {
     expect(forListener('#########...').run).toBeUndefined();
-    expect(forListener('#########...', { speed: 2 }).run).toMatchObject({
-      indexes: [9, 10],
-      withinSec: [expect.closeTo(19.8), expect.closeTo(22.175)],
-    });
+    expect(forListener('#########...', { speed: 2 }).run.sentences).toMatchObject([
+      { index: 9, withinSec: expect.closeTo(19.8) },
+      { index: 10, withinSec: expect.closeTo(22.175) },
+    ]);
   });
 
   it('take one core for a fast voice, and as many as a slow one needs', () => {
     expect(forListener('###L......', { speed: 2 }).run).toBeUndefined();
-    expect(forListener('###LLL....', { speed: 2, corePace: 1.5 }).run.indexes).toEqual([6]);
+    expect(forListener('###.......', { speed: 2 }).run.needsCompany).toBe(false);
+    expect(forListener('###LLL....', { speed: 2, corePace: 1.5 }).run).toMatchObject({
+      sentences: [{ index: 6 }],
+      needsCompany: true,
+    });
   });
 
   it('take over the sentences they wait for from the backlog or a dead worker, but not from their own run', () => {
-    expect(forListener('cccc').run.indexes).toEqual([0, 1]);
+    expect(indexesOf(forListener('cccc').run)).toEqual([0, 1]);
     expect(forListener('LL').run).toBeUndefined();
-    expect(forListener('LL', { nowSec: NOW + 100 }).run.indexes).toEqual([0, 1]);
+    expect(indexesOf(forListener('LL', { nowSec: NOW + 100 }).run)).toEqual([0, 1]);
   });
 
   it('bring forward what the backlog has claimed ahead of them, and let go of what they have left', () => {
@@ -113,7 +129,7 @@ it('ends an article with its shortest sentences, unless a listener is near them'
   const order = (picture) => {
     const state = outlook(picture);
     state.sentences.at(-1).seconds = 9;
-    return planBacklog(state).indexes;
+    return indexesOf(planBacklog(state));
   };
   expect(order('#####...')).toEqual([7, 5, 6]);
   expect(order('#...')).toEqual([1, 2, 3]);
@@ -127,7 +143,7 @@ it('plans every sentence exactly once, wherever and however fast the listener go
     let state = outlook('.'.repeat(60), { corePace });
     const planned = [];
     function speak(run) {
-      for (const index of run?.indexes ?? []) state.sentences[index].spoken = planned.push(index) > 0;
+      for (const index of indexesOf(run)) state.sentences[index].spoken = planned.push(index) > 0;
       return run;
     }
     for (const report of reports) {

@@ -51,15 +51,20 @@ export interface Outlook {
   nowSec: number;
 }
 
-export interface RunPlan {
-  indexes: number[];
+export interface DueSentence {
+  index: number;
   dueSec: number;
-  /** How long each of them may take to speak. */
-  withinSec: number[];
+}
+
+export interface RunPlan {
+  /** `withinSec` is how long one may take to speak. */
+  sentences: (DueSentence & { withinSec: number })[];
   /** Set on an opening, which stays this far from due so that it never passes a listener in need. */
   slackSec?: number;
   /** Its sentences take so long that it never falls overdue, or it would hold up listeners in silence. */
   isSlow: boolean;
+  /** One core is too few for a listener, so their next run should not wait for the end of this one. */
+  needsCompany: boolean;
 }
 
 interface Upcoming extends PlannedSentence {
@@ -94,11 +99,20 @@ function spareSec(outlook: Outlook, index: number): number {
   return listeningSec - speakingSec - Math.min(nowSec - reportedSec, REPORT_INTERVAL_SEC);
 }
 
-function runOf(outlook: Outlook, sentences: PlannedSentence[], dueSec: number): RunPlan | undefined {
-  const indexes = sentences.slice(0, MOST_SENTENCES_IN_RUN).map(({ index }) => index);
-  if (indexes.length === 0) return undefined;
-  const isSlow = outlook.corePace < SLOW_CORE_PACE && indexes[0] !== outlook.from;
-  return { indexes, dueSec, withinSec: indexes.map((index) => spareSec(outlook, index)), isSlow };
+function coresForListener({ speed, cores, corePace }: Outlook): number {
+  return Math.min(cores + 1, (OUTRUN * speed) / corePace);
+}
+
+function runOf(outlook: Outlook, chosen: Upcoming[], dueSecOf: (sentence: Upcoming) => number): RunPlan | undefined {
+  const sentences = chosen.slice(0, MOST_SENTENCES_IN_RUN).map((sentence) => ({
+    index: sentence.index,
+    dueSec: dueSecOf(sentence),
+    withinSec: spareSec(outlook, sentence.index),
+  }));
+  const [first] = sentences;
+  if (!first) return undefined;
+  const isSlow = outlook.corePace < SLOW_CORE_PACE && first.index !== outlook.from;
+  return { sentences, isSlow, needsCompany: coresForListener(outlook) > 1 };
 }
 
 /** What any player needs before it starts, with room for sentences that turn out shorter than forecast. */
@@ -109,12 +123,12 @@ function openingSec({ reloadSec, speed, cores, corePace }: Outlook): number {
 export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | undefined {
   const opening = within(outlook.sentences.slice(outlook.from), openingSec(outlook));
   const delaySec = Math.min(OPENING_DELAY.mostSec, otherOpenings * OPENING_DELAY.eachSec);
-  const costSec = totalSec(opening) / outlook.corePace;
-  const run = runOf(outlook, opening.filter(isFree), outlook.nowSec + GRACE_SEC + costSec + delaySec);
-  return run && { ...run, slackSec: (run.dueSec - outlook.nowSec) / 2 };
+  const waitSec = GRACE_SEC + totalSec(opening) / outlook.corePace + delaySec;
+  const run = runOf(outlook, opening.filter(isFree), () => outlook.nowSec + waitSec);
+  return run && { ...run, slackSec: waitSec / 2 };
 }
 
-/** When a run in flight is due, given what its claims now say. */
+/** When a sentence in flight is due, given what its claim now says. */
 export function currentDueSec(
   { slackSec, isSlow }: RunPlan,
   claim: { dueSec: number; isHeard: boolean },
@@ -132,18 +146,18 @@ export function planBacklog(outlook: Outlook): RunPlan | undefined {
   // With the short ones last, all cores finish an article together.
   const isFarEnd = totalSec(free) < 2 * runSec && free.every(({ index }) => spareSec(outlook, index) > SAFETY_SEC);
   if (isFarEnd) free.sort((first, second) => second.seconds - first.seconds);
-  return runOf(outlook, within(free, runSec), nowSec + BACKLOG_DELAY_SEC);
+  return runOf(outlook, within(free, runSec), () => nowSec + BACKLOG_DELAY_SEC);
 }
 
 export interface ListenerPlan {
   run: RunPlan | undefined;
   /** Claimed sentences that the listener now needs sooner than they were due, or has moved away from. */
-  moved: { index: number; dueSec: number }[];
+  moved: DueSentence[];
 }
 
 /** `debtSec` is how long the quickest listener would need to hear what the account has lately had ahead of others. */
 export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan {
-  const { sentences, from, reportedSec, speed, reloadSec, cores, corePace, nowSec } = outlook;
+  const { sentences, from, reportedSec, speed, reloadSec, corePace, nowSec } = outlook;
   const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
   const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
   const isStuck = ({ claimDueSec = nowSec }: Upcoming): boolean => Math.abs(claimDueSec - nowSec) > STUCK_SEC;
@@ -164,15 +178,13 @@ export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan
     const [next] = free;
     if (!next) return undefined;
     if (isAwaited(next))
-      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(outlook, free.filter(isAwaited), startSec) : undefined;
+      return debtSec < MOST_DEBT_SEC.inSilence ? runOf(outlook, free.filter(isAwaited), dueSecOf) : undefined;
 
-    const inFlight = upcoming.filter(
-      ({ index, claimDueSec }) => claimDueSec !== undefined && index < next.index,
-    ).length;
-    if (debtSec >= MOST_DEBT_SEC.ahead || inFlight >= Math.min(cores + 1, (OUTRUN * speed) / corePace))
-      return undefined;
-    const run = dueSecOf(next) < nowSec ? [next] : within(free, corePace * RUN_COST_SEC.listener);
-    return runOf(outlook, run, dueSecOf(next));
+    const inFlight = upcoming.filter(({ index, claimDueSec }) => claimDueSec !== undefined && index < next.index);
+    if (debtSec >= MOST_DEBT_SEC.ahead || inFlight.length >= coresForListener(outlook)) return undefined;
+    const endSec = next.afterSec + corePace * RUN_COST_SEC.listener;
+    const nearest = free.filter(({ afterSec }) => afterSec < endSec);
+    return runOf(outlook, nearest, dueSecOf);
   }
 
   const moved = sentences.flatMap(({ index, claimDueSec }) => {

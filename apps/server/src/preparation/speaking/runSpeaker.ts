@@ -91,8 +91,8 @@ export class RunSpeaker {
     const { platform, inFlight } = this;
     const kept = inFlight.speak(run, materials, signal);
     const queueMore = async (): Promise<void> => {
-      if (run.indexes[0] === run.audio.fromSentence) await Promise.race([kept, sleep(FIRST_SOUND_MS)]);
-      await this.queueForListener(job, run.audio);
+      if (run.sentences[0]?.index === run.audio.fromSentence) await Promise.race([kept, sleep(FIRST_SOUND_MS)]);
+      if (run.needsCompany) await this.queueForListener(job, run.audio);
       await queueBacklog(platform);
     };
     await Promise.all([kept, queueMore()]);

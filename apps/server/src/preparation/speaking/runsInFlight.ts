@@ -36,15 +36,15 @@ export class RunsInFlight {
   /** Speaks and keeps those of a run's sentences that stay its own. The first fault stops the rest, and is thrown. */
   async speak(run: Run, { sentences, recorder }: Materials, jobSignal: AbortSignal): Promise<void> {
     const fault = new AbortController();
-    const dueSec = currentDueSec(run, { dueSec: run.dueSec, isHeard: false }, Date.now() / 1000);
     const unspoken = new Map<number, Recording>();
     const unkept: SpokenSentence[] = [];
-    for (const [at, sentence] of run.indexes.entries()) {
+    for (const { index: sentence, dueSec: claimedSec, withinSec } of run.sentences) {
       const canceller = new AbortController();
+      const dueSec = currentDueSec(run, { dueSec: claimedSec, isHeard: false }, Date.now() / 1000);
       const ticket = { dueSec, signal: AbortSignal.any([jobSignal, fault.signal, canceller.signal]) };
       setMaxListeners(Infinity, ticket.signal);
       const ended = recorder
-        .record(sentences[sentence] ?? [], ticket, run.withinSec[at])
+        .record(sentences[sentence] ?? [], ticket, withinSec)
         .then((clip) => unkept.push({ sentence, ...clip }))
         .catch((error: unknown) => canceller.signal.aborted || fault.abort(error))
         .finally(() => unspoken.delete(sentence));
