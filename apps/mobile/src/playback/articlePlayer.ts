@@ -29,8 +29,8 @@ export class ArticlePlayer {
   private heard?: Source;
   /** Another voice, or a better medium, that waits for its moment. */
   private incoming?: Source;
-  /** The sentence that a better medium waits out, while it is preloaded. */
-  private swapAfter?: number;
+  /** The sentence at which a better medium is ready to begin. */
+  private swapAt?: number;
   /** Holding back until enough is spoken to reach the end without stopping. */
   private gathering = false;
   private failures = { count: 0, atSec: 0, retryAt: 0 };
@@ -158,16 +158,22 @@ export class ArticlePlayer {
     const { sentence, offsetSec } = heard.timeline.placeReached(place.sentence, soonSec);
     if (incoming.audio.id === heard.audio.id) {
       const gains = incoming.medium?.kind === 'download' || track.isHeldBack;
-      this.swapAfter ??= sentence;
-      // A file is asked for again once it would gain, which shows that it can still be reached.
-      if (!gains) this.incoming = this.swapAfter = undefined;
-      else if (!sounding || sentence !== this.swapAfter) this.adopt(incoming, place);
-      else if (incoming.medium?.kind === 'file') track.player.preload(incoming.medium.uri);
+      // Its address may have expired by the time that it would gain, so it is asked for again then.
+      if (!gains) this.incoming = this.swapAt = undefined;
+      else if (!sounding || sentence >= (this.swapAt ?? Infinity)) this.adopt(incoming, place);
+      else this.swapAt = this.isReadyAt(incoming, sentence + 1) ? sentence + 1 : undefined;
     } else if (!sounding || offsetSec < REPEATABLE_SEC) {
       const start = { sentence, offsetSec: 0 };
       const tooSlow = (incoming.audio.pace ?? Infinity) < OVERTAKING_RATIO * track.growingSpeed;
       if (tooSlow || secondIn(incoming, start) !== undefined) this.adopt(incoming, start);
     }
+  }
+
+  private isReadyAt(source: Source, sentence: number): boolean {
+    const startSec = secondIn(source, { sentence, offsetSec: 0 }) ?? 0;
+    return (
+      source.medium?.kind !== 'file' || this.track.player.prepare({ uri: source.medium.uri, growing: false, startSec })
+    );
   }
 
   private adopt(source: Source, { sentence, offsetSec }: Place): void {
@@ -176,7 +182,7 @@ export class ArticlePlayer {
     const place = timeline.placeReached(sentence, second);
     this.track.eject();
     this.heard = secondIn(source, place) === undefined ? { audio, timeline } : source;
-    this.incoming = this.swapAfter = undefined;
+    this.incoming = this.swapAt = undefined;
     this.gathering = true;
     this.triedSince = Date.now();
     setState({ voiceId: audio.voiceId, place, sounding: false });

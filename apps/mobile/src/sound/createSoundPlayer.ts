@@ -1,12 +1,5 @@
 import { MAX_SPEED, MOST_LEAD_RELOADS, NORMAL_SPEED, SPEED_STEP } from '@earmark/contract';
-import {
-  clearAllPreloadedSources,
-  createAudioPlayer,
-  preload,
-  setAudioModeAsync,
-  type AudioPlayer,
-  type AudioStatus,
-} from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { AppState, Platform } from 'react-native';
 import { tickClock } from '../services/clock';
 import { reportError } from '../services/crashReports';
@@ -20,6 +13,7 @@ import {
   type Track,
   type TrackLabel,
 } from './soundPlayer';
+import { Standby } from './standby';
 
 // iOS rewrites Now Playing on each report, so the finer positions that the text needs are read while it is on screen.
 const STATUS_INTERVAL_MS = 1000;
@@ -40,11 +34,25 @@ function hasEnded({ didJustFinish, playing, isBuffering, isLive, currentTime, du
   return didJustFinish || (!playing && !isBuffering && !isLive && duration > 0 && duration - currentTime < 0.05);
 }
 
+function createNative(): AudioPlayer {
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    // With plain 'doNotMix', interrupted music would start again when the listener closes the player.
+    interruptionMode: 'doNotMixPersistent',
+  }).catch(reportError);
+  return createAudioPlayer(null, {
+    updateInterval: STATUS_INTERVAL_MS,
+    keepAudioSessionActive: true,
+    preferredForwardBufferDuration: Platform.OS === 'android' ? ANDROID_BUFFER_SEC : 0,
+  });
+}
+
 class PhonePlayer implements SoundPlayer {
   private native?: AudioPlayer;
   private silence?: SilentLoop;
+  private standby?: Standby;
   private track?: Track;
-  private preloadedUri?: string;
   /** A track makes no sound until it has loaded and been placed at its start. */
   private stage: 'empty' | 'loading' | 'placing' | 'ready' = 'empty';
   private targetSec = 0;
@@ -68,32 +76,33 @@ class PhonePlayer implements SoundPlayer {
   // Each activation rebuilds Android's media session, so later labels only change the text.
   describe(label: TrackLabel): void {
     if (looksSame(label, this.label)) return;
-    this.native ??= this.createNative();
+    this.native ??= this.follow(createNative());
     if (this.label) this.native.updateLockScreenMetadata(toMetadata(label));
     else this.native.setActiveForLockScreen(true, toMetadata(label), lockScreenOptions);
     this.label = label;
   }
 
   stayAwake(awake: boolean): void {
-    this.native ??= this.createNative();
+    this.native ??= this.follow(createNative());
     this.silence ??= new SilentLoop((playing) => this.events.onCommand?.({ name: playing ? 'play' : 'pause' }));
     this.silence.run(awake);
   }
 
-  preload(uri: string): void {
-    if (uri !== this.preloadedUri) preload({ uri }).catch(reportError);
-    this.preloadedUri = uri;
+  prepare(track: Track): boolean {
+    this.standby ??= new Standby(createNative());
+    return this.standby.prepare(track);
   }
 
   load(track: Track): void {
-    this.native ??= this.createNative();
+    this.native ??= this.follow(createNative());
     // Left playing, the native player would start the new track from its beginning.
     this.pause();
     this.track = track;
     this.stage = 'loading';
     this.targetSec = track.startSec;
     this.pendingSeek = undefined;
-    this.native.replace({ uri: track.uri });
+    if (this.standby?.holds(track.uri)) this.changePlaces(this.native, this.standby.native);
+    else this.native.replace({ uri: track.uri });
   }
 
   play(): void {
@@ -128,26 +137,24 @@ class PhonePlayer implements SoundPlayer {
     if (!native) return;
     this.pause();
     this.silence?.release();
-    if (this.preloadedUri) clearAllPreloadedSources().catch(reportError);
-    this.native = this.silence = this.label = this.preloadedUri = this.pendingSeek = undefined;
+    this.standby?.release();
+    this.native = this.silence = this.standby = this.label = this.pendingSeek = undefined;
     this.stage = 'empty';
     native.removeAllListeners('playbackStatusUpdate');
     native.clearLockScreenControls();
     native.release();
   }
 
-  private createNative(): AudioPlayer {
-    setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      // With plain 'doNotMix', interrupted music would start again when the listener closes the player.
-      interruptionMode: 'doNotMixPersistent',
-    }).catch(reportError);
-    const native = createAudioPlayer(null, {
-      updateInterval: STATUS_INTERVAL_MS,
-      keepAudioSessionActive: true,
-      preferredForwardBufferDuration: Platform.OS === 'android' ? ANDROID_BUFFER_SEC : 0,
-    });
+  // The old player is kept, since releasing one can end the audio session, which a locked phone would not renew.
+  private changePlaces(old: AudioPlayer, next: AudioPlayer): void {
+    this.standby = new Standby(old);
+    this.native = this.follow(next);
+    if (this.label) next.setActiveForLockScreen(true, toMetadata(this.label), lockScreenOptions);
+    this.receive(next.currentStatus);
+  }
+
+  private follow(native: AudioPlayer): AudioPlayer {
+    native.removeAllListeners('playbackStatusUpdate');
     native.addListener('playbackStatusUpdate', (status: PatchedStatus) => {
       if (status.remoteCommand) this.events.onCommand?.(status.remoteCommand);
       else this.receive(status);

@@ -45,8 +45,9 @@ class BrowserPlayer implements SoundPlayer {
     // A browser keeps a hidden page's timers running.
   }
 
-  preload(): void {
-    // A browser plays a stream at any speed, and so never leaves one for its file.
+  // A browser plays a stream at any speed, and so never leaves one for its file.
+  prepare(): boolean {
+    return true;
   }
 
   load(track: Track): void {

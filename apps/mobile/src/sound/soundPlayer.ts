@@ -53,8 +53,8 @@ export interface SoundPlayer {
   describe(label: TrackLabel): void;
   /** Keeps a locked phone from suspending the app while there is no sound. */
   stayAwake(awake: boolean): void;
-  /** Buffers a file that is about to be loaded, where the platform can. */
-  preload(uri: string): void;
+  /** Buffers a file that is about to be loaded. Call it on each report, until it says that the file could start. */
+  prepare(track: Track): boolean;
   /** Leaves the player paused. The other calls may follow at once. */
   load(track: Track): void;
   play(): void;

@@ -16,7 +16,7 @@ export function createSoundPlayer(events) {
 
     describe: (label) => (player.label = label),
     stayAwake() {},
-    preload() {},
+    prepare: () => true,
     load(given) {
       const track = { ...given, label: player.label };
       Object.assign(player, { track, playing: false, positionSec: track.startSec });
