@@ -1,8 +1,9 @@
 import { api } from '../api';
 import { refreshSubscription } from '../billing/subscription';
 import { syncPlaylist } from '../playlist/playlistSync';
-import { usePlaybackStore, usePositionsStore } from '../stores';
+import { usePlaybackStore } from '../stores';
 import { takeoverSentence } from './articleLoader';
+import { findPosition } from './positions';
 
 /** The open article follows the playlist, so the new voice takes over by itself. */
 export async function changeVoice(
@@ -14,7 +15,7 @@ export async function changeVoice(
   const sentence =
     text?.id === articleId
       ? Math.min(takeoverSentence(), text.sentences.length - 1)
-      : usePositionsStore.getState()[articleId]?.sentence;
+      : findPosition(articleId)?.sentence;
   await api.requestAudio(articleId, { voiceId, sentence, makeDefault });
   void refreshSubscription();
   await syncPlaylist();

@@ -63,9 +63,14 @@ export function keepPosition(now: Playback, before: Playback): void {
   if (now.articleId === before.articleId && (moved || (before.sounding && !now.sounding))) rememberPosition(now);
 }
 
+/** Format 1 also kept the place of a finished article, at its end. */
+export function findPosition(articleId: string): PlaybackState | undefined {
+  return isFinished(articleId) ? undefined : usePositionsStore.getState()[articleId];
+}
+
 /** Where to continue: the top for an article that is new or finished. */
 export function recallPosition(articleId: string): Pick<Playback, 'voiceId' | 'place' | 'positionSec'> {
-  const { voiceId = null, sentence = 0, offsetSec, positionSec = 0 } = usePositionsStore.getState()[articleId] ?? {};
+  const { voiceId = null, sentence = 0, offsetSec, positionSec = 0 } = findPosition(articleId) ?? {};
   const audio = findArticle(articleId)?.audio;
   // Format 1 counted from the top, which is exact in the file that it was heard in.
   const fromTop = offsetSec === undefined && audio?.complete && audio.voiceId === voiceId;

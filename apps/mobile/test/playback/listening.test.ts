@@ -93,6 +93,17 @@ describe('the position', () => {
     expect(player).toMatchObject({ playing: true, track: { startSec } });
   });
 
+  it('of format 1 is the top for a finished article, which keeps its mark', async () => {
+    const article = studio.add('Tides');
+    const position = { voiceId: 'linda', take: 1, positionSec: 600, sentence: 59, speed: 1, heardPercent: 100 };
+    rows.set('earmark.positions', JSON.stringify({ state: { [article.id]: position }, version: 1 }));
+    await killAndRestart();
+    await app.changeVoice(article.id, 'linda');
+    await listenTo(article);
+    expect(server.calls('POST /articles/:id/audio')[0].body.sentence).toBeUndefined();
+    expect([player.playing, player.track.startSec, app.isFinished(article.id)]).toEqual([true, 0, true]);
+  });
+
   it('goes to the top when the article has become shorter than it', async () => {
     const article = studio.add('Tides');
     const usual = server.routes['PUT /audio/:id/listener'];
