@@ -12,7 +12,10 @@ export function useArticleText(articleId: string): Loading & { text?: ArticleWit
   const problem = usePlaybackStore((playback) => playback.problem ?? undefined);
   const [fetched, setFetched] = useState<ArticleWithText>();
   const loading = useLoading(
-    useCallback(async () => isOpen || setFetched(await fetchText(articleId)), [articleId, isOpen]),
+    useCallback(async () => {
+      // The screen may have opened the article since it was drawn, and the player fetches the text then.
+      if (!isOpen && usePlaybackStore.getState().articleId !== articleId) setFetched(await fetchText(articleId));
+    }, [articleId, isOpen]),
   );
   const text = fetched?.id === articleId ? fetched : undefined;
   return isOpen ? { text: openText ?? text, failure: problem, retry: play } : { ...loading, text };

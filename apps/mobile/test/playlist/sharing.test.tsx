@@ -6,6 +6,7 @@ import { syncPlaylist } from '../../src/playlist/playlistSync';
 import { useQueuedSavesStore, useSessionStore } from '../../src/stores';
 import { answer, newAccount, refusal } from '../fakes/server';
 import { shareSheet } from '../fakes/shareIntent';
+import { openStudio } from '../fakes/studio';
 import { server } from '../support/launch';
 import { after, button, openApp, press, signIn } from './openApp';
 
@@ -131,6 +132,14 @@ describe('the card of a share', () => {
     await press('Open original');
     expect(openURL).toHaveBeenCalledWith(link);
     expect(button('Retry')).toBeOnTheScreen();
+  });
+
+  it('plays the article on Listen now, fetching its text once', async () => {
+    await shareToOpenApp({ link });
+    await after(() => openStudio(server).speak(server.live()[0]));
+    await press('Listen now');
+    expect(button('Pause')).toBeOnTheScreen();
+    expect(server.calls('GET /articles/:id')).toHaveLength(1);
   });
 
   it('says so when the page proves to be saved already', async () => {
