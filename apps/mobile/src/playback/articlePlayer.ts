@@ -2,7 +2,7 @@ import { SEGMENT_SEC } from '@earmark/contract';
 import { explainFailure, isRefusal } from '../api';
 import { reportError } from '../services/crashReports';
 import type { SoundStatus } from '../sound/soundPlayer';
-import { awaitsSound, findArticle, TOP, usePlaybackStore, type Place } from '../stores';
+import { awaitsSound, findArticle, findDownload, isOffline, TOP, usePlaybackStore, type Place } from '../stores';
 import { siteNameOf } from '../utils/siteName';
 import { ArticleLoader } from './articleLoader';
 import { beginningSec, leadSec, secondIn, secondsToWait, type Source } from './source';
@@ -128,17 +128,22 @@ export class ArticlePlayer {
     const now = Date.now();
     if (!awaitsSound(getState())) this.silentSince = this.triedSince = now;
     if (this.gathering) this.triedSince = now;
-    if (now - this.triedSince > LONGEST_STALL_MS) this.dropMedium();
+    // A stream cannot grow without a connection, but the download of an earlier voice can read.
+    const isCutOff = this.gathering && this.heard?.medium?.kind === 'stream' && isOffline();
+    if (now - this.triedSince > LONGEST_STALL_MS || (isCutOff && findDownload(this.articleId))) this.dropMedium();
     if (now - this.silentSince > LONGEST_SILENCE_MS) setState({ wantsSound: false });
   }
 
   private receive(source: Source): void {
     const { heard } = this;
+    const { place, text, voiceId, waitSec } = getState();
     const wanted = this.isWanted(source);
     // A wait for a slow voice may take as long as the audio keeps growing.
-    if (source.audio.durationSec !== heard?.audio.durationSec && getState().waitSec) this.silentSince = Date.now();
+    if (source.audio.durationSec !== heard?.audio.durationSec && waitSec) this.silentSince = Date.now();
     if (!heard?.medium) {
-      if (wanted || source.medium) this.adopt(source, getState().place);
+      // The text names the audio of the voice that was heard last, which may have sound.
+      const awaitsText = !heard && !text && voiceId !== null && voiceId !== source.audio.voiceId;
+      if (source.medium || (wanted && !awaitsText)) this.adopt(source, place);
     } else if (heard.audio.id === source.audio.id) {
       this.heard = { ...source, medium: heard.medium };
       if (wanted && source.audio.complete) this.incoming = source;
@@ -151,6 +156,7 @@ export class ArticlePlayer {
   private handOver(): void {
     const { heard, incoming, track } = this;
     if (!heard || !incoming || !this.isWanted(incoming)) return;
+    if (isOffline() && incoming.medium?.kind !== 'download') return;
     const { place, sounding } = getState();
     if (!heard.medium) return secondIn(incoming, place) === undefined ? undefined : this.adopt(incoming, place);
 
@@ -162,7 +168,7 @@ export class ArticlePlayer {
       if (!gains) this.incoming = this.swapAt = undefined;
       else if (!sounding || sentence >= (this.swapAt ?? Infinity)) this.adopt(incoming, place);
       else this.swapAt = this.isReadyAt(incoming, sentence + 1) ? sentence + 1 : undefined;
-    } else if (!sounding || offsetSec < REPEATABLE_SEC) {
+    } else if (!sounding || offsetSec / track.speed < REPEATABLE_SEC) {
       const start = { sentence, offsetSec: 0 };
       const tooSlow = (incoming.audio.pace ?? Infinity) < OVERTAKING_RATIO * track.growingSpeed;
       if (tooSlow || secondIn(incoming, start) !== undefined) this.adopt(incoming, start);

@@ -72,6 +72,50 @@ describe('a change of voice', () => {
     expect(notice()).toMatchObject({ message: expect.stringMatching(/^Continues in about/), remedy: 'playNow' });
   });
 
+  it('turns back to the download when the connection goes during that wait', async () => {
+    await app.downloadArticle(article.id);
+    studio.pace = 0.8;
+    await changeTo('john');
+    await speak(7, 6);
+    await listenFor(5);
+    await app.joinNetwork('none');
+    await pass(250);
+    expect(heard()).toEqual(['linda', 60, true]);
+  });
+
+  it('waits out a lost connection, through which the old voice reads on', async () => {
+    await changeTo('john');
+    await speak(9, 6);
+    await app.joinNetwork('none');
+    await listenFor(10);
+    expect(heard()).toEqual(['linda', 65, true]);
+    await app.joinNetwork('wifi');
+    await listenFor(5);
+    expect(playback()).toMatchObject({ voiceId: 'john', place: { sentence: 7 } });
+  });
+
+  it('takes the next sentence at 3.00x on a locked phone, whose player reports once a second', async () => {
+    app.changePreferences({ defaultSpeed: 3 });
+    await changeTo('john');
+    await speak(12, 6);
+    for (const positionSec of [59.5, 62.5]) {
+      player.positionSec = positionSec;
+      player.report();
+    }
+    expect(heard()).toEqual(['john', 72, true]);
+  });
+
+  it('has the old voice read after reopening, however late the text arrives', async () => {
+    await changeTo('john');
+    app.closeArticle();
+    const release = server.delayNextAnswer('GET /articles/:id');
+    await listenTo(article);
+    await pass(6000);
+    release();
+    await pass();
+    expect(heard()).toEqual(['linda', 55, true]);
+  });
+
   it.each([
     ['reopening', () => app.closeArticle()],
     ['a restart', () => (app.pause(), killAndRestart())],
