@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { settleQuota } from '../billing/quota';
 import type { AccountChange } from '../platform/accountChange';
-import { CLAIMS_WITHDRAWN, postBulletin } from '../platform/bulletins';
+import { CLAIMS_CHANGED, postBulletin } from '../platform/bulletins';
 import type { Platform } from '../platform/platform';
 import { audios, type AudioRow } from '../platform/schema';
 import { audioFolder, sentencesFolder } from './audioPaths';
@@ -11,7 +11,7 @@ export async function discardAudio(change: AccountChange, audio: AudioRow, owedS
   await settleQuota(change, audio, owedSec);
   await change.tx.delete(audios).where(eq(audios.id, audio.id));
   await change.jobs.send(change.tx, 'remove-files', { folder: audioFolder(audio) });
-  await postBulletin(change.tx, CLAIMS_WITHDRAWN);
+  await postBulletin(change.tx, CLAIMS_CHANGED);
 }
 
 /** For a worker that may have written a file after its audio was deleted, or joined, and cleaned up. */

@@ -8,8 +8,8 @@ const CHANNEL = 'bulletins';
 /** A bulletin is lost while a connection is down. */
 const LONGEST_PAUSE_MS = 1000;
 
-/** The subject that tells workers to look whether their sentences are still wanted. Other subjects are ids. */
-export const CLAIMS_WITHDRAWN = 'claims withdrawn';
+/** The subject that tells workers to look whether their sentences are still wanted, and when. Other subjects are ids. */
+export const CLAIMS_CHANGED = 'claims changed';
 
 /** How calls and workers learn of each other's changes, which may come from another machine. */
 export interface Bulletins {

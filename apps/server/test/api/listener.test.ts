@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { articleWithTextSchema, soundSourceSchema } from '@earmark/contract';
+import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { sentenceClaims, users } from '../../src/platform/schema';
 import { BACKLOG_DELAY_SEC } from '../../src/preparation/speaking/runPlans';
 import { SpeechPool } from '../../src/speech/pool/speechPool';
 import { decodeMp3, findPauses } from '../support/sound';
@@ -7,6 +11,7 @@ import { playlistAt, streamedMp3 } from '../support/streams';
 import { fetchBytes, saveUntilPlayable, secondsUsed, startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
+const { db, jobs } = server.platform;
 const [FEMALE, MALE] = ['espeak-en-female', 'espeak-en-male'];
 
 /** Makes the server as busy as can be: until it is released, it speaks only what goes ahead of the backlog. */
@@ -151,6 +156,41 @@ describe('a change of voice in mid-article', () => {
     const { speakIn } = await startOnBusyServer(3200, { tier: 'free' });
     expect(await speakIn(MALE)).toMatchObject({ voiceId: MALE });
   });
+});
+
+it('counts each further opening of an audio as listening, so that ordering them cannot pass the backlog', async () => {
+  const { listener, article, speakIn } = await startOnBusyServer(3000);
+  const hasDebt = async () =>
+    (await db.select().from(users).where(eq(users.id, listener.account.id)))[0].priorityUntilSec > 0;
+  expect(await hasDebt()).toBe(false);
+
+  // An opening has nothing to speak where the backlog has got to first.
+  let sentence = 0;
+  await vi.waitUntil(
+    async () => {
+      sentence = (sentence + 37) % article.sentences.length;
+      await speakIn(FEMALE, { sentence });
+      return hasDebt();
+    },
+    { timeout: 60_000, interval: 300 },
+  );
+});
+
+it("finishes an article whose listener has gone when a dead worker's job for them is tried again", async () => {
+  const { listener, audio, article } = await startOnBusyServer(600);
+  const last = article.sentences.length - 1;
+  const claim = { audioId: audio.id, sentence: last, jobId: randomUUID(), runId: randomUUID(), dueSec: 1 };
+  await db
+    .insert(sentenceClaims)
+    .values(claim)
+    .onConflictDoUpdate({ target: [sentenceClaims.audioId, sentenceClaims.sentence], set: claim });
+  backlogHeld = false;
+  await expect.poll(async () => (await listener.api.get(`/audio/${audio.id}`)).sentences).toHaveLength(last);
+  await pause(2500);
+
+  await db.delete(sentenceClaims).where(eq(sentenceClaims.jobId, claim.jobId));
+  await jobs.send(db, 'speak-for-listener', { userId: listener.account.id, audioId: audio.id });
+  expect(await listener.settled(article.id)).toMatchObject({ state: 'ready' });
 });
 
 it('reserves for long figures by the words that they are read as', async () => {

@@ -5,6 +5,7 @@ import { ownArticle } from '../../articles/articleRows';
 import { findAudio, updateAudio } from '../../audio/audioRows';
 import { isComplete } from '../../audio/audioView';
 import type { AccountChange } from '../../platform/accountChange';
+import { CLAIMS_CHANGED, postBulletin } from '../../platform/bulletins';
 import type { Database } from '../../platform/database/database';
 import { articles, audios, sentenceClaims, users, type AudioRow } from '../../platform/schema';
 import { isBeingHeard, loadOutlook, type Materials } from './outlook';
@@ -51,22 +52,30 @@ async function moveClaims(tx: Database, { id }: AudioRow, moved: DueSentence[]):
     .update(sentenceClaims)
     .set({ dueSec })
     .where(and(eq(sentenceClaims.audioId, id), isNotNull(dueSec)));
+  await postBulletin(tx, CLAIMS_CHANGED);
 }
 
-export const forListener: Planner = async ({ tx, user }, audio, outlook) => {
+const debtSecOf = ({ user }: AccountChange, { nowSec }: Outlook): number => Math.max(0, user.priorityUntilSec - nowSec);
+
+async function addToDebt({ tx, user }: AccountChange, outlook: Outlook, run: RunPlan): Promise<RunPlan> {
+  const runSec = totalSec(run.sentences.flatMap(({ index }) => outlook.sentences[index] ?? []));
+  const priorityUntilSec = Math.max(outlook.nowSec, user.priorityUntilSec) + runSec / priorityPace(outlook);
+  await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
+  return run;
+}
+
+export const forListener: Planner = async (change, audio, outlook) => {
   if (!isBeingHeard(audio)) return undefined;
-  const debtSec = Math.max(0, user.priorityUntilSec - outlook.nowSec);
-  const { run, moved } = planForListener(outlook, debtSec);
+  const { tx } = change;
+  const { run, moved } = planForListener(outlook, debtSecOf(change, outlook));
   if (moved.length > 0) await moveClaims(tx, audio, moved);
   if (!run) return undefined;
   if (run.sentences[0]?.index === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
-  const runSec = totalSec(run.sentences.flatMap(({ index }) => outlook.sentences[index] ?? []));
-  const priorityUntilSec = outlook.nowSec + debtSec + runSec / priorityPace(outlook);
-  await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
-  return run;
+  return addToDebt(change, outlook, run);
 };
 
-export const forOpening: Planner = async ({ tx, user }, audio, outlook) => {
+export const forOpening: Planner = async (change, audio, outlook) => {
+  const { tx, user } = change;
   const others = await tx
     .select({ id: audios.id })
     .from(audios)
@@ -74,7 +83,10 @@ export const forOpening: Planner = async ({ tx, user }, audio, outlook) => {
     .where(
       and(eq(audios.userId, user.id), ne(audios.id, audio.id), isNull(audios.storagePath), isNull(audios.backlogFrom)),
     );
-  return planOpening(outlook, others.length);
+  if (audio.spokenCount === 0) return planOpening(outlook, others.length);
+  // Further openings count as listening, or ordering one after another would pass everyone's backlog.
+  const run = planOpening(outlook, others.length, debtSecOf(change, outlook));
+  return run && addToDebt(change, outlook, run);
 };
 
 export const forBacklog: Planner = async ({ tx, user }, _audio, outlook) => {

@@ -7,7 +7,7 @@ import { noCharge, reserveQuota, settleQuota } from '../../billing/quota';
 import { countWords } from '../../extraction/countWords';
 import { narratedBody, sentencePlaces } from '../../narration/narratedSentences';
 import type { AccountChange } from '../../platform/accountChange';
-import { CLAIMS_WITHDRAWN, postBulletin } from '../../platform/bulletins';
+import { CLAIMS_CHANGED, postBulletin } from '../../platform/bulletins';
 import { firstOrNotFound } from '../../platform/database/database';
 import { audios, sentenceClaims, type ArticleRow, type AudioRow } from '../../platform/schema';
 import { makeCurrent } from '../articleState';
@@ -45,7 +45,7 @@ async function leave(change: AccountChange, audio: AudioRow): Promise<void> {
   await settleQuota(change, audio, chargedSec);
   await updateAudio(change.tx, audio.id, { chargedSec, backlogFrom: null, reportedAt: null });
   await change.tx.delete(sentenceClaims).where(eq(sentenceClaims.audioId, audio.id));
-  await postBulletin(change.tx, CLAIMS_WITHDRAWN);
+  await postBulletin(change.tx, CLAIMS_CHANGED);
 }
 
 /** Makes a voice the article's own. For whatever it has yet to speak, it reserves minutes and queues an opening. */

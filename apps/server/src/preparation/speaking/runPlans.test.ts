@@ -66,6 +66,7 @@ describe('the order of work', () => {
   it('puts an account that claims to hear more than anyone could behind openings, and then in the backlog', () => {
     expect(firstDueSec(forListener('....', {}, 50).run)).toBeGreaterThan(firstDueSec(planOpening(outlook('....'), 0)));
     expect(forListener('##..', {}, 60).run).toBeUndefined();
+    expect(planOpening(outlook('##..', { from: 2 }), 0, 60)).toBeUndefined();
     expect(forListener('....', {}, 120).run).toBeUndefined();
   });
 });
@@ -103,12 +104,17 @@ describe("a listener's runs", () => {
     ]);
   });
 
+  it('do not wait for the end of one that the listener has jumped into', () => {
+    expect(indexesOf(forListener('LLLL......', { from: 2 }).run)).toEqual([4, 5]);
+  });
+
   it('take one core for a fast voice, and as many as a slow one needs', () => {
     expect(forListener('###L......', { speed: 2 }).run).toBeUndefined();
-    expect(forListener('###.......', { speed: 2 }).run.needsCompany).toBe(false);
+    expect(forListener('###.......', { speed: 2 }).run.keepsAhead).toBe(true);
+    expect(forListener('###LLLL...', { speed: 2, corePace: 1.5 }).run).toBeUndefined();
     expect(forListener('###LLL....', { speed: 2, corePace: 1.5 }).run).toMatchObject({
       sentences: [{ index: 6 }],
-      needsCompany: true,
+      keepsAhead: false,
     });
   });
 

@@ -63,8 +63,8 @@ export interface RunPlan {
   slackSec?: number;
   /** Its sentences take so long that it never falls overdue, or it would hold up listeners in silence. */
   isSlow: boolean;
-  /** One core is too few for a listener, so their next run should not wait for the end of this one. */
-  needsCompany: boolean;
+  /** Set on a listener's run that outruns them alone, so that no job need follow before it ends. */
+  keepsAhead?: boolean;
 }
 
 interface Upcoming extends PlannedSentence {
@@ -72,7 +72,8 @@ interface Upcoming extends PlannedSentence {
   afterSec: number;
 }
 
-const isFree = ({ spoken, claimDueSec }: PlannedSentence): boolean => !spoken && claimDueSec === undefined;
+const isClaimed = ({ claimDueSec }: PlannedSentence): boolean => claimDueSec !== undefined;
+const isFree = (sentence: PlannedSentence): boolean => !sentence.spoken && !isClaimed(sentence);
 
 export const totalSec = (sentences: PlannedSentence[]): number =>
   sentences.reduce((sum, { seconds }) => sum + seconds, 0);
@@ -99,10 +100,6 @@ function spareSec(outlook: Outlook, index: number): number {
   return listeningSec - speakingSec - Math.min(nowSec - reportedSec, REPORT_INTERVAL_SEC);
 }
 
-function coresForListener({ speed, cores, corePace }: Outlook): number {
-  return Math.min(cores + 1, (OUTRUN * speed) / corePace);
-}
-
 function runOf(outlook: Outlook, chosen: Upcoming[], dueSecOf: (sentence: Upcoming) => number): RunPlan | undefined {
   const sentences = chosen.slice(0, MOST_SENTENCES_IN_RUN).map((sentence) => ({
     index: sentence.index,
@@ -110,9 +107,7 @@ function runOf(outlook: Outlook, chosen: Upcoming[], dueSecOf: (sentence: Upcomi
     withinSec: spareSec(outlook, sentence.index),
   }));
   const [first] = sentences;
-  if (!first) return undefined;
-  const isSlow = outlook.corePace < SLOW_CORE_PACE && first.index !== outlook.from;
-  return { sentences, isSlow, needsCompany: coresForListener(outlook) > 1 };
+  return first && { sentences, isSlow: outlook.corePace < SLOW_CORE_PACE && first.index !== outlook.from };
 }
 
 /** What any player needs before it starts, with room for sentences that turn out shorter than forecast. */
@@ -120,7 +115,8 @@ function openingSec({ reloadSec, speed, cores, corePace }: Outlook): number {
   return Math.max(startingLeadSec(reloadSec, { pace: cores * corePace, speed }), MOST_LEAD_RELOADS * reloadSec) * 1.2;
 }
 
-export function planOpening(outlook: Outlook, otherOpenings: number): RunPlan | undefined {
+export function planOpening(outlook: Outlook, otherOpenings: number, debtSec = 0): RunPlan | undefined {
+  if (debtSec >= MOST_DEBT_SEC.ahead) return undefined;
   const opening = within(outlook.sentences.slice(outlook.from), openingSec(outlook));
   const delaySec = Math.min(OPENING_DELAY.mostSec, otherOpenings * OPENING_DELAY.eachSec);
   const waitSec = GRACE_SEC + totalSec(opening) / outlook.corePace + delaySec;
@@ -157,13 +153,15 @@ export interface ListenerPlan {
 
 /** `debtSec` is how long the quickest listener would need to hear what the account has lately had ahead of others. */
 export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan {
-  const { sentences, from, reportedSec, speed, reloadSec, corePace, nowSec } = outlook;
+  const { sentences, from, reportedSec, speed, reloadSec, cores, corePace, nowSec } = outlook;
   const upcoming = within(sentences.slice(from), (nowSec - reportedSec + HORIZON_SEC) * speed);
   const isAwaited = ({ afterSec }: Upcoming): boolean => afterSec < openingSec(outlook);
   const isStuck = ({ claimDueSec = nowSec }: Upcoming): boolean => Math.abs(claimDueSec - nowSec) > STUCK_SEC;
   const isSilent = upcoming.some((sentence) => isAwaited(sentence) && !sentence.spoken);
   const penaltySec = Math.max(0, debtSec - HONEST_DEBT_SEC) / 2;
   const startSec = nowSec - GRACE_SEC + penaltySec;
+  const coresNeeded = Math.min(cores + 1, (OUTRUN * speed) / corePace);
+  const keepsAhead = coresNeeded <= 1;
 
   function dueSecOf(sentence: Upcoming): number {
     if (isAwaited(sentence)) return startSec;
@@ -180,8 +178,10 @@ export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan
     if (isAwaited(next))
       return debtSec < MOST_DEBT_SEC.inSilence ? runOf(outlook, free.filter(isAwaited), dueSecOf) : undefined;
 
-    const inFlight = upcoming.filter(({ index, claimDueSec }) => claimDueSec !== undefined && index < next.index);
-    if (debtSec >= MOST_DEBT_SEC.ahead || inFlight.length >= coresForListener(outlook)) return undefined;
+    const inFlight = upcoming.filter((sentence) => isClaimed(sentence) && sentence.index < next.index);
+    // The end of a run brings the next, but one that also holds sentences which they have passed ends late.
+    const mayEndLate = keepsAhead && sentences.slice(0, from).some(isClaimed);
+    if (debtSec >= MOST_DEBT_SEC.ahead || (inFlight.length >= coresNeeded && !mayEndLate)) return undefined;
     const endSec = next.afterSec + corePace * RUN_COST_SEC.listener;
     const nearest = free.filter(({ afterSec }) => afterSec < endSec);
     return runOf(outlook, nearest, dueSecOf);
@@ -193,5 +193,6 @@ export function planForListener(outlook: Outlook, debtSec: number): ListenerPlan
     if (ahead) return dueSecOf(ahead) < claimDueSec ? [{ index, dueSec: dueSecOf(ahead) }] : [];
     return claimDueSec < nowSec + HORIZON_SEC ? [{ index, dueSec: nowSec + BACKLOG_DELAY_SEC }] : [];
   });
-  return { run: nextRun(), moved };
+  const run = nextRun();
+  return { run: run && { ...run, keepsAhead }, moved };
 }

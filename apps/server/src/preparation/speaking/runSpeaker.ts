@@ -92,10 +92,11 @@ export class RunSpeaker {
     const kept = inFlight.speak(run, materials, signal);
     const queueMore = async (): Promise<void> => {
       if (run.sentences[0]?.index === run.audio.fromSentence) await Promise.race([kept, sleep(FIRST_SOUND_MS)]);
-      if (run.needsCompany) await this.queueForListener(job, run.audio);
+      if (!run.keepsAhead) await this.queueForListener(job, run.audio);
       await queueBacklog(platform);
     };
-    await Promise.all([kept, queueMore()]);
+    // Another job may have moved its claims before it was in flight.
+    await Promise.all([kept, inFlight.followClaims(), queueMore()]);
     await this.queueForListener(job, await findAudio(platform.db, { id: job.audioId }));
   }
 

@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
 import { unlessGone } from '../../platform/accountChange';
-import { CLAIMS_WITHDRAWN } from '../../platform/bulletins';
+import { CLAIMS_CHANGED } from '../../platform/bulletins';
 import type { Platform } from '../../platform/platform';
 import { audios, sentenceClaims } from '../../platform/schema';
 import type { Ticket } from '../../speech/pool/speechPool';
@@ -28,8 +28,8 @@ export class RunsInFlight {
   private readonly runs = new Map<Run, Map<number, Recording>>();
 
   constructor(private readonly platform: Platform) {
-    platform.bulletins.follow(CLAIMS_WITHDRAWN, () => {
-      this.followClaims().catch((err: unknown) => platform.log.warn({ err }, 'could not follow withdrawn claims'));
+    platform.bulletins.follow(CLAIMS_CHANGED, () => {
+      this.followClaims().catch((err: unknown) => platform.log.warn({ err }, 'could not follow changed claims'));
     });
   }
 

@@ -18,15 +18,16 @@ export async function takeSpeechJobs(platform: Platform, speech: SpeechService):
   // The embedded database has one worker, so there is no need to wait until the queue gives its last one up for dead.
   if (!settings.DATABASE_URL) await db.delete(sentenceClaims);
 
-  for (const { name, planner, leavesRestToBacklog } of [
-    { name: 'speak-for-listener', planner: forListener, leavesRestToBacklog: false },
-    { name: 'speak-opening', planner: forOpening, leavesRestToBacklog: true },
+  for (const { name, planner } of [
+    { name: 'speak-for-listener', planner: forListener },
+    { name: 'speak-opening', planner: forOpening },
   ] as const) {
     await jobs.work(name, async (job, signal, jobId) => {
       await speaker.releaseClaims(jobId);
       const outcome = await speaker.speakNext(job, planner, signal, jobId);
       if (outcome === 'voice-not-ready') await jobs.send(db, name, job, { singletonKey: job.audioId });
-      if (outcome === 'nothing-planned' && leavesRestToBacklog) await queueBacklog(platform);
+      // An earlier attempt may have left sentences unclaimed. The delay leaves the cores to a first sound.
+      if (outcome === 'nothing-planned') await queueBacklog(platform, 1);
     });
   }
   await jobs.work(
