@@ -39,10 +39,12 @@ async function putOffOtherAudios(tx: Database, { id, userId }: AudioRow, nowSec:
     .select({ id: audios.id })
     .from(audios)
     .where(and(eq(audios.userId, userId), ne(audios.id, id), isNotNull(audios.reportedAt)));
-  await tx
+  const putOff = await tx
     .update(sentenceClaims)
     .set({ dueSec: nowSec + BACKLOG_DELAY_SEC })
-    .where(inArray(sentenceClaims.audioId, heard));
+    .where(inArray(sentenceClaims.audioId, heard))
+    .returning({ sentence: sentenceClaims.sentence });
+  if (putOff.length > 0) await postBulletin(tx, CLAIMS_CHANGED);
 }
 
 async function moveClaims(tx: Database, { id }: AudioRow, moved: DueSentence[]): Promise<void> {
