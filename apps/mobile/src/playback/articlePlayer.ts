@@ -29,7 +29,7 @@ export class ArticlePlayer {
   private heard?: Source;
   /** Another voice, or a better medium, that waits for its moment. */
   private incoming?: Source;
-  /** The sentence at which a better medium is ready to begin. */
+  /** The sentence that it waits for. A locked phone may first report some seconds into it. */
   private swapAt?: number;
   /** Holding back until enough is spoken to reach the end without stopping. */
   private gathering = false;
@@ -154,7 +154,8 @@ export class ArticlePlayer {
   }
 
   private handOver(): void {
-    const { heard, incoming, track } = this;
+    const { heard, incoming, track, swapAt = Infinity } = this;
+    this.swapAt = undefined;
     if (!heard || !incoming || !this.isWanted(incoming)) return;
     if (isOffline() && incoming.medium?.kind !== 'download') return;
     const { place, sounding } = getState();
@@ -162,24 +163,26 @@ export class ArticlePlayer {
 
     const soonSec = heard.timeline.secondOf(place) + SENTENCE_PAUSE_SEC;
     const { sentence, offsetSec } = heard.timeline.placeReached(place.sentence, soonSec);
+    const isTime = !sounding || sentence >= swapAt;
     if (incoming.audio.id === heard.audio.id) {
       const gains = incoming.medium?.kind === 'download' || track.isHeldBack;
       // Its address may have expired by the time that it would gain, so it is asked for again then.
-      if (!gains) this.incoming = this.swapAt = undefined;
-      else if (!sounding || sentence >= (this.swapAt ?? Infinity)) this.adopt(incoming, place);
-      else this.swapAt = this.isReadyAt(incoming, sentence + 1) ? sentence + 1 : undefined;
-    } else if (!sounding || offsetSec / track.speed < REPEATABLE_SEC) {
+      if (!gains) this.incoming = undefined;
+      else if (isTime) this.adopt(incoming, place);
+      else if (this.isReadyAt(incoming, sentence + 1)) this.swapAt = sentence + 1;
+    } else {
       const start = { sentence, offsetSec: 0 };
       const tooSlow = (incoming.audio.pace ?? Infinity) < OVERTAKING_RATIO * track.growingSpeed;
-      if (tooSlow || secondIn(incoming, start) !== undefined) this.adopt(incoming, start);
+      const canBegin = tooSlow || secondIn(incoming, start) !== undefined;
+      if (canBegin && (isTime || offsetSec < REPEATABLE_SEC)) this.adopt(incoming, start);
+      else this.swapAt = sentence + 1;
     }
   }
 
   private isReadyAt(source: Source, sentence: number): boolean {
-    const startSec = secondIn(source, { sentence, offsetSec: 0 }) ?? 0;
-    return (
-      source.medium?.kind !== 'file' || this.track.player.prepare({ uri: source.medium.uri, growing: false, startSec })
-    );
+    if (source.medium?.kind !== 'file') return true;
+    const startSec = secondIn(source, { sentence, offsetSec: -SENTENCE_PAUSE_SEC }) ?? 0;
+    return this.track.player.prepare({ uri: source.medium.uri, growing: false, startSec });
   }
 
   private adopt(source: Source, { sentence, offsetSec }: Place): void {
@@ -188,7 +191,7 @@ export class ArticlePlayer {
     const place = timeline.placeReached(sentence, second);
     this.track.eject();
     this.heard = secondIn(source, place) === undefined ? { audio, timeline } : source;
-    this.incoming = this.swapAt = undefined;
+    this.incoming = undefined;
     this.gathering = true;
     this.triedSince = Date.now();
     setState({ voiceId: audio.voiceId, place, sounding: false });

@@ -35,12 +35,6 @@ function hasEnded({ didJustFinish, playing, isBuffering, isLive, currentTime, du
 }
 
 function createNative(): AudioPlayer {
-  setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    // With plain 'doNotMix', interrupted music would start again when the listener closes the player.
-    interruptionMode: 'doNotMixPersistent',
-  }).catch(reportError);
   return createAudioPlayer(null, {
     updateInterval: STATUS_INTERVAL_MS,
     keepAudioSessionActive: true,
@@ -76,14 +70,14 @@ class PhonePlayer implements SoundPlayer {
   // Each activation rebuilds Android's media session, so later labels only change the text.
   describe(label: TrackLabel): void {
     if (looksSame(label, this.label)) return;
-    this.native ??= this.follow(createNative());
+    this.native ??= this.open();
     if (this.label) this.native.updateLockScreenMetadata(toMetadata(label));
     else this.native.setActiveForLockScreen(true, toMetadata(label), lockScreenOptions);
     this.label = label;
   }
 
   stayAwake(awake: boolean): void {
-    this.native ??= this.follow(createNative());
+    this.native ??= this.open();
     this.silence ??= new SilentLoop((playing) => this.events.onCommand?.({ name: playing ? 'play' : 'pause' }));
     this.silence.run(awake);
   }
@@ -94,7 +88,7 @@ class PhonePlayer implements SoundPlayer {
   }
 
   load(track: Track): void {
-    this.native ??= this.follow(createNative());
+    this.native ??= this.open();
     // Left playing, the native player would start the new track from its beginning.
     this.pause();
     this.track = track;
@@ -145,9 +139,20 @@ class PhonePlayer implements SoundPlayer {
     native.release();
   }
 
-  // The old player is kept, since releasing one can end the audio session, which a locked phone would not renew.
+  private open(): AudioPlayer {
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      // With plain 'doNotMix', interrupted music would start again when the listener closes the player.
+      interruptionMode: 'doNotMixPersistent',
+    }).catch(reportError);
+    return this.follow(createNative());
+  }
+
+  // The old player is emptied and kept: releasing it can end the audio session, which a locked phone would not renew.
   private changePlaces(old: AudioPlayer, next: AudioPlayer): void {
     this.standby = new Standby(old);
+    old.replace(null);
     this.native = this.follow(next);
     if (this.label) next.setActiveForLockScreen(true, toMetadata(this.label), lockScreenOptions);
     this.receive(next.currentStatus);

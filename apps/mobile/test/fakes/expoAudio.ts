@@ -185,9 +185,18 @@ class NativePlayer {
     this.change({ wanted: false, interrupted: this.interrupted && !isAndroid() });
   }
 
-  replace({ uri }) {
+  replace(source) {
+    const uri = source?.uri;
     const media = { lengthSec: 0, growing: false };
-    this.change({ uri, media, state: 'buffering', opened: false, currentTime: 0, bufferedTo: 0, starvedMs: 0 });
+    this.change({
+      uri,
+      media,
+      state: uri ? 'buffering' : 'idle',
+      opened: false,
+      currentTime: 0,
+      bufferedTo: 0,
+      starvedMs: 0,
+    });
   }
 
   /** AudioPlayer.swift, seekTo, lands wherever is quickest unless both tolerances are given. */

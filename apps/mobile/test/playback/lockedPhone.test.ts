@@ -174,6 +174,8 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     studio.speak(article);
     await stayLocked(30);
     expect([phone.front.rate, phone.front.uri.includes('/file'), audible()]).toEqual([3, system === 'ios', 'Tides']);
+    // The system could resume any player that still held the stream.
+    expect(phone.players.filter(({ uri }) => uri?.startsWith('http'))).toEqual([phone.front]);
   });
 
   it('a stream is left only for a file that has buffered, even one that failed at first', async () => {

@@ -105,6 +105,14 @@ describe('a change of voice', () => {
     expect(heard()).toEqual(['john', 72, true]);
   });
 
+  it('does not cut into a sentence at 3.00x for a voice that comes in the middle of it', async () => {
+    app.changePreferences({ defaultSpeed: 3 });
+    await changeTo('john');
+    await listenFor(3);
+    await speak(12, 6);
+    expect(heard()).toEqual(['linda', 64, true]);
+  });
+
   it('has the old voice read after reopening, however late the text arrives', async () => {
     await changeTo('john');
     app.closeArticle();
