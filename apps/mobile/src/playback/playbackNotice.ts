@@ -37,7 +37,7 @@ export function findNotice(playback: Playback, { article, cutOff, speed }: Circu
   if (!wantsSound) return undefined;
   if (waitSec !== null || (lengthSec === 0 && !article.audio?.complete)) return describeWait(waitSec ?? 0, playback);
   if (lengthSec > 0 && article.audio?.complete === false && article.audio.voiceId !== voiceId) {
-    return { message: 'The new voice takes over at the next sentence' };
+    return { message: `The new voice takes over ${cutOff ? 'when the connection returns' : 'at the next sentence'}` };
   }
   if (speed > speedLimit) {
     return { message: `Playing at ${formatSpeed(speedLimit)} until the audio is complete, then ${formatSpeed(speed)}` };

@@ -89,6 +89,7 @@ describe('a change of voice', () => {
     await app.joinNetwork('none');
     await listenFor(10);
     expect(heard()).toEqual(['linda', 65, true]);
+    expect(notice().message).toBe('The new voice takes over when the connection returns');
     await app.joinNetwork('wifi');
     await listenFor(5);
     expect(playback()).toMatchObject({ voiceId: 'john', place: { sentence: 7 } });
