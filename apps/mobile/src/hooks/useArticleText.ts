@@ -2,7 +2,7 @@ import type { ArticleWithText } from '@earmark/contract';
 import { useCallback, useState } from 'react';
 import { fetchText } from '../playback/fetchText';
 import { play } from '../playback/listening';
-import { usePlaybackStore } from '../stores';
+import { isInPlayer, usePlaybackStore } from '../stores';
 import { useLoading, type Loading } from './useLoading';
 
 /** Any article's text, without touching the sound. */
@@ -14,7 +14,7 @@ export function useArticleText(articleId: string): Loading & { text?: ArticleWit
   const loading = useLoading(
     useCallback(async () => {
       // The screen may have opened the article since it was drawn, and the player fetches the text then.
-      if (!isOpen && usePlaybackStore.getState().articleId !== articleId) setFetched(await fetchText(articleId));
+      if (!isOpen && !isInPlayer(articleId)) setFetched(await fetchText(articleId));
     }, [articleId, isOpen]),
   );
   const text = fetched?.id === articleId ? fetched : undefined;

@@ -46,6 +46,10 @@ export const nothingOpen: Playback = {
 /** Written only by src/playback. The position changes many times a second, so select narrowly. */
 export const usePlaybackStore = create<Playback>(() => nothingOpen);
 
+export function isInPlayer(articleId: string): boolean {
+  return usePlaybackStore.getState().articleId === articleId;
+}
+
 export function awaitsSound({ wantsSound, sounding }: Playback): boolean {
   return wantsSound && !sounding;
 }

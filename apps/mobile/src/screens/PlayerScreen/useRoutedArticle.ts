@@ -3,11 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { playArticle } from '../../playback/listening';
 import { articleRemoved } from '../../playlist/events';
-import { useArticle, usePlaybackStore } from '../../stores';
+import { isInPlayer, useArticle, usePlaybackStore } from '../../stores';
 import type { ScreenProps } from '../../types/routes';
 import { stopAll } from '../../utils/stopAll';
-
-const isOpen = (articleId: string): boolean => usePlaybackStore.getState().articleId === articleId;
 
 /** Starts the route's article, and moves the route along when the sound goes on from it to another. */
 export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): Article | undefined {
@@ -17,7 +15,7 @@ export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): 
   const focused = useIsFocused();
 
   useLayoutEffect(() => {
-    if (!isOpen(articleId)) playArticle(articleId);
+    if (!isInPlayer(articleId)) playArticle(articleId);
 
     let shownId = articleId;
     function follow(fromId: string | null, toId: string | null): void {
@@ -32,7 +30,7 @@ export function useRoutedArticle({ route, navigation }: ScreenProps<'Player'>): 
   }, [articleId, navigation]);
 
   useEffect(() => {
-    if (focused && !article && !isOpen(articleId)) navigation.popTo('Playlist');
+    if (focused && !article && !isInPlayer(articleId)) navigation.popTo('Playlist');
   }, [article, articleId, openId, focused, navigation]);
 
   return article;
