@@ -59,11 +59,10 @@ async function moveClaims(tx: Database, { id }: AudioRow, moved: DueSentence[]):
 
 const debtSecOf = ({ user }: AccountChange, { nowSec }: Outlook): number => Math.max(0, user.priorityUntilSec - nowSec);
 
-async function addToDebt({ tx, user }: AccountChange, outlook: Outlook, run: RunPlan): Promise<RunPlan> {
+async function addToDebt(change: AccountChange, outlook: Outlook, run: RunPlan): Promise<void> {
   const runSec = totalSec(run.sentences.flatMap(({ index }) => outlook.sentences[index] ?? []));
-  const priorityUntilSec = Math.max(outlook.nowSec, user.priorityUntilSec) + runSec / priorityPace(outlook);
-  await tx.update(users).set({ priorityUntilSec }).where(eq(users.id, user.id));
-  return run;
+  const priorityUntilSec = outlook.nowSec + debtSecOf(change, outlook) + runSec / priorityPace(outlook);
+  await change.tx.update(users).set({ priorityUntilSec }).where(eq(users.id, change.user.id));
 }
 
 export const forListener: Planner = async (change, audio, outlook) => {
@@ -73,7 +72,8 @@ export const forListener: Planner = async (change, audio, outlook) => {
   if (moved.length > 0) await moveClaims(tx, audio, moved);
   if (!run) return undefined;
   if (run.sentences[0]?.index === outlook.from) await putOffOtherAudios(tx, audio, outlook.nowSec);
-  return addToDebt(change, outlook, run);
+  await addToDebt(change, outlook, run);
+  return run;
 };
 
 export const forOpening: Planner = async (change, audio, outlook) => {
@@ -88,7 +88,8 @@ export const forOpening: Planner = async (change, audio, outlook) => {
   if (audio.spokenCount === 0) return planOpening(outlook, others.length);
   // Further openings count as listening, or ordering one after another would pass everyone's backlog.
   const run = planOpening(outlook, others.length, debtSecOf(change, outlook));
-  return run && addToDebt(change, outlook, run);
+  if (run) await addToDebt(change, outlook, run);
+  return run;
 };
 
 export const forBacklog: Planner = async ({ tx, user }, _audio, outlook) => {
